@@ -1,0 +1,38 @@
+// The supported recorder families. A new one is a folder here and a row below.
+
+export const FAMILIES = {
+  hikvision: {
+    label: 'Hikvision, HiLook, Annke, LTS',
+    defaultPort: 80,
+    p2p: true,
+  },
+  dahua: {
+    label: 'Dahua, Amcrest, Lorex',
+    defaultPort: 80,
+    p2p: true,
+  },
+  xiongmai: {
+    label: 'Xiongmai, XMEye',
+    defaultPort: 34567,
+    p2p: true,
+  },
+  reolink: {
+    label: 'Reolink',
+    defaultPort: 443,
+    defaultTls: true,
+    p2p: true,
+  },
+  hanwha: {
+    label: 'Hanwha Vision, Wisenet',
+    defaultPort: 80,
+  },
+  onvif: {
+    label: 'ONVIF',
+    defaultPort: 80,
+  },
+  rtsp: {
+    label: 'RTSP',
+    defaultPort: 554,
+    liveOnly: true,
+  },
+};

@@ -1,0 +1,159 @@
+// A recorder's time zone as plain data, and its wall clock. Recorders describe
+// zones by rule and not by name, and Hermes has no zone database.
+//
+// zone = {offsetMinutes, summer: null | {offsetMinutes, start, end}}, east of UTC.
+// start, end = {month, week (5 is the last), weekday (0 is Sunday), minutes},
+// or {month, day, minutes}, on the wall clock in force just before the change.
+
+const MINUTE_MS = 60000;
+
+export const fixedZone = offsetMinutes => ({offsetMinutes, summer: null});
+
+const dayOfChange = (year, {month, week, weekday}) => {
+  const firstWeekday = new Date(Date.UTC(year, month - 1, 1)).getUTCDay();
+  const daysInMonth = new Date(Date.UTC(year, month, 0)).getUTCDate();
+  const day = 1 + ((weekday - firstWeekday + 7) % 7) + (week - 1) * 7;
+  return day > daysInMonth ? day - 7 : day;
+};
+
+const changeMs = (year, rule, offsetBefore) =>
+  Date.UTC(year, rule.month - 1, rule.day ?? dayOfChange(year, rule)) +
+  (rule.minutes - offsetBefore) * MINUTE_MS;
+
+export const offsetMinutesAt = ({offsetMinutes, summer}, ms) => {
+  if (!summer) {
+    return offsetMinutes;
+  }
+  const year = new Date(ms + offsetMinutes * MINUTE_MS).getUTCFullYear();
+  const start = changeMs(year, summer.start, offsetMinutes);
+  const end = changeMs(year, summer.end, summer.offsetMinutes);
+  const inSummer =
+    start < end ? ms >= start && ms < end : ms >= start || ms < end;
+  return inSummer ? summer.offsetMinutes : offsetMinutes;
+};
+
+const wallDate = (zone, ms) =>
+  new Date(ms + offsetMinutesAt(zone, ms) * MINUTE_MS);
+
+export const toWall = (zone, ms) => {
+  const date = wallDate(zone, ms);
+  return {
+    year: date.getUTCFullYear(),
+    month: date.getUTCMonth() + 1,
+    day: date.getUTCDate(),
+    hour: date.getUTCHours(),
+    minute: date.getUTCMinutes(),
+    second: date.getUTCSeconds(),
+  };
+};
+
+/**
+ * A time that occurs twice is its first occurrence, or its second if the first
+ * is before `notBeforeMs`. A skipped time moves forward by the change.
+ */
+export const fromWall = (zone, wall, notBeforeMs = -Infinity) => {
+  const {year, month, day, hour = 0, minute = 0, second = 0} = wall;
+  const digitsMs = Date.UTC(year, month - 1, day, hour, minute, second);
+  const at = offset => digitsMs - offset * MINUTE_MS;
+  const readings = [zone.summer ?? zone, zone]
+    .map(({offsetMinutes}) => offsetMinutes)
+    .filter(offset => offsetMinutesAt(zone, at(offset)) === offset)
+    .map(at);
+  return (
+    readings.find(ms => ms >= notBeforeMs) ??
+    readings[0] ??
+    at(zone.offsetMinutes)
+  );
+};
+
+const WALL_TEXT =
+  /^(\d{4})\D(\d\d?)\D(\d\d?)(?:\D(\d\d?)\D(\d\d?)(?:\D(\d\d?))?)?/;
+const COMPACT_WALL_TEXT = /^(\d{4})(\d\d)(\d\d)T?(\d\d)(\d\d)(\d\d)/;
+
+/** The digits of `2026-3-1 0:30:00`, `20260301T003000Z` and the like, or null. Any suffix is ignored. */
+export const parseWall = text => {
+  const trimmed = String(text).trim();
+  const match = WALL_TEXT.exec(trimmed) ?? COMPACT_WALL_TEXT.exec(trimmed);
+  if (!match) {
+    return null;
+  }
+  const [year, month, day, hour, minute, second] = match
+    .slice(1)
+    .map(digits => Number(digits ?? 0));
+  return {year, month, day, hour, minute, second};
+};
+
+/** `2026-03-01T00:30:00`, from which drivers make their own spellings. */
+export const formatWall = (zone, ms) =>
+  wallDate(zone, ms).toISOString().slice(0, 19);
+
+export const dateAt = (zone, ms) => formatWall(zone, ms).slice(0, 10);
+
+export const formatOffset = offsetMinutes =>
+  (offsetMinutes < 0 ? '-' : '+') +
+  new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
+
+export const formatIso = (zone, ms) =>
+  formatWall(zone, ms) + formatOffset(offsetMinutesAt(zone, ms));
+
+/** `date` is `YYYY-MM-DD`. The end is the next midnight, 23 to 25 hours on. */
+export const dayBounds = (zone, date) => {
+  const {year, month, day} = parseWall(date);
+  return {
+    startMs: fromWall(zone, {year, month, day}),
+    endMs: fromWall(zone, {year, month, day: day + 1}),
+  };
+};
+
+export const monthBounds = (zone, yearMonth) => {
+  const {year, month} = parseWall(`${yearMonth}-01`);
+  return {
+    startMs: fromWall(zone, {year, month, day: 1}),
+    endMs: fromWall(zone, {year, month: month + 1, day: 1}),
+  };
+};
+
+const NAME = '(?:<[^>]*>|[A-Za-z]+)';
+const CLOCK = '[+-]?\\d+(?::\\d+){0,2}';
+const RULE = `M(\\d+)\\.(\\d)\\.(\\d)(?:/(${CLOCK}))?`;
+const POSIX_ZONE = new RegExp(
+  `^${NAME}(${CLOCK})(?:${NAME}(${CLOCK})?,${RULE},${RULE})?`,
+);
+
+const clockMinutes = text => {
+  const [hours, minutes = 0] = text.split(':').map(Number);
+  return (Math.abs(hours) * 60 + minutes) * (text.startsWith('-') ? -1 : 1);
+};
+
+const changeRule = ([month, week, weekday, time = '2']) => ({
+  month: Number(month),
+  week: Number(week),
+  weekday: Number(weekday),
+  minutes: clockMinutes(time),
+});
+
+/** `EST5EDT,M3.2.0,M11.1.0` and the like, or null. POSIX counts west of UTC. */
+export const parsePosixZone = text => {
+  const match = POSIX_ZONE.exec(String(text).trim());
+  if (!match) {
+    return null;
+  }
+  const offsetMinutes = 0 - clockMinutes(match[1]);
+  if (!match[3]) {
+    return fixedZone(offsetMinutes);
+  }
+  // Some makers write the size of the shift where POSIX has the summer offset.
+  const stated = match[2] ? 0 - clockMinutes(match[2]) : NaN;
+  const isOffset = [30, 60, 120].includes(stated - offsetMinutes);
+  const isShift = [-30, -60, -120].includes(stated);
+  return {
+    offsetMinutes,
+    summer: {
+      offsetMinutes: isOffset
+        ? stated
+        : offsetMinutes + (isShift ? -stated : 60),
+      start: changeRule(match.slice(3, 7)),
+      end: changeRule(match.slice(7, 11)),
+    },
+  };
+};
