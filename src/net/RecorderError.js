@@ -22,6 +22,8 @@ export const FAILURE_CODES = [
   'notFoundLocally',
   'rendezvousUnreachable',
   'linkOffline',
+  'keystoreLocked',
+  'saveFailed',
   'cancelled',
 ];
 

@@ -1,0 +1,20 @@
+// What a password is bound to: everything that decides where it goes, and how.
+
+const sendsPasswordInPath = ({mainPath, subPath}) =>
+  [mainPath, subPath].some(path => path?.includes('{password}'));
+
+/** Equal for two devices only if a password typed for one may go to the other. */
+export const targetOf = device =>
+  JSON.stringify([
+    device.type,
+    device.connectionMethod,
+    device.host ?? null,
+    device.port ?? null,
+    device.streamPort ?? null,
+    device.connectionMethod === 'p2p' ? device.serialNumber : null,
+    Boolean(device.tls),
+    device.userId,
+    sendsPasswordInPath(device),
+  ]);
+
+export const sameTarget = (one, other) => targetOf(one) === targetOf(other);

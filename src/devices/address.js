@@ -1,0 +1,126 @@
+// Hosts, ports and serial numbers as people type them. Each is parsed once,
+// strictly, and that one result is shown, bound to the password and dialled.
+import ipaddr from 'ipaddr.js';
+
+const MAX_HOST_LENGTH = 253;
+const MAX_PORT = 65535;
+const DNS_LABEL = /^(?!-)[a-z0-9_-]{1,63}$/;
+const PLAIN_IPV4 = /^(0|[1-9]\d{0,2})(\.(0|[1-9]\d{0,2})){3}$/;
+// Resolvers read 010.1, 0x7f.1 and 2130706433 as addresses, each in its own way.
+const NUMERIC_LABEL = /^(\d+|0x[0-9a-f]*)$/;
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+const URL_PARTS = /^(?:([a-z]+):\/\/)?(?:([^/]*)@)?([^/?#]*)([^#]*)/i;
+const HOST_AND_PORT = /^(\[.*\]|[^:]*):([^:]*)$/;
+const SCHEME_PORTS = {http: 80, https: 443, rtsp: 554, rtsps: 322};
+
+/** Undoes a Japanese or Korean keyboard's full-width forms, and stray spaces. */
+const toHalfWidth = text =>
+  text
+    .normalize('NFKC')
+    .replace(INVISIBLE, '')
+    .replace(/。/g, '.')
+    .replace(/[ー‐−]/g, '-')
+    .trim()
+    .replace(/ +/g, ' ')
+    .replace(/ ?([.:]) ?/g, '$1');
+
+const parseIpv6 = text =>
+  !text.includes('%') && ipaddr.IPv6.isValid(text)
+    ? ipaddr.IPv6.parse(text).toRFC5952String()
+    : null;
+
+/** The one spelling of an IPv4 address, IPv6 address or DNS name; else null. */
+export const parseHost = text => {
+  if (typeof text !== 'string') {
+    return null;
+  }
+  const host = toHalfWidth(text).toLowerCase().replace(/\.$/, '');
+  if (host.length > MAX_HOST_LENGTH) {
+    return null;
+  }
+  if (host.includes(':')) {
+    return parseIpv6(host.replace(/^\[(.*)\]$/, '$1'));
+  }
+  const labels = host.split('.');
+  const isValid = NUMERIC_LABEL.test(labels[labels.length - 1])
+    ? PLAIN_IPV4.test(host) && labels.every(label => Number(label) <= 255)
+    : labels.every(label => DNS_LABEL.test(label) && !label.endsWith('-'));
+  return isValid ? host : null;
+};
+
+/** A whole number from 1 to `max`, given as a number or typed; else null. */
+export const parseCount = (value, max) => {
+  const number =
+    typeof value === 'string' && /^\d+$/.test(toHalfWidth(value))
+      ? Number(toHalfWidth(value))
+      : value;
+  return Number.isInteger(number) && number >= 1 && number <= max
+    ? number
+    : null;
+};
+
+export const parsePort = value => parseCount(value, MAX_PORT);
+
+/** 8 to 32 letters and digits, in upper case; else null. */
+export const parseSerial = text => {
+  const serial =
+    typeof text === 'string' ? toHalfWidth(text).replace(/\s/g, '') : '';
+  return /^[a-z0-9]{8,32}$/i.test(serial) ? serial.toUpperCase() : null;
+};
+
+const percentDecode = text => {
+  try {
+    return decodeURIComponent(text);
+  } catch {
+    return text;
+  }
+};
+
+const splitLogin = login => {
+  const [userId, ...rest] = login.split(':');
+  return {
+    userId: percentDecode(userId),
+    ...(rest.length > 0 && {password: percentDecode(rest.join(':'))}),
+  };
+};
+
+/**
+ * Splits a pasted URL or `host:port` into `{host, port?, scheme?, path?,
+ * userId?, password?}`, or gives null. A port out of range is kept as typed,
+ * so that its own field can say so.
+ */
+export const splitAddress = text => {
+  const [, typedScheme, login, authority, path] = URL_PARTS.exec(
+    toHalfWidth(text),
+  );
+  const scheme = typedScheme?.toLowerCase();
+  const [, hostText = authority, portText] =
+    HOST_AND_PORT.exec(authority) ?? [];
+  const host = parseHost(hostText);
+  const isUrl = Object.keys(SCHEME_PORTS).includes(scheme);
+  // Without a scheme, "shop.example@other.example" is a trick and not a login.
+  // Browsers end the host at a backslash, ? or #, so they would go elsewhere.
+  const isMisleading = login !== undefined && (!isUrl || /[\\?#]/.test(login));
+  if (!host || (scheme && !isUrl) || isMisleading) {
+    return null;
+  }
+  const port = portText || SCHEME_PORTS[scheme];
+  // The login comes from the text as pasted: a password is never normalised.
+  const typedLogin = login && URL_PARTS.exec(text.trim())[2];
+  return {
+    host,
+    ...(port && {port: parsePort(port) ?? port}),
+    ...(scheme && {scheme}),
+    ...(path.length > 1 && {path}),
+    ...(typedLogin && splitLogin(typedLogin)),
+  };
+};
+
+export const formatHostPort = ({host, port}) =>
+  `${host.includes(':') ? `[${host}]` : host}:${port}`;
+
+/** Where a device is, for people: `host:port`, or its serial number. */
+export const formatAddress = device =>
+  device.connectionMethod === 'p2p'
+    ? device.serialNumber
+    : formatHostPort(device);

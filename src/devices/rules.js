@@ -1,0 +1,163 @@
+// What makes a device valid, declared once for the form, the QR code, the
+// address book (app and server) and the command line.
+//
+// A reader takes untrusted data and gives `{value, errors}`: the listed fields
+// only, in their stored spelling, or else `errors` as `{field: rule}`, where a
+// rule is a key of RULES.
+import {FAMILIES} from '../recorder/families/index.js';
+import {parseHost, parsePort, parseSerial} from './address.js';
+import {hasControlCharacter, parseName} from './names.js';
+
+export const MAX_DEVICES = 2000;
+export const MAX_CHANNELS = 64;
+export const STREAM_TYPES = ['main', 'network', 'auto'];
+const MAX_USER_ID_LENGTH = 64;
+const MAX_PATH_LENGTH = 256;
+
+const ADVANCED_FIELDS = ['streamPort', 'tls', 'mainPath', 'subPath'];
+export const CONNECTION_FIELDS = [
+  'type',
+  'connectionMethod',
+  'host',
+  'port',
+  'serialNumber',
+  'userId',
+  ...ADVANCED_FIELDS,
+];
+export const ENTRY_FIELDS = [
+  'name',
+  'groupName',
+  ...CONNECTION_FIELDS,
+  'streamType',
+];
+
+/** For the command line and the server. The app has `devices.errors.<rule>`. */
+export const RULES = {
+  name: 'must be 1 to 40 characters',
+  type: `must be one of ${Object.keys(FAMILIES).join(', ')}`,
+  connectionMethod: 'must be ipPort, or p2p for a type that supports it',
+  host: 'must be an IPv4 address, an IPv6 address or a DNS name',
+  port: 'must be from 1 to 65535',
+  serialNumber: 'must be 8 to 32 letters and digits',
+  userId: 'must be up to 64 characters on one line',
+  streamType: `must be one of ${STREAM_TYPES.join(', ')}`,
+  tls: 'must be true or false',
+  path: 'must be a URL path of up to 256 characters, with no spaces or host',
+  pathPassword: 'must hold {password} in place of the password',
+};
+
+// password=secret and its kin, as in /user=admin_password=secret_channel=1.
+const PASSWORD_IN_PATH =
+  /(^|[^a-z])(pass|passwd|password|pwd?|loginpas)=(?!\{password\}|&|_channel=|$)/i;
+
+const isBlank = value =>
+  value === undefined ||
+  value === null ||
+  (typeof value === 'string' && value.trim() === '');
+
+const oneOf = choices => value => (choices.includes(value) ? value : null);
+
+const parseUserId = text =>
+  typeof text === 'string' &&
+  text.length <= MAX_USER_ID_LENGTH &&
+  !hasControlCharacter(text.trim())
+    ? text.trim()
+    : null;
+
+const parsePath = text => {
+  if (typeof text !== 'string') {
+    return null;
+  }
+  const path = text.trim().replace(/^\/?/, '/');
+  const isPath = /^[!-~]+$/.test(path) && !/^\/(\/|\w+:\/\/)|#/.test(path);
+  return isPath && path.length <= MAX_PATH_LENGTH ? path : null;
+};
+
+const createReader = raw => {
+  const value = {};
+  const errors = {};
+  const required = (field, parse, rule = field) => {
+    value[field] = parse(raw?.[field]);
+    if (value[field] === null) {
+      errors[field] = rule;
+    }
+  };
+  const optional = (field, parse, rule = field) => {
+    if (!isBlank(raw?.[field])) {
+      required(field, parse, rule);
+    }
+  };
+  const result = () =>
+    Object.keys(errors).length > 0
+      ? {value: null, errors}
+      : {value, errors: null};
+  return {value, errors, required, optional, result};
+};
+
+const readConnectionFields = ({value, errors, required, optional}) => {
+  required('type', oneOf(Object.keys(FAMILIES)));
+  const allowsP2p = FAMILIES[value.type]?.p2p;
+  required(
+    'connectionMethod',
+    oneOf(allowsP2p ? ['ipPort', 'p2p'] : ['ipPort']),
+  );
+  Object.assign(value, {
+    host: null,
+    port: null,
+    serialNumber: null,
+    userId: '',
+  });
+
+  // By serial number, host and port name the rendezvous server, if there is one.
+  const isP2p = value.connectionMethod === 'p2p';
+  (isP2p ? optional : required)('host', parseHost);
+  if (value.host || errors.host) {
+    required('port', parsePort);
+  }
+  (isP2p ? required : optional)('serialNumber', parseSerial);
+  optional('userId', parseUserId);
+
+  optional('streamPort', parsePort, 'port');
+  optional('tls', oneOf([true, false]));
+  if (!value.tls) {
+    delete value.tls;
+  }
+  for (const field of value.type === 'rtsp' ? ['mainPath', 'subPath'] : []) {
+    optional(field, parsePath, 'path');
+    if (PASSWORD_IN_PATH.test(value[field] ?? '')) {
+      errors[field] = 'pathPassword';
+    }
+  }
+};
+
+/** Reads CONNECTION_FIELDS. Unused ones are null; advanced ones, left out. */
+export const readConnection = raw => {
+  const reader = createReader(raw);
+  readConnectionFields(reader);
+  return reader.result();
+};
+
+/** Reads ENTRY_FIELDS, an address-book entry. */
+export const readEntry = raw => {
+  const reader = createReader(raw);
+  reader.required('name', parseName);
+  reader.required('groupName', parseName, 'name');
+  readConnectionFields(reader);
+  reader.value.streamType = 'auto';
+  reader.optional('streamType', oneOf(STREAM_TYPES));
+  return reader.result();
+};
+
+/** The connection fields that a saved device has, and nothing else of it. */
+export const connectionOf = device =>
+  Object.fromEntries(
+    CONNECTION_FIELDS.filter(field => device[field] !== undefined).map(
+      field => [field, device[field]],
+    ),
+  );
+
+/** A reader's errors in English, as "port must be from 1 to 65535". */
+export const describeErrors = errors =>
+  Object.entries(errors)
+    .map(([field, rule]) => `${field} ${RULES[rule]}`)
+    .join('; ');
