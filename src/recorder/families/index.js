@@ -34,5 +34,6 @@ export const FAMILIES = {
     label: 'RTSP',
     defaultPort: 554,
     liveOnly: true,
+    streamsOnControlPort: true,
   },
 };

@@ -1,0 +1,117 @@
+// Keeps one tile live: reconnects, and steps down from the main stream to the
+// sub stream to stills when the player or the port allows no better.
+import {RecorderError} from '../../net/RecorderError.js';
+import {ignore, sleep} from '../../net/waiting.js';
+import {isUnplayable, playerFailure} from '../playerFailure.js';
+import {needsUser, retryDelayMs} from '../session/retry.js';
+import {createBacklogMeter} from './backlog.js';
+import {showStills} from './stills.js';
+
+const STREAM_PORT_RETRY_MS = 31000;
+const STEADY_AFTER_MS = 5000;
+
+export const startLiveStream = ({
+  session,
+  sources,
+  media,
+  tile,
+  stream: wanted,
+  audio,
+}) => {
+  const {channel} = tile;
+  let stream = wanted;
+  let running = null;
+  let stills = null;
+  let activeFeed = null;
+
+  const stopStills = () => {
+    stills?.abort();
+    stills = null;
+  };
+
+  const startStills = cause => {
+    if (!stills) {
+      stills = new AbortController();
+      showStills({session, media, tile, cause, signal: stills.signal});
+    }
+  };
+
+  const play = signal => {
+    const isBehind = createBacklogMeter();
+    let output = null;
+    return sources.read({
+      signal,
+      open: (driver, sink, openSignal) =>
+        driver.openLive({channel, stream, audio, signal: openSignal}, sink),
+      onOpen: (driver, hasVideo) =>
+        hasVideo || driver.requestKeyFrame?.({channel, stream}).catch(ignore),
+      onFrame: (frame, feed) => {
+        if (!output && frame.key) {
+          stopStills();
+          activeFeed = feed;
+          output = tile.openOutput({audio: feed.audio, onFailure: feed.finish});
+        }
+        output?.write(frame);
+        if (frame.kind === 'video' && isBehind(frame.timeMs, Date.now())) {
+          feed.finish(new RecorderError('noSignal', 'The link is too slow'));
+        }
+      },
+    });
+  };
+
+  const keepPlaying = async signal => {
+    let failures = 0;
+    for (;;) {
+      const startedAt = Date.now();
+      const error = await play(signal).then(
+        () => new RecorderError('noSignal', 'The recorder ended the stream'),
+        caught => caught,
+      );
+      if (signal.aborted) {
+        return;
+      }
+      if (activeFeed && Date.now() - startedAt > STEADY_AFTER_MS) {
+        failures = 0;
+      }
+      activeFeed = null;
+      if (isUnplayable(error) && stream === 'main') {
+        stream = 'sub';
+        tile.showConnecting();
+      } else if (isUnplayable(error)) {
+        tile.showConnecting();
+        startStills(error);
+        return;
+      } else if (error.code === 'streamPortClosed') {
+        startStills(error);
+        await sleep(STREAM_PORT_RETRY_MS, signal);
+      } else {
+        stopStills();
+        tile.showFailure(error);
+        if (needsUser(error)) {
+          return;
+        }
+        await sleep(retryDelayMs(failures++), signal);
+      }
+    }
+  };
+
+  const stop = () => {
+    running?.abort();
+    stopStills();
+  };
+
+  const restart = () => {
+    stop();
+    tile.showConnecting();
+    running = new AbortController();
+    keepPlaying(running.signal).catch(ignore);
+  };
+
+  restart();
+
+  return {
+    stop,
+    restart,
+    onPlayerFailure: reason => activeFeed?.finish(playerFailure(reason)),
+  };
+};

@@ -1,0 +1,74 @@
+// One channel's frames between the recorder and the playback clock. Positions
+// are instants times the direction, so that they rise in reverse too.
+
+const AHEAD_MS = 3000;
+const MAX_BYTES = 8 * 1024 * 1024;
+
+const sizeOf = frame =>
+  frame.nals?.reduce((sum, nal) => sum + nal.length, 0) ?? frame.data.length;
+
+export const createFootageBuffer = ({clock, keeps}) => {
+  const {sign, speed} = clock;
+  const items = [];
+  let bytes = 0;
+  let source = null;
+
+  const buffer = {
+    /** How far the recorder has delivered. */
+    horizon: -Infinity,
+    heardAt: 0,
+    audio: null,
+
+    isFull: () =>
+      bytes > MAX_BYTES ||
+      (items.length > 0 && buffer.horizon - clock.position > AHEAD_MS * speed),
+
+    wants: timeMs =>
+      !buffer.isFull() && sign * timeMs - clock.position <= AHEAD_MS * speed,
+
+    reach: timeMs => {
+      buffer.horizon = Math.max(buffer.horizon, sign * timeMs);
+      buffer.heardAt = Date.now();
+    },
+
+    push: (frame, feed) => {
+      source = feed;
+      buffer.audio = feed.audio;
+      const position = sign * frame.recordedAt;
+      if (keeps(frame)) {
+        items.push({frame, position});
+        bytes += sizeOf(frame);
+      }
+      if (frame.kind === 'video') {
+        buffer.reach(frame.recordedAt);
+      }
+      if (buffer.isFull()) {
+        feed.pause();
+      }
+    },
+
+    pushGap: endMs => items.push({isGap: true, position: sign * endMs}),
+
+    /** `{frame, position}`, or `{isGap, position}` with the gap's end. */
+    peek: () => items[0],
+
+    shift: () => {
+      const item = items.shift();
+      bytes -= item.frame ? sizeOf(item.frame) : 0;
+      return item;
+    },
+
+    /** Drops what comes before the last key frame at or before `position`. */
+    skipToKeyFrame: position => {
+      const index = items.findLastIndex(
+        item => item.frame?.key && item.position <= position,
+      );
+      for (let dropped = 0; dropped < index; dropped++) {
+        buffer.shift();
+      }
+    },
+
+    refill: () => buffer.isFull() || source?.resume(),
+  };
+  return buffer;
+};

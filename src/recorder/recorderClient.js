@@ -1,0 +1,148 @@
+// RecorderClient: everything the screens ask of one recorder. Arguments,
+// results and events are plain data, so that the browser can reach it over RPC.
+import {ignore} from '../net/waiting.js';
+import {startLiveStream} from './live/liveStream.js';
+import {startPlayback} from './playback/playback.js';
+import {createPtzQueue} from './ptzQueue.js';
+import {createSearch} from './search/search.js';
+import {createSession} from './session/session.js';
+import {createSources} from './session/sources.js';
+import {createTile} from './tile.js';
+
+export const createRecorderClient = ({media, ...sessionOptions}) => {
+  const listeners = new Set();
+  const emit = event => listeners.forEach(listener => listener(event));
+  const session = createSession({...sessionOptions, emit});
+  const sources = createSources(session);
+  const search = createSearch(session);
+  const ptz = createPtzQueue(session);
+  const services = {session, sources, search, media};
+  const streams = new Map();
+  let playback = null;
+  let lastStreamId = 0;
+
+  const addStream = channel => {
+    const id = ++lastStreamId;
+    const stream = {id, tile: createTile({id, channel, media, emit})};
+    streams.set(id, stream);
+    return stream;
+  };
+
+  const closeStream = async id => {
+    const stream = streams.get(id);
+    if (stream) {
+      streams.delete(id);
+      stream.live?.stop();
+      playback?.closeTile(stream.tile);
+      stream.tile.closeOutput();
+    }
+  };
+
+  const restartStreams = () => {
+    streams.forEach(stream => stream.live?.restart());
+    playback?.restart();
+  };
+
+  /** Ends all that is open, and gives cameras and slots back before the logout. */
+  const windDown = async () => {
+    [...streams.keys()].forEach(closeStream);
+    search.cancel();
+    media.close();
+    await Promise.all([ptz.stopAll(), sources.released()]);
+  };
+
+  const readAlarms = async () => {
+    const {alarmOutputCount} = (await session.connection()).info();
+    return alarmOutputCount > 0 ? session.call('readAlarms') : [];
+  };
+
+  return {
+    subscribe: listener => {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    connect: (userRequest = {}) => {
+      const connecting = session.connect(userRequest);
+      restartStreams();
+      return connecting;
+    },
+
+    liveStream: async (channel, streamKind, {audio = false} = {}) => {
+      const stream = addStream(channel);
+      const {tile} = stream;
+      stream.live = startLiveStream({
+        ...services,
+        tile,
+        stream: streamKind,
+        audio,
+      });
+      return stream.id;
+    },
+    closeStream,
+
+    searchDays: search.days,
+    segments: search.segments,
+    cancelSearches: async () => search.cancel(),
+
+    playback: async (timeMs, direction, speed, {channels, ...options}) => {
+      const reverse = direction === 'reverse';
+      playback?.stop();
+      const opened = channels.map(addStream);
+      playback = startPlayback(services, {
+        ...options,
+        tiles: opened.map(({tile}) => tile),
+        timeMs,
+        reverse,
+        speed,
+        emit,
+      });
+      return opened.map(({id, tile}) => ({
+        channel: tile.channel,
+        streamId: id,
+      }));
+    },
+
+    pause: async () => {
+      playback?.stop();
+      return playback?.time() ?? null;
+    },
+
+    reportPosition: async (id, seconds) =>
+      playback?.onPosition(streams.get(id)?.tile, seconds),
+
+    reportPlayerFailure: async (id, reason) => {
+      const stream = streams.get(id);
+      stream?.live?.onPlayerFailure(reason);
+      playback?.onPlayerFailure(stream?.tile, reason);
+    },
+
+    ptz: ptz.send,
+    readAlarms,
+    setAlarm: async (index, on) => {
+      await session.call('setAlarm', index, on);
+      return readAlarms();
+    },
+
+    suspend: async () => {
+      await windDown();
+      // The app may be back already, with new streams on this connection.
+      if (streams.size === 0) {
+        await session.drop();
+      }
+    },
+
+    reconnect: async () => {
+      search.cancel();
+      session.drop(sources.released());
+      restartStreams();
+      await session.connection().catch(ignore);
+    },
+
+    close: async () => {
+      listeners.clear();
+      await windDown();
+      await session.close();
+    },
+  };
+};

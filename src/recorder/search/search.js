@@ -1,0 +1,176 @@
+// Finds a recorder's footage, and remembers the answers.
+import pLimit from 'p-limit';
+import {cancelled, unlessAborted} from '../../net/waiting.js';
+import {dateAt, dayBounds, monthBounds} from '../zone.js';
+import {datesWithFootage, nextStretch, tidySegments} from './segments.js';
+
+// Footage of today still grows; that of past days changes only when overwritten.
+const TODAY_FRESH_MS = 15000;
+const PAST_FRESH_MS = 600000;
+const MAX_ANSWERS = 256;
+const CHANNEL_REFUSALS = ['unsupported', 'forbidden'];
+
+/** A channel that cannot be searched does not fail those that can. */
+const forChannels = async (channels, ask) => {
+  const refusals = [];
+  const answers = await Promise.all(
+    channels.map(channel =>
+      ask(channel).catch(error => {
+        if (!CHANNEL_REFUSALS.includes(error.code)) {
+          throw error;
+        }
+        refusals.push(error);
+        return [];
+      }),
+    ),
+  );
+  if (refusals.length > 0 && refusals.length === channels.length) {
+    throw refusals[0];
+  }
+  return answers.flat();
+};
+
+export const createSearch = session => {
+  const answers = new Map();
+  // One calendar question at a time leaves room for the timeline's.
+  const calendarQueue = pLimit(1);
+  let searching = new AbortController();
+
+  const recorderClock = async () => {
+    const {zone, skewMs} = (await session.connection()).info();
+    return {zone, nowMs: Date.now() + skewMs};
+  };
+
+  const remember = (key, isPast, signal, ask) => {
+    const known = answers.get(key);
+    if (known && !known.signal?.aborted && Date.now() < known.staleAt) {
+      return known.answer;
+    }
+    const entry = {signal, staleAt: Infinity};
+    entry.answer = unlessAborted(ask(), signal);
+    entry.answer.then(
+      () => {
+        entry.signal = null;
+        entry.staleAt = Date.now() + (isPast ? PAST_FRESH_MS : TODAY_FRESH_MS);
+      },
+      () => {
+        entry.staleAt = 0;
+      },
+    );
+    answers.delete(key);
+    answers.set(key, entry);
+    if (answers.size > MAX_ANSWERS) {
+      answers.delete(answers.keys().next().value);
+    }
+    return entry.answer;
+  };
+
+  const filesOfDay = async (channel, date, {signal} = searching) => {
+    const {zone, nowMs} = await recorderClock();
+    const bounds = dayBounds(zone, date);
+    const files = await remember(
+      `${channel} ${date}`,
+      bounds.endMs < nowMs,
+      signal,
+      () => session.call('segments', {channel, ...bounds, signal}),
+    );
+    return {files, bounds};
+  };
+
+  const daysFromSegments = async (channel, month, signal) => {
+    const {driver} = await session.connection();
+    const {zone, nowMs} = await recorderClock();
+    const bounds = monthBounds(zone, month);
+    const files = [];
+    for (let ms = bounds.startMs; ms < Math.min(bounds.endMs, nowMs);) {
+      const part = driver.searchesOneDay
+        ? dayBounds(zone, dateAt(zone, ms))
+        : bounds;
+      files.push(await session.call('segments', {channel, ...part, signal}));
+      ms = part.endMs;
+    }
+    return datesWithFootage(files.flat(), zone, bounds);
+  };
+
+  const askDays = async (channel, month, signal) => {
+    if (signal.aborted) {
+      throw cancelled();
+    }
+    return session.call('days', {channel, month, signal}).catch(error => {
+      if (error.code !== 'unsupported') {
+        throw error;
+      }
+      return daysFromSegments(channel, month, signal);
+    });
+  };
+
+  const daysOfMonth = async (channel, month, {signal} = searching) => {
+    const {zone, nowMs} = await recorderClock();
+    const isPast = monthBounds(zone, month).endMs < nowMs;
+    return remember(`${channel} ${month}`, isPast, signal, () =>
+      calendarQueue(() => askDays(channel, month, signal)),
+    );
+  };
+
+  /** The nearest date beyond `date` with footage, in its month or the one beside it. */
+  const nextDate = async (channel, date, reverse) => {
+    const {zone, nowMs} = await recorderClock();
+    const beyond = ({startMs, endMs}) => (reverse ? startMs - 1 : endMs);
+    const month = date.slice(0, 7);
+    const otherMonthMs = beyond(monthBounds(zone, month));
+    if (beyond(dayBounds(zone, date)) > nowMs && !reverse) {
+      return null;
+    }
+    for (const searched of [month, dateAt(zone, otherMonthMs).slice(0, 7)]) {
+      const dates = [...(await daysOfMonth(channel, searched))].sort();
+      const found = reverse
+        ? dates.filter(other => other < date).pop()
+        : dates.find(other => other > date);
+      if (found) {
+        return found;
+      }
+    }
+    return null;
+  };
+
+  return {
+    days: async (month, channels) => {
+      const dates = await forChannels(channels, c => daysOfMonth(c, month));
+      return [...new Set(dates)].sort();
+    },
+
+    segments: (date, channels) =>
+      forChannels(
+        [...channels].sort((a, b) => a - b),
+        async channel => {
+          const {files, bounds} = await filesOfDay(channel, date);
+          return tidySegments(files, bounds).map(({startMs, endMs, kind}) => ({
+            channel,
+            start: startMs,
+            end: endMs,
+            kind,
+          }));
+        },
+      ),
+
+    /** What to play next from `timeMs` on, across gaps and days; null at the last footage. */
+    findStretch: async (channel, timeMs, options) => {
+      const {zone} = await recorderClock();
+      let date = dateAt(zone, options.reverse ? timeMs - 1 : timeMs);
+      while (date) {
+        const {files} = await filesOfDay(channel, date);
+        const stretch = nextStretch(files, timeMs, options);
+        if (stretch) {
+          return stretch;
+        }
+        date = await nextDate(channel, date, options.reverse);
+      }
+      return null;
+    },
+
+    cancel: () => {
+      searching.abort();
+      searching = new AbortController();
+    },
+  };
+};

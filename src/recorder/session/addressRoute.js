@@ -1,0 +1,22 @@
+// The route to a recorder saved by host and port. Only that host is ever dialled.
+
+const CONNECT_TIMEOUT_MS = 10000;
+const DEFAULT_STREAM_PORT = 554;
+
+export const openAddressRoute = ({sockets, device, streamsOnControlPort}) => ({
+  kind: 'ip',
+  dial: (service, {reportedPort, signal}) => {
+    const onControlPort = service === 'control' || streamsOnControlPort;
+    return sockets.connect({
+      host: device.host,
+      port: onControlPort ? device.port : streamPortOf(device, reportedPort),
+      tls: onControlPort && Boolean(device.tls),
+      timeoutMs: CONNECT_TIMEOUT_MS,
+      signal,
+    });
+  },
+  close: () => {},
+});
+
+export const streamPortOf = (device, reportedPort) =>
+  device.streamPort ?? reportedPort ?? DEFAULT_STREAM_PORT;

@@ -1,0 +1,117 @@
+// One logged-in connection to a recorder: its route, its driver and what it said of itself.
+import {RecorderError} from '../../net/RecorderError.js';
+import {ignore, withDeadline} from '../../net/waiting.js';
+import {createDialer} from './dialer.js';
+
+const LOGIN_TIMEOUT_MS = 10000;
+const LOGOUT_TIMEOUT_MS = 1500;
+const MAX_CHANNELS = 64;
+const SDK_PORTS = [8000, 37777];
+
+const noAnswer = () =>
+  new RecorderError('unreachable', 'No answer within 10 seconds', {
+    reason: 'timeout',
+  });
+
+const addressing = ({connectionMethod, host, port, serialNumber}, family) => {
+  if (connectionMethod === 'p2p') {
+    // The saved host, if any, is the rendezvous: no business of the recorder's.
+    const hostName = serialNumber.toLowerCase();
+    return {hostName, authority: `${hostName}:${family.defaultPort}`};
+  }
+  const hostName = host.includes(':') ? `[${host}]` : host;
+  return {hostName, authority: `${hostName}:${port}`};
+};
+
+/** A maker's SDK port takes the connection, then hangs up or says nothing. */
+const explain = (error, device, dialer) =>
+  dialer.reached &&
+  device.connectionMethod !== 'p2p' &&
+  SDK_PORTS.includes(device.port) &&
+  ['wrongType', 'unreachable'].includes(error.code)
+    ? new RecorderError(
+        'wrongType',
+        `Port ${device.port} looks like the maker's SDK port: enter the web port`,
+        {reason: 'sdkPort', port: device.port},
+      )
+    : error;
+
+const checkSerial = (trust, serialNumber) => {
+  if (!serialNumber) {
+    return;
+  }
+  trust.serialNumber ??= serialNumber;
+  if (trust.serialNumber !== serialNumber) {
+    throw new RecorderError(
+      'identityChanged',
+      'The recorder has another serial number than before',
+      {reason: 'serial', serialNumber},
+    );
+  }
+};
+
+export const openConnection = async ({
+  device,
+  family,
+  route,
+  password,
+  trust,
+}) => {
+  const {streamsOnControlPort} = family;
+  const dialer = createDialer({route, device, trust, streamsOnControlPort});
+  const lifetime = new AbortController();
+  const {signal} = lifetime;
+  const driver = family.createDriver({
+    device,
+    ...addressing(device, family),
+    dial: dialer.dial,
+    login: {userId: device.userId, password},
+    trust,
+    now: Date.now,
+  });
+
+  const close = async () => {
+    lifetime.abort();
+    await withDeadline(driver.close(), LOGOUT_TIMEOUT_MS, noAnswer).catch(
+      ignore,
+    );
+    dialer.close();
+  };
+
+  let facts;
+  try {
+    facts = await withDeadline(
+      driver.connect({signal}),
+      LOGIN_TIMEOUT_MS,
+      noAnswer,
+    );
+    route.checkSerial?.(facts.serialNumber);
+    checkSerial(trust, facts.serialNumber);
+  } catch (error) {
+    close();
+    throw explain(error, device, dialer);
+  }
+
+  const describe = async () => {
+    const more = await driver.describe?.({signal}).catch(ignore);
+    facts = {...facts, ...more};
+  };
+
+  const info = () => ({
+    model: facts.model,
+    serialNumber: facts.serialNumber,
+    channels: facts.channels.slice(0, MAX_CHANNELS),
+    hiddenChannelCount: Math.max(0, facts.channels.length - MAX_CHANNELS),
+    alarmOutputCount: facts.alarmOutputCount,
+    supportsReverse: facts.supportsReverse,
+    supportsPlayback:
+      Boolean(driver.segments) && facts.supportsPlayback !== false,
+    zone: facts.clock.zone,
+    skewMs: facts.clock.skewMs,
+    route: route.kind,
+    encrypted: dialer.encrypted,
+    trust: {...trust},
+  });
+
+  return {driver, info, described: describe(), close};
+};

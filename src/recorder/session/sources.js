@@ -1,0 +1,160 @@
+// Opens a driver's live or playback source, and watches it until it is over.
+import {RecorderError} from '../../net/RecorderError.js';
+import {
+  cancelled,
+  ignore,
+  onAbort,
+  unlessAborted,
+  withDeadline,
+} from '../../net/waiting.js';
+
+const LEAD_STREAM_MS = 2000;
+const FIRST_FRAME_MS = 15000;
+const SILENCE_MS = 4000;
+const WATCH_INTERVAL_MS = 250;
+const CONNECTION_LOST = ['unreachable', 'wrongType', 'linkOffline'];
+
+const noVideo = () =>
+  new RecorderError('noSignal', 'No video is arriving on this channel');
+
+export const createSources = session => {
+  const closings = new Set();
+  let flowingCount = 0;
+  let provenOn = null;
+  let leadStream = null;
+
+  // The stream port may refuse a login that the web port took, so one stream
+  // goes ahead alone: sixteen refusals would lock the account.
+  const waitForTurn = async signal => {
+    for (;;) {
+      const connection = await unlessAborted(session.connection(), signal);
+      if (provenOn === connection) {
+        return {connection, done: ignore};
+      }
+      if (!leadStream) {
+        let done;
+        const opened = new Promise(resolve => {
+          done = resolve;
+        });
+        leadStream = withDeadline(opened, LEAD_STREAM_MS, noVideo)
+          .catch(ignore)
+          .then(() => {
+            leadStream = null;
+          });
+        return {connection, done};
+      }
+      await unlessAborted(leadStream, signal);
+    }
+  };
+
+  /**
+   * Resolves when the source ends or `onFrame` calls `feed.finish()`, and
+   * rejects when it fails or falls silent; either way its slot is free by then.
+   * `onFrame(frame, feed)`: `feed` has `audio`, `pause()`, `resume()` and `finish(error?)`.
+   */
+  const read = async ({open, onOpen, onFrame, silenceMs, signal}) => {
+    const {connection, done} = await waitForTurn(signal);
+    const controller = new AbortController();
+    const earlyFrames = [];
+    let source = null;
+    let isPaused = false;
+    let hasVideo = false;
+    let isOver = false;
+    let heardAt = Date.now();
+    let finish;
+    const over = new Promise(resolve => {
+      finish = error => {
+        isOver = true;
+        resolve(error);
+      };
+    });
+
+    const feed = {
+      audio: null,
+      finish,
+      pause: () => {
+        if (!isPaused && !isOver) {
+          isPaused = true;
+          source.pause();
+        }
+      },
+      resume: () => {
+        if (isPaused && !isOver) {
+          isPaused = false;
+          heardAt = Date.now();
+          source.resume();
+        }
+      },
+    };
+    const deliver = frame => {
+      if (isOver) {
+        return;
+      }
+      if (frame.kind === 'video') {
+        flowingCount += hasVideo ? 0 : 1;
+        hasVideo = true;
+        heardAt = Date.now();
+      }
+      onFrame(frame, feed);
+    };
+    const sink = {
+      frame: frame => (source ? deliver(frame) : earlyFrames.push(frame)),
+      end: error => opening.then(() => finish(error), ignore),
+    };
+
+    const stopListening = onAbort(signal, () => finish(cancelled()));
+    const watchdog = setInterval(() => {
+      const limit = hasVideo ? (silenceMs?.() ?? SILENCE_MS) : FIRST_FRAME_MS;
+      if (!isPaused && Date.now() - heardAt > limit) {
+        finish(noVideo());
+      }
+    }, WATCH_INTERVAL_MS);
+    const opening = Promise.resolve()
+      .then(() => open(connection.driver, sink, controller.signal))
+      .then(opened => {
+        source = opened;
+        provenOn = connection;
+        feed.audio = opened.audio;
+        earlyFrames.splice(0).forEach(deliver);
+        if (!isOver) {
+          onOpen?.(connection.driver, hasVideo);
+        }
+      })
+      .catch(error => {
+        session.refuse(error);
+        finish(error);
+      })
+      .finally(done);
+
+    const error = await over;
+    clearInterval(watchdog);
+    stopListening();
+    flowingCount -= hasVideo ? 1 : 0;
+    if (!source) {
+      controller.abort();
+    }
+    const closing = opening.then(() => source?.close()).catch(ignore);
+    closings.add(closing);
+    closing.then(() => closings.delete(closing));
+    if (error && !signal.aborted) {
+      provenOn = null;
+      session.refuse(error);
+      if (CONNECTION_LOST.includes(error.code) && flowingCount === 0) {
+        session.dropIfCurrent(connection);
+      }
+    }
+    if (error) {
+      throw error;
+    }
+    await closing;
+  };
+
+  /** Resolves once every source that is over has given its slot back. */
+  const released = async () => {
+    // Sources that were aborted in this same turn have yet to start closing.
+    await new Promise(resolve => setTimeout(resolve));
+    await Promise.all(closings);
+  };
+
+  return {read, released};
+};
