@@ -24,6 +24,10 @@ export const FAILURE_CODES = [
   'linkOffline',
   'keystoreLocked',
   'saveFailed',
+  'listUnreadable',
+  'listDamaged',
+  'listTooNew',
+  'listFull',
   'cancelled',
 ];
 
