@@ -1,0 +1,36 @@
+// The root: providers, an error boundary and the navigator.
+import {useState} from 'react';
+import {useColorScheme} from 'react-native';
+import {SystemBars} from 'react-native-edge-to-edge';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {PaperProvider} from 'react-native-paper';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider as StoreProvider} from 'react-redux';
+import {darkTheme, lightTheme} from './assets/styles/themes';
+import {ErrorBoundary} from './src/components/ErrorBoundary';
+import {ToastHost} from './src/components/ToastHost';
+import {usePhoneLanguage} from './src/locales';
+import {Routes} from './src/routes';
+import {createAppStore} from './src/store';
+
+export const App = () => {
+  const [store] = useState(createAppStore);
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  usePhoneLanguage();
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StoreProvider store={store}>
+          <PaperProvider theme={theme}>
+            <SystemBars style={theme.dark ? 'light' : 'dark'} />
+            <ErrorBoundary>
+              <Routes />
+            </ErrorBoundary>
+            <ToastHost />
+          </PaperProvider>
+        </StoreProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};

@@ -1,0 +1,9 @@
+import addressBook from './addressBook.json';
+import common from './common.json';
+import devices from './devices.json';
+import failures from './failures.json';
+import info from './info.json';
+import p2p from './p2p.json';
+import video from './video.json';
+
+export const ja = {addressBook, common, devices, failures, info, p2p, video};

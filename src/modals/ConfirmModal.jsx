@@ -1,0 +1,81 @@
+// A centred card that asks one question, with two equal buttons.
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Text, useTheme} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {CARD_RADIUS, GUTTER} from '../../assets/styles/themes';
+import {PillButton} from '../components/PillButton';
+import {ModalFrame} from './ModalFrame';
+
+/** `children`, such as a field, go between the message and the buttons. */
+export const ConfirmModal = ({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger = false,
+  busy = false,
+  confirmDisabled = false,
+  onConfirm,
+  onCancel,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {top} = useSafeAreaInsets();
+
+  return (
+    <ModalFrame
+      visible={visible}
+      onClose={onCancel}
+      animationIn="fadeIn"
+      animationOut="fadeOut"
+      style={styles.frame}>
+      <View
+        style={[
+          styles.card,
+          {backgroundColor: colors.sheet, marginVertical: top + GUTTER},
+        ]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}>
+          <Text variant="titleMedium" role="heading">
+            {title}
+          </Text>
+          {Boolean(message) && <Text variant="bodyLarge">{message}</Text>}
+          {children}
+        </ScrollView>
+        <View style={styles.buttons}>
+          <PillButton
+            mode="outlined"
+            label={cancelLabel ?? t('common.cancel')}
+            style={styles.button}
+            onPress={onCancel}
+          />
+          <PillButton
+            label={confirmLabel}
+            danger={danger}
+            busy={busy}
+            disabled={confirmDisabled}
+            style={styles.button}
+            onPress={onConfirm}
+          />
+        </View>
+      </View>
+    </ModalFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {justifyContent: 'center', paddingHorizontal: GUTTER},
+  card: {
+    width: '100%',
+    maxWidth: 420,
+    flexShrink: 1,
+    borderRadius: CARD_RADIUS,
+  },
+  content: {padding: 20, paddingBottom: 4, gap: 12},
+  buttons: {flexDirection: 'row', gap: 12, padding: GUTTER},
+  button: {flex: 1, paddingHorizontal: 8},
+});

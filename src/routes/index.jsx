@@ -1,0 +1,33 @@
+// One native stack over the tabs.
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useTranslation} from 'react-i18next';
+import {useTheme} from 'react-native-paper';
+import {darkLayout, darkOptions} from './darkScreens';
+import {Tabs} from './Tabs';
+
+const Stack = createNativeStackNavigator();
+
+export const Routes = () => {
+  const {t} = useTranslation();
+  const theme = useTheme();
+
+  return (
+    <NavigationContainer
+      theme={theme.navigation}
+      documentTitle={{enabled: false}}>
+      <Stack.Navigator
+        screenOptions={{
+          headerBackButtonDisplayMode: 'minimal',
+          headerBackTitle: t('common.back'),
+        }}>
+        <Stack.Screen
+          name="Tabs"
+          component={Tabs}
+          options={{headerShown: false}}
+        />
+        <Stack.Group screenLayout={darkLayout} screenOptions={darkOptions} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,12 @@
+// The Redux store. It never holds a password or a token.
+import {configureStore} from '@reduxjs/toolkit';
+
+export const createAppStore = preloadedState =>
+  configureStore({
+    reducer: {},
+    preloadedState,
+    // These development checks walk the whole state, up to 2,000 devices, at
+    // every action.
+    middleware: defaults =>
+      defaults({immutableCheck: false, serializableCheck: false}),
+  });
