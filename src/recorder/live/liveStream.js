@@ -30,7 +30,9 @@ export const startLiveStream = ({
   };
 
   const startStills = cause => {
-    if (!stills) {
+    if (!media.openStill) {
+      tile.showFailure(cause);
+    } else if (!stills) {
       stills = new AbortController();
       showStills({session, media, tile, cause, signal: stills.signal});
     }

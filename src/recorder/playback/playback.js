@@ -11,7 +11,7 @@ const LAST_FRAME_MS = 200;
 const defined = values => values.filter(value => value !== undefined);
 
 export const startPlayback = (services, options) => {
-  const {tiles, timeMs, reverse, speed, audio, exact, paused, emit} = options;
+  const {tiles, timeMs, reverse, speed, exact, paused, emit} = options;
   const sign = reverse ? -1 : 1;
   let isCued = false;
   let tickedAt = Date.now();
@@ -33,7 +33,7 @@ export const startPlayback = (services, options) => {
       ),
   };
   const tracks = tiles.map(tile =>
-    createTrack(services, {tile, clock, tileCount: tiles.length, audio}),
+    createTrack(services, {...options, tile, clock, tileCount: tiles.length}),
   );
 
   const stop = () => {

@@ -22,10 +22,13 @@ const REJOIN_LEAD_MS = 1500;
 const noRecording = () =>
   new RecorderError('noRecording', 'Nothing was recorded at this time');
 
-export const createTrack = (services, {tile, clock, tileCount, audio}) => {
+export const createTrack = (
+  services,
+  {tile, clock, tileCount, audio, stream: wanted},
+) => {
   const {sign, speed} = clock;
   const reverse = sign < 0;
-  let stream = tileCount > 1 ? 'sub' : 'main';
+  let stream = wanted ?? (tileCount > 1 ? 'sub' : 'main');
   let keyFramesOnly = reverse || speed > FASTEST_FULL_SPEED;
   let status = 'reading';
   let running = null;

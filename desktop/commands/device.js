@@ -1,0 +1,89 @@
+// The DEVICE options that commands share, and the connection that they name.
+import {splitAddress} from '../../src/devices/address.js';
+import {describeErrors, readConnection} from '../../src/devices/rules.js';
+import {RecorderError} from '../../src/net/RecorderError.js';
+import {FAMILIES} from '../../src/recorder/families/index.js';
+import {createNodeEngine} from '../nodeEngine.js';
+
+export const withDeviceOptions = command =>
+  command
+    .requiredOption('--type <type>', Object.keys(FAMILIES).join(', '))
+    .requiredOption(
+      '--user <id>',
+      'user ID; the password comes from DVR_PASSWORD or a prompt',
+    )
+    .option(
+      '--host <host>',
+      "the recorder's address; with --serial, the rendezvous",
+    )
+    .option('--port <port>', "its web port; the family's own if left out")
+    .option('--stream-port <port>', 'the forwarded RTSP port')
+    .option('--tls', 'connect over TLS')
+    .option(
+      '--allow-basic',
+      'agree to send the password readable on the network',
+    )
+    .option('--main-path <path>', 'RTSP path of the main stream')
+    .option('--sub-path <path>', 'RTSP path of the sub stream')
+    .option('--serial <serial>', 'connect peer-to-peer, by serial number')
+    .option('--no-lan', 'with --serial, do not look on the local network');
+
+export const readDevice = options => {
+  const type = options.type.trim().toLowerCase();
+  const pasted = splitAddress(options.host ?? '') ?? {host: options.host};
+  if (pasted.password !== undefined) {
+    throw new RecorderError(
+      'badInput',
+      'Leave the password out of --host: set DVR_PASSWORD',
+    );
+  }
+  const port = options.port ?? pasted.port;
+  const usesDefaults = port === undefined && !options.serial;
+  const {value, errors} = readConnection({
+    ...options,
+    type,
+    connectionMethod: options.serial ? 'p2p' : 'ipPort',
+    host: pasted.host,
+    port: usesDefaults ? FAMILIES[type]?.defaultPort : port,
+    tls:
+      options.tls ||
+      ['https', 'rtsps'].includes(pasted.scheme) ||
+      Boolean(usesDefaults && FAMILIES[type]?.defaultTls),
+    mainPath: options.mainPath ?? pasted.path,
+    serialNumber: options.serial,
+    userId: options.user,
+  });
+  if (errors) {
+    throw new RecorderError('badInput', describeErrors(errors));
+  }
+  return {
+    ...value,
+    channelCount: options.channel ?? 1,
+    trust: options.allowBasic ? {allowBasic: true} : {},
+  };
+};
+
+export const readPassword = async (message = 'Password:') => {
+  if (process.env.DVR_PASSWORD !== undefined) {
+    return process.env.DVR_PASSWORD;
+  }
+  if (!process.stdin.isTTY) {
+    throw new RecorderError('passwordNeeded', 'Set DVR_PASSWORD');
+  }
+  const {default: prompt} = await import('@inquirer/password');
+  return prompt({message}, {output: process.stderr});
+};
+
+/** Connects, gives `use` the client and the recorder's facts, and logs out whatever happens. */
+export const withRecorder = async (options, use, engineOptions) => {
+  const device = readDevice(options);
+  const password = await readPassword();
+  const client = createNodeEngine(engineOptions).createClient(device);
+  // An interrupted command still gives the recorder its slots back.
+  process.once('SIGINT', () => client.close().then(() => process.exit(130)));
+  try {
+    return await use(client, await client.connect({password}));
+  } finally {
+    await client.close();
+  }
+};

@@ -1,0 +1,63 @@
+// Readers for option values, each with the message for a wrong one.
+import {InvalidArgumentError} from 'commander';
+import {parseCount, parsePort} from '../../src/devices/address.js';
+import {
+  fixedZone,
+  formatWall,
+  fromWall,
+  parseWall,
+} from '../../src/recorder/zone.js';
+
+const UTC = fixedZone(0);
+
+const reader = (parse, expected) => text => {
+  const value = parse(text);
+  if (value === null) {
+    throw new InvalidArgumentError(`Expected ${expected}.`);
+  }
+  return value;
+};
+
+export const countUpTo = max =>
+  reader(text => parseCount(text, max), `a whole number from 1 to ${max}`);
+
+export const listenPort = reader(
+  text => (text === '0' ? 0 : parsePort(text)),
+  'a port from 1 to 65535, or 0 for any free one',
+);
+
+/** `2026-03-01T00:30:00` if the text names a real time, with nothing after it. */
+const realTime = text => {
+  const wall = /^[\d/.:T -]+$/.test(text) && parseWall(text);
+  if (!wall) {
+    return null;
+  }
+  const spelt = formatWall(UTC, fromWall(UTC, wall));
+  return JSON.stringify(parseWall(spelt)) === JSON.stringify(wall)
+    ? spelt
+    : null;
+};
+
+const typed = text => text.normalize('NFKC').trim();
+const datePart = (text, length) =>
+  /^\d{4}(\D\d\d?){2}$/.test(text)
+    ? (realTime(text)?.slice(0, length) ?? null)
+    : null;
+
+export const month = reader(
+  text => datePart(`${typed(text)}-01`, 7),
+  'a month such as 2026-03',
+);
+
+export const date = reader(
+  text => datePart(typed(text), 10),
+  'a date such as 2026-03-01',
+);
+
+export const wallTime = reader(
+  text =>
+    /^\d{4}(\D\d\d?){2}[T ]\d\d?(:\d\d){1,2}$/.test(typed(text))
+      ? realTime(typed(text))
+      : null,
+  "the recorder's wall clock with no zone, such as 2026-03-01T00:30:00",
+);
