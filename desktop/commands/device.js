@@ -74,15 +74,15 @@ export const readPassword = async (message = 'Password:') => {
   return prompt({message}, {output: process.stderr});
 };
 
-/** Connects, gives `use` the client and the recorder's facts, and logs out whatever happens. */
-export const withRecorder = async (options, use, engineOptions) => {
+/** Connects, gives `work` the client and the recorder's facts, and logs out whatever happens. */
+export const withRecorder = async (options, work, engineOptions) => {
   const device = readDevice(options);
   const password = await readPassword();
   const client = createNodeEngine(engineOptions).createClient(device);
   // An interrupted command still gives the recorder its slots back.
   process.once('SIGINT', () => client.close().then(() => process.exit(130)));
   try {
-    return await use(client, await client.connect({password}));
+    return await work(client, await client.connect({password}));
   } finally {
     await client.close();
   }

@@ -34,7 +34,7 @@ const record = async (client, info, file, options) => {
       fromWall(info.zone, parseWall(from)),
       reverse ? 'reverse' : 'forward',
       Number(speed),
-      {channels: [channel], stream, audio: true},
+      {channels: [channel], stream, audio: channel},
     );
   } else {
     await client.liveStream(channel, stream, {audio: true});

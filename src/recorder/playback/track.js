@@ -79,7 +79,7 @@ export const createTrack = (
       speed,
       reverse,
       keyFramesOnly,
-      audio: audio && speed === 1 && !reverse,
+      audio: audio === tile.channel && speed === 1 && !reverse,
     };
     const fromMs = Math.round(sign * position);
     readFootage(services, {request, fromMs, buffer, signal}).then(
