@@ -36,3 +36,13 @@ export const withDeadline = (promise, ms, makeError) =>
 
 /** For a promise whose failure changes nothing: `promise.catch(ignore)`. */
 export const ignore = () => {};
+
+export const throwIfAborted = signal => {
+  if (signal?.aborted) {
+    throw cancelled();
+  }
+};
+
+/** Resolves once `promise` has settled either way, or after `ms` at the latest. */
+export const settledWithin = (promise, ms) =>
+  withDeadline(promise, ms, cancelled).then(ignore, ignore);

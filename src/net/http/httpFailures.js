@@ -1,0 +1,59 @@
+// Names what an unwanted HTTP reply means.
+import {RecorderError} from '../RecorderError.js';
+import {isSuccess} from './replies.js';
+
+const CODES = {
+  400: 'unsupported',
+  401: 'authFailed',
+  403: 'forbidden',
+  404: 'unsupported',
+  405: 'unsupported',
+  429: 'busy',
+  490: 'lockedOut',
+  501: 'unsupported',
+  503: 'busy',
+};
+
+const WRONG_TYPE_MESSAGES = {
+  httpsOnly: 'This port redirects to HTTPS: switch TLS on and use that port',
+  webPage:
+    "This port serves a web page, such as a router's login, and not this type of recorder",
+  otherFamily: 'The device on this port is not this type of recorder',
+};
+
+const wrongTypeReason = ({status, headers, text}) => {
+  if (status >= 300 && status < 400) {
+    return /^https:/i.test(headers.location) ? 'httpsOnly' : 'webPage';
+  }
+  const isPage = /<(!doctype html|html|head|body)\b/i.test(text.slice(0, 1024));
+  return status === 200 && isPage ? 'webPage' : 'otherFamily';
+};
+
+/** For a reply to a family's first request that is not in that family's language. */
+export const wrongType = reply => {
+  const reason = wrongTypeReason(reply);
+  return new RecorderError('wrongType', WRONG_TYPE_MESSAGES[reason], {reason});
+};
+
+export const httpFailure = ({status}) =>
+  new RecorderError(
+    CODES[status] ?? 'badReply',
+    `The recorder answered HTTP ${status}`,
+    {status},
+  );
+
+export const expectSuccess = reply => {
+  if (!isSuccess(reply)) {
+    throw httpFailure(reply);
+  }
+  return reply;
+};
+
+/** Recorders send their errors under 200 and `image/jpeg` too. */
+export const expectJpeg = reply => {
+  const {body} = expectSuccess(reply);
+  if (body[0] !== 0xff || body[1] !== 0xd8) {
+    throw new RecorderError('noSignal', 'The recorder sent no picture');
+  }
+  return body;
+};

@@ -1,0 +1,5 @@
+// What a recorder may make the app hold or wait for.
+
+export const MAX_REPLY_BYTES = 8 * 1024 * 1024;
+export const MAX_FRAME_BYTES = 8 * 1024 * 1024;
+export const REPLY_TIMEOUT_MS = 10000;

@@ -1,0 +1,107 @@
+// One RTSP socket: numbers requests, matches replies, and passes packets on.
+import {REPLY_TIMEOUT_MS} from '../limits.js';
+import {
+  connectionLost,
+  encodePath,
+  formatMessage,
+  noAnswer,
+  otherProtocol,
+} from '../messages.js';
+import {createRtspReader} from './rtspReader.js';
+
+export class RtspConnection {
+  /** `listener` is `{packet(channel, bytes), lost(error)}`. */
+  constructor({socket, origin, authenticate}, listener) {
+    Object.assign(this, {socket, origin, authenticate, listener});
+    this.waiting = new Map();
+    this.sequence = 0;
+    this.heard = false;
+    this.gaveUpWaiting = false;
+    this.unreadable = false;
+    this.failure = null;
+    this.push = createRtspReader({
+      onMessage: message => this.receive(message),
+      onPacket: listener.packet,
+    });
+    socket.on('data', bytes => this.read(bytes));
+    socket.on('close', () =>
+      this.destroy(this.heard ? connectionLost() : otherProtocol('RTSP')),
+    );
+  }
+
+  request(method, path, headers) {
+    const uri = this.origin + encodePath(path);
+    return this.authenticate({method, uri}, authorization =>
+      this.send(`${method} ${uri} RTSP/1.0`, {
+        ...headers,
+        Authorization: authorization,
+      }),
+    );
+  }
+
+  send(requestLine, headers) {
+    return new Promise((resolve, reject) => {
+      if (this.failure) {
+        throw this.failure;
+      }
+      const sequence = ++this.sequence;
+      const bytes = formatMessage(requestLine, {CSeq: sequence, ...headers});
+      const settle = outcome => value => {
+        clearTimeout(timer);
+        this.waiting.delete(sequence);
+        outcome(value);
+      };
+      const timer = setTimeout(() => {
+        this.gaveUpWaiting = true;
+        settle(reject)(noAnswer());
+      }, REPLY_TIMEOUT_MS);
+      this.waiting.set(sequence, {
+        resolve: settle(resolve),
+        reject: settle(reject),
+      });
+      this.socket.write(bytes);
+    });
+  }
+
+  read(bytes) {
+    if (this.unreadable) {
+      return;
+    }
+    try {
+      this.push(bytes);
+    } catch (error) {
+      // The socket stays open, so that TEARDOWN can still be written.
+      this.unreadable = true;
+      this.fail(error);
+    }
+  }
+
+  receive(message) {
+    const sequence = parseInt(message.headers.cseq, 10);
+    this.heard = true;
+    if (message.method) {
+      const isPing = /^(OPTIONS|[GS]ET_PARAMETER)$/.test(message.method);
+      const status = isPing ? '200 OK' : '501 Not Implemented';
+      this.socket.write(
+        formatMessage(`RTSP/1.0 ${status}`, {CSeq: sequence || 0}),
+      );
+      return;
+    }
+    // A wrong CSeq is forgiven, unless this could be a reply that came too late.
+    const [oldest] = this.gaveUpWaiting ? [] : this.waiting.values();
+    (this.waiting.get(sequence) ?? oldest)?.resolve(message);
+  }
+
+  fail(error) {
+    this.waiting.forEach(({reject}) => reject(error));
+    this.listener.lost(error);
+  }
+
+  destroy(error) {
+    if (!this.failure) {
+      this.failure = error;
+      this.socket.destroy();
+      this.fail(error);
+    }
+  }
+}

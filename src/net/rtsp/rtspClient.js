@@ -1,0 +1,93 @@
+// RTSP to one recorder: a connection for each stream, and one login guard for all.
+import {unlessAborted, cancelled, onAbort} from '../waiting.js';
+import {createAuthenticator} from '../login/authenticator.js';
+import {createLoginGuard} from '../login/loginGuard.js';
+import {RtspSession} from './RtspSession.js';
+
+const DEFAULT_PORT = 554;
+
+/** `20260301T003000Z`, as `Range: clock=` and replay addresses write UTC. */
+export const formatClock = ms =>
+  new Date(ms).toISOString().replace(/[-:]|\.000/g, '');
+
+/** `service` is 'control' where the saved port is itself the RTSP port. */
+export const createRtspClient = (context, {service = 'stream'} = {}) => {
+  const {device, authority, hostName} = context;
+  const guard = createLoginGuard();
+  const sessions = new Set();
+  let closed = false;
+
+  const originFor = reportedPort =>
+    service === 'control'
+      ? `${device.tls ? 'rtsps' : 'rtsp'}://${authority}`
+      : `rtsp://${hostName}:${device.streamPort ?? reportedPort ?? DEFAULT_PORT}`;
+
+  const connect = async (options, sink) => {
+    const {reportedPort, signal} = options;
+    guard.throwIfRefused();
+    const socket = await context.dial(service, {reportedPort, signal});
+    if (closed || signal?.aborted) {
+      socket.destroy();
+      throw cancelled();
+    }
+    // An RTSP nonce belongs to its connection; on another it counts as a refusal.
+    const authenticate = createAuthenticator(context, guard);
+    const link = {socket, authenticate, origin: originFor(reportedPort)};
+    const session = new RtspSession(link, options, sink);
+    const stopWatching = onAbort(signal, () => session.close());
+    sessions.add(session);
+    socket.on('close', () => {
+      stopWatching();
+      sessions.delete(session);
+    });
+    return session;
+  };
+
+  /** Asks what a path holds, without starting it: `{video, audio, headers}`. */
+  const describe = async options => {
+    const session = await connect(options);
+    try {
+      const description = await unlessAborted(
+        session.describe(),
+        options.signal,
+      );
+      return {...description, headers: session.replies.describe.headers};
+    } finally {
+      await session.close();
+    }
+  };
+
+  /**
+   * options: `{path, reportedPort, audio, signal, setupHeaders, playHeaders, replay}`.
+   * `playHeaders` may be a function of the replies so far. With `replay`, which is
+   * `{fromMs, rtpScale}`, frames carry `recordedAt`.
+   */
+  const openSource = async (options, sink) => {
+    const session = await connect(options, sink);
+    const {socket} = session.connection;
+    try {
+      return {
+        audio: await unlessAborted(session.play(), options.signal),
+        replies: session.replies,
+        pause: () => session.closing || socket.pause(),
+        resume: () => socket.resume(),
+        close: () => session.close(),
+      };
+    } catch (error) {
+      await session.close();
+      throw error;
+    }
+  };
+
+  const close = async () => {
+    closed = true;
+    await Promise.all(
+      [...sessions].map(async session => {
+        await session.close();
+        session.connection.destroy(cancelled());
+      }),
+    );
+  };
+
+  return {describe, openSource, close};
+};
