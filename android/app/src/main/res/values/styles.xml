@@ -1,0 +1,7 @@
+<resources>
+    <style name="AppTheme" parent="Theme.EdgeToEdge">
+        <item name="colorAccent">@color/accent</item>
+        <item name="android:windowBackground">@color/background</item>
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    </style>
+</resources>
