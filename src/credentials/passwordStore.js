@@ -58,6 +58,11 @@ export const createPasswordStore = keystore => {
     return ref;
   };
 
+  const copy = async (profile, from, to) => {
+    const password = await readBound('password', from);
+    return password === null ? null : save(profile, to, password);
+  };
+
   const sweep = (profile, refsInUse) => {
     const inUse = new Set([
       entryName('token', profile),
@@ -77,8 +82,8 @@ export const createPasswordStore = keystore => {
     forScreens: {
       /** Binds `password` to the device's target, and gives its `passwordRef`. */
       save,
-      /** Saves the password of `from` for `to` as well. Ask the user first. */
-      copy: async (profile, from, to) => save(profile, to, await read(from)),
+      /** Saves the password of `from`, if it has one, for `to`. Ask the user first. */
+      copy,
       /** Removes the profile's entries that no device uses. */
       sweep,
       saveToken: (profile, server, token) =>

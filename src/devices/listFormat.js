@@ -4,6 +4,7 @@
 // last good copy. A slot is split over several values, since Android cannot
 // read one of more than 2 MB, and is written with its header in one transaction.
 import {RecorderError} from '../net/RecorderError.js';
+import {ignore} from '../net/waiting.js';
 import {GENERAL_GROUP_ID} from './listEdits.js';
 import {MAX_DEVICES} from './rules.js';
 
@@ -123,4 +124,4 @@ export const readStatuses = async storage => {
 export const writeStatuses = (storage, statuses) =>
   storage
     .setItem(STATUSES_KEY, JSON.stringify({version: FORMAT_VERSION, statuses}))
-    .catch(() => {});
+    .catch(ignore);

@@ -4,6 +4,7 @@
 import {bytesToHex, randomBytes} from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
 import {sameTarget} from '../credentials/target.js';
+import {ignore} from '../net/waiting.js';
 import {createEmptyList} from './listEdits.js';
 import {
   readHeader,
@@ -66,7 +67,7 @@ export const createSavedList = ({storage, passwords}) => {
   // Not awaited, since a slow keystore takes seconds an entry; what a failed
   // sweep leaves is found by the next.
   const sweep = () => {
-    passwords.sweep(saved.profile, passwordRefs(saved.list)).catch(() => {});
+    passwords.sweep(saved.profile, passwordRefs(saved.list)).catch(ignore);
   };
 
   const write = async (profile, revision, list) => {

@@ -12,6 +12,7 @@ import {
 } from '../devices/listEdits';
 import {CONNECTION_FIELDS} from '../devices/rules';
 import {createSavedList} from '../devices/savedList';
+import {ignore} from '../net/waiting';
 import {storage} from '../platform/storage';
 import {engine} from './engine';
 
@@ -48,6 +49,8 @@ const {loadStarted, loadFailed, listSaved} = slice.actions;
 
 export const selectList = state => state.devices.list;
 export const selectDevice = (state, id) => findDevice(selectList(state), id);
+export const selectStatus = (state, id) =>
+  state.devices.statuses[id] ?? 'unknown';
 
 // A demo's ports and passwords are new at each run; where the user put it stays.
 const putDemoDevice = (list, demo) => {
@@ -139,20 +142,29 @@ export const recordPassword = (device, password, onRef) =>
     return updateDevice(list, device.id, {passwordRef});
   });
 
-export const recordStatus = (device, status) => async (dispatch, getState) => {
-  if (isStillListed(selectList(getState()), device)) {
+const NEVER_DIALLED = ['passwordNeeded', 'keystoreLocked', 'cancelled'];
+const NOT_REACHED = [
+  'unreachable',
+  'wrongType',
+  'notFoundLocally',
+  'rendezvousUnreachable',
+  'linkOffline',
+];
+
+/** Sets the status dot after a connect. A refused login is still an answer. */
+export const recordStatus = (device, failure) => async (dispatch, getState) => {
+  const code = failure?.code;
+  if (
+    !NEVER_DIALLED.includes(code) &&
+    isStillListed(selectList(getState()), device)
+  ) {
+    const status = NOT_REACHED.includes(code) ? 'unreachable' : 'reachable';
     dispatch(listSaved(await savedList.setStatus(device.id, status)));
   }
 };
 
-/** Runs `connect(device)` while `to` has the password of `from`, for a test. */
-export const withBorrowedPassword =
-  (from, to, connect) => async (dispatch, getState) => {
-    const {profile} = getState().devices;
-    const passwordRef = await engine.passwords.copy(profile, from, to);
-    try {
-      return await connect({...to, passwordRef});
-    } finally {
-      savedList.sweep().catch(() => {});
-    }
-  };
+/** A reference to the password of `from` for a test of `to`, until the next sweep. */
+export const borrowPassword = (from, to) => (dispatch, getState) =>
+  engine.passwords.copy(getState().devices.profile, from, to);
+
+export const sweepPasswords = () => () => savedList.sweep().catch(ignore);

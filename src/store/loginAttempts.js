@@ -1,8 +1,9 @@
 // The user's tries at logging in with one client, and the questions between
 // them. A typed password waits here, outside React and Redux, until the
-// recorder accepts or refuses it.
+// recorder accepts it.
 import {toFailure} from '../net/RecorderError';
 
+const REFUSALS = ['authFailed', 'badInput'];
 const CONSENTS = ['consentNeeded', 'identityChanged', 'confirmNeeded'];
 
 export const IDLE = {
@@ -17,39 +18,50 @@ export const IDLE = {
  * password?}` or `{failure}` after each try. A prompt is `{device, failure,
  * asksPassword, answer(password?), cancel()}`.
  */
-export const createLoginAttempts = ({client, device, onChange, onOutcome}) => {
+export const createLoginAttempts = ({
+  client,
+  device,
+  onChange,
+  onOutcome,
+  onCancel = () => onChange({prompt: null}),
+}) => {
   let typedPassword;
+  let wasPrompted = false;
+  // Set while the client holds a password from the prompt that was refused.
+  let refusedPrompt = null;
   let latestTry = 0;
 
   const promptFor = (failure, asksPassword) => ({
     device,
     failure,
     asksPassword,
-    answer: password =>
-      asksPassword
-        ? connect({password, prompted: true})
-        : connect({accept: failure.code}),
-    cancel: () => onChange({prompt: null}),
+    answer: password => {
+      wasPrompted ||= asksPassword;
+      return connect(asksPassword ? {password} : {accept: failure.code});
+    },
+    cancel: onCancel,
   });
 
-  const fail = (failure, prompted) => {
-    const refused = ['authFailed', 'badInput'].includes(failure.code);
-    if (refused) {
-      typedPassword = undefined;
-    }
-    const asksPassword =
-      failure.code === 'passwordNeeded' || Boolean(refused && prompted);
-    const asks = asksPassword || CONSENTS.includes(failure.code);
-    onChange({
-      connecting: false,
-      failure,
-      prompt: asks ? promptFor(failure, asksPassword) : null,
-    });
+  const fail = failure => {
+    const asksAgain = wasPrompted && REFUSALS.includes(failure.code);
+    const asksPassword = asksAgain || failure.code === 'passwordNeeded';
+    const prompt =
+      asksPassword || CONSENTS.includes(failure.code)
+        ? promptFor(failure, asksPassword)
+        : null;
+    refusedPrompt = asksAgain ? prompt : null;
+    onChange({connecting: false, failure, prompt});
     onOutcome({failure});
   };
 
-  const connect = async ({password, accept, prompted} = {}) => {
+  const connect = async ({password, accept} = {}) => {
+    if (refusedPrompt && password === undefined) {
+      // Sending it again would only count towards a lock-out.
+      onChange({prompt: refusedPrompt});
+      return;
+    }
     const thisTry = ++latestTry;
+    refusedPrompt = null;
     typedPassword = password ?? typedPassword;
     onChange({connecting: true, failure: null, prompt: null});
     const outcome = await client
@@ -62,9 +74,10 @@ export const createLoginAttempts = ({client, device, onChange, onOutcome}) => {
       return;
     }
     if (outcome.failure) {
-      fail(outcome.failure, prompted);
+      fail(outcome.failure);
     } else {
       typedPassword = undefined;
+      wasPrompted = false;
       onChange({connecting: false, info: outcome.info});
       onOutcome(outcome);
     }

@@ -14,23 +14,6 @@ import {
 import {engine} from './engine';
 import {createLoginAttempts, IDLE} from './loginAttempts';
 
-const NOT_REACHED = [
-  'unreachable',
-  'wrongType',
-  'notFoundLocally',
-  'rendezvousUnreachable',
-  'linkOffline',
-];
-const NEVER_DIALLED = ['passwordNeeded', 'keystoreLocked', 'cancelled'];
-
-/** The status dot that a connect earns; a refusal is still an answer. */
-export const statusAfter = failure => {
-  if (NEVER_DIALLED.includes(failure?.code)) {
-    return null;
-  }
-  return NOT_REACHED.includes(failure?.code) ? 'unreachable' : 'reachable';
-};
-
 // Changes only with what a client is made from: not with a rename or new facts.
 const settingsKey = (device, passwordRef) =>
   JSON.stringify([
@@ -85,9 +68,7 @@ export const useRecorder = deviceId => {
       if (info) {
         save(recordFacts(target, info));
       }
-      if (statusAfter(failure)) {
-        save(recordStatus(target, statusAfter(failure)));
-      }
+      save(recordStatus(target, failure));
     };
     const attempts = createLoginAttempts({
       client,

@@ -1,0 +1,104 @@
+// Groups and devices as one virtualised list, reordered by dragging.
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useMemo, useState} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import {CONTENT_WIDTH, GUTTER} from '../../../assets/styles/themes';
+import {reorderDevice} from '../../devices/listEdits';
+import {listRows, positionInGroup} from '../../devices/listRows';
+import {DeviceRow} from './DeviceRow';
+import {GroupRow} from './GroupRow';
+import {useListEdit} from './useListEdit';
+
+const DRAG_START_DISTANCE = 10;
+const rowKey = row => row.key;
+
+/** `onAsk({kind, group | device})` opens a dialog; `footer` follows the rows. */
+export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
+  const navigation = useNavigation();
+  const edit = useListEdit();
+  const [collapsed, setCollapsed] = useState({});
+  const [selectedId, setSelectedId] = useState(null);
+  // The order as dropped, shown until the save has settled it.
+  const [droppedRows, setDroppedRows] = useState(null);
+  const rows = useMemo(
+    () => listRows(list, {query, collapsed}),
+    [list, query, collapsed],
+  );
+
+  const actions = useMemo(
+    () => ({
+      ask: onAsk,
+      toggleGroup: id => setCollapsed(now => ({...now, [id]: !now[id]})),
+      select: id => setSelectedId(now => (now === id ? null : id)),
+      open: (route, device) =>
+        navigation.navigate(route, {deviceId: device.id}),
+      reorder: (device, position) =>
+        edit(now => reorderDevice(now, device.id, position)),
+    }),
+    [onAsk, navigation, edit],
+  );
+
+  const renderItem = useCallback(
+    ({item: {device, group, count, open}, drag, isActive}) =>
+      device ? (
+        <DeviceRow
+          device={device}
+          selected={device.id === selectedId}
+          lifted={isActive}
+          drag={drag}
+          actions={actions}
+        />
+      ) : (
+        <GroupRow group={group} count={count} open={open} actions={actions} />
+      ),
+    [actions, selectedId],
+  );
+
+  const drop = async ({data, from, to}) => {
+    if (from !== to) {
+      const {device} = data[to];
+      setDroppedRows(data);
+      await actions.reorder(device, positionInGroup(data, device));
+      setDroppedRows(null);
+    }
+  };
+
+  const shared = {
+    renderItem,
+    keyExtractor: rowKey,
+    initialNumToRender: 10,
+    windowSize: 5,
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: styles.content,
+  };
+
+  // A filtered list hides the neighbours of a row, so it cannot be reordered.
+  return query ? (
+    <FlatList {...shared} data={rows} ListEmptyComponent={noMatch} />
+  ) : (
+    <DraggableFlatList
+      {...shared}
+      data={droppedRows ?? rows}
+      activationDistance={DRAG_START_DISTANCE}
+      containerStyle={styles.fill}
+      style={styles.fill}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      onDragEnd={drop}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: GUTTER,
+    paddingBottom: 8,
+  },
+  footer: {flexGrow: 1},
+});

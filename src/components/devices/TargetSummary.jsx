@@ -1,0 +1,58 @@
+// Where a password is about to go, for the user to check.
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Text, useTheme} from 'react-native-paper';
+import {formatAddress, formatHostPort} from '../../devices/address';
+import {typeLabel} from '../../locales/deviceText';
+
+/** `facts` are [label, value] pairs; those without a value are left out. */
+export const FactList = ({facts}) => {
+  const {colors} = useTheme();
+  return (
+    <View style={styles.list}>
+      {facts
+        .filter(([, value]) => value)
+        .map(([label, value]) => (
+          <View key={label} style={styles.fact}>
+            <Text
+              variant="bodyMedium"
+              style={[styles.label, {color: colors.secondaryText}]}>
+              {label}
+            </Text>
+            <Text variant="labelLarge" style={styles.value}>
+              {value}
+            </Text>
+          </View>
+        ))}
+    </View>
+  );
+};
+
+export const TargetSummary = ({device}) => {
+  const {t} = useTranslation();
+  const bySerial = device.connectionMethod === 'p2p';
+  return (
+    <FactList
+      facts={[
+        [t('devices.form.type'), typeLabel(device.type)],
+        [
+          bySerial ? t('devices.form.serialNumber') : t('devices.address'),
+          formatAddress(device) + (device.tls ? ' (TLS)' : ''),
+        ],
+        [
+          t('devices.form.rendezvous'),
+          bySerial && device.host && formatHostPort(device),
+        ],
+        [t('devices.form.streamPort'), device.streamPort],
+        [t('devices.form.userId'), device.userId],
+      ]}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  list: {gap: 4},
+  fact: {flexDirection: 'row', gap: 12},
+  label: {flex: 2},
+  value: {flex: 3},
+});

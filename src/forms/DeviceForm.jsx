@@ -1,0 +1,167 @@
+// The Device Form inside react-final-form: its fields, buttons and questions.
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet} from 'react-native';
+import {TargetSummary} from '../components/devices/TargetSummary';
+import {FormScreen} from '../components/FormScreen';
+import {PillButton} from '../components/PillButton';
+import {sameTarget} from '../credentials/target';
+import {formatAddress} from '../devices/address';
+import {ConfirmModal} from '../modals/ConfirmModal';
+import {ConnectionPromptModal} from '../modals/ConnectionPromptModal';
+import {TestResultModal} from '../modals/TestResultModal';
+import {useLastShown} from '../modals/useLastShown';
+import {changeValues, DeviceFields} from './DeviceFields';
+import {afterAddress, afterScan} from './deviceValues';
+import {useDeviceActions} from './useDeviceActions';
+
+const ReusePasswordModal = ({question, saved}) => {
+  const {t} = useTranslation();
+  const shown = useLastShown(question);
+  return (
+    shown && (
+      <ConfirmModal
+        visible={Boolean(question)}
+        title={t('devices.reuse.title')}
+        message={t('devices.reuse.message', {address: formatAddress(saved)})}
+        confirmLabel={t('devices.reuse.confirm')}
+        onConfirm={question?.agree}
+        onCancel={shown.refuse}>
+        <TargetSummary device={shown.device} />
+      </ConfirmModal>
+    )
+  );
+};
+
+const DiscardModal = ({hasChanges}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(hasChanges, ({data}) => setLeaving(data.action));
+  return (
+    <ConfirmModal
+      visible={Boolean(leaving)}
+      title={t('devices.discard.title')}
+      confirmLabel={t('devices.discard.confirm')}
+      danger
+      onConfirm={() => {
+        setLeaving(null);
+        navigation.dispatch(leaving);
+      }}
+      onCancel={() => setLeaving(null)}
+    />
+  );
+};
+
+/** `read(values)` gives `{fields, errors}`; `scanned` is the last QR code's content. */
+export const DeviceForm = ({
+  form,
+  values,
+  initialValues,
+  read,
+  saved,
+  groups,
+  scanned,
+}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [inputs] = useState({});
+  const [isSaved, setIsSaved] = useState(false);
+
+  const {run, question, test, saving} = useDeviceActions({
+    saved,
+    onSaved: () => setIsSaved(true),
+    onTested: ({device, info, password}) => {
+      const {fields} = read(form.getState().values);
+      if (fields && sameTarget(fields, device)) {
+        changeValues(form, {
+          channelCount: String(Math.max(info.channels.length, 1)),
+          // One that was typed at the prompt has yet to be saved.
+          ...(password !== undefined && {password, keepsPassword: false}),
+        });
+      }
+    },
+  });
+
+  useEffect(() => {
+    if (scanned) {
+      changeValues(form, afterScan(scanned));
+    }
+  }, [form, scanned]);
+
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  const submit = action => {
+    // The buttons do not take the focus, so a host may not have been split yet.
+    const host = values.connectionMethod === 'p2p' ? 'rendezvousHost' : 'host';
+    changeValues(form, afterAddress(host, values[host]));
+    form.submit();
+    const current = form.getState().values;
+    const {fields, errors} = read(current);
+    if (fields) {
+      Keyboard.dismiss();
+      run(action, fields, current);
+    } else {
+      inputs[Object.keys(current).find(name => errors[name])]?.focus();
+    }
+  };
+
+  const hasChanges = Object.keys(values).some(
+    name => values[name] !== initialValues[name],
+  );
+
+  return (
+    <FormScreen
+      footer={
+        <>
+          <PillButton
+            mode="outlined"
+            label={t('devices.test.button')}
+            busy={test.connecting}
+            disabled={saving}
+            style={styles.button}
+            onPress={() => submit('test')}
+          />
+          <PillButton
+            label={t('common.save')}
+            busy={saving}
+            style={styles.button}
+            onPress={() => submit('save')}
+          />
+        </>
+      }>
+      <PillButton
+        mode="outlined"
+        icon="qrcode-scan"
+        label={t('devices.scan.title')}
+        onPress={() => {
+          test.stop();
+          navigation.navigate('QrScanner');
+        }}
+      />
+      <DeviceFields
+        values={values}
+        errors={form.getState().errors}
+        groups={groups}
+        inputs={inputs}
+      />
+      <ReusePasswordModal question={question} saved={saved} />
+      <ConnectionPromptModal prompt={test.prompt} />
+      <TestResultModal
+        info={test.info}
+        failure={test.prompt ? null : test.failure}
+        onClose={test.stop}
+      />
+      <DiscardModal hasChanges={hasChanges && !isSaved} />
+    </FormScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {flex: 1},
+});

@@ -1,0 +1,162 @@
+// Between a device and the text in its form.
+import {parseCount, parseSerial, splitAddress} from '../devices/address.js';
+import {GENERAL_GROUP_ID, namesInGroup} from '../devices/listEdits.js';
+import {createNamer, nameKey, parseName} from '../devices/names.js';
+import {MAX_CHANNELS, readConnection} from '../devices/rules.js';
+import {FAMILIES} from '../recorder/families/index.js';
+
+const FIRST_TYPE = Object.keys(FAMILIES)[0];
+const HTTPS_PORT = 443;
+// Shorter passwords turn up in innocent paths, as "1" does in /stream1.
+const TELLING_PASSWORD_LENGTH = 5;
+
+const text = value => String(value ?? '');
+
+const defaultsOf = type => ({
+  port: text(FAMILIES[type].defaultPort),
+  tls: Boolean(FAMILIES[type].defaultTls),
+});
+
+// The rendezvous has fields of its own, so that a change of method never turns
+// a recorder's address into one.
+const connectionValues = device => {
+  const address = {host: text(device.host), port: text(device.port)};
+  const bySerial = device.connectionMethod === 'p2p';
+  return {
+    type: device.type,
+    connectionMethod: device.connectionMethod,
+    ...(bySerial ? {host: '', port: defaultsOf(device.type).port} : address),
+    rendezvousHost: bySerial ? address.host : '',
+    rendezvousPort: bySerial ? address.port : '',
+    serialNumber: text(device.serialNumber),
+    userId: device.userId,
+    streamPort: text(device.streamPort),
+    tls: Boolean(device.tls),
+    mainPath: text(device.mainPath),
+    subPath: text(device.subPath),
+  };
+};
+
+const NEW_DEVICE = {
+  name: '',
+  groupId: GENERAL_GROUP_ID,
+  type: FIRST_TYPE,
+  connectionMethod: 'ipPort',
+  ...defaultsOf(FIRST_TYPE),
+  userId: 'admin',
+  streamType: 'auto',
+  channelCount: 1,
+};
+
+/** `password` is only ever what was typed; `keepsPassword` stands for a saved one. */
+export const valuesOf = (device = NEW_DEVICE) => ({
+  name: device.name,
+  groupId: device.groupId,
+  ...connectionValues(device),
+  password: '',
+  keepsPassword: Boolean(device.passwordRef),
+  streamType: device.streamType,
+  channelCount: text(device.channelCount),
+});
+
+// The three functions below give the values that change.
+
+export const afterScan = connection => ({
+  ...connectionValues(connection),
+  // A code with only the basic fields cannot say that its port speaks TLS.
+  ...(connection.connectionMethod === 'ipPort' &&
+    connection.port === HTTPS_PORT && {tls: true}),
+  password: '',
+  keepsPassword: false,
+});
+
+export const afterTypeChange = (values, type) => ({
+  type,
+  ...(['', defaultsOf(values.type).port].includes(values.port) &&
+    defaultsOf(type)),
+  ...(!FAMILIES[type].p2p && {connectionMethod: 'ipPort'}),
+});
+
+/** Spreads a URL or `host:port` in `field` over the fields that it names. */
+export const afterAddress = (field, typed) => {
+  const address = splitAddress(typed);
+  if (!address) {
+    return {[field]: typed};
+  }
+  const {host, port, scheme, path, userId, password} = address;
+  if (field === 'rendezvousHost') {
+    return {rendezvousHost: host, ...(port && {rendezvousPort: text(port)})};
+  }
+  return {
+    host,
+    ...(port && {port: text(port)}),
+    ...(scheme && {tls: scheme.endsWith('s')}),
+    ...(scheme?.startsWith('rtsp') && {type: 'rtsp', mainPath: text(path)}),
+    ...(userId && {userId}),
+    ...(password && {password}),
+  };
+};
+
+// A field that the form hides must not be able to stop a save.
+const readConnectionValues = values => {
+  const shown = {...values, ...(values.type === 'rtsp' && {streamPort: null})};
+  if (values.connectionMethod === 'ipPort') {
+    // A serial number that was saved or scanned stays, for Merge to match on.
+    return readConnection({
+      ...shown,
+      serialNumber: parseSerial(values.serialNumber),
+    });
+  }
+  const {value, errors} = readConnection({
+    ...shown,
+    host: values.rendezvousHost,
+    port: values.rendezvousPort,
+  });
+  const {host: rendezvousHost, port: rendezvousPort, ...others} = errors ?? {};
+  return {value, errors: {...others, rendezvousHost, rendezvousPort}};
+};
+
+/** `{fields, errors}` as a reader of src/devices/rules.js gives, for device `id`. */
+export const readValues = (values, list, id) => {
+  const connection = readConnectionValues(values);
+  const errors = {...connection.errors};
+
+  const otherNames = namesInGroup(list, values.groupId, id);
+  const isUnnamed = values.name.trim() === '';
+  const name = parseName(values.name);
+  if (!isUnnamed && !name) {
+    errors.name = 'name';
+  } else if (name && otherNames.map(nameKey).includes(nameKey(name))) {
+    errors.name = 'nameTaken';
+  }
+
+  const channelCount = parseCount(values.channelCount, MAX_CHANNELS);
+  if (!channelCount) {
+    errors.channelCount = 'channelCount';
+  }
+  for (const field of ['mainPath', 'subPath']) {
+    if (
+      values.password.length >= TELLING_PASSWORD_LENGTH &&
+      connection.value?.[field]
+        ?.replace(/\{\w+\}/g, '')
+        .includes(values.password)
+    ) {
+      errors[field] = 'pathPassword';
+    }
+  }
+
+  if (Object.values(errors).some(Boolean)) {
+    return {fields: null, errors};
+  }
+  const {connectionMethod, host, serialNumber} = connection.value;
+  const address = connectionMethod === 'p2p' ? serialNumber : host;
+  const fields = {
+    ...(id && {id}),
+    name: name ?? createNamer(otherNames)(address),
+    groupId: values.groupId,
+    ...connection.value,
+    streamType: values.streamType,
+    channelCount,
+  };
+  return {fields, errors: {}};
+};

@@ -1,0 +1,16 @@
+// Groups and devices in words.
+import {formatAddress} from '../devices/address';
+import {GENERAL_GROUP_ID} from '../devices/listEdits';
+import {FAMILIES} from '../recorder/families';
+
+export const groupLabel = (t, group) =>
+  group.id === GENERAL_GROUP_ID ? t('devices.general') : group.name;
+
+/** The first brand that the type covers. */
+export const typeLabel = type => FAMILIES[type].label.split(',')[0];
+
+/** "IP 10.0.0.5:80" or "Serial AB12345678". */
+export const addressLabel = (t, device) =>
+  t(`devices.addressBy.${device.connectionMethod}`, {
+    address: formatAddress(device),
+  });
