@@ -1,14 +1,16 @@
 // The Live screen's session. It is kept in memory only.
 import {createSlice} from '@reduxjs/toolkit';
-import {gridFor, gridReducers, initialGrid} from './video/gridState.js';
+import {gridReducers, initialGrid} from './video/gridState.js';
+
+const initialState = {...initialGrid, alarmStates: []};
 
 const liveSlice = createSlice({
   name: 'live',
-  initialState: {...initialGrid, alarmStates: []},
+  initialState,
   reducers: {
     ...gridReducers,
-    opened: (state, {payload}) => ({...gridFor(payload), alarmStates: []}),
-    closed: () => liveSlice.getInitialState(),
+    opened: (state, {payload: deviceId}) => ({...initialState, deviceId}),
+    closed: () => initialState,
     /** Where the recorder does not say, an output keeps the state last known. */
     alarmsReported: (state, {payload: states}) => {
       state.alarmStates = states.map(

@@ -1,12 +1,12 @@
 // The Search screen's session. It is kept in memory only.
 // `position` is an instant by the recorder's clock, or null before a time is chosen.
 import {createSlice} from '@reduxjs/toolkit';
-import {gridFor, gridReducers, initialGrid} from './video/gridState.js';
+import {gridReducers, initialGrid} from './video/gridState.js';
 
 const TOP_SPEED = 8;
 const FORWARD = {direction: 'forward', speed: 1};
 const STOPPED = {...FORWARD, position: null, paused: true, ended: false};
-const initialPlayback = {...STOPPED, date: null, seekCount: 0};
+const initialState = {...initialGrid, ...STOPPED, date: null, seekCount: 0};
 
 /** Reverse exists in single view only, so a split carries on forward. */
 const leavingReverse = reducer => (state, action) => {
@@ -18,13 +18,13 @@ const leavingReverse = reducer => (state, action) => {
 
 const playbackSlice = createSlice({
   name: 'playback',
-  initialState: {...initialGrid, ...initialPlayback},
+  initialState,
   reducers: {
     ...gridReducers,
     layoutChosen: leavingReverse(gridReducers.layoutChosen),
     singleViewToggled: leavingReverse(gridReducers.singleViewToggled),
-    opened: (state, {payload}) => ({...gridFor(payload), ...initialPlayback}),
-    closed: () => playbackSlice.getInitialState(),
+    opened: (state, {payload: deviceId}) => ({...initialState, deviceId}),
+    closed: () => initialState,
     dateChosen: (state, {payload: date}) => ({...state, ...STOPPED, date}),
     sought: (state, {payload: {time, date}}) => {
       if (state.paused) {
@@ -63,3 +63,12 @@ const playbackSlice = createSlice({
 
 export const playbackActions = playbackSlice.actions;
 export const playbackReducer = playbackSlice.reducer;
+
+/** All but the position, which moves ten times a second. Compare it shallowly. */
+export const selectTransport = ({playback}) => ({
+  started: playback.position !== null,
+  paused: playback.paused,
+  direction: playback.direction,
+  speed: playback.speed,
+  seekCount: playback.seekCount,
+});

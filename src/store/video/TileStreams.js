@@ -3,6 +3,7 @@
 //
 // tile = {channel, id, request, state, source, stillUrl, failure, hasPicture, attempt, held}
 // `held`, {id, source}, is the stream before, on show until this one has a picture.
+import {toFailure} from '../../net/RecorderError.js';
 
 const blankTile = channel => ({
   channel,
@@ -94,9 +95,9 @@ export class TileStreams {
           this.#close(streamId);
         }
       }
-    } catch ({code = 'unreachable', details}) {
+    } catch (error) {
       for (const channel of channels.filter(isWanted)) {
-        this.#settle(channel, {state: 'offline', failure: {...details, code}});
+        this.#settle(channel, {state: 'offline', failure: toFailure(error)});
       }
     } finally {
       this.#openings -= 1;

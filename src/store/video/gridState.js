@@ -13,13 +13,6 @@ export const initialGrid = {
   audioOn: false,
 };
 
-/** A single camera opens alone, and a recorder in four. */
-export const gridFor = ({deviceId, channelCount}) => ({
-  ...initialGrid,
-  deviceId,
-  layout: channelCount > 1 ? DEFAULT_SPLIT : 1,
-});
-
 const show = (state, layout, page) => {
   if (layout === state.layout && page === state.page) {
     return;

@@ -20,6 +20,10 @@ export const remediesFor = ({code}) => REMEDIES[code] ?? ['retry'];
 export const stateForRecorderFailure = ({code}) =>
   LOGIN_CODES.includes(code) ? 'authFailed' : 'offline';
 
+/** Frames may flow well before the player has anything to show. */
+export const isAwaitingPicture = ({state, hasPicture, stillUrl}) =>
+  state === 'connecting' || (state === 'playing' && !hasPicture && !stillUrl);
+
 /** One entry a cause, with the channels that share it. A gap in the footage is no fault. */
 export const groupFailures = tiles => {
   const groups = new Map();

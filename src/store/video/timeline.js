@@ -91,3 +91,9 @@ export const barsFor = (segments, kind, range, width) => {
   }
   return bars;
 };
+
+/** When the earliest of the channels' sorted segments starts, or null. */
+export const firstFootage = segmentLists => {
+  const starts = [...segmentLists].flatMap(([first]) => first?.start ?? []);
+  return starts.length > 0 ? Math.min(...starts) : null;
+};

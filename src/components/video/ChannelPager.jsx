@@ -1,0 +1,63 @@
+// Swipes between pages of channels. Its pages hold names only: the tiles lie
+// over it and follow `slide`, so that a player outlives a change of layout.
+import {useEffect, useMemo, useRef} from 'react';
+import {View} from 'react-native';
+import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
+import {Carousel} from 'react-native-reanimated-carousel';
+import {channelsOnPage} from '../../store/video/paging';
+import {TileFrame} from './Tile';
+
+const SNAP = {type: 'timing', duration: 180};
+
+// Two fingers are a pinch, and a short move is a tap.
+const configurePan = pan => pan.activeOffsetX([-10, 10]).maxPointers(1);
+
+/** Give it a new key when the layout, the page count or the width changes. */
+export const ChannelPager = ({channels, grid, frames, size, slide}) => {
+  const {layout, page, pages, zoom, actions} = grid;
+  const {width} = size;
+  const carousel = useRef(null);
+  const firstPage = useRef(page).current;
+  const offset = useSharedValue(-page * width);
+  const data = useMemo(
+    () => Array.from({length: pages}, (_, index) => index),
+    [pages],
+  );
+
+  useAnimatedReaction(
+    () => offset.get() + page * width,
+    distance => slide.set(distance),
+  );
+  useEffect(() => {
+    carousel.current.scrollTo({index: page, animated: false});
+  }, [page]);
+
+  return (
+    <Carousel
+      ref={carousel}
+      data={data}
+      defaultIndex={firstPage}
+      loop={false}
+      overscrollEnabled={false}
+      scrollEnabled={zoom === 1 && pages > 1}
+      renderWindowSize={3}
+      animation={SNAP}
+      scrollOffsetValue={offset}
+      onConfigurePanGesture={configurePan}
+      onSnapToItem={index => actions.pageChosen(index)}
+      style={size}
+      renderItem={({item}) => (
+        <View aria-hidden style={size}>
+          {Math.abs(item - page) === 1 &&
+            channelsOnPage(channels, layout, item).map((channel, slot) => (
+              <TileFrame
+                key={channel.number}
+                channel={channel}
+                frame={frames[slot]}
+              />
+            ))}
+        </View>
+      )}
+    />
+  );
+};

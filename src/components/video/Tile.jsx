@@ -1,0 +1,115 @@
+// One channel in the grid. Touches fall through it to the pager beneath.
+import {memo, useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, Icon, useTheme} from 'react-native-paper';
+import {isAwaitingPicture} from '../../store/video/tileStatus';
+import {TileCover} from './TileCover';
+import {TilePicture} from './TilePicture';
+import {channelCaption, stateText} from './tileText';
+import {VideoPill} from './VideoPill';
+
+const ACTIONS = [{name: 'activate'}];
+
+const statusOf = (tile, streamlessStatus) => {
+  if (!tile) {
+    return streamlessStatus;
+  }
+  return isAwaitingPicture(tile) ? {state: 'connecting'} : tile;
+};
+
+/** The tile's edge and name. Alone, it stands for a channel on a page beside this one. */
+export const TileFrame = ({channel, frame, badge, children}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  return (
+    <View
+      testID={children && `tile-${channel.number}`}
+      style={[styles.tile, frame, {borderColor: colors.background}]}>
+      <View
+        style={[
+          styles.fill,
+          {backgroundColor: children ? colors.video : colors.card},
+        ]}
+      />
+      {children}
+      <VideoPill text={channelCaption(t, channel)} style={styles.name}>
+        {badge}
+      </VideoPill>
+    </View>
+  );
+};
+
+/** `streamlessStatus` is what shows while the channel has no stream. */
+export const Tile = memo(
+  ({
+    channel,
+    frame,
+    streams,
+    streamlessStatus,
+    view,
+    audible,
+    playback,
+    onActivate,
+    onRemedy,
+  }) => {
+    const {t} = useTranslation();
+    const {colors} = useTheme();
+    const {number, name} = channel;
+    const tile = useSyncExternalStore(streams.subscribe, () =>
+      streams.getTiles().get(number),
+    );
+    const status = statusOf(tile, streamlessStatus);
+    const label = [t('video.channel', {number}), name, stateText(t, status)];
+
+    let badge = null;
+    if (tile?.held) {
+      badge = <ActivityIndicator size={12} aria-hidden />;
+    } else if (audible && tile?.source) {
+      const icon = tile.source.hasAudio ? 'volume-high' : 'volume-off';
+      badge = <Icon source={icon} size={14} color={colors.onVideo} />;
+    }
+
+    return (
+      <TileFrame channel={channel} frame={frame} badge={badge}>
+        <View
+          accessible
+          role="img"
+          aria-label={label.filter(Boolean).join(', ')}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={() => onActivate(channel)}
+          style={styles.fill}>
+          {tile && (
+            <TilePicture
+              tile={tile}
+              streams={streams}
+              view={view}
+              muted={!audible}
+              playback={playback}
+            />
+          )}
+        </View>
+        {status.state !== 'playing' && !tile?.held && (
+          <TileCover status={status} frame={frame} onRemedy={onRemedy} />
+        )}
+        {Boolean(status.stillUrl) && (
+          <VideoPill text={t('video.stills')} style={styles.stills}>
+            <Icon source="image-outline" size={14} color={colors.warning} />
+          </VideoPill>
+        )}
+      </TileFrame>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  tile: {
+    position: 'absolute',
+    borderWidth: 1,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  fill: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+  name: {top: 3, left: 3},
+  stills: {bottom: 3, right: 3},
+});

@@ -1,0 +1,30 @@
+// Landscape is full screen: the controls are hidden until a tap, and then stay 5 s.
+import {useCallback, useEffect, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
+
+const CONTROLS_SHOWN_MS = 5000;
+
+/** The controls do not time out while `inUse`. */
+export const useFullScreen = inUse => {
+  const {width, height} = useWindowDimensions();
+  const landscape = width > height;
+  const [taps, setTaps] = useState(0);
+  const reveal = useCallback(() => setTaps(count => count + 1), []);
+  const revealed = taps > 0;
+
+  const [wasLandscape, setWasLandscape] = useState(landscape);
+  if (landscape !== wasLandscape) {
+    setWasLandscape(landscape);
+    setTaps(0);
+  }
+
+  useEffect(() => {
+    if (!landscape || taps === 0 || inUse) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setTaps(0), CONTROLS_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [landscape, taps, inUse]);
+
+  return {landscape, controlsShown: !landscape || revealed, reveal};
+};
