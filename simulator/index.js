@@ -1,8 +1,10 @@
 // Simulated recorders on real sockets. docs/simulator.md lists the options.
 import {createRecorder} from './core/recorder.js';
+import {startOnvif} from './onvif/index.js';
 import {startRtsp} from './rtsp/index.js';
 
 const FAMILIES = {
+  onvif: startOnvif,
   rtsp: startRtsp,
 };
 
