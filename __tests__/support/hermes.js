@@ -1,0 +1,159 @@
+// Runs project code in the Hermes VM, which lacks much that Node has.
+import {execFile} from 'node:child_process';
+import {existsSync} from 'node:fs';
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import {createRequire} from 'node:module';
+import {tmpdir} from 'node:os';
+import {dirname, join} from 'node:path';
+import {fileURLToPath} from 'node:url';
+import {promisify} from 'node:util';
+import {transformAsync} from '@babel/core';
+import {build} from 'vite';
+
+const require = createRequire(import.meta.url);
+const PROJECT = fileURLToPath(new URL('../..', import.meta.url));
+const BIN_FOLDERS = {linux: 'linux64-bin', darwin: 'osx-bin'};
+
+/** The path of a program in hermes-engine-cli or hermes-compiler. */
+const programOf = (packageName, folder, name) =>
+  join(
+    dirname(require.resolve(`${packageName}/package.json`)),
+    folder,
+    BIN_FOLDERS[process.platform] ?? 'win64-bin',
+    name,
+  );
+
+const HERMES = programOf('hermes-engine-cli', '', 'hermes');
+export const HERMES_COMPILER = programOf(
+  'hermes-compiler',
+  'hermesc',
+  'hermesc',
+);
+
+export const skipWithoutHermes =
+  !(
+    existsSync(HERMES) &&
+    (process.arch === 'x64' || process.platform === 'darwin')
+  ) && 'the Hermes VM is published only for x86-64';
+
+// These two run on both sides, so that byte arrays survive the trip as JSON.
+function packBytes(key, value) {
+  const original = this[key];
+  if (!(original instanceof Uint8Array)) {
+    return value;
+  }
+  let latin1 = '';
+  for (let at = 0; at < original.length; at += 4096) {
+    latin1 += String.fromCharCode.apply(null, original.subarray(at, at + 4096));
+  }
+  return {latin1};
+}
+
+function unpackBytes(key, value) {
+  if (typeof value?.latin1 !== 'string') {
+    return value;
+  }
+  const bytes = new Uint8Array(value.latin1.length);
+  for (let at = 0; at < bytes.length; at++) {
+    bytes[at] = value.latin1.charCodeAt(at);
+  }
+  return bytes;
+}
+
+// What React Native has at run time and this older VM does not.
+function installPhoneGlobals() {
+  globalThis.global = globalThis;
+  globalThis.crypto = {
+    getRandomValues(bytes) {
+      bytes.set(bytes.map(() => Math.random() * 256));
+      return bytes;
+    },
+  };
+  globalThis.TextEncoder = function () {
+    this.encode = text =>
+      Uint8Array.from(unescape(encodeURIComponent(text)), letter =>
+        letter.charCodeAt(0),
+      );
+  };
+  globalThis.queueMicrotask = task => Promise.resolve().then(task);
+  globalThis.setInterval = (task, ms) => {
+    const timer = {};
+    const repeat = () => {
+      timer.id = setTimeout(() => {
+        repeat();
+        task();
+      }, ms);
+    };
+    repeat();
+    return timer;
+  };
+  globalThis.clearInterval = timer => timer && clearTimeout(timer.id);
+  const clear = clearTimeout;
+  globalThis.clearTimeout = id => typeof id === 'number' && clear(id);
+}
+
+const bundle = async (entry, alias) => {
+  const [{output}] = await build({
+    root: PROJECT,
+    configFile: false,
+    logLevel: 'error',
+    define: {'process.env.NODE_ENV': '"production"'},
+    resolve: {alias},
+    build: {
+      write: false,
+      minify: false,
+      lib: {entry, formats: ['iife'], name: 'entry'},
+    },
+  });
+  return output[0].code;
+};
+
+const lowerSyntax = async source => {
+  const preset = {
+    unstable_transformProfile: 'default',
+    enableBabelRuntime: false,
+    dev: false,
+  };
+  const {code} = await transformAsync(source, {
+    cwd: PROJECT,
+    filename: 'bundle.js',
+    sourceType: 'script',
+    babelrc: false,
+    configFile: false,
+    presets: [['module:@react-native/babel-preset', preset]],
+  });
+  return code;
+};
+
+/**
+ * Bundles the module at `entryUrl`, calls its exported `run(input)` in Hermes,
+ * and resolves to what that returns or resolves to. Both are plain data, which
+ * may hold Uint8Arrays. `alias` replaces packages, as in Vite.
+ */
+export const runInHermes = async (entryUrl, input = null, {alias} = {}) => {
+  const program = await lowerSyntax(`
+    (${installPhoneGlobals})();
+    ${await bundle(fileURLToPath(entryUrl), alias)}
+    Promise.resolve(JSON.parse(INPUT, ${unpackBytes}))
+      .then(entry.run)
+      .then(
+        result => print(JSON.stringify({result}, ${packBytes})),
+        error => print(JSON.stringify({error: String(error.stack)})),
+      );`);
+  const folder = await mkdtemp(join(tmpdir(), 'hermes-'));
+  try {
+    const file = join(folder, 'program.js');
+    const literal = JSON.stringify(JSON.stringify(input, packBytes));
+    await writeFile(file, `var INPUT = ${literal};\n${program}`);
+    const {stdout} = await promisify(execFile)(HERMES, ['-O', '-w', file], {
+      maxBuffer: Infinity,
+    });
+    const {result, error} = JSON.parse(stdout, unpackBytes);
+    if (error) {
+      throw new Error(`In Hermes: ${error}`);
+    }
+    return result;
+  } finally {
+    await rm(folder, {recursive: true});
+  }
+};

@@ -1,0 +1,137 @@
+// Serves a stream as live HLS, for AVPlayer.
+//
+// A player starts three target durations from the end of a playlist. So the
+// stream opens with that much lead-in, which holds the first key frame: the
+// picture comes at once, and moves when the lead-in has played.
+import {concatBytes} from '../../net/bytes.js';
+import {initSegment} from '../mp4/initSegment.js';
+import {createMuxer} from '../mp4/muxer.js';
+import {
+  INIT_FILE,
+  MAIN_PLAYLIST,
+  MEDIA_PLAYLIST,
+  mainPlaylist,
+  mediaPlaylist,
+  segmentName,
+} from './hlsPlaylists.js';
+
+const PLAYLIST_TYPE = 'application/vnd.apple.mpegurl';
+const LEAD_IN_TARGETS = 3;
+const LEAD_IN_SEGMENTS = 6;
+const LISTED_SEGMENTS = 12;
+// A segment stays for a while after it leaves the playlist.
+const KEPT_SEGMENTS = 18;
+const MAX_SEGMENT_BYTES = 16 * 1024 * 1024;
+// AVPlayer fails on a live playlist that stops growing, and keeps its picture on
+// one that ends. By this time it has nearly played all it has.
+const IDLE_TARGETS = 2.5;
+const IDLE_CHECKS = 5;
+
+/**
+ * Segments are half a second long and cut on any frame. With
+ * `keyFrameSegmentSeconds`, the longest GOP expected, they start on key frames
+ * as Apple's authoring rules ask, and the delay is three times that.
+ */
+export const createHlsStream = (tracks, keyFrame, {keyFrameSegmentSeconds}) => {
+  const targetSeconds = keyFrameSegmentSeconds ?? 1;
+  const targetMs = targetSeconds * 1000;
+  const leadInMs = LEAD_IN_TARGETS * targetMs;
+  const originMs = Date.now() - leadInMs;
+  const init = initSegment(tracks);
+  const segments = [];
+  let nextNumber = 0;
+  let open = {fragments: [], size: 0, startMs: 0};
+  let firstLoadedMs = null;
+  let idleChecks = 0;
+  let isOver = false;
+
+  let written = [];
+  const muxer = createMuxer(tracks, bytes => written.push(bytes));
+
+  const takeWritten = () => {
+    for (const bytes of written) {
+      open.fragments.push(bytes);
+      open.size += bytes.length;
+    }
+    written = [];
+  };
+
+  const cutAt = endMs => {
+    const {fragments, startMs} = open;
+    if (endMs > startMs) {
+      const durationMs = endMs - startMs;
+      segments.push({number: nextNumber++, fragments, startMs, durationMs});
+      segments.splice(0, segments.length - KEPT_SEGMENTS);
+      open = {fragments: [], size: 0, startMs: endMs};
+    }
+  };
+
+  const write = frame => {
+    const beforeMs = muxer.endMs();
+    muxer.write(frame);
+    const afterMs = muxer.endMs();
+    if (frame.kind === 'video') {
+      idleChecks = 0;
+      const startsSegment = keyFrameSegmentSeconds && frame.key;
+      if (startsSegment || afterMs - open.startMs > targetMs + 1) {
+        cutAt(beforeMs);
+      }
+    }
+    takeWritten();
+    const isLongEnough =
+      !keyFrameSegmentSeconds && afterMs - open.startMs >= targetMs / 2;
+    if (isLongEnough || open.size > MAX_SEGMENT_BYTES) {
+      cutAt(afterMs);
+    }
+  };
+
+  const idleTimer = setInterval(
+    () => {
+      if (++idleChecks > IDLE_CHECKS) {
+        clearInterval(idleTimer);
+        muxer.levelTracks();
+        takeWritten();
+        cutAt(muxer.endMs());
+        isOver = true;
+      }
+    },
+    (IDLE_TARGETS * targetMs) / IDLE_CHECKS,
+  );
+
+  for (let count = 0; count < LEAD_IN_SEGMENTS; count++) {
+    muxer.hold(keyFrame, leadInMs / LEAD_IN_SEGMENTS);
+    takeWritten();
+    cutAt(muxer.endMs());
+  }
+
+  const serve = (name, reply) => {
+    const segment = segments.find(kept => segmentName(kept) === name);
+    if (segment) {
+      reply.send('video/mp4', concatBytes(segment.fragments));
+    } else if (name === INIT_FILE) {
+      reply.send('video/mp4', init);
+    } else if (name === MAIN_PLAYLIST) {
+      firstLoadedMs = null;
+      reply.sendText(PLAYLIST_TYPE, mainPlaylist(tracks));
+    } else if (name === MEDIA_PLAYLIST) {
+      const listed = segments.slice(-LISTED_SEGMENTS);
+      firstLoadedMs ??= listed[0].startMs;
+      const state = {segments: listed, targetSeconds, originMs, isOver};
+      reply.sendText(PLAYLIST_TYPE, mediaPlaylist(state));
+    } else {
+      return false;
+    }
+    return true;
+  };
+
+  return {
+    describe: address => ({url: `${address}/${MAIN_PLAYLIST}`}),
+    write,
+    serve,
+    isOver: () => isOver,
+    // A player's position counts from the start of the first playlist it loaded.
+    recordedAt: positionMs =>
+      muxer.recordedAt((firstLoadedMs ?? 0) + positionMs),
+    close: () => clearInterval(idleTimer),
+  };
+};

@@ -1,0 +1,72 @@
+// One player's copy of an endless MP4. Each has its own timeline, since a player
+// counts from zero and a slow one is sent less than the others.
+import {createMuxer} from '../mp4/muxer.js';
+
+const MAX_BACKLOG_BYTES = 2 * 1024 * 1024;
+// Decoders give nothing out until several frames have gone in, and ExoPlayer
+// waits for a little buffer. A key frame that stays alone is therefore repeated.
+const LONE_FRAME_WAIT_MS = 300;
+const LONE_FRAME_REPEATS = 8;
+const LONE_FRAME_MS = 40;
+
+/** `firstFrames` start with a key frame, or are empty. */
+export const createMp4Reader = (socket, tracks, firstFrames) => {
+  let backlogBytes = 0;
+  let needsKeyFrame = true;
+  let hasStarted = false;
+  let loneFrameTimer = null;
+
+  const muxer = createMuxer(tracks, bytes => {
+    backlogBytes = socket.write(bytes) ? 0 : backlogBytes + bytes.length;
+  });
+
+  const repeat = keyFrame => {
+    for (let count = 0; count < LONE_FRAME_REPEATS; count++) {
+      muxer.hold(keyFrame, LONE_FRAME_MS);
+    }
+  };
+
+  const watchForLoneFrame = frame => {
+    clearTimeout(loneFrameTimer);
+    const waitMs = (frame.durationMs ?? 0) + LONE_FRAME_WAIT_MS;
+    loneFrameTimer = hasStarted ? null : setTimeout(repeat, waitMs, frame);
+    hasStarted = true;
+  };
+
+  const write = frame => {
+    if (backlogBytes > MAX_BACKLOG_BYTES) {
+      needsKeyFrame = true;
+    } else if (needsKeyFrame && frame.key && backlogBytes === 0) {
+      needsKeyFrame = false;
+      muxer.skip();
+    }
+    if (needsKeyFrame) {
+      return;
+    }
+    if ((!hasStarted || loneFrameTimer) && frame.kind === 'video') {
+      watchForLoneFrame(frame);
+    }
+    muxer.write(frame);
+  };
+
+  socket.on('drain', () => {
+    backlogBytes = 0;
+  });
+  socket.once('close', () => clearTimeout(loneFrameTimer));
+
+  // The opening burst says nothing about how fast the player reads.
+  for (const frame of firstFrames) {
+    write(frame);
+    backlogBytes = 0;
+  }
+
+  return {
+    write,
+    endMs: muxer.endMs,
+    recordedAt: muxer.recordedAt,
+    close() {
+      clearTimeout(loneFrameTimer);
+      socket.destroy();
+    },
+  };
+};
