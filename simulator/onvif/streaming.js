@@ -3,6 +3,8 @@ import {AUDIO_TRACK, VIDEO_TRACK} from './tokens.js';
 
 export const onvifDialect = ({quirks}) => ({
   requires: ['onvif-replay'],
+  // GStreamer's client expects the times without sending Require.
+  alwaysExtends: true,
   scalesTimestamps: true,
 
   route({path, query}) {
