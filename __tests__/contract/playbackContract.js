@@ -1,0 +1,186 @@
+// What every family with a disk does in playback. The simulator's stamps say
+// which footage each picture really is.
+import assert from 'node:assert/strict';
+import {test} from 'node:test';
+
+const MIDNIGHT = Date.parse('2026-06-11T00:00Z');
+const NOON = MIDNIGHT + 12 * 3600000;
+const GROUP_MS = 2000;
+const files = (origin, ...spans) =>
+  spans.map(([start, end, channel]) => ({
+    startMs: origin + start * 1000,
+    endMs: origin + end * 1000,
+    channel,
+  }));
+const AN_HOUR = {timeZone: 'UTC', footage: files(NOON, [-1800, 1800])};
+
+const speedOf = pictures => {
+  const [first, last] = [pictures[0], pictures.at(-1)];
+  return (last.timeMs - first.timeMs) / (last.outputMs - first.outputMs);
+};
+
+export const playbackContract = ({open}) => {
+  test('playback starts at the key frame at or before the time, with audio', async t => {
+    const {play, watch, outputsOf, until} = await open(t, AN_HOUR);
+    const [id] = await play(NOON + 1000, {channels: [3], audio: 3});
+    const pictures = await watch(id, 50);
+    const {channel, key, live, stream, timeMs} = pictures[0];
+    assert.deepEqual(
+      {channel, key, live, stream, timeMs},
+      {channel: 3, key: true, live: false, stream: 'main', timeMs: NOON},
+    );
+    assert.ok(Math.abs(speedOf(pictures) - 1) < 0.1);
+    assert.ok(pictures.every(p => Math.abs(p.recordedAt - p.timeMs) <= 1000));
+    await until(() => outputsOf(id)[0].sounds > 0);
+  });
+
+  test('playback crosses a file join, midnight and a gap, and ends at the last footage', async t => {
+    const footage = files(MIDNIGHT, [-60, -2], [-2, 2], [3600, 3604]);
+    const {play, pictures, events, recorder, until} = await open(t, {
+      timeZone: 'UTC',
+      footage,
+    });
+    const [id] = await play(MIDNIGHT - 4000);
+    await until(() => events.some(({type}) => type === 'playbackEnded'));
+    const shown = pictures(id).filter(({durationMs}) => durationMs !== 1);
+    const seconds = shown.map(({timeMs}) =>
+      Math.floor((timeMs - MIDNIGHT) / 1000),
+    );
+    assert.deepEqual(
+      [...new Set(seconds)],
+      [-4, -3, -2, -1, 0, 1, 3600, 3601, 3602, 3603],
+    );
+    assert.ok(
+      shown.at(-1).outputMs - shown[0].outputMs < 11000,
+      'the gap takes no time',
+    );
+    await until(() => recorder.open.playbacks === 0);
+  });
+
+  for (const speed of [2, 4, 8]) {
+    test(`playback runs at ${speed}x, even when a seek takes 800 ms`, async t => {
+      const {play, pictures, until} = await open(t, {
+        ...AN_HOUR,
+        quirks: {seekDelayMs: 800},
+      });
+      const [id] = await play(NOON, {speed});
+      await until(() => pictures(id).at(-1)?.timeMs >= NOON + speed * 4000);
+      const shown = pictures(id);
+      assert.equal(shown[0].timeMs, NOON);
+      assert.ok(
+        Math.abs(speedOf(shown) / speed - 1) < 0.25,
+        `${speedOf(shown)}x`,
+      );
+      assert.ok(
+        shown.length / (shown.at(-1).outputMs / 1000) <= 60,
+        'at most 60 frames a second',
+      );
+    });
+  }
+
+  test('reverse runs backwards where the recorder has it, and is refused elsewhere', async t => {
+    const {info, play, pictures, tile, until} = await open(t, AN_HOUR);
+    const [id] = await play(NOON + 1000, {direction: 'reverse', speed: 4});
+    if (!info.supportsReverse) {
+      await until(() => tile(id).failure?.code === 'unsupported');
+      return;
+    }
+    await until(() => pictures(id).at(-1)?.timeMs <= NOON - 16000);
+    const shown = pictures(id);
+    assert.equal(shown[0].timeMs, NOON);
+    assert.ok(
+      shown.every(
+        (p, i) => p.key && (i === 0 || p.timeMs <= shown[i - 1].timeMs),
+      ),
+    );
+    assert.ok(Math.abs(speedOf(shown) / -4 - 1) < 0.25, `${speedOf(shown)}x`);
+  });
+
+  test('pause frees the slot, and play goes on from the same place', async t => {
+    const {client, recorder, play, watch, pictures, until} = await open(
+      t,
+      AN_HOUR,
+    );
+    const [id] = await play(NOON);
+    await watch(id, 30);
+    await client.reportPosition(id, 1);
+    const pausedAt = await client.pause();
+    const last = pictures(id).at(-1);
+    await until(() => recorder.open.playbacks === 0);
+    assert.equal(pictures(id).at(-1), last);
+
+    const [resumed] = await play(pausedAt, {exact: true});
+    const first = await until(() =>
+      pictures(resumed).find(p => p.durationMs !== 1),
+    );
+    assert.ok(
+      Math.abs(first.timeMs - last.timeMs) <= 100,
+      `${first.timeMs - last.timeMs} ms away`,
+    );
+  });
+
+  test('four tiles keep to one clock, and one in a gap says so and comes back', async t => {
+    const footage = [
+      ...[1, 2, 3].flatMap(channel => files(NOON, [-600, 600, channel])),
+      ...files(NOON, [-600, 2, 4], [6, 600, 4]),
+    ];
+    const {play, pictures, history, until} = await open(t, {
+      timeZone: 'UTC',
+      footage,
+      quirks: {seekDelayMs: 800},
+    });
+    const ids = await play(NOON + 500, {channels: [1, 2, 3, 4]});
+    await until(() =>
+      ids.every(id => pictures(id).at(-1)?.timeMs > NOON + 8000),
+    );
+    for (const {writtenAt, timeMs} of pictures(ids[3])) {
+      for (const id of ids.slice(0, 3)) {
+        const beside =
+          pictures(id).findLast(p => p.writtenAt <= writtenAt) ??
+          pictures(id)[0];
+        assert.ok(
+          Math.abs(beside.timeMs - timeMs) <= GROUP_MS,
+          `${beside.timeMs - timeMs} ms apart`,
+        );
+      }
+    }
+    assert.deepEqual(
+      ids.map(id => pictures(id)[0].channel),
+      [1, 2, 3, 4],
+    );
+    assert.ok(
+      history(ids[3]).some(({failure}) => failure?.code === 'noRecording'),
+    );
+  });
+
+  test('with one playback slot, one tile plays and the rest are busy', async t => {
+    const {play, tile, until} = await open(t, {
+      ...AN_HOUR,
+      quirks: {maxPlaybacks: 1},
+    });
+    const ids = await play(NOON, {channels: [1, 2, 3]});
+    const states = () =>
+      ids.map(id => tile(id).failure?.code ?? tile(id).state);
+    await until(() => states().sort().join() === 'busy,busy,playing');
+  });
+
+  test('200 seeks leak no slot', async t => {
+    const {client, recorder, play, watch, until} = await open(t, {
+      ...AN_HOUR,
+      quirks: {maxPlaybacks: 1},
+    });
+    let id;
+    for (let seek = 0; seek < 200; seek++) {
+      const previous = id;
+      [id] = await play(NOON + seek * GROUP_MS);
+      await client.closeStream(previous);
+      // Most are cut off at some point of their handshake.
+      await (seek % 40 === 39
+        ? watch(id, 1)
+        : new Promise(resolve => setTimeout(resolve, seek % 13)));
+    }
+    assert.equal((await watch(id, 1))[0].timeMs, NOON + 199 * GROUP_MS);
+    await client.closeStream(id);
+    await until(() => recorder.open.playbacks === 0, 8000);
+  });
+};

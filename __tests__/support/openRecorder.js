@@ -1,0 +1,143 @@
+// A RecorderClient on real sockets against a simulator, with every frame that
+// would reach a player kept for the test to read.
+import assert from 'node:assert/strict';
+import {simulatorConnection} from '../../desktop/demo.js';
+import {createNodeEngine} from '../../desktop/nodeEngine.js';
+import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {readStamps} from '../../simulator/frameStamp.js';
+import {startSimulator} from '../../simulator/index.js';
+import {describeVideo} from '../../src/media/codecs/videoTrack.js';
+import {proxySimulator} from './faultProxy.js';
+import {until} from './until.js';
+
+export const PASSWORD = 'correct horse';
+
+const stampOf = frame =>
+  frame.nals.filter(nal => nal.length < 100).flatMap(readStamps)[0];
+
+const createWatchedMedia = (outputs, reportedSize) => ({
+  openOutput: ({audio, onReady}) => {
+    const output = {
+      url: `output-${outputs.length}`,
+      audio,
+      pictures: [],
+      sounds: 0,
+    };
+    outputs.push(output);
+    return {
+      write: frame => {
+        if (frame.kind === 'audio') {
+          output.sounds += 1;
+          return;
+        }
+        const {timeMs: outputMs, durationMs, recordedAt} = frame;
+        const writtenAt = Date.now();
+        output.pictures.push({
+          ...stampOf(frame),
+          outputMs,
+          durationMs,
+          recordedAt,
+          writtenAt,
+        });
+        if (output.pictures.length === 1) {
+          const {width, height} = reportedSize ?? describeVideo(frame);
+          queueMicrotask(() => onReady({url: output.url, width, height}));
+        }
+      },
+      // The position of a player that is as far as it can be.
+      recordedAt: () => output.pictures.at(-1).recordedAt,
+      close: () => {},
+    };
+  },
+  openStill: () => {
+    let count = 0;
+    return {
+      write: async jpeg => `still-${++count}-${jpeg.length}`,
+      close: () => {},
+    };
+  },
+  close: () => {},
+});
+
+/** The way to a simulator by host and port. A peer-to-peer one can take its place. */
+const byAddress = async (t, options, simulator) => ({
+  device: simulatorConnection(options, simulator),
+});
+
+/**
+ * `options` are the simulator's, plus `device` (fields to change), `link`
+ * (faults; see the proxy), `reach` (see `byAddress`), `connect: false`
+ * and `reportedSize` (the picture size that the engine is told).
+ */
+export const openRecorder = async (t, settings) => {
+  const {
+    device: changes,
+    link,
+    reach = byAddress,
+    connect = true,
+    reportedSize,
+    ...given
+  } = settings;
+  const options = {
+    channels: 4,
+    password: PASSWORD,
+    tls: given.type === 'reolink',
+    ...given,
+  };
+  const simulator = await startSimulator(options);
+  const proxy = link && (await proxySimulator(simulator, link));
+  const {device, engineOptions} = await reach(t, options, proxy ?? simulator);
+  const outputs = [];
+  const events = [];
+  const dialled = [];
+  const connectOnLoopback = target => {
+    dialled.push(`${target.host}:${target.port}`);
+    assert.equal(target.host, '127.0.0.1');
+    return nodeSockets.connect(target);
+  };
+  const client = createNodeEngine({
+    sockets: {...nodeSockets, connect: connectOnLoopback},
+    createMedia: () => createWatchedMedia(outputs, reportedSize),
+    ...engineOptions,
+  }).createClient({channelCount: 4, trust: {}, ...device, ...changes});
+  client.subscribe(event => events.push(event));
+  t.after(async () => {
+    await client.close();
+    proxy?.close();
+    await simulator.close();
+  });
+
+  const history = id => events.filter(e => e.type === 'stream' && e.id === id);
+  const tile = id => history(id).at(-1);
+  const outputsOf = id => {
+    const urls = history(id).map(event => event.source?.url);
+    return outputs.filter(({url}) => urls.includes(url));
+  };
+  const pictures = id => outputsOf(id).flatMap(output => output.pictures);
+  const seen = () => events.slice(-6).map(({info, ...event}) => event);
+
+  return {
+    client,
+    simulator,
+    proxy,
+    recorder: simulator.recorder,
+    info: connect && (await client.connect({password: options.password})),
+    events,
+    dialled,
+    history,
+    tile,
+    outputsOf,
+    pictures,
+    until: (check, limitMs) => until(check, seen, limitMs),
+    /** Waits until a stream has had `count` pictures, and gives them. */
+    watch: (id, count = 5) =>
+      until(() => pictures(id).length >= count && pictures(id), seen),
+    play: async (
+      timeMs,
+      {direction = 'forward', speed = 1, channels = [1], ...rest} = {},
+    ) =>
+      (
+        await client.playback(timeMs, direction, speed, {channels, ...rest})
+      ).map(({streamId}) => streamId),
+  };
+};
