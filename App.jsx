@@ -1,5 +1,5 @@
 // The root: providers, an error boundary and the navigator.
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useColorScheme} from 'react-native';
 import {SystemBars} from 'react-native-edge-to-edge';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -12,11 +12,15 @@ import {ToastHost} from './src/components/ToastHost';
 import {usePhoneLanguage} from './src/locales';
 import {Routes} from './src/routes';
 import {createAppStore} from './src/store';
+import {loadList} from './src/store/devicesSlice';
 
 export const App = () => {
   const [store] = useState(createAppStore);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   usePhoneLanguage();
+  useEffect(() => {
+    store.dispatch(loadList());
+  }, [store]);
 
   return (
     <GestureHandlerRootView>

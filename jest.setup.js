@@ -1,5 +1,6 @@
 // Stand-ins for the native modules. A test replaces one with its own jest.mock.
 import {configure} from '@testing-library/react-native';
+import './__tests__/support/keychain';
 
 configure({asyncUtilTimeout: 20000});
 

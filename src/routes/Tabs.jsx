@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {DevicesScreen} from '../screens/DevicesScreen';
 import {InfoScreen} from '../screens/InfoScreen';
 
 const Tab = createBottomTabNavigator();
@@ -29,6 +30,11 @@ export const Tabs = () => {
         tabBarLabelStyle: fonts.labelSmall,
         tabBarStyle: [styles.bar, {height: BAR_HEIGHT + bottom}],
       }}>
+      <Tab.Screen
+        name="Devices"
+        component={DevicesScreen}
+        options={tab(t('common.tabs.devices'), 'cctv')}
+      />
       <Tab.Screen
         name="Info"
         component={InfoScreen}

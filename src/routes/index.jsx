@@ -3,6 +3,8 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'react-native-paper';
+import {DeviceFormScreen} from '../screens/DeviceFormScreen';
+import {QrScannerScreen} from '../screens/QrScannerScreen';
 import {darkLayout, darkOptions} from './darkScreens';
 import {Tabs} from './Tabs';
 
@@ -26,7 +28,14 @@ export const Routes = () => {
           component={Tabs}
           options={{headerShown: false}}
         />
-        <Stack.Group screenLayout={darkLayout} screenOptions={darkOptions} />
+        <Stack.Screen name="DeviceForm" component={DeviceFormScreen} />
+        <Stack.Group screenLayout={darkLayout} screenOptions={darkOptions}>
+          <Stack.Screen
+            name="QrScanner"
+            component={QrScannerScreen}
+            options={{title: t('devices.scan.title')}}
+          />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

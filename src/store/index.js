@@ -1,11 +1,16 @@
 // The Redux store. It never holds a password or a token.
 import {configureStore} from '@reduxjs/toolkit';
+import {devicesReducer} from './devicesSlice';
 import {liveReducer} from './liveSlice';
 import {playbackReducer} from './playbackSlice';
 
 export const createAppStore = preloadedState =>
   configureStore({
-    reducer: {live: liveReducer, playback: playbackReducer},
+    reducer: {
+      devices: devicesReducer,
+      live: liveReducer,
+      playback: playbackReducer,
+    },
     preloadedState,
     // These development checks walk the whole state, up to 2,000 devices, at
     // every action.
