@@ -4,11 +4,15 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from 'react-native-paper';
 import {DeviceFormScreen} from '../screens/DeviceFormScreen';
+import {LiveScreen} from '../screens/LiveScreen';
 import {QrScannerScreen} from '../screens/QrScannerScreen';
+import {SearchScreen} from '../screens/SearchScreen';
 import {darkLayout, darkOptions} from './darkScreens';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator();
+// From iOS 26 the back swipe starts anywhere, and would take the swipe between pages.
+const VIDEO_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
 
 export const Routes = () => {
   const {t} = useTranslation();
@@ -30,6 +34,16 @@ export const Routes = () => {
         />
         <Stack.Screen name="DeviceForm" component={DeviceFormScreen} />
         <Stack.Group screenLayout={darkLayout} screenOptions={darkOptions}>
+          <Stack.Screen
+            name="Live"
+            component={LiveScreen}
+            options={VIDEO_OPTIONS}
+          />
+          <Stack.Screen
+            name="Search"
+            component={SearchScreen}
+            options={VIDEO_OPTIONS}
+          />
           <Stack.Screen
             name="QrScanner"
             component={QrScannerScreen}
