@@ -1,9 +1,15 @@
 // Simulated recorders on real sockets. docs/simulator.md lists the options.
 import {createRecorder} from './core/recorder.js';
+import {startDahua} from './dahua/index.js';
+import {startHanwha} from './hanwha/index.js';
+import {startHikvision} from './hikvision/index.js';
 import {startOnvif} from './onvif/index.js';
 import {startRtsp} from './rtsp/index.js';
 
 const FAMILIES = {
+  hikvision: startHikvision,
+  dahua: startDahua,
+  hanwha: startHanwha,
   onvif: startOnvif,
   rtsp: startRtsp,
 };

@@ -43,7 +43,10 @@ const serveConnection = (recorder, dialect, login, socket, overLimit) => {
   let cancelTimeout;
 
   const locate = target => {
-    const address = target.replace(/^rtsp:\/\/[^/]*/i, '');
+    // Some cameras put the track control before the query.
+    const address = target
+      .replace(/^rtsp:\/\/[^/]*/i, '')
+      .replace(/(\/trackID=\w+)(\?.*)/, '$2$1');
     const [kind, control] =
       Object.entries(dialect.controls).find(([, name]) =>
         address.endsWith(`/${name}`),

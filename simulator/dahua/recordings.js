@@ -1,0 +1,123 @@
+// The file finder, whose objects must be destroyed, and downloads over the web port.
+import {sendDownload} from '../core/download.js';
+import {HOUR_MS, pad} from '../core/wallClock.js';
+import {createDhav} from './dhav.js';
+import {
+  BAD_REQUEST,
+  OK,
+  UNAVAILABLE,
+  channelNamed,
+  valuesReply,
+} from './replies.js';
+
+const PAGE_SIZE = 100;
+// Above 2^31, so that an id read as a 32-bit number goes wrong.
+const FIRST_OBJECT_ID = 3021456789;
+const LONGEST_DOWNLOAD_MS = 6 * HOUR_MS;
+const OVERRUN_MS = 2000;
+
+const describeItem = ({wall, quirks}, file, {type, stream}) => {
+  const start = wall.format(file.startMs);
+  const end = wall.format(file.endMs + (quirks.filesOverrun ? OVERRUN_MS : 0));
+  const isEvent = file.kind === 'event';
+  const span = `${start.slice(11)}-${end.slice(11)}`.replaceAll(':', '.');
+  return {
+    Channel: file.channel - 1,
+    EndTime: end,
+    Events: isEvent ? ['VideoMotion'] : [],
+    FilePath: `/mnt/dvr/${start.slice(0, 10)}/${pad(file.channel, 3)}/${type}/${start.slice(11, 13)}/${span}[${isEvent ? 'M' : 'R'}][0@0][0].${type}`,
+    Flags: [isEvent ? 'Event' : 'Timing'],
+    StartTime: start,
+    Type: type,
+    VideoStream: stream,
+  };
+};
+
+export const recordingCalls = recorder => {
+  const {footage, wall, quirks} = recorder;
+  const finders = new Map();
+  let nextId = FIRST_OBJECT_ID;
+
+  const itemsOf = file =>
+    [
+      {type: 'dav', stream: 'Main'},
+      quirks.listsSubFiles && {type: 'dav', stream: 'Extra1'},
+      quirks.listsPictures && {type: 'jpg', stream: 'Main'},
+    ]
+      .filter(Boolean)
+      .map(form => describeItem(recorder, file, form));
+
+  const filesBetween = (channel, fromMs, untilMs) =>
+    channel && fromMs < untilMs
+      ? footage.files(channel.number, fromMs, untilMs)
+      : [];
+
+  const withFinder = answer => request => {
+    const finder = finders.get(request.query.get('object'));
+    return finder ? answer(finder, request.query) : BAD_REQUEST;
+  };
+
+  return {
+    'mediaFileFind factory.create': () => {
+      const release = recorder.hold('searches');
+      if (!release) {
+        return UNAVAILABLE;
+      }
+      const id = String(nextId++);
+      finders.set(id, {id, release, items: []});
+      return valuesReply({result: id});
+    },
+
+    'mediaFileFind findFile': withFinder((finder, query) => {
+      finder.items = filesBetween(
+        channelNamed(recorder, query.get('condition.Channel')),
+        wall.parse(query.get('condition.StartTime')),
+        wall.parse(query.get('condition.EndTime')),
+      ).flatMap(itemsOf);
+      return finder.items.length > 0 ? OK : BAD_REQUEST;
+    }),
+
+    'mediaFileFind findNextFile': withFinder((finder, query) => {
+      const items = finder.items.splice(
+        0,
+        Math.min(
+          Number(query.get('count')),
+          quirks.searchPageSize ?? PAGE_SIZE,
+        ),
+      );
+      return items.length === 0 && quirks.errorEndsSearch
+        ? {...BAD_REQUEST, status: 200}
+        : valuesReply({found: items.length, items});
+    }),
+
+    'mediaFileFind close': withFinder(finder => {
+      finder.items = [];
+      return OK;
+    }),
+
+    'mediaFileFind destroy': withFinder(({id, release}) => {
+      finders.delete(id);
+      release();
+      return OK;
+    }),
+
+    'loadfile startLoad': ({query, response}) => {
+      const channel = recorder.channel(Number(query.get('channel')));
+      const stream = Number(query.get('subtype')) ? 'sub' : 'main';
+      const fromMs = wall.parse(query.get('startTime'));
+      const untilMs = wall.parse(query.get('endTime'));
+      if (
+        filesBetween(channel, fromMs, untilMs).length === 0 ||
+        untilMs - fromMs > LONGEST_DOWNLOAD_MS ||
+        recorder.recordedStream(stream) !== stream
+      ) {
+        return BAD_REQUEST;
+      }
+      const span = {channel: channel.number, stream, fromMs, untilMs};
+      const container = createDhav(recorder, channel.number);
+      return sendDownload(recorder, response, span, container)
+        ? undefined
+        : UNAVAILABLE;
+    },
+  };
+};

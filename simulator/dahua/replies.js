@@ -1,0 +1,17 @@
+// Dahua's plain-text replies and errors.
+import {keyValueLines, textReply} from '../core/keyValues.js';
+
+export const OK = textReply(['OK']);
+export const BAD_REQUEST = textReply(['Error', 'Bad Request!'], 400);
+export const NOT_IMPLEMENTED = textReply(['Error', 'Not Implemented!'], 501);
+export const UNAVAILABLE = textReply(['Error', 'Service Unavailable!'], 503);
+export const NO_AUTHORITY = textReply(['Authority:check failure.'], 403);
+
+export const valuesReply = values =>
+  textReply(keyValueLines(values, (key, index) => `${key}[${index}]`));
+
+export const isCamera = ({quirks}) => quirks.form === 'camera';
+
+/** The channel that a search or a PTZ call names, if there is one. */
+export const channelNamed = (recorder, text) =>
+  recorder.channel(Number(text) + (recorder.quirks.channelsFromZero ? 1 : 0));

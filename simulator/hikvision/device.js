@@ -1,0 +1,224 @@
+// What a Hikvision device says about itself, and its stills, PTZ and alarm outputs.
+import {pad} from '../core/wallClock.js';
+import {
+  BAD_CONTENT,
+  DEVICE_ERROR,
+  NOT_SUPPORTED,
+  OK,
+  readField,
+  xmlReply,
+} from './xml.js';
+
+const FORMS = {
+  nvr: {model: 'DS-7616NI-K2', deviceType: 'NVR', serialEnd: 'WCVU'},
+  dvr: {model: 'iDS-7216HUHI-M2/S', deviceType: 'DVR', serialEnd: 'WCVU'},
+  camera: {model: 'DS-2CD2146G2-ISU', deviceType: 'IPCamera', serialEnd: ''},
+};
+const VIDEO_NAMES = {h264: 'H.264', h265: 'H.265'};
+const AUDIO_NAMES = {pcmu: 'G.711ulaw', pcma: 'G.711alaw', aac: 'AAC'};
+const STREAMS = {1: 'main', 2: 'sub'};
+const SPARE_SLOTS = 4;
+const FASTEST_PTZ = 100;
+
+export const isCamera = ({quirks}) => quirks.form === 'camera';
+
+/** The model, and the long serial number that holds the label's short one. */
+export const identityOf = ({quirks, serial}) => {
+  const {model, deviceType, serialEnd} = FORMS[quirks.form ?? 'nvr'];
+  const serialNumber = `${model}1620240108CCRR${serial}${serialEnd}`;
+  return {model, deviceType, serialNumber};
+};
+
+/** `{channel, stream}` for an id such as 102, or null. */
+export const readStreamId = (recorder, id) => {
+  const channel = Math.floor(id / 100);
+  const stream = STREAMS[id % 100];
+  const exists =
+    recorder.channel(channel) &&
+    !recorder.quirks.forbiddenChannels?.includes(channel);
+  return exists && stream ? {channel, stream} : null;
+};
+
+const clockText = minutes =>
+  `${pad(Math.floor(Math.abs(minutes) / 60))}:${pad(Math.abs(minutes) % 60)}`;
+
+const describeTime = ({wall, now}) => {
+  const {standardMinutes, summer} = wall.rule(now());
+  const [east, west] = standardMinutes < 0 ? '-+' : '+-';
+  const offset = clockText(standardMinutes);
+  const changes = wall.posix(now()).replace(/^[^,]*/, '');
+  const shift = summer && clockText(summer.minutes - standardMinutes);
+  return {
+    timeMode: 'NTP',
+    // In summer the digits are right, but the offset stays the winter one.
+    localTime: wall.format(now()).replace(' ', 'T') + east + offset,
+    timeZone: `CST${west}${offset.replace(/^0/, '')}:00${summer ? `DST${shift}:00${changes}` : ''}`,
+  };
+};
+
+export const deviceRoutes = (recorder, rtsp) => {
+  const {quirks, channels, alarms} = recorder;
+  const isNvr = (quirks.form ?? 'nvr') === 'nvr';
+  const lastAnalogue = isNvr ? 0 : (quirks.analogueInputs ?? Infinity);
+  const analogue = channels.filter(({number}) => number <= lastAnalogue);
+  const networked = channels.filter(({number}) => number > lastAnalogue);
+
+  const forStream = answer => (request, id) => {
+    const source = readStreamId(recorder, id);
+    return source ? answer(source, id) : NOT_SUPPORTED;
+  };
+  const forPtz = answer => (request, channel) =>
+    recorder.channel(channel)?.ptz ? answer(request, channel) : NOT_SUPPORTED;
+  const forOutput = answer => (request, number) =>
+    number - 1 in alarms ? answer(request, number - 1) : NOT_SUPPORTED;
+
+  const describeStream = ({channel, stream}, id) => {
+    const {codec, width, height, fps} = recorder.video(channel, stream);
+    const tone = recorder.audio();
+    return {
+      id,
+      channelName: id,
+      enabled: true,
+      Video: {
+        enabled: true,
+        videoInputChannelID: channel,
+        videoCodecType: VIDEO_NAMES[codec],
+        videoResolutionWidth: width,
+        videoResolutionHeight: height,
+        maxFrameRate: fps * 100,
+      },
+      Audio: tone && {
+        enabled: true,
+        audioCompressionType: AUDIO_NAMES[tone.codec],
+      },
+    };
+  };
+
+  const still = forStream(({channel}) => {
+    const body = recorder.still(channel);
+    return body ? {type: 'image/jpeg', body} : DEVICE_ERROR;
+  });
+
+  return {
+    'GET System/deviceInfo': () =>
+      xmlReply('DeviceInfo', {
+        deviceName: 'Simulated Hikvision',
+        ...identityOf(recorder),
+        subSerialNumber: isCamera(recorder) ? recorder.serial : undefined,
+        firmwareVersion: isCamera(recorder) ? 'V5.7.17' : 'V4.74.210',
+      }),
+
+    'GET System/capabilities': () =>
+      xmlReply('DeviceCap', {
+        SysCap: {
+          IOCap: {IOOutputPortNums: alarms.length || undefined},
+          VideoCap: {
+            videoInputPortNums: isCamera(recorder) ? 0 : analogue.length,
+          },
+        },
+        RacmCap: isCamera(recorder)
+          ? undefined
+          : {
+              inputProxyNums: networked.length + SPARE_SLOTS,
+              isSupportPlaybackByUTC: true,
+            },
+        PTZCtrlCap: {isSupportPatrols: true},
+      }),
+
+    'GET System/time': () => xmlReply('Time', describeTime(recorder)),
+
+    'GET Security/adminAccesses': () =>
+      xmlReply('AdminAccessProtocolList', {
+        AdminAccessProtocol: Object.entries({
+          HTTP: 80,
+          HTTPS: 443,
+          DEV_MANAGE: 8000,
+          RTSP: rtsp.reportedPort,
+        }).map(([protocol, portNo], index) => ({
+          id: index + 1,
+          enabled: true,
+          protocol,
+          portNo,
+        })),
+      }),
+
+    'GET System/Video/inputs/channels': () =>
+      isNvr
+        ? NOT_SUPPORTED
+        : xmlReply('VideoInputChannelList', {
+            VideoInputChannel: analogue.map(({number, name}) => ({
+              id: number,
+              inputPort: number,
+              name,
+              videoFormat: 'PAL',
+              resDesc: recorder.hasSignal(number) ? '1080P25' : 'NO VIDEO',
+            })),
+          }),
+
+    'GET ContentMgmt/InputProxy/channels': () =>
+      isCamera(recorder)
+        ? NOT_SUPPORTED
+        : xmlReply(
+            'InputProxyChannelList',
+            {
+              InputProxyChannel: networked.map(({number, name}) => ({
+                id: number,
+                name,
+                sourceInputPortDescriptor: {
+                  proxyProtocol: 'HIKVISION',
+                  managePortNo: 8000,
+                  model: FORMS.camera.model,
+                },
+              })),
+            },
+            // Real recorders miscount.
+            {attributes: {size: networked.length + 2}},
+          ),
+
+    'GET Streaming/channels/#': forStream((source, id) =>
+      xmlReply('StreamingChannel', describeStream(source, id)),
+    ),
+    'GET Streaming/channels/#/picture': (...args) =>
+      quirks.stillsByProxy ? BAD_CONTENT : still(...args),
+    'GET ContentMgmt/StreamingProxy/channels/#/picture': (...args) =>
+      isCamera(recorder) ? NOT_SUPPORTED : still(...args),
+    'PUT Streaming/channels/#/requestKeyFrame': forStream(source => {
+      recorder.requestKeyFrame(source.channel, source.stream);
+      return OK;
+    }),
+
+    'GET PTZCtrl/channels/#/capabilities': forPtz(() => {
+      const range = {Min: -FASTEST_PTZ, Max: FASTEST_PTZ};
+      return xmlReply('PTZChanelCap', {
+        ContinuousPanTiltSpace: {XRange: range, YRange: range},
+        ContinuousZoomSpace: {ZRange: range},
+      });
+    }),
+    'PUT PTZCtrl/channels/#/continuous': forPtz(async ({body}, channel) => {
+      const [pan, tilt, zoom] = ['pan', 'tilt', 'zoom'].map(axis =>
+        Number(readField(body, axis) ?? 0),
+      );
+      if (!body.includes('<PTZData') || Number.isNaN(pan + tilt + zoom)) {
+        return BAD_CONTENT;
+      }
+      await recorder.movePtz(channel, {pan, tilt, zoom});
+      return OK;
+    }),
+
+    'GET System/IO/outputs/#/status': forOutput((request, index) =>
+      xmlReply('IOPortStatus', {
+        ioPortID: index + 1,
+        ioPortType: 'output',
+        ioState: alarms[index] ? 'active' : 'inactive',
+      }),
+    ),
+    'PUT System/IO/outputs/#/trigger': forOutput(async ({body}, index) => {
+      const state = readField(body, 'outputState');
+      if (state !== 'high' && state !== 'low') {
+        return BAD_CONTENT;
+      }
+      await recorder.setAlarm(index, state === 'high');
+      return OK;
+    }),
+  };
+};

@@ -1,0 +1,23 @@
+// Times in searches and playback addresses. They end in Z, but on a recorder
+// the digits are local time.
+import {formatUtc, parseUtc} from '../core/wallClock.js';
+import {isCamera} from './device.js';
+
+export const createIsapiTime = recorder => {
+  const {wall, quirks} = recorder;
+  const isLocal = !(quirks.utcTimes ?? isCamera(recorder));
+  const format = ms =>
+    isLocal ? `${wall.format(ms).replace(' ', 'T')}Z` : formatUtc(ms);
+  const parse = isLocal ? wall.parse : parseUtc;
+  return {
+    isLocal,
+    format,
+    parse,
+    compact: ms => format(ms).replace(/[-:]/g, ''),
+    /** The `starttime` and `endtime` of a playback address. */
+    readSpan: query => ({
+      fromMs: parse(query.get('starttime')),
+      untilMs: query.has('endtime') ? parse(query.get('endtime')) : Infinity,
+    }),
+  };
+};
