@@ -9,8 +9,8 @@ import {
   findDevice,
   putDevice,
   updateDevice,
+  withoutConnection,
 } from '../devices/listEdits';
-import {CONNECTION_FIELDS} from '../devices/rules';
 import {createSavedList} from '../devices/savedList';
 import {ignore} from '../net/waiting';
 import {storage} from '../platform/storage';
@@ -79,13 +79,6 @@ export const editList = edit => async dispatch => {
   dispatch(listSaved(await savedList.commit(edit)));
 };
 
-const withoutConnection = device =>
-  Object.fromEntries(
-    Object.entries(device).filter(
-      ([field]) => !CONNECTION_FIELDS.includes(field),
-    ),
-  );
-
 /**
  * Adds a device, or with `fields.id` edits one. `login` is `{password}` as
  * typed, `{copyFrom: device}` once the user has agreed to use that device's
@@ -143,7 +136,7 @@ export const recordPassword = (device, password, onRef) =>
   });
 
 const NEVER_DIALLED = ['passwordNeeded', 'keystoreLocked', 'cancelled'];
-const NOT_REACHED = [
+export const NOT_REACHED = [
   'unreachable',
   'wrongType',
   'notFoundLocally',

@@ -2,6 +2,7 @@
 // them. A typed password waits here, outside React and Redux, until the
 // recorder accepts it.
 import {toFailure} from '../net/RecorderError';
+import {NOT_REACHED} from './devicesSlice';
 
 const REFUSALS = ['authFailed', 'badInput'];
 const CONSENTS = ['consentNeeded', 'identityChanged', 'confirmNeeded'];
@@ -29,6 +30,7 @@ export const createLoginAttempts = ({
   let wasPrompted = false;
   // Set while the client holds a password from the prompt that was refused.
   let refusedPrompt = null;
+  let lastFailure = null;
   let latestTry = 0;
 
   const promptFor = (failure, asksPassword) => ({
@@ -42,7 +44,20 @@ export const createLoginAttempts = ({
     cancel: onCancel,
   });
 
+  const succeed = info => {
+    const password = typedPassword;
+    typedPassword = undefined;
+    wasPrompted = false;
+    // After a change of network the client may find a lost recorder by itself.
+    if (NOT_REACHED.includes(lastFailure?.code)) {
+      lastFailure = null;
+    }
+    onChange({connecting: false, info, failure: lastFailure});
+    onOutcome({info, password});
+  };
+
   const fail = failure => {
+    lastFailure = failure;
     const asksAgain = wasPrompted && REFUSALS.includes(failure.code);
     const asksPassword = asksAgain || failure.code === 'passwordNeeded';
     const prompt =
@@ -64,28 +79,19 @@ export const createLoginAttempts = ({
     refusedPrompt = null;
     typedPassword = password ?? typedPassword;
     onChange({connecting: true, failure: null, prompt: null});
-    const outcome = await client
-      .connect({password: typedPassword, accept})
-      .then(
-        info => ({info, password: typedPassword}),
-        error => ({failure: toFailure(error)}),
-      );
-    if (thisTry !== latestTry) {
-      return;
-    }
-    if (outcome.failure) {
-      fail(outcome.failure);
-    } else {
-      typedPassword = undefined;
-      wasPrompted = false;
-      onChange({connecting: false, info: outcome.info});
-      onOutcome(outcome);
-    }
+    lastFailure = null;
+    const ifLatest = handle => result =>
+      thisTry === latestTry && handle(result);
+    await client.connect({password: typedPassword, accept}).then(
+      ifLatest(succeed),
+      ifLatest(error => fail(toFailure(error))),
+    );
   };
 
   return {
     connect,
-    /** For a failure that the client reports later, by itself. */
+    /** These two are for what the client reports by itself, as events. */
+    succeed,
     fail,
     /** Whatever is still on its way is then dropped. */
     abandon: () => {

@@ -78,13 +78,7 @@ export const useRecorder = deviceId => {
     });
     const unsubscribe = client.subscribe(event => {
       if (event.type === 'info') {
-        // After a change of network the client may find a lost recorder by itself.
-        setSession(now => ({
-          ...now,
-          info: event.info,
-          failure: NOT_REACHED.includes(now.failure?.code) ? null : now.failure,
-        }));
-        onOutcome({info: event.info});
+        attempts.succeed(event.info);
       } else if (event.type === 'failure') {
         attempts.fail(event.failure);
       }
