@@ -31,3 +31,4 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
 jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-webrtc', () => ({}));
 jest.mock('react-native-udp', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
