@@ -11,12 +11,7 @@ import {createVault} from './vault.js';
 
 const REF_BYTES = 12;
 
-const entryName = (kind, key) => {
-  if (!key) {
-    throw new RecorderError('badInput', `A ${kind} entry needs a name.`);
-  }
-  return `${kind}.${key}`;
-};
+const entryName = (kind, key) => `${kind}.${key}`;
 
 export const createPasswordStore = keystore => {
   const vault = createVault(keystore);
@@ -47,7 +42,10 @@ export const createPasswordStore = keystore => {
 
   // Always under a new reference: iOS overwrites by deleting and then adding.
   const save = async (profile, device, password) => {
-    const ref = entryName(profile, bytesToHex(randomBytes(REF_BYTES)));
+    if (!profile) {
+      throw new RecorderError('badInput', 'A password needs a profile.');
+    }
+    const ref = `${profile}.${bytesToHex(randomBytes(REF_BYTES))}`;
     const target = targetOf(device);
     await vault.write(entryName('password', ref), target, password);
     const pairing = pairingsAwaitingRef.get(target);
@@ -58,15 +56,13 @@ export const createPasswordStore = keystore => {
     return ref;
   };
 
-  const copy = async (profile, from, to) => {
-    const password = await readBound('password', from);
-    return password === null ? null : save(profile, to, password);
-  };
-
   const sweep = (profile, refsInUse) => {
     const inUse = new Set([
       entryName('token', profile),
-      ...refsInUse.flatMap(ref => [`password.${ref}`, `pairing.${ref}`]),
+      ...refsInUse.flatMap(ref => [
+        entryName('password', ref),
+        entryName('pairing', ref),
+      ]),
     ]);
     // On a phone, another profile's entries are what an uninstall left behind.
     const isOurs = name => !keystore.shared || name.split('.')[1] === profile;
@@ -82,8 +78,8 @@ export const createPasswordStore = keystore => {
     forScreens: {
       /** Binds `password` to the device's target, and gives its `passwordRef`. */
       save,
-      /** Saves the password of `from`, if it has one, for `to`. Ask the user first. */
-      copy,
+      /** Saves the password of `from` for `to` as well. Ask the user first. */
+      copy: async (profile, from, to) => save(profile, to, await read(from)),
       /** Removes the profile's entries that no device uses. */
       sweep,
       saveToken: (profile, server, token) =>

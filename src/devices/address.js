@@ -24,8 +24,13 @@ const toHalfWidth = text =>
     .replace(/ +/g, ' ')
     .replace(/ ?([.:]) ?/g, '$1');
 
+// The library also takes a zone, and octal or hexadecimal in an IPv4 tail.
+const isPlainIpv6 = text =>
+  !text.includes('%') &&
+  (!text.includes('.') || PLAIN_IPV4.test(text.split(':').pop()));
+
 const parseIpv6 = text =>
-  !text.includes('%') && ipaddr.IPv6.isValid(text)
+  isPlainIpv6(text) && ipaddr.IPv6.isValid(text)
     ? ipaddr.IPv6.parse(text).toRFC5952String()
     : null;
 
@@ -47,6 +52,11 @@ export const parseHost = text => {
     : labels.every(label => DNS_LABEL.test(label) && !label.endsWith('-'));
   return isValid ? host : null;
 };
+
+/** Whether a host, as `parseHost` spells it, is this machine itself. */
+export const isLoopback = host =>
+  host === 'localhost' ||
+  (ipaddr.isValid(host) && ipaddr.parse(host).range() === 'loopback');
 
 /** A whole number from 1 to `max`, given as a number or typed; else null. */
 export const parseCount = (value, max) => {

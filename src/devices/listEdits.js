@@ -2,6 +2,7 @@
 // are in display order. A name that clashes gets a number, so nothing is lost.
 import {v4 as uuid} from 'uuid';
 import {createNamer} from './names.js';
+import {CONNECTION_FIELDS} from './rules.js';
 
 export const GENERAL_GROUP_ID = '00000000-0000-4000-8000-000000000000';
 export const GENERAL_GROUP_NAME = 'General';
@@ -31,6 +32,13 @@ export const createDevice = fields => ({
   updatedAt: timestamp(),
   ...fields,
 });
+
+export const withoutConnection = device =>
+  Object.fromEntries(
+    Object.entries(device).filter(
+      ([field]) => !CONNECTION_FIELDS.includes(field),
+    ),
+  );
 
 export const findDevice = (list, id) =>
   list.devices.find(device => device.id === id);

@@ -20,7 +20,7 @@ export const parseName = text => {
 /** Equal for two stored names that count as the same. */
 export const nameKey = name => name.toLowerCase();
 
-const withSuffix = (name, suffix) =>
+export const withSuffix = (name, suffix) =>
   Array.from(name)
     .slice(0, MAX_NAME_LENGTH - suffix.length)
     .join('')

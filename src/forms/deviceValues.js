@@ -1,5 +1,10 @@
 // Between a device and the text in its form.
-import {parseCount, parseSerial, splitAddress} from '../devices/address.js';
+import {
+  parseCount,
+  parsePort,
+  parseSerial,
+  splitAddress,
+} from '../devices/address.js';
 import {GENERAL_GROUP_ID, namesInGroup} from '../devices/listEdits.js';
 import {createNamer, nameKey, parseName} from '../devices/names.js';
 import {MAX_CHANNELS, readConnection} from '../devices/rules.js';
@@ -99,7 +104,10 @@ export const afterAddress = (field, typed) => {
 
 // A field that the form hides must not be able to stop a save.
 const readConnectionValues = values => {
-  const shown = {...values, ...(values.type === 'rtsp' && {streamPort: null})};
+  const shown = {
+    ...values,
+    ...(values.type === 'rtsp' && {streamPort: parsePort(values.streamPort)}),
+  };
   if (values.connectionMethod === 'ipPort') {
     // A serial number that was saved or scanned stays, for Merge to match on.
     return readConnection({

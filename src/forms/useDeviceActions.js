@@ -57,7 +57,11 @@ export const useDeviceActions = ({saved, onTested, onSaved}) => {
       onSaved();
     } catch (error) {
       setSaving(false);
-      showError(failureText(t, error));
+      showError(
+        error.code === 'passwordNeeded'
+          ? t('devices.reuse.unreadable')
+          : failureText(t, error),
+      );
     }
   };
 

@@ -158,6 +158,12 @@ export const recordStatus = (device, failure) => async (dispatch, getState) => {
 
 /** A reference to the password of `from` for a test of `to`, until the next sweep. */
 export const borrowPassword = (from, to) => (dispatch, getState) =>
-  engine.passwords.copy(getState().devices.profile, from, to);
+  engine.passwords.copy(getState().devices.profile, from, to).catch(error => {
+    // Without one, the test asks for a password as any connect would.
+    if (error.code !== 'passwordNeeded') {
+      throw error;
+    }
+    return null;
+  });
 
 export const sweepPasswords = () => () => savedList.sweep().catch(ignore);

@@ -28,8 +28,6 @@ export const createLoginAttempts = ({
 }) => {
   let typedPassword;
   let wasPrompted = false;
-  // Set while the client holds a password from the prompt that was refused.
-  let refusedPrompt = null;
   let lastFailure = null;
   let latestTry = 0;
 
@@ -58,25 +56,19 @@ export const createLoginAttempts = ({
 
   const fail = failure => {
     lastFailure = failure;
-    const asksAgain = wasPrompted && REFUSALS.includes(failure.code);
-    const asksPassword = asksAgain || failure.code === 'passwordNeeded';
+    const asksPassword =
+      failure.code === 'passwordNeeded' ||
+      (wasPrompted && REFUSALS.includes(failure.code));
     const prompt =
       asksPassword || CONSENTS.includes(failure.code)
         ? promptFor(failure, asksPassword)
         : null;
-    refusedPrompt = asksAgain ? prompt : null;
     onChange({connecting: false, failure, prompt});
     onOutcome({failure});
   };
 
   const connect = async ({password, accept} = {}) => {
-    if (refusedPrompt && password === undefined) {
-      // Sending it again would only count towards a lock-out.
-      onChange({prompt: refusedPrompt});
-      return;
-    }
     const thisTry = ++latestTry;
-    refusedPrompt = null;
     typedPassword = password ?? typedPassword;
     onChange({connecting: true, failure: null, prompt: null});
     lastFailure = null;

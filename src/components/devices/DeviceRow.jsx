@@ -12,7 +12,7 @@ import {PillButton} from '../PillButton';
 
 // Each status has its own shape, so that colour is not the only sign.
 const STATUS_DOTS = {
-  unknown: {icon: 'circle-outline', color: 'secondaryText'},
+  unknown: {icon: 'help-circle-outline', color: 'secondaryText'},
   reachable: {icon: 'check-circle', color: 'success'},
   unreachable: {icon: 'close-circle', color: 'error'},
 };

@@ -1,0 +1,439 @@
+// The Devices tab, the form, the scanner and the prompts, in the whole app.
+import {Picker} from '@react-native-picker/picker';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import {AccessibilityInfo, Linking, Platform} from 'react-native';
+import {camera} from 'react-native-vision-camera';
+import {App} from '../../../App.jsx';
+import {addGroup} from '../../../src/devices/listEdits';
+import {storage} from '../../../src/platform/storage';
+import {editList} from '../../../src/store/devicesSlice';
+import {keychain} from '../../support/keychain';
+import {passwordStore, recorders} from '../../support/listEngine';
+import {setAppState} from '../../support/renderScreen';
+import {BY_SERIAL, SHOP} from '../../support/sampleDevices';
+import {keychainSettled, startApp, wipePhone} from '../../support/savedPhone';
+
+jest.mock('../../../src/store/engine', () =>
+  require('../../support/listEngine'),
+);
+jest.mock('../../../src/platform/Player', () => ({Player: 'Player'}));
+// The animation is the library's business, and would only add waiting.
+jest.mock(
+  'react-native-modal',
+  () =>
+    ({isVisible, children}) =>
+      isVisible ? children : null,
+);
+jest.mock('react-native-vision-camera', () => {
+  const {useState} = require('react');
+  const state = {allowed: true};
+  const requestPermission = async () => state.allowed;
+  return {
+    camera: state,
+    Camera: 'Camera',
+    useCameraDevice: () => 'back',
+    useCodeScanner: scanner => scanner,
+    useCameraPermission: () => {
+      const [hasPermission, allow] = useState(state.allowed);
+      state.allowInSettings = () => allow(true);
+      return {hasPermission, requestPermission};
+    },
+  };
+});
+
+const {getMany, setMany} = storage;
+const labelled = name => screen.findByLabelText(name);
+const press = async (...names) => {
+  for (const name of names) {
+    // The last is the one on top: a dialog's button, not the form's.
+    const target = (await screen.findAllByLabelText(name)).at(-1);
+    await act(async () => fireEvent.press(target));
+  }
+};
+const hold = async name => fireEvent(await labelled(name), 'longPress');
+const type = async (name, text) =>
+  fireEvent.changeText(await labelled(name), text);
+const valueOf = name => screen.getByLabelText(name).props.value;
+const see = async text =>
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+const gone = text =>
+  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+const back = () =>
+  act(async () =>
+    fireEvent(
+      screen.UNSAFE_getAllByType('RNSScreen').at(-1),
+      'nativeDismissCancelled',
+      {nativeEvent: {dismissCount: 1}},
+    ),
+  );
+const save = async () => {
+  await press('Save');
+  await gone('Scan QR');
+};
+const scan = text =>
+  act(async () =>
+    screen
+      .UNSAFE_getByType('Camera')
+      .props.codeScanner.onCodeScanned([{value: text}]),
+  );
+const saved = async name => (await startApp()).device(name);
+const savedPassword = async name =>
+  passwordStore.read(await saved(name)).catch(() => null);
+
+const open = async (prepare = () => {}) => {
+  await prepare(await startApp());
+  render(<App />);
+  await labelled('Add');
+};
+const openShop = async (action, password = 'right', changes = {}) => {
+  await open(app => app.add('Shop', password, changes));
+  await press(/^Shop,/, action);
+};
+
+beforeEach(async () => {
+  Object.assign(storage, {getMany, setMany});
+  await wipePhone();
+  recorders.reset();
+  camera.allowed = true;
+});
+
+describe('Devices', () => {
+  test('groups are added, refused if taken, renamed and deleted without losing a device', async () => {
+    await open(app => app.add('Shop', 'one'));
+    await press('Add', 'Add group');
+    await type('Group name', ' general ');
+    await press('Save');
+    await see('A group of that name already exists');
+    await type('Group name', 'Hone');
+    await press('Save');
+    await hold('Hone, devices: 0');
+    await press('Rename');
+    await type('Group name', 'Home');
+    await press('Save');
+    await hold(/^Shop,/);
+    await press('Move to group', 'Home');
+    await hold('Home, devices: 1');
+    await press('Delete', 'Move its devices to General');
+    await gone('Home');
+    await hold('General, devices: 1');
+    await see(/cannot be renamed or deleted/);
+    expect(await savedPassword('Shop')).toBe('one');
+  });
+
+  test('deleting a device asks, and takes its password; a failed delete is shown', async () => {
+    await open(app => app.add('Shop', 'one'));
+    storage.setMany = () => Promise.reject(new Error('full'));
+    await hold(/^Shop,/);
+    await press('Delete', 'Delete');
+    await see(/^Could not save/);
+    expect(keychain.entries.size).toBe(1);
+
+    storage.setMany = setMany;
+    await hold(/^Shop,/);
+    await press('Delete', 'Delete');
+    await see('No recorders yet');
+    await keychainSettled();
+    expect(keychain.entries.size).toBe(0);
+  });
+
+  test('a row tells its way in and what it lacks; the filter opens groups and stops dragging', async () => {
+    await open(async app => {
+      await app.dispatch(editList(list => addGroup(list, 'Home')));
+      await app.add('Shop', 'one');
+      await app.add('차고', null, {
+        ...BY_SERIAL,
+        groupId: app.state().list.groups[1].id,
+      });
+    });
+    await labelled(
+      '차고, Hikvision · Serial AB12345678, Not connected yet, Needs its password',
+    );
+    await press('Home, devices: 1');
+    await gone('차고');
+    await type('Filter by name', '착');
+    await see('차고');
+    expect(screen.queryByText('Shop')).toBeNull();
+    expect(screen.queryByLabelText(/^Reorder/)).toBeNull();
+    await type('Filter by name', 'x');
+    await see('No device matches “x”');
+    expect([
+      keychain.calls.filter(([call]) => call === 'get'),
+      recorders.logins,
+    ]).toEqual([[], []]);
+  });
+
+  test('a screen reader can reorder', async () => {
+    await open(async app => [
+      await app.add('Shop', null),
+      await app.add('Home', null),
+    ]);
+    fireEvent(await labelled('Reorder Home'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'increment'},
+    });
+    await waitFor(() =>
+      expect(screen.getAllByText(/^(Shop|Home)$/)[0]).toHaveTextContent('Home'),
+    );
+  });
+
+  test('a list that cannot be read shows Retry, and no way to add', async () => {
+    await (await startApp()).add('Shop', 'one');
+    storage.getMany = () => Promise.reject(new Error('busy'));
+    render(<App />);
+    await see('The list did not open');
+    expect(screen.queryByLabelText(/^Add( device)?$/)).toBeNull();
+    storage.getMany = getMany;
+    await press('Retry');
+    await see('Shop');
+  });
+});
+
+describe('Device Form', () => {
+  test('a pasted URL fills the fields, Test reports, and Save keeps what it learned', async () => {
+    await open();
+    await press('Add device');
+    await type('Host', ' http://shop.example:8080/doc/login.asp ');
+    expect([valueOf('Host'), valueOf('Port')]).toEqual([
+      'shop.example',
+      '8080',
+    ]);
+    await type('Password', 'wrong');
+    await press('Test');
+    await see(/^Wrong user ID or password/);
+    await press('Done');
+    await type('Password', 'right');
+    await press('Test');
+    await see('By IP address');
+    await see(/^Not encrypted/);
+    await press('Done');
+    await save();
+    expect(await saved('shop.example')).toMatchObject({
+      port: 8080,
+      channelCount: 4,
+      supportsPtz: true,
+    });
+    expect(await savedPassword('shop.example')).toBe('right');
+    expect(recorders.clients.map(client => client.calls.at(-1))).toEqual([
+      ['close'],
+      ['close'],
+    ]);
+  });
+
+  test('a type without peer-to-peer forces IP and port', async () => {
+    await openShop('Edit', 'right', BY_SERIAL);
+    await see(/needs a site link/);
+    if (Platform.OS === 'ios') {
+      await press('Type');
+    }
+    await waitFor(() =>
+      fireEvent(
+        screen.UNSAFE_getAllByType(Picker).at(-1),
+        'valueChange',
+        'onvif',
+      ),
+    );
+    expect(screen.getByLabelText('Peer-to-peer')).toBeDisabled();
+    expect(screen.getByLabelText('IP and port')).toBeChecked();
+    expect(valueOf('Host')).toBe('');
+  });
+
+  test('a blank password is saved as empty only once a test has shown it to be right', async () => {
+    recorders.password = '';
+    await open();
+    for (const [host, steps, password] of [
+      ['a.example', [], null],
+      ['b.example', ['Test', 'Done'], ''],
+    ]) {
+      await press('Add', 'Add device');
+      await type('Host', host);
+      await press(...steps);
+      await save();
+      expect(await savedPassword(host)).toBe(password);
+    }
+  });
+
+  test('Edit keeps an untouched password, shows only what is typed, and masks it on leaving the front', async () => {
+    await openShop('Edit');
+    await press('Show password');
+    const props = () => screen.getByLabelText('Password').props;
+    expect(props()).toMatchObject({
+      value: '',
+      secureTextEntry: false,
+      autoCorrect: false,
+      spellCheck: false,
+      autoCapitalize: 'none',
+    });
+    await setAppState('inactive');
+    expect(props().secureTextEntry).toBe(true);
+    await setAppState('active');
+    await type('Name', 'Store');
+    await save();
+    expect(keychain.calls.filter(([call]) => call === 'get')).toEqual([]);
+    expect(await savedPassword('Store')).toBe('right');
+  });
+
+  test('the saved password goes to an edited address only once confirmed for that address', async () => {
+    await openShop('Edit');
+    await type('Host', 'b.example');
+    await press('Test');
+    await see('b.example:80');
+    await press('Cancel');
+    expect(recorders.logins).toEqual([]);
+    await press('Test', 'Use it', 'Done');
+    expect(recorders.logins).toEqual(['admin:right@b.example:80']);
+
+    await type('Host', 'c.example');
+    await press('Save');
+    await see('c.example:80');
+    await press('Use it');
+    await gone('Scan QR');
+    await keychainSettled();
+    expect([keychain.entries.size, await savedPassword('Shop')]).toEqual([
+      1,
+      'right',
+    ]);
+  });
+
+  test('a failed save keeps the form and says so, and leaving asks first', async () => {
+    await openShop('Edit');
+    await type('Password', 'new');
+    keychain.beforeCall = call =>
+      call === 'set' && Promise.reject(new Error('full'));
+    await press('Save');
+    await see(/^Could not save/);
+    expect(valueOf('Password')).toBe('new');
+    await back();
+    await press('Discard');
+    await gone('Scan QR');
+    expect(await savedPassword('Shop')).toBe('right');
+  });
+});
+
+describe('QR Scanner', () => {
+  test('a wrong code is told once; a right one fills the form, and the saved password cannot follow', async () => {
+    await openShop('Edit');
+    await type('Password', 'half typ');
+    await press('Scan QR');
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    for (let frame = 0; frame < 5; frame++) {
+      await scan('https://shop.example');
+    }
+    await see('Not a recorder code');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
+
+    await scan(
+      JSON.stringify({
+        ...SHOP,
+        host: 'other.example',
+        password: 'planted',
+        name: 'Planted',
+      }),
+    );
+    await labelled('Host');
+    expect(['Name', 'Host', 'Password'].map(valueOf)).toEqual([
+      'Shop',
+      'other.example',
+      '',
+    ]);
+    expect(recorders.logins).toEqual([]);
+    await press('Test', 'Done');
+    await save();
+    expect(recorders.logins).toEqual(['admin:@other.example:80']);
+    expect(await saved('Shop')).toMatchObject({
+      host: 'other.example',
+      passwordRef: null,
+    });
+  });
+
+  test('without permission it offers Settings, and scans once that is given', async () => {
+    camera.allowed = false;
+    await open();
+    await press('Add device', 'Scan QR', 'Open Settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+    await act(async () => camera.allowInSettings());
+    await see('Hold the code in the frame');
+  });
+});
+
+describe('connecting', () => {
+  test('a missing password is asked for with the address, and saved only once accepted', async () => {
+    await openShop('Live', null);
+    await see('shop.example:80');
+    await see('admin');
+    await type('Password', 'wrong');
+    await press('Connect');
+    await screen.findAllByText(/^Wrong user ID or password/);
+    expect(keychain.entries.size).toBe(0);
+    expect(valueOf('Password')).toBe('');
+    await type('Password', 'right');
+    await press('Connect');
+    await waitFor(() => expect(keychain.entries.size).toBe(1));
+    await act(keychainSettled);
+    expect(recorders.logins).toEqual([
+      'admin:wrong@shop.example:80',
+      'admin:right@shop.example:80',
+    ]);
+    expect(recorders.clients).toHaveLength(1);
+    expect(await savedPassword('Shop')).toBe('right');
+  });
+
+  test('a refused password offers Edit, and the corrected one logs in at once', async () => {
+    await openShop('Live', 'stale');
+    await see(/^Wrong user ID or password/);
+    await press('Edit');
+    await type('Password', 'right');
+    await save();
+    await waitFor(() =>
+      expect(recorders.logins).toEqual([
+        'admin:stale@shop.example:80',
+        'admin:right@shop.example:80',
+      ]),
+    );
+  });
+
+  test.each([
+    [
+      'Send the password unprotected?',
+      {code: 'consentNeeded', reason: 'basic'},
+    ],
+    [
+      'The login has become weaker',
+      {code: 'consentNeeded', reason: 'downgrade'},
+    ],
+    [
+      'The certificate has changed',
+      {code: 'identityChanged', reason: 'certificate'},
+    ],
+    [
+      'A different recorder answered',
+      {code: 'identityChanged', reason: 'serial'},
+    ],
+    [
+      '192.0.2.7:80',
+      {code: 'confirmNeeded', model: 'NVR', host: '192.0.2.7', port: 80},
+    ],
+  ])(
+    '"%s" stops the login until answered, and the answer is kept',
+    async (text, question) => {
+      recorders.question = question;
+      await openShop('Live');
+      await see(text);
+      expect(recorders.logins).toEqual([]);
+      await press('Connect');
+      await waitFor(() => expect(recorders.logins).toHaveLength(1));
+      await act(keychainSettled);
+      expect((await saved('Shop')).trust).toEqual({[question.code]: true});
+    },
+  );
+
+  test('a lock-out shows the time left', async () => {
+    recorders.question = {code: 'lockedOut', secondsLeft: 1741};
+    await openShop('Live');
+    await see(/Try again in 30 min/);
+  });
+});
