@@ -2,6 +2,7 @@
 import {readFileSync} from 'node:fs';
 import {Command, CommanderError} from 'commander';
 import {RecorderError} from '../src/net/RecorderError.js';
+import {addAddressBookCommands} from './commands/addressBook.js';
 import {addInspectCommands} from './commands/inspect.js';
 import {printJson} from './commands/output.js';
 import {addSaveCommand} from './commands/save.js';
@@ -13,6 +14,7 @@ const COMMANDS = [
   addInspectCommands,
   addSaveCommand,
   addSimulateCommand,
+  addAddressBookCommands,
 ];
 
 const HINTS = {

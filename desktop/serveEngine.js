@@ -35,6 +35,7 @@ export const serveEngine = (engine, socket) => {
       closeClient,
       callPasswords: (method, args) => callOwn(engine.passwords, method, args),
       demoDevices: engine.demoDevices,
+      demoAddressBook: engine.demoAddressBook,
     },
     {
       ...rpcOptions,

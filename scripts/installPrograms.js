@@ -4,7 +4,16 @@ import {join} from 'node:path';
 import {findProgram, TOOLS_DIR} from './findProgram.js';
 import {run} from './run.js';
 
-const DEBIAN_PACKAGES = ['chromium', 'curl', 'ffmpeg', 'fonts-noto-cjk'];
+const DEBIAN_PACKAGES = [
+  'chromium',
+  'curl',
+  'ffmpeg',
+  'openssl',
+  'postgresql',
+  'fonts-noto-cjk',
+  'dbus',
+  'gnome-keyring',
+];
 const CONDA_PACKAGES = {mediamtx: 'mediamtx=1.17.1'};
 
 const hasDebianPackage = name =>

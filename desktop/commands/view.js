@@ -16,16 +16,14 @@ const openStore = async () => {
 
 const view = async options => {
   const {startViewer} = await import('../viewer.js');
-  const {keystore, demoDevices, close} = options.demo
-    ? await (await import('../demo.js')).startDemo()
+  const {close, simulators, ...hosted} = options.demo
+    ? await (await import('../demo.js')).startWholeDemo()
     : await openStore();
   const port = options.port ?? (options.demo ? 0 : VIEWER_PORT);
-  const viewer = await startViewer({port, keystore, demoDevices}).catch(
-    async error => {
-      await close?.();
-      throw error;
-    },
-  );
+  const viewer = await startViewer({port, ...hosted}).catch(async error => {
+    await close?.();
+    throw error;
+  });
   serveUntilStopped(`Viewer ready: ${viewer.url}`, async () => {
     await viewer.close();
     await close?.();

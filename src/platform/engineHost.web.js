@@ -72,5 +72,6 @@ export const hostEngine = () => {
     createClient,
     passwords: remote((method, args) => ask('callPasswords', method, args)),
     demoDevices: () => ask('demoDevices'),
+    demoAddressBook: () => ask('demoAddressBook'),
   };
 };

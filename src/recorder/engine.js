@@ -13,6 +13,7 @@ export const createEngine = ({
   mediaOptions,
   createMedia = () => createMediaServer({sockets, ...mediaOptions}),
   demoDevices = [],
+  demoAddressBook = null,
 }) => {
   const passwordStore = createPasswordStore(keystore);
 
@@ -33,5 +34,6 @@ export const createEngine = ({
     createClient,
     passwords: passwordStore.forScreens,
     demoDevices: async () => demoDevices,
+    demoAddressBook: async () => demoAddressBook,
   };
 };

@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import {execFile} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
+import {Agent} from 'node:https';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {after, describe, test} from 'node:test';
+import {promisify} from 'node:util';
+import axios from 'axios';
+import {addressBookClient} from '../../src/addressBook/client.js';
+import {
+  COMMAND,
+  PASSWORD,
+  spawnBookServer,
+  writeCertificate,
+} from '../support/bookServer.js';
+import {skipWithout} from '../support/needs.js';
+import {apiContract} from './apiContract.js';
+import {processContract} from './processContract.js';
+
+const folder = mkdtempSync(join(tmpdir(), 'address-book-'));
+const newFile = () => join(folder, `${randomUUID()}.db`);
+after(() => rmSync(folder, {recursive: true}));
+
+describe('the API on SQLite', () => apiContract(newFile));
+describe('processes on SQLite', () =>
+  processContract(newFile, {startTogether: false}));
+
+test(
+  'it serves HTTPS from certificate files, which the client checks',
+  {skip: skipWithout('openssl')},
+  async t => {
+    const {cert, key} = await writeCertificate(folder);
+    const database = newFile();
+    const {url, stop} = await spawnBookServer(
+      '--database',
+      database,
+      '--cert',
+      cert,
+      '--key',
+      key,
+    );
+    t.after(() => stop());
+    const login = {email: 'owner@example.com', password: PASSWORD};
+    await assert.rejects(addressBookClient.signUp(url, login), {
+      code: 'unreachable',
+    });
+    const httpsAgent = new Agent({ca: readFileSync(cert)});
+    assert.equal(
+      (await axios.post(`${url}/auth/signup`, login, {httpsAgent})).status,
+      201,
+    );
+    assert.equal(statSync(database).mode & 0o777, 0o600);
+    assert.equal(await stop(), 0);
+  },
+);
+
+test('the command says what is wrong with its options', async () => {
+  for (const [args, message] of [
+    [[], /Give --port/],
+    [['--port', '0', '--listen', '0.0.0.0'], /needs TLS/],
+    [['--port', '0', '--cert', 'cert.pem'], /together/],
+    [['--port', '0', '--database', 'no/such/folder.db'], /no such file/],
+    [['reset-password', 'owner@example.com'], /no database at address-book.db/],
+  ]) {
+    await assert.rejects(
+      promisify(execFile)(
+        process.execPath,
+        [COMMAND, 'address-book', ...args],
+        {cwd: folder},
+      ),
+      {code: 1, stdout: message},
+    );
+  }
+});

@@ -1,0 +1,70 @@
+// Opens SQLite or PostgreSQL, and brings its tables up to date. Everything above
+// this file runs the same queries on both.
+import {closeSync, openSync} from 'node:fs';
+import {Kysely, Migrator, PostgresDialect, sql, SqliteDialect} from 'kysely';
+import {MIGRATIONS} from './migrations.js';
+
+const WAIT_MS = 5000;
+
+const sqlite = async file => {
+  const {default: Database} = await import('libsql');
+  if (file !== ':memory:') {
+    // Made here, so that only its owner can read it. This also refuses a URL,
+    // which libsql would take for a hosted database.
+    closeSync(openSync(file, 'a', 0o600));
+  }
+  const database = new Database(file);
+  database.exec(`
+    PRAGMA busy_timeout = ${WAIT_MS};
+    PRAGMA journal_mode = WAL;
+    PRAGMA synchronous = FULL;
+    PRAGMA foreign_keys = ON;
+    PRAGMA secure_delete = ON;
+  `);
+  return new SqliteDialect({database});
+};
+
+const postgres = async connectionString => {
+  const {default: pg} = await import('pg');
+  const pool = new pg.Pool({
+    connectionString,
+    connectionTimeoutMillis: WAIT_MS,
+  });
+  // A restart of PostgreSQL breaks connections, and the pool makes new ones. A
+  // query in progress fails by itself; unheard, these events would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return new PostgresDialect({pool});
+};
+
+export const isPostgres = location => /^postgres(ql)?:\/\//.test(location);
+
+const migrate = async db => {
+  const provider = {getMigrations: async () => MIGRATIONS};
+  const {error} = await new Migrator({db, provider}).migrateToLatest();
+  if (error) {
+    throw error;
+  }
+};
+
+// Kysely gives PostgreSQL's migrations a lock and a transaction, but not SQLite's.
+const migrateSqlite = async db => {
+  await sql`BEGIN IMMEDIATE`.execute(db);
+  await migrate(db);
+  await sql`COMMIT`.execute(db);
+};
+
+/** `location` is a file, `:memory:` or a `postgres://` URL. */
+export const openDatabase = async location => {
+  const [open, prepare] = isPostgres(location)
+    ? [postgres, migrate]
+    : [sqlite, migrateSqlite];
+  const db = new Kysely({dialect: await open(location)});
+  try {
+    await prepare(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+};
