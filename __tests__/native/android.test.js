@@ -3,7 +3,13 @@ import assert from 'node:assert/strict';
 import {existsSync} from 'node:fs';
 import {test} from 'node:test';
 import {XMLParser} from 'fast-xml-parser';
-import {app, filesUnder, pathOf, project, read} from './projectFiles.js';
+import {
+  app,
+  filesUnder,
+  pathOf,
+  project,
+  read,
+} from '../support/projectFiles.js';
 
 const MAIN = 'android/app/src/main';
 // Names that start with abc_ are AppCompat's.

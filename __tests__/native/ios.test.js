@@ -4,7 +4,13 @@ import {existsSync, readFileSync} from 'node:fs';
 import {test} from 'node:test';
 import plist from 'plist';
 import xcode from 'xcode';
-import {app, filesUnder, pathOf, project, read} from './projectFiles.js';
+import {
+  app,
+  filesUnder,
+  pathOf,
+  project,
+  read,
+} from '../support/projectFiles.js';
 
 const APP = `ios/${app.name}`;
 const info = plist.parse(read(APP, 'Info.plist'));

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Icon, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AddressBookScreen} from '../screens/AddressBookScreen';
 import {DevicesScreen} from '../screens/DevicesScreen';
 import {InfoScreen} from '../screens/InfoScreen';
 
@@ -34,6 +35,11 @@ export const Tabs = () => {
         name="Devices"
         component={DevicesScreen}
         options={tab(t('common.tabs.devices'), 'cctv')}
+      />
+      <Tab.Screen
+        name="AddressBook"
+        component={AddressBookScreen}
+        options={tab(t('common.tabs.addressBook'), 'book-open-outline')}
       />
       <Tab.Screen
         name="Info"

@@ -1,8 +1,8 @@
 // Keeps the screens that show video dark, whatever the phone's theme.
+import {useIsFocused} from '@react-navigation/native';
 import {SystemBars} from 'react-native-edge-to-edge';
 import {ThemeProvider} from 'react-native-paper';
 import {darkTheme} from '../../assets/styles/themes';
-import {useIsFocused} from '@react-navigation/native';
 
 const DarkScreen = ({children}) => (
   <ThemeProvider theme={darkTheme}>

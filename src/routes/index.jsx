@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {useTheme} from 'react-native-paper';
 import {DeviceFormScreen} from '../screens/DeviceFormScreen';
 import {LiveScreen} from '../screens/LiveScreen';
+import {NoticesScreen} from '../screens/NoticesScreen';
+import {PrivacyPolicyScreen} from '../screens/PrivacyPolicyScreen';
 import {QrScannerScreen} from '../screens/QrScannerScreen';
 import {SearchScreen} from '../screens/SearchScreen';
 import {darkLayout, darkOptions} from './darkScreens';
@@ -33,6 +35,16 @@ export const Routes = () => {
           options={{headerShown: false}}
         />
         <Stack.Screen name="DeviceForm" component={DeviceFormScreen} />
+        <Stack.Screen
+          name="PrivacyPolicy"
+          component={PrivacyPolicyScreen}
+          options={{title: t('info.privacyPolicy')}}
+        />
+        <Stack.Screen
+          name="Notices"
+          component={NoticesScreen}
+          options={{title: t('info.notices')}}
+        />
         <Stack.Group screenLayout={darkLayout} screenOptions={darkOptions}>
           <Stack.Screen
             name="Live"

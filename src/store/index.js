@@ -1,5 +1,6 @@
 // The Redux store. It never holds a password or a token.
 import {configureStore} from '@reduxjs/toolkit';
+import {addressBookReducer} from './addressBookSlice';
 import {devicesReducer} from './devicesSlice';
 import {liveReducer} from './liveSlice';
 import {playbackReducer} from './playbackSlice';
@@ -7,6 +8,7 @@ import {playbackReducer} from './playbackSlice';
 export const createAppStore = preloadedState =>
   configureStore({
     reducer: {
+      addressBook: addressBookReducer,
       devices: devicesReducer,
       live: liveReducer,
       playback: playbackReducer,

@@ -1,4 +1,4 @@
-// Reads the repository's files for the tests of android/ and ios/.
+// Reads the files of this repository, for tests that check them.
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';

@@ -1,0 +1,69 @@
+// `npm run notices`: gathers the licences of the fonts and of every production
+// package into assets/notices.json. With --check, says whether that is current.
+import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {ROOT} from './run.js';
+
+const OUTPUT = join(ROOT, 'assets/notices.json');
+const LICENCE_FILE = /^((mit-)?licen[cs]e|copying|notice)([.-](?!js$)|$)/i;
+const COPYRIGHT_LINE =
+  /^[ \t>*#]*(Copyright +(\([cC]\)|©|\d|(?!License)[A-Z])|©).*$/gm;
+
+const read = (...parts) => readFileSync(join(ROOT, ...parts), 'utf8');
+
+const readPackage = ([folder, {license}]) => ({
+  name: folder.split('node_modules/').pop(),
+  licence: typeof license === 'string' ? license : 'Other',
+  text: readdirSync(join(ROOT, folder), {withFileTypes: true})
+    .filter(file => file.isFile() && LICENCE_FILE.test(file.name))
+    .map(file => file.name)
+    .sort()
+    .map(name => read(folder, name))
+    .join('\n\n'),
+});
+
+// Optional packages differ by machine, and none of them reaches a phone.
+const isShipped = ([folder, {dev, optional, devOptional}]) =>
+  folder !== '' && !dev && !optional && !devOptional;
+
+const unwrap = text =>
+  text
+    .split(/\n\s*\n/)
+    .map(paragraph => paragraph.replace(/\s+/g, ' ').trim())
+    .filter(Boolean)
+    .join('\n\n');
+
+/** Packages with the same terms share one notice, which keeps each copyright line. */
+const gather = works => {
+  const notices = new Map();
+  for (const {name, licence, text} of works) {
+    const terms = unwrap(text.replace(COPYRIGHT_LINE, ''));
+    const key =
+      licence + terms.toLowerCase().replace(/^.{0,30}\bmit\b.{0,20}\n|\W/g, '');
+    const notice = notices.get(key) ?? {
+      licence,
+      packages: [],
+      copyrights: [],
+      terms,
+    };
+    const copyrights = (text.match(COPYRIGHT_LINE) ?? []).map(unwrap);
+    notice.packages = [...new Set([...notice.packages, name])];
+    notice.copyrights = [...new Set([...notice.copyrights, ...copyrights])];
+    notices.set(key, notice);
+  }
+  return [...notices.values()];
+};
+
+const {packages} = JSON.parse(read('package-lock.json'));
+const notices = gather([
+  {name: 'Lato', licence: 'OFL-1.1', text: read('assets/fonts/OFL.txt')},
+  ...Object.entries(packages).filter(isShipped).map(readPackage),
+]);
+const json = `${JSON.stringify(notices, null, 2)}\n`;
+
+if (!process.argv.includes('--check')) {
+  writeFileSync(OUTPUT, json);
+} else if (readFileSync(OUTPUT, 'utf8') !== json) {
+  console.error('The notices are out of date: npm run notices');
+  process.exitCode = 1;
+}

@@ -1,0 +1,126 @@
+// Signs in to an address-book server, or makes an account there.
+import {FORM_ERROR} from 'final-form';
+import {useRef, useState} from 'react';
+import {Field, Form} from 'react-final-form';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {Text} from 'react-native-paper';
+import {useDispatch, useSelector} from 'react-redux';
+import {
+  isGoodPassword,
+  parseEmail,
+  parseServer,
+} from '../addressBook/accountRules';
+import {bookErrorText} from '../components/addressBook/bookErrorText';
+import {PasswordField} from '../components/PasswordField';
+import {PillButton} from '../components/PillButton';
+import {TextField} from '../components/TextField';
+import {Warning} from '../components/Warning';
+import {selectAddressBook, signIn, signUp} from '../store/addressBookSlice';
+
+const FormField = ({name, as: Input = TextField, ...props}) => (
+  <Field name={name}>
+    {({input, meta}) => (
+      <Input
+        value={input.value}
+        error={meta.submitFailed && meta.error}
+        onChangeText={input.onChange}
+        {...props}
+      />
+    )}
+  </Field>
+);
+
+export const SignInForm = ({offline}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const saved = useSelector(selectAddressBook);
+  const [isNew, setIsNew] = useState(false);
+  const emailInput = useRef(null);
+  const passwordInput = useRef(null);
+
+  const validate = ({server, email, password}) => ({
+    ...(!parseServer(server) && {server: t('addressBook.form.badServer')}),
+    ...(!parseEmail(email) && {email: t('addressBook.errors.badEmail')}),
+    ...(!isGoodPassword(password) && {
+      password: t('addressBook.errors.badPassword'),
+    }),
+  });
+
+  const submit = async ({server, email, password}) => {
+    Keyboard.dismiss();
+    const enter = isNew ? signUp : signIn;
+    return dispatch(enter(parseServer(server), {email, password})).catch(
+      error => ({[FORM_ERROR]: bookErrorText(t, error)}),
+    );
+  };
+
+  return (
+    <Form
+      initialValues={{server: saved.server, email: saved.email}}
+      keepDirtyOnReinitialize
+      validate={validate}
+      onSubmit={submit}>
+      {({form, submitting, submitError, dirtySinceLastSubmit}) => (
+        <>
+          <Text variant="bodyLarge">{t('addressBook.form.intro')}</Text>
+          <FormField
+            name="server"
+            label={t('addressBook.form.server')}
+            hint={!saved.server && t('addressBook.form.serverHint')}
+            placeholder="https://"
+            inputMode="url"
+            enterKeyHint="next"
+            onSubmitEditing={() => emailInput.current.focus()}
+          />
+          <FormField
+            name="email"
+            ref={emailInput}
+            label={t('addressBook.form.email')}
+            inputMode="email"
+            autoComplete="email"
+            enterKeyHint="next"
+            onSubmitEditing={() => passwordInput.current.focus()}
+          />
+          <FormField
+            name="password"
+            as={PasswordField}
+            ref={passwordInput}
+            label={t('addressBook.form.password')}
+            hint={
+              isNew
+                ? t('addressBook.form.newPasswordHint')
+                : t('addressBook.form.forgotHint')
+            }
+            autoComplete={isNew ? 'new-password' : 'current-password'}
+            enterKeyHint="go"
+            onSubmitEditing={() => !offline && form.submit()}
+          />
+          {Boolean(submitError) && !dirtySinceLastSubmit && (
+            <Warning text={submitError} />
+          )}
+          <PillButton
+            label={
+              isNew
+                ? t('addressBook.form.signUp')
+                : t('addressBook.form.signIn')
+            }
+            busy={submitting}
+            disabled={offline}
+            onPress={() => form.submit()}
+          />
+          <PillButton
+            mode="text"
+            label={
+              isNew
+                ? t('addressBook.form.toSignIn')
+                : t('addressBook.form.toSignUp')
+            }
+            disabled={submitting}
+            onPress={() => setIsNew(!isNew)}
+          />
+        </>
+      )}
+    </Form>
+  );
+};

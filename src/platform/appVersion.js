@@ -1,0 +1,2 @@
+// The version of the installed build.
+export {getVersion as appVersion} from 'react-native-device-info';
