@@ -1,4 +1,6 @@
 // The supported recorder families. A new one is a folder here and a row below.
+import {createReolinkDriver} from './reolink/index.js';
+import {createXiongmaiDriver} from './xiongmai/index.js';
 
 export const FAMILIES = {
   hikvision: {
@@ -13,11 +15,13 @@ export const FAMILIES = {
   },
   xiongmai: {
     label: 'Xiongmai, XMEye',
+    createDriver: createXiongmaiDriver,
     defaultPort: 34567,
     p2p: true,
   },
   reolink: {
     label: 'Reolink',
+    createDriver: createReolinkDriver,
     defaultPort: 443,
     defaultTls: true,
     p2p: true,

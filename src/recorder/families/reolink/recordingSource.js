@@ -1,0 +1,98 @@
+// A recording's HTTP body as a Source. Its label is often wrong, so the first
+// bytes tell what it is.
+import {ByteQueue} from '../../../net/ByteQueue.js';
+import {toText} from '../../../net/bytes.js';
+import {RecorderError} from '../../../net/RecorderError.js';
+import {createPushedSource} from '../shared/pushedSource.js';
+import {createFlvReader, isFlv} from './flv.js';
+import {createMp4Reader, isMp4} from './mp4.js';
+import {failureOf, parseResults} from './replies.js';
+
+const MARK_BYTES = 8;
+const LONGEST_ERROR_BYTES = 4096;
+const LONGEST_GROUP_MS = 10000;
+
+/**
+ * Whether FLV times count from the file's start or from the seek is not
+ * documented. A first time at about the seek shows the former.
+ */
+const flvOrigin = (firstMs, seekMs) =>
+  firstMs > 0 && Math.abs(firstMs - seekMs) <= LONGEST_GROUP_MS
+    ? 0
+    : seekMs - firstMs;
+
+export const FLV = {
+  matches: isFlv,
+  createReader: createFlvReader,
+  origin: flvOrigin,
+};
+export const MP4 = {
+  matches: isMp4,
+  createReader: createMp4Reader,
+  origin: firstMs => -firstMs,
+};
+
+const notARecording = bytes => {
+  const [result] = parseResults(toText(bytes)) ?? [];
+  return result
+    ? failureOf(result)
+    : new RecorderError('unsupported', 'The reply is not a recording.');
+};
+
+/** `container` is FLV or MP4, and `seekMs` is how far into the file the request asked to start. */
+export const openRecordingSource = (
+  reply,
+  {container, fileStartMs, seekMs},
+  wish,
+  sink,
+) => {
+  const output = createPushedSource(wish, sink, reply);
+  const opening = new ByteQueue();
+  let read = null;
+  let originMs = null;
+
+  const timed = frame => ({...frame, recordedAt: originMs + frame.timeMs});
+  const frames = {
+    video(frame) {
+      if (frame.key) {
+        originMs ??= fileStartMs + container.origin(frame.timeMs, seekMs);
+      }
+      if (originMs !== null) {
+        output.video(timed(frame));
+      }
+    },
+    audio: (track, frame) => output.audio(track, timed(frame)),
+  };
+
+  reply.read({
+    data(bytes) {
+      if (read) {
+        read(bytes);
+        return;
+      }
+      opening.push(bytes);
+      if (
+        opening.length >= MARK_BYTES &&
+        container.matches(opening.peek(MARK_BYTES))
+      ) {
+        read = container.createReader(frames);
+        read(opening.take(opening.length));
+      } else if (opening.length > LONGEST_ERROR_BYTES) {
+        throw notARecording(opening.peek(MARK_BYTES));
+      }
+    },
+    end(error) {
+      if (output.hasPicture()) {
+        output.end(error);
+      } else if (read) {
+        output.end(
+          error ??
+            new RecorderError('noSignal', 'The recording holds no picture.'),
+        );
+      } else {
+        output.end(notARecording(opening.take(opening.length)));
+      }
+    },
+  });
+  return output.opened;
+};

@@ -1,0 +1,70 @@
+// Turns Xiongmai's frames into the video and audio frames that every family shares.
+import {RecorderError} from '../../../net/RecorderError.js';
+import {createVideoFramer, splitAnnexB} from '../../../net/videoFrames.js';
+import {createFrameClock} from './frameClock.js';
+import {couldBeVideo, createFrameReader} from './frames.js';
+
+/**
+ * Gives a function to call with each media payload. `placeKey(stamp)` gives a
+ * key frame's instant, or null to drop that frame and those that depend on it.
+ */
+export const createMediaReader = ({placeKey, isPlayback}, output) => {
+  const clock = createFrameClock();
+  let codec = null;
+  let framer = null;
+  let decodable = false;
+
+  const timing = ({timeMs, recordedAt}) =>
+    isPlayback ? {timeMs, recordedAt} : {timeMs};
+
+  const video = (data, nextTime) => {
+    const nals = splitAnnexB(data);
+    if (nals.length > 0 && couldBeVideo(codec, nals[0])) {
+      const time = timing(nextTime());
+      const frame = framer.frame(nals, time.timeMs);
+      if (frame) {
+        output.video({...frame, ...time});
+      }
+    }
+  };
+
+  const key = frame => {
+    if (!frame.codec) {
+      throw new RecorderError(
+        'unsupportedCodec',
+        'This stream is neither H.264 nor H.265.',
+      );
+    }
+    if (frame.codec !== codec) {
+      codec = frame.codec;
+      framer = createVideoFramer(codec, []);
+    }
+    const stampMs = placeKey(frame.stamp);
+    decodable = stampMs !== null;
+    if (decodable) {
+      video(frame.data, () => clock.key(stampMs, frame.fps));
+    }
+  };
+
+  const audio = ({codec: audioCodec, sampleRate, data}) =>
+    output.audio(
+      {codec: audioCodec, sampleRate, channels: 1},
+      {
+        kind: 'audio',
+        data,
+        ...timing(clock.audio((data.length * 1000) / sampleRate)),
+      },
+    );
+
+  return createFrameReader(frame => {
+    if (frame.kind === 'key') {
+      key(frame);
+    } else if (frame.kind === 'gap') {
+      decodable = false;
+    } else if (frame.kind === 'delta' && decodable) {
+      video(frame.data, clock.delta);
+    } else if (frame.kind === 'audio' && frame.codec && decodable) {
+      audio(frame);
+    }
+  });
+};

@@ -1,0 +1,54 @@
+// Pan, tilt and zoom. There is no stop command: a move ends when the same
+// command is sent again with another preset.
+import {MESSAGE} from './packets.js';
+
+const START = 65535;
+const STOP = -1;
+const SPEED = 5;
+// Long enough to hear a refusal, and short enough not to hold up the stop.
+const PATIENCE_MS = 300;
+
+const commandFor = ({pan, tilt, zoom}) => {
+  const direction =
+    ['Left', '', 'Right'][pan + 1] + ['Down', '', 'Up'][tilt + 1];
+  return direction
+    ? `Direction${direction}`
+    : ['ZoomWide', null, 'ZoomTile'][zoom + 1];
+};
+
+export const createPtz = session => {
+  const running = new Map();
+
+  const send = async (channel, command, preset) =>
+    (await session.current()).command({
+      id: MESSAGE.ptz,
+      name: 'OPPTZControl',
+      value: {
+        Command: command,
+        Parameter: {
+          AUX: {Number: 0, Status: 'On'},
+          Channel: channel - 1,
+          MenuOpts: 'Enter',
+          POINT: {bottom: 0, left: 0, right: 0, top: 0},
+          Pattern: 'SetBegin',
+          Preset: preset,
+          Step: SPEED,
+          Tour: 0,
+        },
+      },
+      patienceMs: PATIENCE_MS,
+    });
+
+  return async ({channel, ...move}) => {
+    const command = commandFor(move);
+    const previous = running.get(channel);
+    if (!command || (previous && previous !== command)) {
+      await send(channel, previous ?? 'DirectionUp', STOP);
+      running.delete(channel);
+    }
+    if (command) {
+      running.set(channel, command);
+      await send(channel, command, START);
+    }
+  };
+};
