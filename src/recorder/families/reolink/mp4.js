@@ -12,6 +12,15 @@ const LONG_SIZE = 1;
 
 export const isMp4 = bytes => typeOf(bytes) === 'ftyp';
 
+// A box that is missing or cut short shows as a read past the end of something.
+const readIndex = (read, ...args) => {
+  try {
+    return read(...args);
+  } catch (error) {
+    throw error instanceof RecorderError ? error : malformed('MP4 index');
+  }
+};
+
 /** Yields the `[offset, length]` it wants next, always further on, and is given those bytes. */
 function* readFile(output) {
   let tracks = null;
@@ -28,14 +37,14 @@ function* readFile(output) {
     }
     const body = [offset + HEADER_BYTES, size - HEADER_BYTES];
     if (type === 'moov') {
-      ({tracks, samples} = readMovie(yield body));
+      ({tracks, samples} = readIndex(readMovie, yield body));
     } else if (!tracks && (type === 'moof' || type === 'mdat')) {
       throw new RecorderError(
         'unsupported',
         'The recording has its index at the end.',
       );
     } else if (type === 'moof') {
-      samples = readFragment(yield body, offset, tracks);
+      samples = readIndex(readFragment, yield body, offset, tracks);
     } else if (type === 'mdat') {
       samples.sort((a, b) => a.offset - b.offset);
       for (const {track, timeMs, ...sample} of samples.splice(0)) {

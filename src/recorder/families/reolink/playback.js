@@ -22,8 +22,7 @@ const STREAM_FAILURES = ['unsupported', 'unsupportedCodec', 'noSignal'];
 
 // A device closes a route that it lacks without a byte.
 const isRouteFailure = error =>
-  ROUTE_FAILURES.includes(error.code ?? 'badReply') ||
-  error.details?.reason === 'closed';
+  ROUTE_FAILURES.includes(error.code) || error.details?.reason === 'closed';
 
 const isTurnedAway = error =>
   isRouteFailure(error) &&

@@ -23,7 +23,6 @@ export const readLogin = reply => ({
   session: Number(reply.SessionID),
   aliveMs: (Number(reply.AliveInterval) || USUAL_ALIVE_SECONDS) * 1000,
   channelCount: Number(reply.ChannelNum) || 0,
-  deviceType: reply['DeviceType '] ?? reply.DeviceType ?? null,
 });
 
 const notDvrip = finding =>

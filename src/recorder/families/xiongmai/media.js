@@ -17,14 +17,18 @@ export const createMediaReader = ({placeKey, isPlayback}, output) => {
   const timing = ({timeMs, recordedAt}) =>
     isPlayback ? {timeMs, recordedAt} : {timeMs};
 
-  const video = (data, nextTime) => {
+  const video = (nals, time) => {
+    const frame = framer.frame(nals, time.timeMs);
+    decodable ||= Boolean(frame?.key);
+    if (frame && decodable) {
+      output.video({...frame, ...timing(time)});
+    }
+  };
+
+  const delta = ({data}) => {
     const nals = splitAnnexB(data);
     if (nals.length > 0 && couldBeVideo(codec, nals[0])) {
-      const time = timing(nextTime());
-      const frame = framer.frame(nals, time.timeMs);
-      if (frame) {
-        output.video({...frame, ...time});
-      }
+      video(nals, clock.delta());
     }
   };
 
@@ -40,9 +44,12 @@ export const createMediaReader = ({placeKey, isPlayback}, output) => {
       framer = createVideoFramer(codec, []);
     }
     const stampMs = placeKey(frame.stamp);
-    decodable = stampMs !== null;
-    if (decodable) {
-      video(frame.data, () => clock.key(stampMs, frame.fps));
+    decodable = false;
+    if (stampMs !== null) {
+      const nals = splitAnnexB(frame.data).filter(nal =>
+        couldBeVideo(codec, nal),
+      );
+      video(nals, clock.key(stampMs, frame.fps));
     }
   };
 
@@ -62,7 +69,7 @@ export const createMediaReader = ({placeKey, isPlayback}, output) => {
     } else if (frame.kind === 'gap') {
       decodable = false;
     } else if (frame.kind === 'delta' && decodable) {
-      video(frame.data, clock.delta);
+      delta(frame);
     } else if (frame.kind === 'audio' && frame.codec && decodable) {
       audio(frame);
     }

@@ -56,7 +56,7 @@ const createKeyPlacer = (zone, {segment, fromMs, speed}) => {
   };
 };
 
-const playbackPlan = (zone, wish) => {
+export const playbackPlan = (zone, wish) => {
   const {name, begin, end} = wish.segment.file;
   return {
     name: 'OPPlayBack',

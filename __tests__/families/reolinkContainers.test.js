@@ -1,0 +1,203 @@
+// The FLV and MP4 readers, on files that ffmpeg wrote and against what ffmpeg reads in them.
+import assert from 'node:assert/strict';
+import {execFileSync} from 'node:child_process';
+import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
+import {describe, test} from 'node:test';
+import fc from 'fast-check';
+import {toAnnexB} from '../../simulator/core/clips.js';
+import {RecorderError} from '../../src/net/RecorderError.js';
+import {createFlvReader} from '../../src/recorder/families/reolink/flv.js';
+import {createMp4Reader} from '../../src/recorder/families/reolink/mp4.js';
+import {skipWithout} from '../support/needs.js';
+import {feedInPieces, pieceSizes} from '../support/splits.js';
+import {pictureChecksums, pictureTimes} from '../support/testMedia.js';
+
+const SEEDED = {seed: 1935, numRuns: 30};
+const H264 = '-c:v libx264 -preset veryfast -bf 2';
+const H265 =
+  '-c:v libx265 -preset ultrafast -x265-params log-level=none:open-gop=0 -tag:v hvc1';
+const INDEX_FIRST = '-movflags faststart -f mp4';
+
+const encode = options => {
+  const folder = mkdtempSync(join(tmpdir(), 'reolink-'));
+  try {
+    const inputs =
+      '-v error -f lavfi -i testsrc2=160x90:r=25:d=2 -f lavfi -i sine=r=16000:d=2 -g 25';
+    execFileSync('ffmpeg', [
+      ...`${inputs} ${options}`.split(' '),
+      join(folder, 'clip'),
+    ]);
+    return readFileSync(join(folder, 'clip'));
+  } finally {
+    rmSync(folder, {recursive: true});
+  }
+};
+
+const demux = (createReader, file, sizes = [file.length]) => {
+  const found = {video: [], audio: [], track: null};
+  const output = {
+    video: frame => found.video.push(frame),
+    audio(track, frame) {
+      found.track = track;
+      found.audio.push(frame);
+    },
+  };
+  feedInPieces(file, sizes, createReader(output));
+  return found;
+};
+
+const soundOf = file =>
+  execFileSync(
+    'ffmpeg',
+    '-v error -i - -map 0:a -c copy -f data -'.split(' '),
+    {input: file},
+  );
+
+const flvTag = (timeMs, data) => {
+  const header = Buffer.alloc(15);
+  header[4] = 9;
+  header.writeUIntBE(data.length, 5, 3);
+  header.writeUIntBE(timeMs % 2 ** 24, 8, 3);
+  header[11] = timeMs / 2 ** 24;
+  return Buffer.concat([header, data]);
+};
+const FLV_HEADER = Buffer.from('464c56010000000009', 'hex');
+
+describe(
+  'recording containers',
+  {skip: skipWithout('ffmpeg', 'ffprobe')},
+  () => {
+    for (const [name, createReader, options, audioCodec] of [
+      [
+        'FLV with B-frames and AAC',
+        createFlvReader,
+        `${H264} -c:a aac -f flv`,
+        'aac',
+      ],
+      [
+        'FLV with G.711',
+        createFlvReader,
+        `${H264} -c:a pcm_alaw -ar 8000 -f flv`,
+        'pcma',
+      ],
+      [
+        'MP4 with its index first',
+        createMp4Reader,
+        `${H264} ${INDEX_FIRST}`,
+        'aac',
+      ],
+      ['MP4 with H.265', createMp4Reader, `${H265} ${INDEX_FIRST}`, 'aac'],
+      [
+        'fragmented MP4',
+        createMp4Reader,
+        `${H264} -movflags frag_keyframe -f mp4`,
+        'aac',
+      ],
+      [
+        'fragmented MP4 with relative offsets',
+        createMp4Reader,
+        `${H264} -movflags frag_keyframe+empty_moov+default_base_moof -f mp4`,
+        'aac',
+      ],
+    ]) {
+      test(name, () => {
+        const file = encode(options);
+        const whole = demux(createReader, file);
+        const {video, audio, track} = whole;
+        assert.equal(video.filter(({key}) => key).length, 2);
+        assert.deepEqual(
+          pictureChecksums(toAnnexB(video.flatMap(({nals}) => nals))),
+          pictureChecksums(file),
+        );
+        const times = video.map(({timeMs}) => timeMs - video[0].timeMs);
+        assert.deepEqual(
+          times.sort((a, b) => a - b).map(Math.round),
+          pictureTimes(file).map(Math.round),
+        );
+        assert.deepEqual(
+          [track.codec, track.sampleRate],
+          [audioCodec, audioCodec === 'aac' ? 16000 : 8000],
+        );
+        assert.deepEqual(
+          Buffer.concat(audio.map(({data}) => data)),
+          soundOf(file),
+        );
+
+        fc.assert(
+          fc.property(pieceSizes, sizes =>
+            assert.deepEqual(demux(createReader, file, sizes), whole),
+          ),
+          SEEDED,
+        );
+
+        const damage = fc.array(fc.tuple(fc.nat(2500), fc.nat(255)), {
+          minLength: 1,
+        });
+        fc.assert(
+          fc.property(damage, changes => {
+            const damaged = Buffer.from(file);
+            changes.forEach(([at, value]) => damaged.writeUInt8(value, at));
+            try {
+              assert.ok(
+                demux(createReader, damaged).video.length <= video.length,
+              );
+            } catch (error) {
+              assert.ok(error instanceof RecorderError, error.stack);
+            }
+          }),
+          {...SEEDED, numRuns: 200},
+        );
+      });
+    }
+
+    test('FLV carries H.265 under codec 12 and in the enhanced form, past 24 bits of time', () => {
+      const file = encode(`${H265} -an ${INDEX_FIRST}`);
+      const {video} = demux(createMp4Reader, file);
+      const record = file.subarray(
+        file.indexOf('hvcC') + 4,
+        file.indexOf('stts'),
+      );
+      const sample = ({nals}) =>
+        nals.flatMap(nal => [
+          Buffer.from(nal.length.toString(16).padStart(8, '0'), 'hex'),
+          nal,
+        ]);
+      const lateMs = 2 ** 24;
+      for (const [recordHead, sampleHead] of [
+        ['1c00000000', '1c01000000'],
+        ['9068766331', '9168766331000000'],
+        ['9068766331', '9368766331'],
+      ]) {
+        const tag = (timeMs, head, parts) =>
+          flvTag(timeMs, Buffer.concat([Buffer.from(head, 'hex'), ...parts]));
+        const flv = Buffer.concat([
+          FLV_HEADER,
+          tag(0, recordHead, [record]),
+          ...video.map(frame =>
+            tag(lateMs + frame.timeMs, sampleHead, sample(frame)),
+          ),
+        ]);
+        assert.deepEqual(
+          demux(createFlvReader, flv).video,
+          video.map(frame => ({...frame, timeMs: lateMs + frame.timeMs})),
+        );
+      }
+    });
+
+    test('another codec, and an index at the end, are named', () => {
+      assert.throws(
+        () => demux(createFlvReader, encode('-c:v flv1 -an -f flv')),
+        {code: 'unsupportedCodec'},
+      );
+      assert.throws(
+        () => demux(createMp4Reader, encode(`-c:v mpeg4 ${INDEX_FIRST}`)),
+        {code: 'unsupportedCodec'},
+      );
+      assert.throws(() => demux(createMp4Reader, encode(`${H264} -f mp4`)), {
+        code: 'unsupported',
+      });
+    });
+  },
+);
