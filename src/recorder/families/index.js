@@ -1,6 +1,8 @@
 // The supported recorder families. A new one is a folder here and a row below.
 import {createReolinkDriver} from './reolink/index.js';
 import {createXiongmaiDriver} from './xiongmai/index.js';
+import {createOnvifDriver} from './onvif/index.js';
+import {createRtspDriver} from './rtsp/index.js';
 
 export const FAMILIES = {
   hikvision: {
@@ -32,10 +34,12 @@ export const FAMILIES = {
   },
   onvif: {
     label: 'ONVIF',
+    createDriver: createOnvifDriver,
     defaultPort: 80,
   },
   rtsp: {
     label: 'RTSP',
+    createDriver: createRtspDriver,
     defaultPort: 554,
     liveOnly: true,
     streamsOnControlPort: true,
