@@ -86,8 +86,12 @@ export const liveContract = ({type, open}) => {
     );
     const still = {pan: 0, tilt: 0, zoom: 0};
     await client.close();
+    // ONVIF says stop in two ways, since some cameras ignore one.
+    const isStop = entry => entry && !entry.pan && !entry.tilt && !entry.zoom;
     assert.deepEqual(
-      recorder.ptzLog,
+      recorder.ptzLog.filter(
+        (entry, index, log) => !(isStop(entry) && isStop(log[index - 1])),
+      ),
       moves.flatMap(move => [move, still]).map(move => ({channel: 2, ...move})),
     );
   });
