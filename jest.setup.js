@@ -1,6 +1,7 @@
 // Stand-ins for the native modules. A test replaces one with its own jest.mock.
 import {configure} from '@testing-library/react-native';
 import './__tests__/support/keychain';
+import './__tests__/support/phoneModules';
 
 configure({asyncUtilTimeout: 20000});
 

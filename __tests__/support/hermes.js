@@ -5,13 +5,11 @@ import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {createRequire} from 'node:module';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
-import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
 import {transformAsync} from '@babel/core';
-import {build} from 'vite';
+import {bundle, PROJECT} from './bundle.js';
 
 const require = createRequire(import.meta.url);
-const PROJECT = fileURLToPath(new URL('../..', import.meta.url));
 const BIN_FOLDERS = {linux: 'linux64-bin', darwin: 'osx-bin'};
 
 /** The path of a program in hermes-engine-cli or hermes-compiler. */
@@ -92,22 +90,6 @@ function installPhoneGlobals() {
   globalThis.clearTimeout = id => typeof id === 'number' && clear(id);
 }
 
-const bundle = async (entry, alias) => {
-  const [{output}] = await build({
-    root: PROJECT,
-    configFile: false,
-    logLevel: 'error',
-    define: {'process.env.NODE_ENV': '"production"'},
-    resolve: {alias},
-    build: {
-      write: false,
-      minify: false,
-      lib: {entry, formats: ['iife'], name: 'entry'},
-    },
-  });
-  return output[0].code;
-};
-
 const lowerSyntax = async source => {
   const preset = {
     unstable_transformProfile: 'default',
@@ -133,7 +115,7 @@ const lowerSyntax = async source => {
 export const runInHermes = async (entryUrl, input = null, {alias} = {}) => {
   const program = await lowerSyntax(`
     (${installPhoneGlobals})();
-    ${await bundle(fileURLToPath(entryUrl), alias)}
+    ${await bundle(entryUrl, {alias})}
     Promise.resolve(JSON.parse(INPUT, ${unpackBytes}))
       .then(entry.run)
       .then(

@@ -139,3 +139,9 @@ export const interleave = (video, audio) => {
 
 export const shifted = (frames, byMs) =>
   frames.map(frame => ({...frame, timeMs: frame.timeMs + byMs}));
+
+/** A clip of whole GOPs, `times` over, on one timeline. */
+export const looped = (frames, times, frameMs = 40) =>
+  Array.from({length: times}, (_, turn) =>
+    shifted(frames, turn * frames.length * frameMs),
+  ).flat();

@@ -25,9 +25,11 @@ export const createEndlessMp4 = tracks => {
   let gop = [];
   let gopBytes = 0;
 
-  // The frames since the last key frame let a new reader start at once.
+  // The frames since the last key frame let a new reader start at once. Playback
+  // keeps all until its first reader comes, which must see the moment asked for.
   const keep = frame => {
-    if (frame.key) {
+    const isAwaited = !newestReader && frame.recordedAt !== undefined;
+    if (frame.key && !(isAwaited && gop.length > 0)) {
       gop = [];
       gopBytes = 0;
     } else if (gop.length === 0) {

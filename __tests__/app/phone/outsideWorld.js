@@ -1,0 +1,73 @@
+// The child process of the phone's path test: what is not on the phone.
+import {createBirpc} from 'birpc';
+import {simulatorConnection} from '../../../desktop/demo.js';
+import {readStamps} from '../../../simulator/frameStamp.js';
+import {startSimulator} from '../../../simulator/index.js';
+import {launchBrowser} from '../../support/browser.js';
+import {openHlsPage, playHls} from '../../support/hlsInBrowser.js';
+import {openHls} from '../../support/hlsPlaylist.js';
+import {startReading} from '../../support/mediaOutput.js';
+import {pictureChecksums} from '../../support/testMedia.js';
+import {until} from '../../support/until.js';
+
+let simulator;
+
+const decode = file => ({
+  stamps: readStamps(file),
+  checksums: pictureChecksums(file),
+});
+
+/** Cuts off a fragment that has only partly arrived. */
+const wholeFragments = bytes =>
+  bytes.subarray(0, bytes.lastIndexOf('moof') - 4);
+
+createBirpc(
+  {
+    async startRecorder(options) {
+      simulator = await startSimulator(options);
+      return simulatorConnection(options, simulator);
+    },
+
+    openConnections: () => simulator.recorder.open.connections,
+
+    async readMp4(url, count) {
+      const {response, bytes} = await startReading(url);
+      await until(() => readStamps(bytes()).length > count);
+      response.destroy();
+      return {headers: response.headers, ...decode(wholeFragments(bytes()))};
+    },
+
+    async readHls(url, count) {
+      const {reload} = await openHls(url);
+      const firstSequence = (await reload()).sequence;
+      return until(async () => {
+        const {download, ...playlist} = await reload();
+        const file = await download();
+        return (
+          readStamps(file).length > count && {
+            playlist,
+            firstSequence,
+            ...decode(file),
+          }
+        );
+      });
+    },
+
+    async playHls(url, seconds) {
+      const browser = await launchBrowser();
+      try {
+        const page = await openHlsPage(browser, url);
+        const {frames, loaded} = await playHls(page, url, seconds);
+        return {frames, stamps: readStamps(loaded)};
+      } finally {
+        await browser.close();
+      }
+    },
+  },
+  {
+    post: data => process.send(data),
+    on: listener => process.on('message', listener),
+  },
+);
+
+process.on('disconnect', () => process.exit());

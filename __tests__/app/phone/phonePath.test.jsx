@@ -1,0 +1,230 @@
+// The phone's own path: the whole app on the real engine and platform code. Only
+// the native modules are stand-ins. The recorder, and the programs that read the
+// URL handed to the native player, are in a child process.
+import {fork, spawnSync} from 'node:child_process';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {createBirpc} from 'birpc';
+import {Platform} from 'react-native';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import {App} from '../../../App.jsx';
+import {nativeVideos, sendEvent, showPicture} from '../../support/nativeVideo';
+import {tcpSockets, videoManager} from '../../support/phoneModules';
+import {setAppState} from '../../support/renderScreen';
+import {startApp} from '../../support/savedPhone';
+import {until} from '../../support/until';
+
+const isIos = Platform.OS === 'ios';
+const PASSWORD = 'p@ss#1&x=+';
+const MIDNIGHT = Date.parse('2026-03-01T00:00+09:00');
+const HOUR_MS = 3600000;
+const TIMELINE_WIDTH = 240;
+const LEAD_IN_FRAMES = isIos ? 6 : 0;
+
+const isInstalled = name => !spawnSync('which', [name]).status;
+const testWithPrograms = ['ffmpeg', 'chromium'].every(isInstalled)
+  ? test
+  : test.skip;
+
+let child;
+let outside;
+
+beforeAll(async () => {
+  child = fork(require.resolve('./outsideWorld.js'), {
+    execArgv: [],
+    serialization: 'advanced',
+  });
+  outside = createBirpc(
+    {},
+    {
+      post: data => child.send(data),
+      on: listener => child.on('message', listener),
+      timeout: -1,
+    },
+  );
+  const connection = await outside.startRecorder({
+    type: 'onvif',
+    channels: 4,
+    password: PASSWORD,
+    timeZone: 'Asia/Seoul',
+    now: MIDNIGHT + 12 * HOUR_MS,
+    footage: [{startMs: MIDNIGHT, endMs: MIDNIGHT + 11 * HOUR_MS}],
+  });
+  await (await startApp()).add('Shop', PASSWORD, connection);
+});
+afterAll(() => child.kill());
+
+/** The engine's events reach React in their own time, so they are waited for outside `act`. */
+const inRealTime = async work => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  try {
+    return await work();
+  } finally {
+    global.IS_REACT_ACT_ENVIRONMENT = true;
+  }
+};
+const waitUntil = (...args) => inRealTime(() => until(...args));
+
+const press = async name => {
+  const target = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(target));
+};
+
+const openScreen = async name => {
+  await setAppState('active');
+  render(<App />);
+  await press(/^Shop,/);
+  await press(name);
+};
+
+const fourVideos = () =>
+  waitUntil(() => nativeVideos().length === 4 && nativeVideos());
+
+const readAll = (videos, count) => {
+  const read = isIos ? outside.readHls : outside.readMp4;
+  return inRealTime(() =>
+    Promise.all(videos.map(({src}) => read(src.uri, count + LEAD_IN_FRAMES))),
+  );
+};
+
+const expectAllClosed = async () => {
+  await waitUntil(
+    async () =>
+      tcpSockets.openCount() + (await outside.openConnections()) === 0,
+  );
+  expect(tcpSockets.crashes).toEqual([]);
+};
+
+testWithPrograms(
+  'Live hands each player a URL that plays its channel',
+  async () => {
+    await openScreen('Live');
+    const videos = await fourVideos();
+    expect(screen.queryAllByLabelText(/Playing$/)).toHaveLength(0);
+    for (const video of videos) {
+      await showPicture(video);
+    }
+    expect(screen.getAllByLabelText(/Playing$/)).toHaveLength(4);
+    videos.forEach(video =>
+      expect(video).toMatchObject(
+        isIos
+          ? {
+              src: {
+                uri: expect.stringMatching(
+                  /^http:\/\/127\.0\.0\.1:\d+\/\w{32}\/\w+\.m3u8$/,
+                ),
+              },
+              automaticallyWaitsToMinimizeStalling: false,
+            }
+          : {
+              src: {
+                uri: expect.stringMatching(
+                  /^http:\/\/127\.0\.0\.1:\d+\/\w{32}\/\w+\.mp4$/,
+                ),
+                type: 'mp4',
+                bufferConfig: {
+                  bufferForPlaybackMs: 200,
+                  bufferForPlaybackAfterRebufferMs: 400,
+                  minBufferMs: 5000,
+                  maxBufferMs: 10000,
+                },
+              },
+              disableFocus: true,
+            },
+      ),
+    );
+    expect(videos.map(({muted, paused}) => [muted, paused])).toEqual(
+      Array(4).fill([true, false]),
+    );
+    expect(videos[0].preferredForwardBufferDuration).toBeUndefined();
+
+    const results = await readAll(videos, 10);
+    results.forEach(({stamps, checksums, headers, playlist}, index) => {
+      expect(stamps[0].key).toBe(true);
+      stamps.forEach(stamp =>
+        expect(stamp).toMatchObject({
+          channel: index + 1,
+          stream: 'sub',
+          live: true,
+        }),
+      );
+      expect(checksums).toHaveLength(stamps.length);
+      expect(new Set(checksums).size).toBeGreaterThan(5);
+      if (isIos) {
+        expect(playlist).toMatchObject({target: 1, hasEnded: false});
+        playlist.segments.forEach(({seconds}) =>
+          expect(Math.abs(seconds - 0.55)).toBeLessThan(0.1),
+        );
+      } else {
+        expect(headers['content-length']).toBeUndefined();
+      }
+    });
+
+    if (isIos) {
+      const {frames, stamps} = await inRealTime(() =>
+        outside.playHls(videos[2].src.uri, 5),
+      );
+      expect(frames.length).toBeGreaterThan(1);
+      expect(new Set(stamps.map(({channel}) => channel))).toEqual(new Set([3]));
+    }
+
+    // iOS takes a suspended app's sockets away, so all are made anew on return.
+    await setAppState('background');
+    await expectAllClosed();
+    await setAppState('active');
+    const isNew = ({src}) => videos.every(old => old.src.uri !== src.uri);
+    await waitUntil(() => nativeVideos().filter(isNew).length === 4);
+    const [again] = await readAll(nativeVideos().filter(isNew).slice(0, 1), 1);
+    expect(again.stamps[0]).toMatchObject({channel: 1, key: true});
+
+    screen.unmount();
+    await expectAllClosed();
+  },
+);
+
+testWithPrograms(
+  'a tap on the timeline plays that moment, and the readout follows the player',
+  async () => {
+    await openScreen('Search');
+    fireEvent(await screen.findByLabelText('Timeline'), 'layout', {
+      nativeEvent: {layout: {width: TIMELINE_WIDTH}},
+    });
+    await screen.findByText(/Tap the timeline/);
+    const tap = [State.BEGAN, State.ACTIVE, State.END].map(state => ({
+      state,
+      x: (8.5 / 24) * TIMELINE_WIDTH,
+    }));
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('timeline-tap'), tap),
+    );
+
+    const videos = await fourVideos();
+    videoManager.getCurrentPosition.mockResolvedValue(0);
+    for (const video of videos) {
+      await showPicture(video);
+    }
+    const results = await readAll(videos, 25);
+    results.forEach(({stamps, checksums}, index) => {
+      expect(stamps[0]).toMatchObject({
+        channel: index + 1,
+        live: false,
+        key: true,
+        timeMs: MIDNIGHT + 8.5 * HOUR_MS,
+      });
+      expect(checksums).toHaveLength(stamps.length);
+    });
+
+    videoManager.getCurrentPosition.mockResolvedValue(2.1);
+    for (const [index, video] of isIos ? nativeVideos().entries() : []) {
+      const leadIn = (LEAD_IN_FRAMES - results[index].firstSequence) / 2;
+      await sendEvent(video, 'onVideoProgress', {currentTime: leadIn + 2.1});
+    }
+    expect(await screen.findByText(/08:30:02/)).toBeOnTheScreen();
+
+    screen.unmount();
+    await expectAllClosed();
+  },
+);

@@ -1,0 +1,28 @@
+// The native side of the phone's sockets and player in Jest tests, installed by
+// jest.setup.js. The libraries' JavaScript is the real thing.
+import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+import {createNativeTcpSockets} from './nativeTcpSockets';
+
+export const tcpSockets = createNativeTcpSockets(Platform.OS, (name, event) =>
+  DeviceEventEmitter.emit(name, event),
+);
+
+export const base64Codec = {
+  base64FromArrayBuffer: jest.fn(buffer =>
+    Buffer.from(buffer).toString('base64'),
+  ),
+  base64ToArrayBuffer: jest.fn(
+    text => new Uint8Array(Buffer.from(text, 'base64')).buffer,
+  ),
+};
+
+export const videoManager = {
+  getCurrentPosition: jest.fn(async () => 0),
+  setPlayerPauseStateCmd: jest.fn(),
+};
+
+Object.assign(NativeModules, {
+  TcpSockets: tcpSockets.nativeModule,
+  QuickBase64: base64Codec,
+  VideoManager: videoManager,
+});
