@@ -15,6 +15,8 @@ import {showList} from '../support/showList.js';
 import {createDevice, createEmptyList} from '../../src/devices/listEdits.js';
 import {until} from '../support/until.js';
 
+const TAB_BAR_TOP = 684;
+
 describe('devices', {skip: skipWithout('chromium', 'ffmpeg')}, () => {
   let folder;
   let browser;
@@ -95,11 +97,17 @@ describe('devices', {skip: skipWithout('chromium', 'ffmpeg')}, () => {
     devices: names.map(name => createDevice({...SHOP, name})),
   });
 
+  /** Where an element is once the list has stopped scrolling. */
+  const restingCentre = async locator => {
+    await (await locator.elementHandle()).waitForElementState('stable');
+    return centreOf(locator);
+  };
+
   const dragOver = async ({page, touch}, name, other) => {
     const handle = device =>
       page.getByLabel(`Reorder ${device}`, {exact: true});
     const [from, to] = [
-      await centreOf(handle(name)),
+      await restingCentre(handle(name)),
       await centreOf(handle(other)),
     ];
     const isLifted = () =>
@@ -224,7 +232,7 @@ describe('devices', {skip: skipWithout('chromium', 'ffmpeg')}, () => {
     assert.deepEqual(await app.names(), ['Second', 'First']);
   });
 
-  test('a long list scrolls by touch, and drags far down and below an open row', async t => {
+  test('a long list scrolls by touch, brings the buttons into view, and drags below them', async t => {
     const names = Array.from({length: 60}, (_, number) => `Site ${number}`);
     const app = await open(t, {list: listOf(...names)});
     const {page, touch} = app;
@@ -237,19 +245,19 @@ describe('devices', {skip: skipWithout('chromium', 'ffmpeg')}, () => {
       ]);
       return (
         (await row('Site 59').count()) > 0 &&
-        (await row('Site 59').boundingBox()).y < 660
+        (await row('Site 59').boundingBox()).y < TAB_BAR_TOP - 24
       );
     });
-    await row('Site 53').tap();
-    await page.getByRole('button', {name: 'Live'}).waitFor();
-    await dragOver(app, 'Site 56', 'Site 54');
+    await touch.tap(await restingCentre(row('Site 59')));
+    const live = page.getByRole('button', {name: 'Live'});
+    await until(async () => (await centreOf(live)).y < TAB_BAR_TOP - 24);
+    await touch.tap(await restingCentre(row('Site 56')));
     await until(
-      async () =>
-        (await storedNames(page)).includes(
-          'Site 53,Site 56,Site 54,Site 55,Site 57',
-        ),
-      () => 0,
-      8000,
+      async () => (await centreOf(live)).y < (await centreOf(row('Site 57'))).y,
+    );
+    await dragOver(app, 'Site 58', 'Site 57');
+    await until(async () =>
+      (await storedNames(page)).endsWith('Site 56,Site 58,Site 57,Site 59'),
     );
   });
 

@@ -54,5 +54,6 @@ const createClient = device => {
 export const engine = {
   passwords: passwordStore.forScreens,
   demoDevices: async () => [],
+  demoAddressBook: async () => null,
   createClient,
 };

@@ -1,7 +1,7 @@
 // The Devices tab: the saved recorders, in groups.
 import {useDeferredValue, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {ActivityIndicator, IconButton, useTheme} from 'react-native-paper';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
@@ -120,29 +120,27 @@ export const DevicesScreen = ({navigation}) => {
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.fill}>
       <FilterField value={filter} onChange={setFilter} />
-      <View style={styles.fill}>
-        <DeviceList
-          list={list}
-          query={query}
-          onAsk={setRequest}
-          noMatch={
-            query ? (
-              <Notice icon="magnify" title={t('devices.noMatch', {query})} />
-            ) : null
-          }
-          footer={
-            isEmpty ? (
-              <Notice
-                icon="cctv"
-                title={t('devices.empty')}
-                hint={t('devices.emptyHint')}
-                actionLabel={t('devices.addDevice')}
-                onAction={addDevice}
-              />
-            ) : null
-          }
-        />
-      </View>
+      <DeviceList
+        list={list}
+        query={query}
+        onAsk={setRequest}
+        noMatch={
+          query ? (
+            <Notice icon="magnify" title={t('devices.noMatch', {query})} />
+          ) : null
+        }
+        footer={
+          isEmpty ? (
+            <Notice
+              icon="cctv"
+              title={t('devices.empty')}
+              hint={t('devices.emptyHint')}
+              actionLabel={t('devices.addDevice')}
+              onAction={addDevice}
+            />
+          ) : null
+        }
+      />
       <DeviceListModals
         list={list}
         request={request}

@@ -1,7 +1,7 @@
 // Groups and devices as one virtualised list, reordered by dragging.
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {useCallback, useMemo, useRef, useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import {CONTENT_WIDTH, GUTTER} from '../../../assets/styles/themes';
 import {reorderDevice} from '../../devices/listEdits';
@@ -9,6 +9,7 @@ import {listRows, positionInGroup} from '../../devices/listRows';
 import {DeviceRow} from './DeviceRow';
 import {GroupRow} from './GroupRow';
 import {useListEdit} from './useListEdit';
+import {useReveal} from './useReveal';
 
 const DRAG_START_DISTANCE = 10;
 const rowKey = row => row.key;
@@ -17,6 +18,8 @@ const rowKey = row => row.key;
 export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
   const navigation = useNavigation();
   const edit = useListEdit();
+  const {frameRef, listRef, reveal, onScroll} = useReveal(Boolean(query));
+  const justSelected = useRef(false);
   const [collapsed, setCollapsed] = useState({});
   const [selectedId, setSelectedId] = useState(null);
   // The order as dropped, shown until the save has settled it.
@@ -30,13 +33,23 @@ export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
     () => ({
       ask: onAsk,
       toggleGroup: id => setCollapsed(now => ({...now, [id]: !now[id]})),
-      select: id => setSelectedId(now => (now === id ? null : id)),
+      select: id => {
+        justSelected.current = true;
+        setSelectedId(now => (now === id ? null : id));
+      },
+      // Not when the selected row merely scrolls back into the rendered window.
+      buttonsShown: view => {
+        if (justSelected.current) {
+          justSelected.current = false;
+          reveal(view);
+        }
+      },
       open: (route, device) =>
         navigation.navigate(route, {deviceId: device.id}),
       reorder: (device, position) =>
         edit(now => reorderDevice(now, device.id, position)),
     }),
-    [onAsk, navigation, edit],
+    [onAsk, navigation, edit, reveal],
   );
 
   const renderItem = useCallback(
@@ -65,7 +78,9 @@ export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
   };
 
   const shared = {
+    ref: listRef,
     renderItem,
+    extraData: selectedId,
     keyExtractor: rowKey,
     initialNumToRender: 10,
     windowSize: 5,
@@ -74,19 +89,30 @@ export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
   };
 
   // A filtered list hides the neighbours of a row, so it cannot be reordered.
-  return query ? (
-    <FlatList {...shared} data={rows} ListEmptyComponent={noMatch} />
-  ) : (
-    <DraggableFlatList
-      {...shared}
-      data={droppedRows ?? rows}
-      activationDistance={DRAG_START_DISTANCE}
-      containerStyle={styles.fill}
-      style={styles.fill}
-      ListFooterComponent={footer}
-      ListFooterComponentStyle={styles.footer}
-      onDragEnd={drop}
-    />
+  return (
+    <View ref={frameRef} collapsable={false} style={styles.fill}>
+      {query ? (
+        <FlatList
+          {...shared}
+          data={rows}
+          ListEmptyComponent={noMatch}
+          onScroll={event => onScroll(event.nativeEvent.contentOffset.y)}
+          scrollEventThrottle={16}
+        />
+      ) : (
+        <DraggableFlatList
+          {...shared}
+          data={droppedRows ?? rows}
+          activationDistance={DRAG_START_DISTANCE}
+          containerStyle={styles.fill}
+          style={styles.fill}
+          ListFooterComponent={footer}
+          ListFooterComponentStyle={styles.footer}
+          onScrollOffsetChange={onScroll}
+          onDragEnd={drop}
+        />
+      )}
+    </View>
   );
 };
 

@@ -1,5 +1,5 @@
 // A saved recorder. Selected, it shows Live, Search and Edit.
-import {memo} from 'react';
+import {memo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {Icon, Text, useTheme} from 'react-native-paper';
@@ -9,6 +9,7 @@ import {addressLabel, typeLabel} from '../../locales/deviceText';
 import {selectStatus} from '../../store/devicesSlice';
 import {Card} from '../Card';
 import {PillButton} from '../PillButton';
+import {useLongPress} from './useLongPress';
 
 // Each status has its own shape, so that colour is not the only sign.
 const STATUS_DOTS = {
@@ -46,6 +47,7 @@ const DragHandle = ({device, drag, actions}) => {
 
 const DeviceButtons = ({device, actions}) => {
   const {t} = useTranslation();
+  const view = useRef(null);
   const button = (route, label, mode) => (
     <PillButton
       label={label}
@@ -55,7 +57,10 @@ const DeviceButtons = ({device, actions}) => {
     />
   );
   return (
-    <View style={styles.buttons}>
+    <View
+      ref={view}
+      style={styles.buttons}
+      onLayout={() => view.current && actions.buttonsShown(view.current)}>
       {button('Live', t('devices.live'), 'filled')}
       {button('Search', t('devices.search'), 'outlined')}
       {button('DeviceForm', t('common.edit'), 'outlined')}
@@ -71,7 +76,9 @@ export const DeviceRow = memo(({device, selected, lifted, drag, actions}) => {
   const dot = STATUS_DOTS[status];
   const details = `${typeLabel(device.type)} · ${addressLabel(t, device)}`;
   const warning = !device.passwordRef && t('devices.needsPassword');
-  const showMenu = () => actions.ask({kind: 'deviceMenu', device});
+  const longPress = useLongPress(() =>
+    actions.ask({kind: 'deviceMenu', device}),
+  );
 
   return (
     <Card
@@ -92,12 +99,9 @@ export const DeviceRow = memo(({device, selected, lifted, drag, actions}) => {
             .filter(Boolean)
             .join(', ')}
           aria-expanded={selected}
-          accessibilityActions={[
-            {name: 'longpress', label: t('devices.moreActions')},
-          ]}
-          onAccessibilityAction={showMenu}
+
           onPress={() => actions.select(device.id)}
-          onLongPress={showMenu}
+          {...longPress}
           style={({pressed}) => [styles.summary, pressed && styles.pressed]}>
           <Icon source={dot.icon} size={18} color={colors[dot.color]} />
           <View style={styles.texts}>

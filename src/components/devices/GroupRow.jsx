@@ -5,24 +5,22 @@ import {Pressable, StyleSheet} from 'react-native';
 import {Icon, Text, useTheme} from 'react-native-paper';
 import {CARD_RADIUS, TOUCH_SIZE} from '../../../assets/styles/themes';
 import {groupLabel} from '../../locales/deviceText';
+import {useLongPress} from './useLongPress';
 
 export const GroupRow = memo(({group, count, open, actions}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const name = groupLabel(t, group);
-  const showMenu = () => actions.ask({kind: 'groupMenu', group});
+  const longPress = useLongPress(() => actions.ask({kind: 'groupMenu', group}));
 
   return (
     <Pressable
       role="button"
       aria-label={t('devices.groupRow', {name, number: count})}
       aria-expanded={open}
-      accessibilityActions={[
-        {name: 'longpress', label: t('devices.moreActions')},
-      ]}
-      onAccessibilityAction={showMenu}
+
       onPress={() => actions.toggleGroup(group.id)}
-      onLongPress={showMenu}
+      {...longPress}
       style={({pressed}) => [
         styles.row,
         pressed && {backgroundColor: colors.accentTint},
