@@ -35,7 +35,7 @@ export const centreOf = async locator => {
 };
 
 /** Real touches. Each carries its own time, so that a busy machine does not slow the finger. */
-const createTouch = async page => {
+export const createTouch = async page => {
   const session = await page.context().newCDPSession(page);
   let timestamp = 0;
   const send = (type, points = []) => {
