@@ -18,6 +18,14 @@ import {passwordStore, recorders} from '../../support/listEngine';
 import {setAppState} from '../../support/renderScreen';
 import {BY_SERIAL, SHOP} from '../../support/sampleDevices';
 import {keychainSettled, startApp, wipePhone} from '../../support/savedPhone';
+import {
+  gone,
+  labelled,
+  press,
+  saveForm,
+  see,
+  type,
+} from '../../support/userSteps';
 
 jest.mock('../../../src/store/engine', () =>
   require('../../support/listEngine'),
@@ -48,22 +56,8 @@ jest.mock('react-native-vision-camera', () => {
 });
 
 const {getMany, setMany} = storage;
-const labelled = name => screen.findByLabelText(name);
-const press = async (...names) => {
-  for (const name of names) {
-    // The last is the one on top: a dialog's button, not the form's.
-    const target = (await screen.findAllByLabelText(name)).at(-1);
-    await act(async () => fireEvent.press(target));
-  }
-};
 const hold = async name => fireEvent(await labelled(name), 'longPress');
-const type = async (name, text) =>
-  fireEvent.changeText(await labelled(name), text);
 const valueOf = name => screen.getByLabelText(name).props.value;
-const see = async text =>
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-const gone = text =>
-  waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 const back = () =>
   act(async () =>
     fireEvent(
@@ -72,10 +66,6 @@ const back = () =>
       {nativeEvent: {dismissCount: 1}},
     ),
   );
-const save = async () => {
-  await press('Save');
-  await gone('Scan QR');
-};
 const scan = text =>
   act(async () =>
     screen
@@ -211,7 +201,7 @@ describe('Device Form', () => {
     await see('By IP address');
     await see(/^Not encrypted/);
     await press('Done');
-    await save();
+    await saveForm();
     expect(await saved('shop.example')).toMatchObject({
       port: 8080,
       channelCount: 4,
@@ -252,7 +242,7 @@ describe('Device Form', () => {
       await press('Add', 'Add device');
       await type('Host', host);
       await press(...steps);
-      await save();
+      await saveForm();
       expect(await savedPassword(host)).toBe(password);
     }
   });
@@ -272,7 +262,7 @@ describe('Device Form', () => {
     expect(props().secureTextEntry).toBe(true);
     await setAppState('active');
     await type('Name', 'Store');
-    await save();
+    await saveForm();
     expect(keychain.calls.filter(([call]) => call === 'get')).toEqual([]);
     expect(await savedPassword('Store')).toBe('right');
   });
@@ -342,7 +332,7 @@ describe('QR Scanner', () => {
     ]);
     expect(recorders.logins).toEqual([]);
     await press('Test', 'Done');
-    await save();
+    await saveForm();
     expect(recorders.logins).toEqual(['admin:@other.example:80']);
     expect(await saved('Shop')).toMatchObject({
       host: 'other.example',
@@ -387,7 +377,7 @@ describe('connecting', () => {
     await see(/^Wrong user ID or password/);
     await press('Edit');
     await type('Password', 'right');
-    await save();
+    await saveForm();
     await waitFor(() =>
       expect(recorders.logins).toEqual([
         'admin:stale@shop.example:80',

@@ -90,7 +90,11 @@ export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
 
   // A filtered list hides the neighbours of a row, so it cannot be reordered.
   return (
-    <View ref={frameRef} collapsable={false} style={styles.fill}>
+    <View
+      ref={frameRef}
+      collapsable={false}
+      testID={`devices:${query}`}
+      style={styles.fill}>
       {query ? (
         <FlatList
           {...shared}

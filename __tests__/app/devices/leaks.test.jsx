@@ -1,0 +1,272 @@
+// The whole app on the real engine, with marker passwords that must turn up
+// nowhere but in the keychain and on the way to the recorder.
+import {execFile, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {inspect} from 'node:util';
+import {cleanup, render, screen, waitFor} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {App} from '../../../App.jsx';
+import {addressBookClient} from '../../../src/addressBook/client';
+import {storage} from '../../../src/platform/storage';
+import {FAMILIES} from '../../../src/recorder/families';
+import {hashPassword} from '../../../src/recorder/families/xiongmai/login';
+import {engine} from '../../../src/store/engine';
+import {LOGIN, SERVER, startAfresh} from '../../support/bookPhone';
+import {keychain} from '../../support/keychain';
+import {nativeVideos} from '../../support/nativeVideo';
+import {tcpSockets} from '../../support/phoneModules';
+import {keychainSettled, startApp} from '../../support/savedPhone';
+import {until} from '../../support/until';
+import {press, saveForm, see, type} from '../../support/userSteps';
+
+const RIGHT = 'Mk7 right@/+qZ';
+const WRONG = 'Mk7 wrong@/+qZ';
+const BIN = 'bin/dvr-viewer.js';
+
+/** [where, text], for everything that the app lets out. */
+const mockSeen = [];
+function mockNote(where, value) {
+  mockSeen.push([
+    where,
+    inspect(value, {depth: 12, maxStringLength: null, maxArrayLength: null}),
+  ]);
+}
+
+jest.mock(
+  'react-native-modal',
+  () =>
+    ({isVisible, children}) =>
+      isVisible ? children : null,
+);
+jest.mock('@reduxjs/toolkit', () => {
+  const toolkit = jest.requireActual('@reduxjs/toolkit');
+  const witness = store => next => action => {
+    const result = next(action);
+    mockNote('Redux', [action, store.getState()]);
+    return result;
+  };
+  return {
+    ...toolkit,
+    configureStore: options =>
+      toolkit.configureStore({
+        ...options,
+        middleware: defaults => options.middleware(defaults).concat(witness),
+      }),
+  };
+});
+jest.mock('@react-navigation/native', () => {
+  const navigation = jest.requireActual('@react-navigation/native');
+  return {
+    ...navigation,
+    NavigationContainer: props => (
+      <navigation.NavigationContainer
+        {...props}
+        onStateChange={state => mockNote('navigation', state)}
+      />
+    ),
+  };
+});
+// Every failure as it is made, whether or not it reaches a screen.
+jest.mock('../../../src/net/RecorderError.js', () => {
+  const errors = jest.requireActual('../../../src/net/RecorderError.js');
+  const construct = (target, args, newTarget) => {
+    mockNote('error', args);
+    return Reflect.construct(target, args, newTarget);
+  };
+  return {
+    ...errors,
+    RecorderError: new Proxy(errors.RecorderError, {construct}),
+  };
+});
+
+/** Base64 depends on where in a longer text the password starts. */
+const base64Forms = password =>
+  [0, 1, 2].map(shift =>
+    Buffer.from(' '.repeat(shift) + password)
+      .toString('base64')
+      .slice(4, -4),
+  );
+
+const formsOf = password => [
+  password,
+  encodeURI(password),
+  encodeURIComponent(password),
+  new URLSearchParams({password}).toString().split('=')[1],
+  hashPassword(password),
+  ...base64Forms(password),
+];
+const holdsMarker = text =>
+  [RIGHT, WRONG].flatMap(formsOf).some(form => text.includes(form));
+
+const watch = (object, methods, where) =>
+  methods.forEach(method => {
+    const real = object[method];
+    object[method] = (...args) => {
+      mockNote(where, args);
+      return where === 'log' ? undefined : real(...args);
+    };
+  });
+
+let simulator;
+
+beforeAll(() => {
+  watch(console, ['debug', 'log', 'info', 'warn', 'error'], 'log');
+  watch(storage, ['setItem', 'setMany'], 'storage');
+  const {createClient} = engine;
+  engine.createClient = device => {
+    const client = createClient(device);
+    client.subscribe(event => mockNote('client event', event));
+    return client;
+  };
+});
+afterEach(async () => {
+  simulator?.kill();
+  cleanup();
+  await until(() => tcpSockets.openCount() === 0);
+  await keychainSettled();
+});
+
+const startRecorder = async family => {
+  const tls = FAMILIES[family].defaultTls;
+  simulator = spawn(
+    process.execPath,
+    [
+      BIN,
+      'simulate',
+      '--type',
+      family,
+      '--port',
+      '0',
+      ...(tls ? ['--tls'] : []),
+    ],
+    {
+      env: {DVR_PASSWORD: RIGHT},
+    },
+  );
+  const [line] = await once(simulator.stdout, 'data');
+  const [, port, streamPort] = /:(\d+)(?:, stream port (\d+))?/
+    .exec(line)
+    .map(Number);
+  return {
+    type: family,
+    host: '127.0.0.1',
+    port,
+    ...(streamPort && {streamPort}),
+    ...(tls && {tls}),
+    ...(family === 'rtsp' && {
+      channelCount: 16,
+      mainPath: '/channel{channel}/sub?key={password}',
+    }),
+  };
+};
+
+const probe = ({type: family, host, port, tls, mainPath}, password) =>
+  new Promise(resolve =>
+    execFile(
+      process.execPath,
+      [
+        ...[
+          BIN,
+          'probe',
+          '--type',
+          family,
+          '--user',
+          'admin',
+          '--host',
+          host,
+          '--port',
+          port,
+        ],
+        ...(tls ? ['--tls'] : []),
+        ...(mainPath ? ['--main-path', mainPath] : []),
+      ],
+      {env: {DVR_PASSWORD: password}},
+      (error, stdout, stderr) => {
+        mockNote('command output', stdout + stderr);
+        resolve(JSON.parse(stdout).error);
+      },
+    ),
+  );
+
+const noteScreen = () =>
+  mockNote('screen', JSON.stringify(screen.toJSON(), ['children']));
+
+test('the search finds a password in each of its forms', () => {
+  for (const leak of [
+    btoa(`admin:${RIGHT}`),
+    btoa(`root:${RIGHT}`),
+    `?p=${encodeURIComponent(WRONG)}&`,
+    hashPassword(RIGHT),
+  ]) {
+    expect(holdsMarker(leak)).toBe(true);
+  }
+});
+
+// Drivers are the same on both phones, so each platform takes half of them.
+const families = Object.keys(FAMILIES).filter(
+  (family, index) => index % 2 === Number(Platform.OS === 'ios'),
+);
+
+test.each(families)(
+  '%s: no password leaks, and a 16-split reads one',
+  async family => {
+    mockSeen.length = 0;
+    await startAfresh(addressBookClient);
+    watch(addressBookClient, ['signIn', 'upload', 'download'], 'address book');
+    const connection = await startRecorder(family);
+    await (await startApp()).add('Shop', WRONG, connection);
+    const probes = Promise.all([
+      probe(connection, RIGHT),
+      probe(connection, WRONG),
+    ]);
+    render(<App />);
+
+    await press('Address Book');
+    await type('Server', SERVER);
+    await type('E-mail', LOGIN.email);
+    await type('Account password', LOGIN.password);
+    await press('Sign in');
+    await see('Nothing uploaded yet');
+    await press('Upload');
+    await see(/^Devices: 1 in the book/);
+
+    await press('Devices', /^Shop,/, 'Live');
+    await see(/^Wrong user ID or password/);
+    noteScreen();
+    await press('Edit');
+    await type('Password', RIGHT);
+    await press('Test');
+    await see('Connected');
+    await press('Done');
+    keychain.calls.length = 0;
+    await saveForm();
+    await waitFor(() => expect(nativeVideos().length).toBeGreaterThan(0));
+    await press('16-split');
+    await waitFor(() => expect(nativeVideos().length).toBe(16));
+    mockNote('player', nativeVideos());
+    expect(keychain.calls.filter(([call]) => call === 'get')).toHaveLength(1);
+
+    expect(await probes).toEqual([undefined, 'authFailed']);
+    simulator.kill();
+    await waitFor(() =>
+      expect(screen.queryAllByLabelText(/Offline/).length).toBeGreaterThan(0),
+    );
+    noteScreen();
+
+    expect(holdsMarker(JSON.stringify([...keychain.entries]))).toBe(true);
+    expect(mockSeen.filter(([, text]) => holdsMarker(text))).toEqual([]);
+    expect([...new Set(mockSeen.map(([where]) => where))]).toEqual(
+      expect.arrayContaining([
+        'Redux',
+        'navigation',
+        'error',
+        'storage',
+        'client event',
+        'address book',
+        'command output',
+        'screen',
+        'player',
+      ]),
+    );
+  },
+);
