@@ -1,18 +1,16 @@
 // What holds across server processes that share the database of `createDatabase()`.
 import assert from 'node:assert/strict';
-import {execFile} from 'node:child_process';
 import {after, before, test} from 'node:test';
-import {promisify} from 'node:util';
 import {openDatabase} from '../../services/address-book/database.js';
 import {createTries, LIMITS} from '../../services/address-book/tries.js';
 import {manyEntries} from '../support/bookEntries.js';
 import {
   call,
-  COMMAND,
   PASSWORD,
   signUp,
   spawnBookServer,
 } from '../support/bookServer.js';
+import {dvrViewer} from '../support/commandLine.js';
 import {until} from '../support/until.js';
 
 export const processContract = (createDatabase, {startTogether}) => {
@@ -95,19 +93,11 @@ export const processContract = (createDatabase, {startTogether}) => {
   test('reset-password sets the password and signs the account out', async () => {
     const {email, token} = await signUp(servers[0].url);
     const reset = address =>
-      promisify(execFile)(
-        process.execPath,
-        [
-          COMMAND,
-          'address-book',
-          'reset-password',
-          address,
-          '--database',
-          database,
-        ],
-        {env: {...process.env, DVR_PASSWORD: 'a new password'}},
+      dvrViewer(
+        ['address-book', 'reset-password', address, '--database', database],
+        {DVR_PASSWORD: 'a new password'},
       );
-    assert.deepEqual(JSON.parse((await reset(email.toUpperCase())).stdout), {
+    assert.deepEqual((await reset(email.toUpperCase())).json, {
       email,
     });
     assert.equal(
@@ -116,10 +106,10 @@ export const processContract = (createDatabase, {startTogether}) => {
     );
     assert.equal((await signIn(0, email, PASSWORD)).status, 401);
     assert.equal((await signIn(1, email, 'a new password')).status, 200);
-    await assert.rejects(reset('nobody@example.com'), {
-      code: 1,
-      stdout: /has no account/,
-    });
+    assert.match(
+      (await reset('nobody@example.com')).json.message,
+      /has no account/,
+    );
   });
 
   test('a server killed among uploads keeps a whole book, and none older than it confirmed', async () => {

@@ -1,20 +1,18 @@
 import assert from 'node:assert/strict';
-import {execFile} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
 import {Agent} from 'node:https';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, describe, test} from 'node:test';
-import {promisify} from 'node:util';
 import axios from 'axios';
 import {addressBookClient} from '../../src/addressBook/client.js';
 import {
-  COMMAND,
   PASSWORD,
   spawnBookServer,
   writeCertificate,
 } from '../support/bookServer.js';
+import {dvrViewer} from '../support/commandLine.js';
 import {skipWithout} from '../support/needs.js';
 import {apiContract} from './apiContract.js';
 import {processContract} from './processContract.js';
@@ -52,7 +50,7 @@ test(
       201,
     );
     assert.equal(statSync(database).mode & 0o777, 0o600);
-    assert.equal(await stop(), 0);
+    assert.deepEqual(await stop(), [0, null]);
   },
 );
 
@@ -62,15 +60,13 @@ test('the command says what is wrong with its options', async () => {
     [['--port', '0', '--listen', '0.0.0.0'], /needs TLS/],
     [['--port', '0', '--cert', 'cert.pem'], /together/],
     [['--port', '0', '--database', 'no/such/folder.db'], /no such file/],
-    [['reset-password', 'owner@example.com'], /no database at address-book.db/],
+    [
+      ['reset-password', 'owner@example.com', '--database', newFile()],
+      /no database at/,
+    ],
   ]) {
-    await assert.rejects(
-      promisify(execFile)(
-        process.execPath,
-        [COMMAND, 'address-book', ...args],
-        {cwd: folder},
-      ),
-      {code: 1, stdout: message},
-    );
+    const {status, json} = await dvrViewer(['address-book', ...args]);
+    assert.deepEqual([status, json.error], [1, 'badInput']);
+    assert.match(json.message, message);
   }
 });

@@ -91,15 +91,25 @@ for (const [language, script] of [
 ]) {
   const texts = textsIn(language);
 
-  test(`${language} has the English keys, with one plural form`, () => {
-    const expected = [...english.keys()].filter(key => !key.endsWith('_one'));
-    assert.deepEqual([...texts.keys()].sort(), expected.sort());
+  // Hermes lacks Intl.PluralRules, so i18next asks for `key_one` in every language,
+  // and would find it in English. The bare key is found first, for any count.
+  test(`${language} has the English keys, and a bare key for each plural`, () => {
+    assert.deepEqual(
+      [...texts.keys()].sort(),
+      [
+        ...new Set([...english.keys()].map(key => key.replace(PLURAL, ''))),
+      ].sort(),
+    );
   });
 
   test(`${language} keeps each placeholder, and leaves no English word as a text`, () => {
     const placeholders = text => (text.match(/\{\{.*?\}\}/g) ?? []).sort();
     for (const [key, text] of texts) {
-      assert.deepEqual(placeholders(text), placeholders(english.get(key)), key);
+      assert.deepEqual(
+        placeholders(text),
+        placeholders(english.get(key) ?? english.get(`${key}_other`)),
+        key,
+      );
       const hasWords = /[a-z]{3}/.test(text.replace(/\{\{.*?\}\}/g, ''));
       assert.ok(!hasWords || script.test(text) || NOT_WORDS.test(key), key);
     }

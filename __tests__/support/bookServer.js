@@ -1,39 +1,20 @@
 // Runs and calls the address-book server, for tests and benchmarks.
-import {execFile, spawn} from 'node:child_process';
-import {once} from 'node:events';
+import {execFile} from 'node:child_process';
 import {join} from 'node:path';
-import {createInterface} from 'node:readline';
-import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
+import {startDvrViewer} from './commandLine.js';
 
-export const COMMAND = fileURLToPath(
-  new URL('../../bin/dvr-viewer.js', import.meta.url),
-);
 export const PASSWORD = 'correct horse';
 
 /** `dvr-viewer address-book` in a process of its own. Gives `{url, stop(signal)}`. */
 export const spawnBookServer = async (...args) => {
-  const child = spawn(
-    process.execPath,
-    [COMMAND, 'address-book', '--port', '0', ...args],
-    {
-      stdio: ['ignore', 'pipe', 'inherit'],
-    },
-  );
-  const exited = once(child, 'exit');
-  const stop = async (signal = 'SIGTERM') => {
-    child.kill(signal);
-    return (await exited)[0];
-  };
-  let output = '';
-  for await (const line of createInterface(child.stdout)) {
-    const [, url] = /listening on (\S+)/.exec(line) ?? [];
-    if (url) {
-      return {url, stop};
-    }
-    output += line;
-  }
-  throw new Error(`The server did not start: ${output}`);
+  const {line, stop} = await startDvrViewer([
+    'address-book',
+    '--port',
+    0,
+    ...args,
+  ]);
+  return {url: line.split(' ').pop(), stop};
 };
 
 /** `call(url, 'PUT /addressbook', {token, body, headers})`. A string body goes as it is. */

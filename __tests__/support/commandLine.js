@@ -33,8 +33,8 @@ export const startDvrViewer = async (args, {env, bin = BIN, cwd} = {}) => {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');
-  const stop = () => {
-    child.kill();
+  const stop = signal => {
+    child.kill(signal);
     return exited;
   };
   const printed = [];

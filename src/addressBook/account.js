@@ -28,8 +28,7 @@ const readSettings = async storage => {
 
 /**
  * `client` is the real one or the stand-in, and `tokens` the password store's
- * `forScreens`. `onChange` hears `{server, email, accountUid, lastUploadAt,
- * entryCount}`, first before this resolves.
+ * `forScreens`. `onChange` hears each new `summary()`.
  */
 export const openAccount = async ({
   client,
@@ -38,17 +37,17 @@ export const openAccount = async ({
   profile,
   onChange,
 }) => {
-  let settings;
+  let settings = await readSettings(storage);
 
-  const publish = next => {
-    settings = next;
+  const summary = () => {
     const {synced, ...shown} = settings;
-    onChange(shown);
+    return shown;
   };
 
   // Losing this write costs a sign-in, or a question before the next upload.
   const change = async changes => {
-    publish({...settings, ...changes});
+    settings = {...settings, ...changes};
+    onChange(summary());
     const text = JSON.stringify({version: SETTINGS_VERSION, ...settings});
     await storage.setItem(SETTINGS_KEY, text).catch(() => {});
   };
@@ -151,9 +150,10 @@ export const openAccount = async ({
     }
   };
 
-  publish(await readSettings(storage));
-
   return {
+    /** `{server, email, accountUid, lastUploadAt, entryCount}` */
+    summary,
+
     signUp: enterBy('signUp'),
     signIn: enterBy('signIn'),
 

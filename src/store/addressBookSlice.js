@@ -32,16 +32,18 @@ let account = null;
 /** Comes before the others, once the list has loaded: the token belongs to its profile. */
 export const openAddressBook = () => async (dispatch, getState) => {
   const demoServer = await engine.demoAddressBook().catch(() => null);
+  const show = summary => {
+    const server = summary.server || (demoServer ?? app.addressBookServer);
+    dispatch(slice.actions.accountChanged({...summary, server}));
+  };
   account = await openAccount({
     client: addressBookClient,
     tokens: engine.passwords,
     storage,
     profile: getState().devices.profile,
-    onChange: shown => {
-      const server = shown.server || (demoServer ?? app.addressBookServer);
-      dispatch(slice.actions.accountChanged({...shown, server}));
-    },
+    onChange: show,
   });
+  show(account.summary());
 };
 
 export const signUp = (server, login) => () => account.signUp(server, login);
