@@ -8,9 +8,8 @@ import {
   offsetMinutesAt,
   parsePosixZone,
 } from '../../zone.js';
+import {isTrue} from '../shared/keyValues.js';
 import {SERVICE_NAMESPACES} from './envelope.js';
-
-export const isTrue = text => /^(true|1)$/i.test(text);
 
 const readWall = dateTime => {
   const {Date: date, Time: time} = dateTime ?? {};

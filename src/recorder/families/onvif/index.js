@@ -4,12 +4,8 @@ import {createRtspClient} from '../../../net/rtsp/rtspClient.js';
 import {ignore} from '../../../net/waiting.js';
 import {datesWithFootage} from '../../search/segments.js';
 import {monthBounds} from '../../zone.js';
-import {
-  isTrue,
-  readCapabilities,
-  readIdentity,
-  readServices,
-} from './deviceFacts.js';
+import {isTrue} from '../shared/keyValues.js';
+import {readCapabilities, readIdentity, readServices} from './deviceFacts.js';
 import {ifDeclined} from './envelope.js';
 import {createFootage} from './footage.js';
 import {createMedia} from './media.js';
@@ -101,11 +97,21 @@ export const createOnvifDriver = context => {
     };
   };
 
+  /** A recorder lists a sub profile even for a camera that has none. */
+  const openLive = async (request, sink) => {
+    const {main, [request.stream]: wanted} = channelOf(request.channel);
+    return media.openLive(wanted, request, sink).catch(error => {
+      if (wanted === main || !error.details?.fault) {
+        throw error;
+      }
+      return media.openLive(main, request, sink);
+    });
+  };
+
   return {
     connect,
     describe,
-    openLive: async (request, sink) =>
-      media.openLive(channelOf(request.channel)[request.stream], request, sink),
+    openLive,
     still: async ({channel, signal}) =>
       media.still(channelOf(channel).sub, signal),
     requestKeyFrame: async ({channel, stream}) =>

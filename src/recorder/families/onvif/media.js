@@ -5,7 +5,7 @@ import {notPermitted} from '../../../net/login/loginGuard.js';
 import {splitUrl} from '../../../net/messages.js';
 import {RecorderError} from '../../../net/RecorderError.js';
 import {textOf} from '../../../net/xml.js';
-import {isTrue} from './deviceFacts.js';
+import {isTrue} from '../shared/keyValues.js';
 import {ifDeclined} from './envelope.js';
 import {readChannels} from './profiles.js';
 

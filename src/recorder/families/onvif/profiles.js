@@ -32,13 +32,13 @@ const readProfile = profile => {
 const prefer = (list, test) => (list.some(test) ? list.filter(test) : list);
 
 const chooseStreams = profiles => {
-  const playable = prefer(profiles, ({encoding}) => !/PEG/i.test(encoding));
-  const sized = playable.every(({pixels}) => pixels > 0);
+  // With no sizes to go by, they are the first and second listed.
+  const playable = prefer(
+    prefer(profiles, ({pixels}) => pixels > 0),
+    ({encoding}) => !/PEG/i.test(encoding),
+  );
   const best = (list, sign) =>
-    list.reduce(
-      (a, b) => (sized && sign * (b.pixels - a.pixels) > 0 ? b : a),
-      list[0],
-    );
+    list.reduce((a, b) => (sign * (b.pixels - a.pixels) > 0 ? b : a), list[0]);
   const main = best(playable, 1);
   const others = playable.filter(profile => profile !== main);
   return {main: main.token, sub: (best(others, -1) ?? main).token};
@@ -75,13 +75,16 @@ export const readChannels = ({Profiles}) => {
     .map(readProfile)
     .filter(({token, source}) => token && source);
   const bySource = new Map();
-  for (const profile of prefer(withVideo, ({hasEncoder}) => hasEncoder)) {
+  for (const profile of withVideo) {
     bySource.set(profile.source, [
       ...(bySource.get(profile.source) ?? []),
       profile,
     ]);
   }
-  const groups = [...bySource.values()];
+  // A source with no encoder at all is an empty slot.
+  const groups = prefer([...bySource.values()], profiles =>
+    profiles.some(({hasEncoder}) => hasEncoder),
+  );
   const numbers =
     groups.length > 0 && numberChannels(groups.map(([first]) => first));
   return groups

@@ -37,6 +37,20 @@ export const readJobs = ({JobItem}) =>
     })),
   );
 
+/** As many recordings, or sources of them, as channels: they are taken to be in one order. */
+const linkByOrder = (recordings, channels) => {
+  for (const keyOf of [each => each.token, each => each.sources.join()]) {
+    const keys = [...new Set(recordings.map(keyOf))];
+    if (keys.length === channels.length) {
+      return recordings.map(each => ({
+        ...each,
+        channel: channels[keys.indexOf(keyOf(each))].number,
+      }));
+    }
+  }
+  return recordings;
+};
+
 /** Adds `channel` (a number, where it can be told) and `stream` to each recording. */
 export const linkRecordings = (recordings, jobs, channels) => {
   const linked = recordings.map(recording => {
@@ -58,9 +72,9 @@ export const linkRecordings = (recordings, jobs, channels) => {
   if (channels.length === 1) {
     return linked.map(each => ({...each, channel: channels[0].number}));
   }
-  return linked.length === channels.length && !linked.some(each => each.channel)
-    ? linked.map((each, index) => ({...each, channel: channels[index].number}))
-    : linked;
+  return linked.some(each => each.channel)
+    ? linked
+    : linkByOrder(linked, channels);
 };
 
 export const createRecordings = (context, {soap, search, channels}) => {

@@ -1,6 +1,6 @@
 // Recorded events to stretches of footage, and motion laid over them.
 import {asList, textOf} from '../../../net/xml.js';
-import {isTrue} from './deviceFacts.js';
+import {isTrue} from '../shared/keyValues.js';
 import {readNotification} from './events.js';
 
 export const TRACK_TOPIC = 'RecordingHistory/Track/State';

@@ -1,0 +1,30 @@
+// The `key=value` lines in which Dahua and Hanwha devices answer.
+
+/** A Map in the order sent. Values may hold `=`; of a repeated key the last stands. */
+export const readKeyValues = text =>
+  new Map(
+    text.split('\n').flatMap(line => {
+      const at = line.indexOf('=');
+      return at > 0
+        ? [[line.slice(0, at).trim(), line.slice(at + 1).trim()]]
+        : [];
+    }),
+  );
+
+/**
+ * Gathers numbered keys into `[number, Map of fields]` pairs, in numeric order.
+ * `pattern` captures the number and then the field.
+ */
+export const readRows = (values, pattern) => {
+  const rows = new Map();
+  for (const [key, value] of values) {
+    const match = pattern.exec(key);
+    if (match) {
+      const number = Number(match[1]);
+      rows.set(number, (rows.get(number) ?? new Map()).set(match[2], value));
+    }
+  }
+  return [...rows].sort(([a], [b]) => a - b);
+};
+
+export const isTrue = value => /^(true|1)$/i.test(value);
