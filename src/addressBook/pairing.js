@@ -9,88 +9,108 @@ import {nameKey, withSuffix} from '../devices/names.js';
 const NUMBER_SUFFIX = / \(\d+\)$/;
 const MASKS = [' (0)', ' (00)', ' (000)', ' (0000)'];
 
-// A part of a key, from an entry or a device in the same form. Null pairs nothing.
-const serial = ({type, serialNumber}) =>
-  serialNumber ? `${type} ${serialNumber}` : null;
-const address = ({type, connectionMethod, host, port}) =>
-  connectionMethod === 'ipPort' ? `${type} ${host} ${port}` : null;
-const group = entry => nameKey(entry.groupName);
-const name = entry => nameKey(entry.name);
-const spelling = entry => entry.name;
-
 /** Equal for two entries that differ at most in name and group. */
 export const settingsOf = entry =>
   `${targetOf(entry)} ${entry.serialNumber} ${entry.mainPath} ${entry.subPath} ${entry.streamType}`;
 
-const maskNumber = text =>
-  text.replace(NUMBER_SUFFIX, suffix => suffix.replace(/\d/g, '0'));
+const suffixOf = name => NUMBER_SUFFIX.exec(name)?.[0] ?? '';
 
 /** Whether `given` is what a clash makes of `wanted`, as "Shop (2)" of "Shop". */
-export const isNumbered = (given, wanted) => {
-  const [suffix] = NUMBER_SUFFIX.exec(given) ?? [];
-  return suffix !== undefined && withSuffix(wanted, suffix) === given;
+export const isNumbered = (given, wanted) =>
+  suffixOf(given) !== '' && withSuffix(wanted, suffixOf(given)) === given;
+
+/** The parts that keys are made of. One that is null pairs nothing. */
+const candidateOf = entry => {
+  const {type, connectionMethod, host, port, serialNumber, name} = entry;
+  const suffix = suffixOf(name);
+  return {
+    entry,
+    partner: null,
+    serial: serialNumber ? `${type} ${serialNumber}` : null,
+    address: connectionMethod === 'ipPort' ? `${type} ${host} ${port}` : null,
+    settings: settingsOf(entry),
+    group: nameKey(entry.groupName),
+    name: nameKey(name),
+    mask: suffix && suffix.replace(/\d/g, '0'),
+  };
 };
 
-const keyFrom = parts => entry => {
-  let key = '';
-  for (const part of parts) {
-    const text = part(entry);
-    if (text === null) {
-      return null;
-    }
-    key += `${text}\n`;
-  }
-  return key;
-};
-
-const same = (...parts) => ({deviceKey: keyFrom(parts)});
+const by = keyOf => ({deviceKey: keyOf, entryKey: keyOf});
 
 // These pair only when no other device or entry, paired or not, has the same key.
-const alone = (...parts) => ({...same(...parts), mustBeAlone: true});
+const aloneBy = keyOf => ({...by(keyOf), mustBeAlone: true});
+
+const sharedBy = keyOf => ({
+  deviceKey: one => one.entry.isShared && keyOf(one),
+  entryKey: keyOf,
+});
 
 // The device got a number at an earlier merge. A long name loses as many
 // characters as the number takes, so each width is a pass.
-const numbered = (...parts) =>
-  MASKS.map(mask => ({
-    deviceKey: keyFrom([
-      device =>
-        NUMBER_SUFFIX.test(device.name) &&
-        maskNumber(device.name).endsWith(mask)
-          ? maskNumber(device.name)
-          : null,
-      ...parts,
-    ]),
-    entryKey: keyFrom([entry => withSuffix(entry.name, mask), ...parts]),
-  }));
+const numberedBy = part =>
+  MASKS.map(mask => {
+    const keyOf = (one, name) =>
+      one[part] && `${one[part]}\n${one.group}\n${name}`;
+    return {
+      deviceKey: one =>
+        one.mask === mask &&
+        keyOf(one, one.entry.name.slice(0, -mask.length) + mask),
+      entryKey: one => keyOf(one, withSuffix(one.entry.name, mask)),
+    };
+  });
 
 const PASSES = [
   // What an earlier merge left must pair first, or a second would change it.
-  same(settingsOf, group, spelling),
-  ...numbered(settingsOf, group),
-  same(serial, group, name),
-  same(serial, targetOf),
-  same(address, group, name),
-  same(serial),
-  ...numbered(address, group),
-  alone(address, name),
-  alone(address, group),
-  alone(address),
+  by(one => `${one.settings}\n${one.group}\n${one.entry.name}`),
+  ...numberedBy('settings'),
+  by(one => one.serial && `${one.serial}\n${one.group}\n${one.name}`),
+  by(one => one.serial && `${one.serial}\n${targetOf(one.entry)}`),
+  by(one => one.address && `${one.address}\n${one.group}\n${one.name}`),
+  by(one => one.serial),
+  ...numberedBy('address'),
+  aloneBy(one => one.address && `${one.address}\n${one.name}`),
+  aloneBy(one => one.address && `${one.address}\n${one.group}`),
+  aloneBy(one => one.address),
   // A device that was in the book, and is no longer under that name, was renamed
   // there. One that never was is another site, which the book must not overwrite.
-  {...same(address, group), onlyShared: true},
-  {...same(address), onlyShared: true},
+  sharedBy(one => one.address && `${one.address}\n${one.group}`),
+  sharedBy(one => one.address),
 ];
 
-const indexBy = (items, keyOf) => {
+const indexBy = (candidates, keyOf) => {
   const index = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (key !== null && !index.get(key)?.push(item)) {
-      index.set(key, [item]);
+  candidates.forEach(one => {
+    const key = keyOf(one);
+    if (index.has(key)) {
+      index.get(key).push(one);
+    } else if (key) {
+      index.set(key, [one]);
     }
-  }
+  });
   return index;
 };
+
+const runPass = ({deviceKey, entryKey, mustBeAlone}, entries, devices) => {
+  const devicesByKey = indexBy(devices, deviceKey);
+  if (devicesByKey.size === 0) {
+    return;
+  }
+  indexBy(entries, entryKey).forEach((rivals, key) => {
+    const matches = devicesByKey.get(key);
+    if (!matches || (mustBeAlone && rivals.length + matches.length > 2)) {
+      return;
+    }
+    rivals.forEach((entry, at) => {
+      const device = matches[at];
+      if (device && !device.partner && !entry.partner) {
+        entry.partner = device;
+        device.partner = entry;
+      }
+    });
+  });
+};
+
+const isFree = one => !one.partner;
 
 /**
  * `saved` holds the devices in the form of entries, each with `isShared` if it
@@ -98,46 +118,17 @@ const indexBy = (items, keyOf) => {
  * to its element of `saved`.
  */
 export const pairEntries = (entries, saved) => {
-  const pairs = new Map();
-  const taken = new Set();
-  let freeEntries = entries;
-  let freeSaved = saved;
-
-  for (const {
-    deviceKey,
-    entryKey = deviceKey,
-    mustBeAlone,
-    onlyShared,
-  } of PASSES) {
-    if (freeEntries.length === 0 || freeSaved.length === 0) {
-      break;
+  const everyone = [entries, saved].map(side => side.map(candidateOf));
+  let free = everyone;
+  for (const pass of PASSES) {
+    if (free.every(side => side.length > 0)) {
+      runPass(pass, ...(pass.mustBeAlone ? everyone : free));
+      free = free.map(side => side.filter(isFree));
     }
-    const devicesByKey = indexBy(
-      mustBeAlone
-        ? saved
-        : freeSaved.filter(one => one.isShared || !onlyShared),
-      deviceKey,
-    );
-    if (devicesByKey.size === 0) {
-      continue;
-    }
-    for (const [key, rivals] of indexBy(
-      mustBeAlone ? entries : freeEntries,
-      entryKey,
-    )) {
-      const devices = devicesByKey.get(key) ?? [];
-      if (mustBeAlone && (rivals.length > 1 || devices.length > 1)) {
-        continue;
-      }
-      rivals.slice(0, devices.length).forEach((entry, at) => {
-        if (!pairs.has(entry) && !taken.has(devices[at])) {
-          pairs.set(entry, devices[at]);
-          taken.add(devices[at]);
-        }
-      });
-    }
-    freeEntries = freeEntries.filter(entry => !pairs.has(entry));
-    freeSaved = freeSaved.filter(one => !taken.has(one));
   }
+  const pairs = new Map();
+  everyone[0].forEach(
+    ({entry, partner}) => partner && pairs.set(entry, partner.entry),
+  );
   return pairs;
 };

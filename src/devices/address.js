@@ -8,6 +8,7 @@ const DNS_LABEL = /^(?!-)[a-z0-9_-]{1,63}$/;
 const PLAIN_IPV4 = /^(0|[1-9]\d{0,2})(\.(0|[1-9]\d{0,2})){3}$/;
 // Resolvers read 010.1, 0x7f.1 and 2130706433 as addresses, each in its own way.
 const NUMERIC_LABEL = /^(\d+|0x[0-9a-f]*)$/;
+const PLAIN_ASCII = /^[!-~]*$/;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 const URL_PARTS = /^(?:([a-z]+):\/\/)?(?:([^/]*)@)?([^/?#]*)([^#]*)/i;
 const HOST_AND_PORT = /^(\[.*\]|[^:]*):([^:]*)$/;
@@ -15,14 +16,16 @@ const SCHEME_PORTS = {http: 80, https: 443, rtsp: 554, rtsps: 322};
 
 /** Undoes a Japanese or Korean keyboard's full-width forms, and stray spaces. */
 const toHalfWidth = text =>
-  text
-    .normalize('NFKC')
-    .replace(INVISIBLE, '')
-    .replace(/。/g, '.')
-    .replace(/[ー‐−]/g, '-')
-    .trim()
-    .replace(/ +/g, ' ')
-    .replace(/ ?([.:]) ?/g, '$1');
+  PLAIN_ASCII.test(text)
+    ? text
+    : text
+        .normalize('NFKC')
+        .replace(INVISIBLE, '')
+        .replace(/。/g, '.')
+        .replace(/[ー‐−]/g, '-')
+        .trim()
+        .replace(/ +/g, ' ')
+        .replace(/ ?([.:]) ?/g, '$1');
 
 // The library also takes a zone, and octal or hexadecimal in an IPv4 tail.
 const isPlainIpv6 = text =>

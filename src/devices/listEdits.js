@@ -33,12 +33,15 @@ export const createDevice = fields => ({
   ...fields,
 });
 
-export const withoutConnection = device =>
-  Object.fromEntries(
-    Object.entries(device).filter(
-      ([field]) => !CONNECTION_FIELDS.includes(field),
-    ),
-  );
+export const withoutConnection = device => {
+  const rest = {};
+  Object.keys(device).forEach(field => {
+    if (!CONNECTION_FIELDS.includes(field)) {
+      rest[field] = device[field];
+    }
+  });
+  return rest;
+};
 
 export const findDevice = (list, id) =>
   list.devices.find(device => device.id === id);

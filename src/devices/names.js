@@ -8,11 +8,16 @@ const CONTROL_CHARACTER = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]/;
 
 export const hasControlCharacter = text => CONTROL_CHARACTER.test(text);
 
+// Splitting into characters is slow in Hermes, and only a long text needs it.
+const cut = (text, length) =>
+  text.length <= length ? text : Array.from(text).slice(0, length).join('');
+
 /** The name as it is stored, or null if it is not 1 to 40 characters on a line. */
 export const parseName = text => {
   const name = typeof text === 'string' ? text.trim().normalize('NFC') : '';
-  const {length} = Array.from(name);
-  return length >= 1 && length <= MAX_NAME_LENGTH && !hasControlCharacter(name)
+  return name !== '' &&
+    cut(name, MAX_NAME_LENGTH) === name &&
+    !hasControlCharacter(name)
     ? name
     : null;
 };
@@ -21,10 +26,7 @@ export const parseName = text => {
 export const nameKey = name => name.toLowerCase();
 
 export const withSuffix = (name, suffix) =>
-  Array.from(name)
-    .slice(0, MAX_NAME_LENGTH - suffix.length)
-    .join('')
-    .trimEnd() + suffix;
+  cut(name, MAX_NAME_LENGTH - suffix.length).trimEnd() + suffix;
 
 /**
  * Gives a function that takes a wanted name and returns it, or "name (2)",

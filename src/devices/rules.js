@@ -55,7 +55,15 @@ const isBlank = value =>
   value === null ||
   (typeof value === 'string' && value.trim() === '');
 
-const oneOf = choices => value => (choices.includes(value) ? value : null);
+// Codes are often typed by hand into a generator, as "Hikvision" or "P2P".
+const oneOf = choices => value =>
+  choices.includes(value)
+    ? value
+    : (choices.find(
+        choice =>
+          typeof value === 'string' &&
+          choice.toLowerCase() === value.normalize('NFKC').trim().toLowerCase(),
+      ) ?? null);
 
 const parseUserId = text =>
   typeof text === 'string' &&
@@ -118,7 +126,7 @@ const readConnectionFields = ({value, errors, required, optional}) => {
   optional('userId', parseUserId);
 
   optional('streamPort', parsePort, 'port');
-  optional('tls', oneOf([true, false]));
+  optional('tls', tls => (typeof tls === 'boolean' ? tls : null));
   if (!value.tls) {
     delete value.tls;
   }
@@ -149,12 +157,15 @@ export const readEntry = raw => {
 };
 
 /** The connection fields that a saved device has, and nothing else of it. */
-export const connectionOf = device =>
-  Object.fromEntries(
-    CONNECTION_FIELDS.filter(field => device[field] !== undefined).map(
-      field => [field, device[field]],
-    ),
-  );
+export const connectionOf = device => {
+  const connection = {};
+  CONNECTION_FIELDS.forEach(field => {
+    if (device[field] !== undefined) {
+      connection[field] = device[field];
+    }
+  });
+  return connection;
+};
 
 /** A reader's errors in English, as "port must be from 1 to 65535". */
 export const describeErrors = errors =>
