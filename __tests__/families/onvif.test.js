@@ -241,6 +241,24 @@ describe('ONVIF driver', {concurrency: 4}, () => {
     });
   }
 
+  test('ten connections play ten of sixteen channels, and the rest are busy', async t => {
+    const {driver} = await open(t, {maxConnections: 10}, {channels: 16});
+    const sink = {frame: () => {}, end: () => {}};
+    const openLive = channel =>
+      driver.openLive({channel, stream: 'sub'}, sink).then(
+        () => 'playing',
+        ({code}) => code,
+      );
+    const first = await openLive(1);
+    const others = await Promise.all(
+      Array.from({length: 15}, (_, index) => openLive(index + 2)),
+    );
+    assert.deepEqual([first, ...others].sort(), [
+      ...Array(6).fill('busy'),
+      ...Array(10).fill('playing'),
+    ]);
+  });
+
   test('a device without Profile G is live only', async t => {
     const {facts} = await open(t, {noRecording: true});
     assert.deepEqual(

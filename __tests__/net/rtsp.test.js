@@ -115,6 +115,20 @@ for (const [name, answer, code] of [
   });
 }
 
+test('a hang-up without a word is another protocol, or busy if other streams play', async t => {
+  let hangsUp = true;
+  const {play} = await open(t, {
+    DESCRIBE: (head, socket) =>
+      hangsUp ? !socket.destroy() : CAMERA.DESCRIBE(),
+  });
+  await assert.rejects(play(), {code: 'wrongType'});
+  hangsUp = false;
+  const source = await play();
+  hangsUp = true;
+  await assert.rejects(play(), {code: 'busy'});
+  await source.close();
+});
+
 test('garbage ends the stream once, by name, with a TEARDOWN', async t => {
   const {play, sockets, events, methods} = await open(t);
   await play();

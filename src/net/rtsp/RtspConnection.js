@@ -5,13 +5,12 @@ import {
   encodePath,
   formatMessage,
   noAnswer,
-  otherProtocol,
 } from '../messages.js';
 import {createRtspReader} from './rtspReader.js';
 
 export class RtspConnection {
   /** `listener` is `{packet(channel, bytes), lost(error)}`. */
-  constructor({socket, origin, authenticate}, listener) {
+  constructor({socket, origin, authenticate, explainHangUp}, listener) {
     Object.assign(this, {socket, origin, authenticate, listener});
     this.waiting = new Map();
     this.sequence = 0;
@@ -25,7 +24,7 @@ export class RtspConnection {
     });
     socket.on('data', bytes => this.read(bytes));
     socket.on('close', () =>
-      this.destroy(this.heard ? connectionLost() : otherProtocol('RTSP')),
+      this.destroy(this.heard ? connectionLost() : explainHangUp()),
     );
   }
 

@@ -23,7 +23,7 @@ const FAILURE_CODES = {
 };
 
 export class RtspSession {
-  /** `link` is `{socket, origin, authenticate}`. */
+  /** `link` is `{socket, origin, authenticate, explainHangUp}`. */
   constructor(link, options, sink) {
     this.options = options;
     this.sink = sink;

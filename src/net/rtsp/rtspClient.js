@@ -2,6 +2,8 @@
 import {unlessAborted, cancelled, onAbort} from '../waiting.js';
 import {createAuthenticator} from '../login/authenticator.js';
 import {createLoginGuard} from '../login/loginGuard.js';
+import {connectionLost, otherProtocol} from '../messages.js';
+import {RecorderError} from '../RecorderError.js';
 import {RtspSession} from './RtspSession.js';
 
 const DEFAULT_PORT = 554;
@@ -15,7 +17,16 @@ export const createRtspClient = (context, {service = 'stream'} = {}) => {
   const {device, authority, hostName} = context;
   const guard = createLoginGuard();
   const sessions = new Set();
+  let speaksRtsp = false;
   let closed = false;
+
+  /** A recorder with no connection left to give may hang up without a word. */
+  const explainHangUp = () => {
+    if ([...sessions].some(({connection}) => connection.heard)) {
+      return new RecorderError('busy', 'The recorder takes no more streams');
+    }
+    return speaksRtsp ? connectionLost() : otherProtocol('RTSP');
+  };
 
   const originFor = reportedPort =>
     service === 'control'
@@ -32,13 +43,19 @@ export const createRtspClient = (context, {service = 'stream'} = {}) => {
     }
     // An RTSP nonce belongs to its connection; on another it counts as a refusal.
     const authenticate = createAuthenticator(context, guard);
-    const link = {socket, authenticate, origin: originFor(reportedPort)};
+    const link = {
+      socket,
+      authenticate,
+      explainHangUp,
+      origin: originFor(reportedPort),
+    };
     const session = new RtspSession(link, options, sink);
     const stopWatching = onAbort(signal, () => session.close());
     sessions.add(session);
     socket.on('close', () => {
       stopWatching();
       sessions.delete(session);
+      speaksRtsp ||= session.connection.heard;
     });
     return session;
   };
