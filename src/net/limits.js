@@ -1,5 +1,9 @@
 // What a recorder may make the app hold or wait for.
+import {RecorderError} from './RecorderError.js';
 
 export const MAX_REPLY_BYTES = 8 * 1024 * 1024;
 export const MAX_FRAME_BYTES = 8 * 1024 * 1024;
 export const REPLY_TIMEOUT_MS = 10000;
+
+export const frameTooLarge = () =>
+  new RecorderError('badReply', 'A frame is larger than 8 MB');

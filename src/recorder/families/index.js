@@ -1,17 +1,22 @@
 // The supported recorder families. A new one is a folder here and a row below.
 import {createReolinkDriver} from './reolink/index.js';
 import {createXiongmaiDriver} from './xiongmai/index.js';
+import {createDahuaDriver} from './dahua/index.js';
+import {createHanwhaDriver} from './hanwha/index.js';
+import {createHikvisionDriver} from './hikvision/index.js';
 import {createOnvifDriver} from './onvif/index.js';
 import {createRtspDriver} from './rtsp/index.js';
 
 export const FAMILIES = {
   hikvision: {
     label: 'Hikvision, HiLook, Annke, LTS',
+    createDriver: createHikvisionDriver,
     defaultPort: 80,
     p2p: true,
   },
   dahua: {
     label: 'Dahua, Amcrest, Lorex',
+    createDriver: createDahuaDriver,
     defaultPort: 80,
     p2p: true,
   },
@@ -30,6 +35,7 @@ export const FAMILIES = {
   },
   hanwha: {
     label: 'Hanwha Vision, Wisenet',
+    createDriver: createHanwhaDriver,
     defaultPort: 80,
   },
   onvif: {

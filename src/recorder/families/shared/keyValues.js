@@ -28,3 +28,10 @@ export const readRows = (values, pattern) => {
 };
 
 export const isTrue = value => /^(true|1)$/i.test(value);
+
+/** Keys go as they are, since devices do not decode the brackets in them. */
+export const formatQuery = query =>
+  Object.entries(query)
+    .filter(([, value]) => value !== undefined)
+    .map(([key, value]) => `${key}=${encodeURIComponent(value)}`)
+    .join('&');

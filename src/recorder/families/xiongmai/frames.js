@@ -2,6 +2,7 @@
 import {ByteQueue} from '../../../net/ByteQueue.js';
 import {viewOf} from '../../../net/bytes.js';
 import {MAX_FRAME_BYTES} from '../../../net/limits.js';
+import {readPackedTime} from '../shared/packedTime.js';
 
 const KEY = 0xfc;
 const KINDS = {
@@ -22,15 +23,6 @@ const markAt = (bytes, at = 0) =>
     ? bytes[at + 3]
     : undefined;
 
-const readStamp = bits => ({
-  year: 2000 + (bits >>> 26),
-  month: (bits >>> 22) & 15,
-  day: (bits >>> 17) & 31,
-  hour: (bits >>> 12) & 31,
-  minute: (bits >>> 6) & 63,
-  second: bits & 63,
-});
-
 /** The header that `bytes` start with, or null if they hold no whole one. */
 export const readFrameHeader = bytes => {
   const {kind, headerBytes, shortLength} = KINDS[markAt(bytes)] ?? {};
@@ -50,7 +42,7 @@ export const readFrameHeader = bytes => {
     header.fps = bytes[5] & 31;
     header.width = (((bytes[4] >> 4) & 3) * 256 + bytes[6]) * 8;
     header.height = ((bytes[4] >> 6) * 256 + bytes[7]) * 8;
-    header.stamp = readStamp(view.getUint32(8, true));
+    header.stamp = readPackedTime(view.getUint32(8, true));
   }
   return header;
 };

@@ -1,0 +1,60 @@
+// A recording fetched over the web port, as a Source.
+import {AAC_FRAME_SAMPLES, splitAdts} from '../../../net/aac.js';
+import {RecorderError} from '../../../net/RecorderError.js';
+import {createPushedSource} from './pushedSource.js';
+
+/**
+ * `createReader({video, audio})` gives `{push(bytes), flush()}`, and
+ * `originOf(firstKeyFrame)` the instant at which that frame was recorded.
+ */
+export const openDownload = (reply, {createReader, originOf}, wish, sink) => {
+  const noFootage = () =>
+    new RecorderError('noRecording', 'The recorder sent no footage.');
+  if (!reply.read) {
+    throw noFootage();
+  }
+  const output = createPushedSource(wish, sink, reply);
+  let offsetMs = null;
+  const timed = frame => ({...frame, recordedAt: offsetMs + frame.timeMs});
+  const reader = createReader({
+    video: frame => {
+      if (frame.key) {
+        offsetMs ??= originOf(frame) - frame.timeMs;
+      }
+      if (offsetMs !== null) {
+        output.video(timed(frame));
+      }
+    },
+    audio: (track, frame) => output.audio(track, timed(frame)),
+  });
+  reply.read({
+    data: reader.push,
+    end: error => {
+      reader.flush?.();
+      output.end(error ?? (output.hasPicture() ? undefined : noFootage()));
+    },
+  });
+  return output.opened;
+};
+
+/** Hands on one packet of AAC in ADTS, or of G.711. Other codecs are left out. */
+export const passAudio = (frames, {codec, sampleRate = 8000}, data, timeMs) => {
+  if (codec === 'aac') {
+    const {track, frames: units = []} = splitAdts(data) ?? {};
+    units.forEach((unit, index) => {
+      const laterMs = (index * AAC_FRAME_SAMPLES * 1000) / track?.sampleRate;
+      if (track) {
+        frames.audio(track, {
+          kind: 'audio',
+          data: unit,
+          timeMs: timeMs + laterMs,
+        });
+      }
+    });
+  } else if (codec) {
+    frames.audio(
+      {codec, sampleRate, channels: 1},
+      {kind: 'audio', data, timeMs},
+    );
+  }
+};
