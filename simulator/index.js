@@ -4,11 +4,15 @@ import {startDahua} from './dahua/index.js';
 import {startHanwha} from './hanwha/index.js';
 import {startHikvision} from './hikvision/index.js';
 import {startOnvif} from './onvif/index.js';
+import {startReolink} from './reolink/index.js';
 import {startRtsp} from './rtsp/index.js';
+import {startXiongmai} from './xiongmai/index.js';
 
 const FAMILIES = {
   hikvision: startHikvision,
   dahua: startDahua,
+  xiongmai: startXiongmai,
+  reolink: startReolink,
   hanwha: startHanwha,
   onvif: startOnvif,
   rtsp: startRtsp,

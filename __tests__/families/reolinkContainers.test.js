@@ -1,9 +1,6 @@
 // The FLV and MP4 readers, on files that ffmpeg wrote and against what ffmpeg reads in them.
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
-import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import {join} from 'node:path';
 import {describe, test} from 'node:test';
 import fc from 'fast-check';
 import {toAnnexB} from '../../simulator/core/clips.js';
@@ -11,29 +8,13 @@ import {RecorderError} from '../../src/net/RecorderError.js';
 import {createFlvReader} from '../../src/recorder/families/reolink/flv.js';
 import {createMp4Reader} from '../../src/recorder/families/reolink/mp4.js';
 import {skipWithout} from '../support/needs.js';
+import {H264, INDEX_FIRST, encodeFile} from '../support/recordingFiles.js';
 import {feedInPieces, pieceSizes} from '../support/splits.js';
 import {pictureChecksums, pictureTimes} from '../support/testMedia.js';
 
 const SEEDED = {seed: 1935, numRuns: 30};
-const H264 = '-c:v libx264 -preset veryfast -bf 2';
 const H265 =
   '-c:v libx265 -preset ultrafast -x265-params log-level=none:open-gop=0 -tag:v hvc1';
-const INDEX_FIRST = '-movflags faststart -f mp4';
-
-const encode = options => {
-  const folder = mkdtempSync(join(tmpdir(), 'reolink-'));
-  try {
-    const inputs =
-      '-v error -f lavfi -i testsrc2=160x90:r=25:d=2 -f lavfi -i sine=r=16000:d=2 -g 25';
-    execFileSync('ffmpeg', [
-      ...`${inputs} ${options}`.split(' '),
-      join(folder, 'clip'),
-    ]);
-    return readFileSync(join(folder, 'clip'));
-  } finally {
-    rmSync(folder, {recursive: true});
-  }
-};
 
 const demux = (createReader, file, sizes = [file.length]) => {
   const found = {video: [], audio: [], track: null};
@@ -103,7 +84,7 @@ describe(
       ],
     ]) {
       test(name, () => {
-        const file = encode(options);
+        const file = encodeFile(options);
         const whole = demux(createReader, file);
         const {video, audio, track} = whole;
         assert.equal(video.filter(({key}) => key).length, 2);
@@ -153,7 +134,7 @@ describe(
     }
 
     test('FLV carries H.265 under codec 12 and in the enhanced form, past 24 bits of time', () => {
-      const file = encode(`${H265} -an ${INDEX_FIRST}`);
+      const file = encodeFile(`${H265} -an ${INDEX_FIRST}`);
       const {video} = demux(createMp4Reader, file);
       const record = file.subarray(
         file.indexOf('hvcC') + 4,
@@ -188,16 +169,19 @@ describe(
 
     test('another codec, and an index at the end, are named', () => {
       assert.throws(
-        () => demux(createFlvReader, encode('-c:v flv1 -an -f flv')),
+        () => demux(createFlvReader, encodeFile('-c:v flv1 -an -f flv')),
         {code: 'unsupportedCodec'},
       );
       assert.throws(
-        () => demux(createMp4Reader, encode(`-c:v mpeg4 ${INDEX_FIRST}`)),
+        () => demux(createMp4Reader, encodeFile(`-c:v mpeg4 ${INDEX_FIRST}`)),
         {code: 'unsupportedCodec'},
       );
-      assert.throws(() => demux(createMp4Reader, encode(`${H264} -f mp4`)), {
-        code: 'unsupported',
-      });
+      assert.throws(
+        () => demux(createMp4Reader, encodeFile(`${H264} -f mp4`)),
+        {
+          code: 'unsupported',
+        },
+      );
     });
   },
 );

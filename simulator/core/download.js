@@ -1,4 +1,5 @@
-// Recorded footage as a file over the web port, as fast as the disk reads.
+// Recorded footage as a file over the web port, as fast as the disk reads
+// unless the span has a `speed`.
 const ADTS_RATES = [
   96000, 88200, 64000, 48000, 44100, 32000, 24000, 22050, 16000,
 ];
@@ -28,7 +29,7 @@ export const sendDownload = (recorder, response, span, {opening, pack}) => {
   response.writeHead(200, {'Content-Type': 'application/octet-stream'});
   response.write(opening ?? '');
   recorder.openPlayback(
-    {...span, speed: Infinity, audio: true, outlet: response},
+    {speed: Infinity, ...span, audio: true, outlet: response},
     frame => response.write(pack(frame)),
     () => response.end(),
   );

@@ -44,6 +44,16 @@ export const parseUtc = text => {
   return Date.UTC(year, month - 1, ...rest) + fractionMs;
 };
 
+/** The 32 bits in which Dahua's and Xiongmai's frames carry a time. */
+export const packDate = ({year, month, day, hour, minute, second}) =>
+  (((year - 2000) << 26) |
+    (month << 22) |
+    (day << 17) |
+    (hour << 12) |
+    (minute << 6) |
+    second) >>>
+  0;
+
 const posixOffset = minutes => {
   const size = Math.abs(minutes);
   const rest = size % 60 ? `:${pad(size % 60)}` : '';

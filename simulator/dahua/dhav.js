@@ -1,21 +1,13 @@
 // Dahua's DHAV container: each frame between a 24-byte header and an 8-byte tail.
 import {toAnnexB} from '../core/clips.js';
 import {framedAudio} from '../core/download.js';
+import {packDate} from '../core/wallClock.js';
 
 const [AUDIO, INFO, DELTA, KEY] = [0xf0, 0xf1, 0xfc, 0xfd];
 const HEADER_BYTES = 24;
 const TAIL_BYTES = 8;
 const CODECS = {h264: 0x08, h265: 0x0c, pcmu: 0x0a, pcma: 0x0e, aac: 0x1a};
 const RATE_INDEXES = {8000: 2, 16000: 4};
-
-const packDate = ({year, month, day, hour, minute, second}) =>
-  (((year - 2000) << 26) |
-    (month << 22) |
-    (day << 17) |
-    (hour << 12) |
-    (minute << 6) |
-    second) >>>
-  0;
 
 const videoExtensions = ({codec, width, height, fps}) => {
   const size = Buffer.from([0x82, 0, 0, 0, 0, 0, 0, 0]);

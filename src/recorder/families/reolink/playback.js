@@ -10,6 +10,7 @@ const DOWNLOAD_SPEEDS = [1, 2, 4, 8];
 // The two streams' files are cut a few seconds apart.
 const SAME_CUT_MS = 5000;
 const WORTH_PLAYING_MS = 2000;
+const USUAL_GROUP_SECONDS = 2;
 const ROUTE_FAILURES = [
   'unsupported',
   'unsupportedCodec',
@@ -19,6 +20,12 @@ const ROUTE_FAILURES = [
   'noSignal',
 ];
 const STREAM_FAILURES = ['unsupported', 'unsupportedCodec', 'noSignal'];
+
+// A stream starts at the key frame before the seek without saying where that is.
+// Asking for a time that usually has one keeps the clock on screen right.
+const seekSeconds = intoFileMs =>
+  Math.max(Math.floor(intoFileMs / 1000 / USUAL_GROUP_SECONDS), 0) *
+  USUAL_GROUP_SECONDS;
 
 // A device closes a route that it lacks without a byte.
 const isRouteFailure = error =>
@@ -46,10 +53,7 @@ export const createPlayback = (api, login) => {
   let provenRoute = null;
 
   const openByRoute = async (route, {stream, segment}, wish, sink) => {
-    const seek = Math.max(
-      Math.floor((wish.fromMs - segment.startMs) / 1000),
-      0,
-    );
+    const seek = seekSeconds(wish.fromMs - segment.startMs);
     const target = {
       channel: wish.channel - 1,
       type: stream === 'sub' ? 1 : 0,
