@@ -1,7 +1,11 @@
 // The engine on Node's sockets, for the viewer, the command line and the link.
+import {setMaxListeners} from 'node:events';
 import {createEngine} from '../src/recorder/engine.js';
 import {createMemoryKeystore} from './keyring.js';
 import {nodeSockets} from './nodeSockets.js';
+
+// One abort signal serves a search or a dial of each of 64 channels; Node takes ten for a leak.
+setMaxListeners(256);
 
 export const createNodeEngine = options =>
   createEngine({

@@ -1,7 +1,6 @@
 // H.264 (RFC 6184) and H.265 (RFC 7798) packets to frames.
 import {concatBytes} from '../bytes.js';
-import {MAX_FRAME_BYTES} from '../limits.js';
-import {RecorderError} from '../RecorderError.js';
+import {frameTooLarge, MAX_FRAME_BYTES} from '../limits.js';
 import {
   createVideoFramer,
   isSlice,
@@ -127,7 +126,7 @@ export const createVideoDepacketiser = ({codec, parameterSets}, onFrame) => {
       size += Math.max(payload.length, MIN_PIECE_BYTES);
       if (size > MAX_FRAME_BYTES) {
         reset();
-        throw new RecorderError('badReply', 'A frame is larger than 8 MB');
+        throw frameTooLarge();
       }
       if (type === fragmentType) {
         addFragment(packet, time);

@@ -33,7 +33,12 @@ export const readFootage = async (
   }
   const {playback} = connection.driver;
   const ownSpeeds = reverse ? playback.reverseSpeeds : playback.speeds;
-  let isStepping = !ownSpeeds.includes(speed);
+  const {failedSpeeds} = connection;
+  let isStepping = !ownSpeeds.includes(speed) || failedSpeeds.has(sign * speed);
+  const giveUpSpeed = () => {
+    isStepping = true;
+    failedSpeeds.add(sign * speed);
+  };
   const canStep = reverse || speed > 1;
 
   const waitUntil = async isTrue => {
@@ -109,7 +114,7 @@ export const readFootage = async (
             if (buffer.isFull()) {
               trial = null;
             } else if (canStep && isTooSlow(frame.recordedAt)) {
-              isStepping = true;
+              giveUpSpeed();
               feed.finish();
             }
           },
@@ -117,7 +122,7 @@ export const readFootage = async (
       );
     } catch (error) {
       if (canStep && error.code === 'unsupported') {
-        isStepping = true;
+        giveUpSpeed();
       } else if (!(error.code === 'noSignal' && isNearEnd())) {
         // Many recorders mark the end of footage by silence alone.
         throw error;

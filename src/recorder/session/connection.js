@@ -113,5 +113,8 @@ export const openConnection = async ({
     trust: {...trust},
   });
 
-  return {driver, info, described: describe(), close};
+  // Playback speeds, negative in reverse, that the recorder refused or did not keep up.
+  const failedSpeeds = new Set();
+
+  return {driver, info, failedSpeeds, described: describe(), close};
 };
