@@ -306,6 +306,11 @@ test('a code cannot bring an id, a password or trust', () => {
   );
 });
 
+test('a code may spell its type and method in any case', () => {
+  const typed = {...BY_SERIAL, type: ' Hikvision', connectionMethod: 'P2P'};
+  assert.deepEqual(readQrPayload(JSON.stringify(typed)), BY_SERIAL);
+});
+
 test('anything else is not a recorder code', () => {
   const without = field => JSON.stringify({...SHOP, [field]: undefined});
   for (const text of [

@@ -9,7 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_WIDTH, GUTTER} from '../../assets/styles/themes';
 
 /** `footer` holds buttons, in a row that stays in view. */
-export const FormScreen = ({children, footer}) => {
+export const FormScreen = ({children, scrollRef, footer}) => {
   const {colors} = useTheme();
   const {left, right, bottom} = useSafeAreaInsets();
   const overTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -23,6 +23,7 @@ export const FormScreen = ({children, footer}) => {
       keyboardVerticalOffset={useHeaderHeight() - (footer ? homeBar : 0)}
       style={styles.screen}>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[sides, !footer && {paddingBottom: homeBar}]}>
         <View style={[styles.column, styles.fields]}>{children}</View>

@@ -19,15 +19,28 @@ const KEYSTROKES = new Map([
 ]);
 const COMPOSED_LETTER = new RegExp(`[${[...KEYSTROKES.keys()].join('')}]`, 'g');
 
-const fold = text =>
-  text
+const foldLetter = letter =>
+  letter
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\s\u0300-\u036f\u3099\u309a]/g, '')
     .replace(/[ァ-ヶ]/g, kana =>
       String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA),
     )
-    .replace(COMPOSED_LETTER, letter => KEYSTROKES.get(letter));
+    .replace(COMPOSED_LETTER, part => KEYSTROKES.get(part));
+
+// Names share few letters, and normalize() is a slow native call in Hermes.
+const foldedLetters = new Map();
+const fold = text => {
+  let folded = '';
+  for (const letter of text) {
+    if (!foldedLetters.has(letter)) {
+      foldedLetters.set(letter, foldLetter(letter));
+    }
+    folded += foldedLetters.get(letter);
+  }
+  return folded;
+};
 
 // Devices are immutable, so each name is folded once and not at every keystroke.
 const foldedNames = new WeakMap();
@@ -37,6 +50,9 @@ const foldedName = device => {
   }
   return foldedNames.get(device);
 };
+
+/** Does the first keystroke's work ahead of it. */
+export const prepareFilter = devices => devices.forEach(foldedName);
 
 export const filterByName = (devices, query) => {
   const holding = text =>

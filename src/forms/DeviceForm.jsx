@@ -1,6 +1,6 @@
 // The Device Form inside react-final-form: its fields, buttons and questions.
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import {TargetSummary} from '../components/devices/TargetSummary';
@@ -15,6 +15,16 @@ import {useLastShown} from '../modals/useLastShown';
 import {changeValues, DeviceFields} from './DeviceFields';
 import {afterAddress, afterScan} from './deviceValues';
 import {useDeviceActions} from './useDeviceActions';
+
+const LABEL_ROOM = 40;
+
+// At the top, its error shows even over a keyboard; focus alone shows just the field.
+const showField = (input, scrollView) => {
+  input?.focus();
+  input?.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
+    scrollView.scrollTo({y: y - LABEL_ROOM}),
+  );
+};
 
 const ReusePasswordModal = ({question, saved}) => {
   const {t} = useTranslation();
@@ -67,18 +77,21 @@ export const DeviceForm = ({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [inputs] = useState({});
+  const scrollRef = useRef(null);
   const [isSaved, setIsSaved] = useState(false);
 
   const {run, question, test, saving} = useDeviceActions({
     saved,
     onSaved: () => setIsSaved(true),
     onTested: ({device, info, password}) => {
-      const {fields} = read(form.getState().values);
+      const current = form.getState().values;
+      const {fields} = read(current);
       if (fields && sameTarget(fields, device)) {
         changeValues(form, {
           channelCount: String(Math.max(info.channels.length, 1)),
           // One that was typed at the prompt has yet to be saved.
-          ...(password !== undefined && {password, keepsPassword: false}),
+          ...(password !== undefined &&
+            current.password === '' && {password, keepsPassword: false}),
         });
       }
     },
@@ -107,7 +120,10 @@ export const DeviceForm = ({
       Keyboard.dismiss();
       run(action, fields, current);
     } else {
-      inputs[Object.keys(current).find(name => errors[name])]?.focus();
+      showField(
+        inputs[Object.keys(current).find(name => errors[name])],
+        scrollRef.current,
+      );
     }
   };
 
@@ -117,6 +133,7 @@ export const DeviceForm = ({
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       footer={
         <>
           <PillButton

@@ -10,6 +10,7 @@ import {DeviceList} from '../components/devices/DeviceList';
 import {Notice} from '../components/Notice';
 import {PillButton} from '../components/PillButton';
 import {TextField} from '../components/TextField';
+import {prepareFilter} from '../devices/nameFilter';
 import {failureText} from '../locales/failureText';
 import {DeviceListModals} from '../modals/DeviceListModals';
 import {loadList, selectList} from '../store/devicesSlice';
@@ -54,7 +55,7 @@ const LoadFailure = ({failure}) => {
   );
 };
 
-const FilterField = ({value, onChange}) => {
+const FilterField = ({value, onChange, onFocus}) => {
   const {t} = useTranslation();
   return (
     <TextField
@@ -65,6 +66,7 @@ const FilterField = ({value, onChange}) => {
       returnKeyType="search"
       style={styles.filter}
       onChangeText={onChange}
+      onFocus={onFocus}
       trailing={
         value !== '' && (
           <IconButton
@@ -119,7 +121,11 @@ export const DevicesScreen = ({navigation}) => {
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.fill}>
-      <FilterField value={filter} onChange={setFilter} />
+      <FilterField
+        value={filter}
+        onChange={setFilter}
+        onFocus={() => prepareFilter(list.devices)}
+      />
       <DeviceList
         list={list}
         query={query}

@@ -12,6 +12,7 @@ import {
   withoutConnection,
 } from '../devices/listEdits';
 import {createSavedList} from '../devices/savedList';
+import {toFailure} from '../net/RecorderError';
 import {ignore} from '../net/waiting';
 import {storage} from '../platform/storage';
 import {engine} from './engine';
@@ -70,7 +71,7 @@ export const loadList = options => async dispatch => {
       ),
     );
   } catch (error) {
-    dispatch(loadFailed({code: error.code ?? 'listUnreadable'}));
+    dispatch(loadFailed(toFailure(error)));
   }
 };
 

@@ -82,7 +82,7 @@ export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
     renderItem,
     extraData: selectedId,
     keyExtractor: rowKey,
-    initialNumToRender: 10,
+    initialNumToRender: 8,
     windowSize: 5,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: styles.content,

@@ -105,9 +105,7 @@ export const DeviceRow = memo(({device, selected, lifted, drag, actions}) => {
           style={({pressed}) => [styles.summary, pressed && styles.pressed]}>
           <Icon source={dot.icon} size={18} color={colors[dot.color]} />
           <View style={styles.texts}>
-            <Text variant="titleSmall" numberOfLines={2}>
-              {device.name}
-            </Text>
+            <Text variant="titleSmall">{device.name}</Text>
             <Text
               variant="bodyMedium"
               numberOfLines={2}

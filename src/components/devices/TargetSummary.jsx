@@ -28,6 +28,8 @@ export const FactList = ({facts}) => {
   );
 };
 
+const ifWithPassword = path => path?.includes('{password}') && path;
+
 export const TargetSummary = ({device}) => {
   const {t} = useTranslation();
   const bySerial = device.connectionMethod === 'p2p';
@@ -44,6 +46,8 @@ export const TargetSummary = ({device}) => {
           bySerial && device.host && formatHostPort(device),
         ],
         [t('devices.form.streamPort'), device.streamPort],
+        [t('devices.form.mainPath'), ifWithPassword(device.mainPath)],
+        [t('devices.form.subPath'), ifWithPassword(device.subPath)],
         [t('devices.form.userId'), device.userId],
       ]}
     />
@@ -53,6 +57,6 @@ export const TargetSummary = ({device}) => {
 const styles = StyleSheet.create({
   list: {gap: 4},
   fact: {flexDirection: 'row', gap: 12},
-  label: {flex: 2},
-  value: {flex: 3},
+  label: {flex: 4},
+  value: {flex: 5},
 });
