@@ -223,7 +223,7 @@ describe(
         ],
         {env: ENV},
       );
-      t.after(stop);
+      t.after(() => stop());
       const pasted = ` http://${/127\.0\.0\.1:\d+/.exec(line)[0]}/doc/login.asp `;
       const probe = (host, ...more) =>
         dvrViewer(

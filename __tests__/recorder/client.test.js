@@ -38,7 +38,12 @@ describe('RecorderClient', {concurrency: true}, () => {
   });
 
   for (const [type, port, behaviour, onSocket] of [
-    ['hikvision', 8000, 'resets', socket => socket.resetAndDestroy()],
+    [
+      'hikvision',
+      8000,
+      'resets',
+      socket => socket.once('data', () => socket.resetAndDestroy()),
+    ],
     ['dahua', 37777, 'hangs', socket => socket.resume()],
   ]) {
     test(`SDK port ${port} is named when it ${behaviour}`, async t => {
