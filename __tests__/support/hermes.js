@@ -73,21 +73,45 @@ function installPhoneGlobals() {
         letter.charCodeAt(0),
       );
   };
-  globalThis.queueMicrotask = task => Promise.resolve().then(task);
-  globalThis.setInterval = (task, ms) => {
-    const timer = {};
-    const repeat = () => {
-      timer.id = setTimeout(() => {
-        repeat();
-        task();
-      }, ms);
+  globalThis.AbortController = function () {
+    const listeners = new Set();
+    this.signal = {
+      aborted: false,
+      addEventListener: (type, listener) => listeners.add(listener),
+      removeEventListener: (type, listener) => listeners.delete(listener),
     };
-    repeat();
-    return timer;
+    this.abort = () => {
+      if (!this.signal.aborted) {
+        this.signal.aborted = true;
+        listeners.forEach(listener => listener());
+      }
+    };
   };
-  globalThis.clearInterval = timer => timer && clearTimeout(timer.id);
-  const clear = clearTimeout;
-  globalThis.clearTimeout = id => typeof id === 'number' && clear(id);
+  globalThis.queueMicrotask = task => Promise.resolve().then(task);
+
+  // The VM's own `setTimeout` ignores the delay.
+  const post = setTimeout;
+  const startTimer =
+    repeats =>
+    (task, ms = 0, ...args) => {
+      const timer = {dueAt: Date.now() + ms};
+      const poll = () => {
+        if (!timer.isOver && Date.now() >= timer.dueAt) {
+          Object.assign(timer, {isOver: !repeats, dueAt: Date.now() + ms});
+          task(...args);
+        }
+        return timer.isOver || globalThis.hasFinished || post(poll, 0);
+      };
+      post(poll, 0);
+      return timer;
+    };
+  const stopTimer = timer => timer && Object.assign(timer, {isOver: true});
+  Object.assign(globalThis, {
+    setTimeout: startTimer(false),
+    setInterval: startTimer(true),
+    clearTimeout: stopTimer,
+    clearInterval: stopTimer,
+  });
 }
 
 const lowerSyntax = async source => {
@@ -121,7 +145,8 @@ export const runInHermes = async (entryUrl, input = null, {alias} = {}) => {
       .then(
         result => print(JSON.stringify({result}, ${packBytes})),
         error => print(JSON.stringify({error: String(error.stack)})),
-      );`);
+      )
+      .then(() => (globalThis.hasFinished = true));`);
   const folder = await mkdtemp(join(tmpdir(), 'hermes-'));
   try {
     const file = join(folder, 'program.js');

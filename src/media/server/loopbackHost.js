@@ -1,6 +1,7 @@
 // The listening ports, and the unguessable addresses on them. Any app on the
 // device can reach loopback, so each address has a random token of its own.
 import {bytesToHex, randomBytes} from '@noble/hashes/utils.js';
+import {ignore} from '../../net/waiting.js';
 import {serveHttp} from './httpExchange.js';
 
 const TOKEN_BYTES = 16;
@@ -63,8 +64,10 @@ export const createLoopbackHost = ({sockets, streamsPerPort, allowOrigin}) => {
 
     close() {
       connections.forEach(socket => socket.destroy());
-      return Promise.allSettled(
-        ports.splice(0).map(async ({listening}) => (await listening).close()),
+      return Promise.all(
+        ports
+          .splice(0)
+          .map(({listening}) => listening.then(open => open.close(), ignore)),
       );
     },
   };
