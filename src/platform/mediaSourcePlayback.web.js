@@ -11,6 +11,14 @@ const STUCK_TICKS = 50;
 // The engine ends a stream just before it hands over the next one.
 const ENDED_TICKS = 20;
 
+const reasonFor = ({message}) => {
+  // Chromium's words for a page that has used up its media players.
+  if (/error creating media player/i.test(message)) {
+    return 'noDecoder';
+  }
+  return /NOT_SUPPORTED/.test(message) ? 'unsupportedCodec' : 'stalled';
+};
+
 export const playMediaSource = (video, {url, codecs, ...report}) => {
   const type = `video/mp4; codecs="${codecs.replace('fLaC', 'flac')}"`;
   const aborter = new AbortController();
@@ -94,10 +102,7 @@ export const playMediaSource = (video, {url, codecs, ...report}) => {
     video.requestVideoFrameCallback?.(showPicture);
     listen('loadeddata', showPicture);
     listen('waiting', () => hasPicture && !video.seeking && catchUp.stalled());
-    listen('error', () => {
-      const isRefused = /NOT_SUPPORTED/.test(video.error.message);
-      fail(isRefused ? 'unsupportedCodec' : 'stalled');
-    });
+    listen('error', () => fail(reasonFor(video.error)));
   } else {
     fail('unsupportedCodec');
   }

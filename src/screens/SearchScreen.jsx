@@ -138,7 +138,7 @@ export const SearchScreen = ({route, navigation}) => {
               style={
                 landscape && [
                   styles.floating,
-                  {backgroundColor: colors.overVideo},
+                  {backgroundColor: colors.barOverVideo},
                 ]
               }
               contentContainerStyle={styles.content}>

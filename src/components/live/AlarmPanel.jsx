@@ -2,6 +2,7 @@
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {ActivityIndicator, Switch, Text, useTheme} from 'react-native-paper';
+import {TOUCH_SIZE} from '../../../assets/styles/themes';
 
 /** The whole row is the switch, which gives it a target of a thumb's size. */
 const AlarmRow = ({number, on, waiting, onSwitch}) => {
@@ -56,9 +57,9 @@ export const AlarmPanel = ({alarms: {outputs, switchAlarm}}) => {
 };
 
 const styles = StyleSheet.create({
-  list: {maxHeight: 168, minWidth: 260},
+  list: {maxHeight: 4.5 * TOUCH_SIZE, minWidth: 260},
   row: {
-    minHeight: 48,
+    minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

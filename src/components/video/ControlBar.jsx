@@ -5,7 +5,8 @@ import {useTheme} from 'react-native-paper';
 export const ControlBar = ({floating, children}) => {
   const {colors} = useTheme();
   return (
-    <View style={[styles.bar, floating && {backgroundColor: colors.overVideo}]}>
+    <View
+      style={[styles.bar, floating && {backgroundColor: colors.barOverVideo}]}>
       {children}
     </View>
   );

@@ -16,6 +16,7 @@ export const RemedyButtons = ({failure, onRemedy}) => {
         <PillButton
           key={remedy}
           mode="outlined"
+          style={styles.button}
           label={labels[remedy]}
           onPress={() => onRemedy(remedy)}
         />
@@ -58,5 +59,6 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
   },
   words: {flex: 1},
+  button: {minWidth: 80},
   buttons: {flexDirection: 'row', gap: 8},
 });

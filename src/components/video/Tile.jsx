@@ -105,7 +105,6 @@ export const Tile = memo(
 const styles = StyleSheet.create({
   tile: {
     position: 'absolute',
-    borderWidth: 1,
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },

@@ -7,7 +7,7 @@ import {RemedyButtons} from './FailureLine';
 import {stateText} from './tileText';
 
 const ICONS = {
-  idle: 'play-circle-outline',
+  idle: 'filmstrip',
   noSignal: 'video-off-outline',
   authFailed: 'lock-alert-outline',
   offline: 'lan-disconnect',

@@ -30,9 +30,10 @@ export const VideoGrid = memo(
     const {layout, pages, visible, zoom, actions} = grid;
     const frames = useMemo(
       () =>
-        Array.from({length: layout}, (_, slot) =>
-          slotFrame(slot, layout, size),
-        ),
+        Array.from({length: layout}, (_, slot) => ({
+          ...slotFrame(slot, layout, size),
+          borderWidth: layout === 1 ? 0 : 1,
+        })),
       [layout, size],
     );
     const slide = useSharedValue(0);
@@ -92,7 +93,9 @@ export const VideoGrid = memo(
             size={size}
             slide={slide}
           />
-          <Animated.View style={[styles.tiles, sliding]}>
+          <Animated.View
+            pointerEvents="box-none"
+            style={[StyleSheet.absoluteFill, sliding]}>
             {visible.map((channel, slot) => (
               <Tile
                 key={channel.number}
@@ -119,6 +122,5 @@ export const VideoGrid = memo(
 
 const styles = StyleSheet.create({
   grid: {overflow: 'hidden'},
-  tiles: {position: 'absolute', inset: 0, pointerEvents: 'box-none'},
   zoom: {bottom: 4, left: 4},
 });

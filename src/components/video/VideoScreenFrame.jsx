@@ -125,7 +125,7 @@ export const VideoScreenFrame = ({
             sides,
             {
               paddingTop: insets.top,
-              backgroundColor: floats ? colors.overVideo : colors.background,
+              backgroundColor: floats ? colors.barOverVideo : colors.background,
             },
           ]}>
           {header}
