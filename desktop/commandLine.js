@@ -4,7 +4,10 @@ import {Command, CommanderError} from 'commander';
 import {RecorderError} from '../src/net/RecorderError.js';
 import {addAddressBookCommands} from './commands/addressBook.js';
 import {addInspectCommands} from './commands/inspect.js';
+import {addLinkCommands} from './commands/link.js';
 import {printJson} from './commands/output.js';
+import {addQrCommand} from './commands/qr.js';
+import {addRendezvousCommands} from './commands/rendezvous.js';
 import {addSaveCommand} from './commands/save.js';
 import {addSimulateCommand} from './commands/simulate.js';
 import {addViewCommand} from './commands/view.js';
@@ -13,12 +16,16 @@ const COMMANDS = [
   addViewCommand,
   addInspectCommands,
   addSaveCommand,
+  addQrCommand,
   addSimulateCommand,
   addAddressBookCommands,
+  addRendezvousCommands,
+  addLinkCommands,
 ];
 
 const HINTS = {
   consentNeeded: 'Pass --allow-basic to agree to that.',
+  confirmNeeded: 'If it is yours, pass that address as --local.',
 };
 
 const report = error => {

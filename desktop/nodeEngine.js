@@ -3,13 +3,16 @@ import {setMaxListeners} from 'node:events';
 import {createEngine} from '../src/recorder/engine.js';
 import {createMemoryKeystore} from './keyring.js';
 import {nodeSockets} from './nodeSockets.js';
+import {loadNodePeerConnection} from './nodeWebRtc.js';
 
 // One abort signal serves a search or a dial of each of 64 channels; Node takes ten for a leak.
 setMaxListeners(256);
 
+/** It sends no discovery packet unless it is given `udp`. */
 export const createNodeEngine = options =>
   createEngine({
     sockets: nodeSockets,
+    loadPeerConnection: loadNodePeerConnection,
     keystore: createMemoryKeystore(),
     mediaOptions: {format: 'mp4'},
     ...options,

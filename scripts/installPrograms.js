@@ -18,6 +18,11 @@ const DEBIAN_PACKAGES = [
   'fonts-noto-cjk',
   'dbus',
   'gnome-keyring',
+  'coturn',
+  'iproute2',
+  'nftables',
+  'vde-switch',
+  'vde-wirefilter',
 ];
 const CONDA_PACKAGES = {mediamtx: 'mediamtx=1.17.1'};
 

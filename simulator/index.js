@@ -1,11 +1,16 @@
 // Simulated recorders on real sockets. docs/simulator.md lists the options.
+import {answerDiscovery} from './core/discovery.js';
 import {createRecorder} from './core/recorder.js';
+import {dhipSearch} from './dahua/discovery.js';
 import {startDahua} from './dahua/index.js';
 import {startHanwha} from './hanwha/index.js';
+import {sadp} from './hikvision/discovery.js';
 import {startHikvision} from './hikvision/index.js';
 import {startOnvif} from './onvif/index.js';
+import {reolinkPing} from './reolink/discovery.js';
 import {startReolink} from './reolink/index.js';
 import {startRtsp} from './rtsp/index.js';
+import {dvripSearch} from './xiongmai/discovery.js';
 import {startXiongmai} from './xiongmai/index.js';
 
 const FAMILIES = {
@@ -18,6 +23,13 @@ const FAMILIES = {
   rtsp: startRtsp,
 };
 
+const DISCOVERY = {
+  hikvision: sadp,
+  dahua: dhipSearch,
+  xiongmai: dvripSearch,
+  reolink: reolinkPing,
+};
+
 export const SIMULATED_TYPES = Object.keys(FAMILIES);
 
 export const startSimulator = async ({
@@ -25,6 +37,7 @@ export const startSimulator = async ({
   port = 0,
   streamPort = 0,
   tls,
+  discovery,
   ...settings
 }) => {
   if (!SIMULATED_TYPES.includes(type)) {
@@ -34,8 +47,12 @@ export const startSimulator = async ({
   }
   const recorder = createRecorder(settings);
   try {
+    const ports = await FAMILIES[type](recorder, {port, streamPort, tls});
+    if (discovery && DISCOVERY[type]) {
+      await answerDiscovery(recorder, DISCOVERY[type], ports);
+    }
     return {
-      ...(await FAMILIES[type](recorder, {port, streamPort, tls})),
+      ...ports,
       recorder,
       dropConnections: () => recorder.emit('dropConnections'),
       replaceCertificate: () => recorder.emit('replaceCertificate'),

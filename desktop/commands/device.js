@@ -1,9 +1,11 @@
 // The DEVICE options that commands share, and the connection that they name.
-import {splitAddress} from '../../src/devices/address.js';
+import {createInterface} from 'node:readline/promises';
+import {parseAddress, splitAddress} from '../../src/devices/address.js';
 import {describeErrors, readConnection} from '../../src/devices/rules.js';
 import {RecorderError} from '../../src/net/RecorderError.js';
 import {FAMILIES} from '../../src/recorder/families/index.js';
 import {createNodeEngine} from '../nodeEngine.js';
+import {nodeUdp} from '../nodeUdp.js';
 
 export const withDeviceOptions = command =>
   command
@@ -26,7 +28,11 @@ export const withDeviceOptions = command =>
     .option('--main-path <path>', 'RTSP path of the main stream')
     .option('--sub-path <path>', 'RTSP path of the sub stream')
     .option('--serial <serial>', 'connect peer-to-peer, by serial number')
-    .option('--no-lan', 'with --serial, do not look on the local network');
+    .option('--no-lan', 'with --serial, do not look on the local network')
+    .option(
+      '--local <address>',
+      'with --serial, a local HOST[:PORT] at which you agree to log in',
+    );
 
 export const readDevice = options => {
   const type = options.type.trim().toLowerCase();
@@ -74,15 +80,53 @@ export const readPassword = async (message = 'Password:') => {
   return prompt({message}, {output: process.stderr});
 };
 
+const readLocalAddress = ({local, lan, serial}) => {
+  const address = local === undefined ? undefined : parseAddress(local);
+  if (local !== undefined && !(address && lan && serial)) {
+    throw new RecorderError(
+      'badInput',
+      '--local takes HOST or HOST:PORT, with --serial and without --no-lan',
+    );
+  }
+  return address;
+};
+
+const agreesTo = async found => {
+  const terminal = createInterface(process.stdin, process.stderr);
+  const answer = await terminal
+    .question(`${found} Send it the password? [y/N] `)
+    .finally(() => terminal.close());
+  return /^y(es)?$/i.test(answer.trim());
+};
+
+/** Runs `connect(request)`, and again if the user confirms a recorder found locally. */
+export const connectAsking = async (connect, options, password) => {
+  try {
+    return await connect({password, localAddress: readLocalAddress(options)});
+  } catch (error) {
+    const canAsk = error.code === 'confirmNeeded' && process.stdin.isTTY;
+    if (!(canAsk && (await agreesTo(error.message)))) {
+      throw error;
+    }
+    return connect({password, accept: error.code});
+  }
+};
+
 /** Connects, gives `work` the client and the recorder's facts, and logs out whatever happens. */
 export const withRecorder = async (options, work, engineOptions) => {
   const device = readDevice(options);
   const password = await readPassword();
-  const client = createNodeEngine(engineOptions).createClient(device);
+  const client = createNodeEngine({
+    udp: options.lan ? nodeUdp : null,
+    ...engineOptions,
+  }).createClient(device);
   // An interrupted command still gives the recorder its slots back.
   process.once('SIGINT', () => client.close().then(() => process.exit(130)));
   try {
-    return await work(client, await client.connect({password}));
+    return await work(
+      client,
+      await connectAsking(client.connect, options, password),
+    );
   } finally {
     await client.close();
   }

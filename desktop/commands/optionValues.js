@@ -1,6 +1,11 @@
 // Readers for option values, each with the message for a wrong one.
 import {InvalidArgumentError} from 'commander';
-import {parseCount, parsePort} from '../../src/devices/address.js';
+import {
+  parseAddress,
+  parseCount,
+  parsePort,
+  parseSerial,
+} from '../../src/devices/address.js';
 import {
   fixedZone,
   formatWall,
@@ -61,3 +66,16 @@ export const wallTime = reader(
       : null,
   "the recorder's wall clock with no zone, such as 2026-03-01T00:30:00",
 );
+
+export const serialNumber = reader(parseSerial, '8 to 32 letters and digits');
+
+export const hostAndPort = reader(text => {
+  const address = parseAddress(text);
+  return address?.port ? address : null;
+}, 'HOST:PORT');
+
+export const turnUrl = reader(text => {
+  const [, address = ''] =
+    /^turns?:([^/?]+)(\?transport=(udp|tcp))?$/.exec(text) ?? [];
+  return parseAddress(address) && text;
+}, 'a URL such as turn:example.com:3478');

@@ -39,3 +39,11 @@ export const readServerOptions = ({
   const tls = cert && {cert: readFileSync(cert), key: readFileSync(key)};
   return {port, listen, tls, behindProxy};
 };
+
+/** Secrets come from the environment, where other users cannot list them. */
+export const readSecret = name => {
+  if (!process.env[name]) {
+    throw new RecorderError('badInput', `Set ${name}`);
+  }
+  return process.env[name];
+};

@@ -1,5 +1,6 @@
 // simulate: a recorder on this machine, to try the app or a script against.
 import {Option} from 'commander';
+import {isLoopback} from '../../src/net/hosts.js';
 import {FAMILIES} from '../../src/recorder/families/index.js';
 import {readPassword} from './device.js';
 import {countUpTo, listenPort} from './optionValues.js';
@@ -13,6 +14,7 @@ const simulate = async options => {
   const {port, streamPort, close} = await startSimulator({
     ...options,
     password,
+    discovery: !isLoopback(options.listen),
   });
   const streams =
     streamPort && streamPort !== port ? `, stream port ${streamPort}` : '';

@@ -1,4 +1,5 @@
 // With no command: the viewer, in a browser on this machine.
+import {nodeUdp} from '../nodeUdp.js';
 import {listenPort} from './optionValues.js';
 import {printProgress, serveUntilStopped} from './output.js';
 
@@ -11,7 +12,7 @@ const openStore = async () => {
   if (!keystore.persistent) {
     printProgress('No system keyring: passwords are kept for this run only.');
   }
-  return {keystore};
+  return {keystore, udp: nodeUdp};
 };
 
 const view = async options => {

@@ -1,7 +1,7 @@
 // Limits on sign-in and sign-up. The counts are in the database, so they hold
 // across processes and restarts.
-import ipaddr from 'ipaddr.js';
 import {AddressBookError} from '../../src/addressBook/AddressBookError.js';
+import {networkOf} from '../networkOf.js';
 import {digestOf} from './secrets.js';
 
 const WINDOW_MS = 15 * 60_000;
@@ -13,14 +13,6 @@ export const LIMITS = {
   // Well under the next, so that one stranger cannot lock the owner out.
   loginsToAccountFromNetwork: 10,
   loginsToAccount: 100,
-};
-
-// One IPv6 customer has a whole /64 to choose addresses from.
-const networkOf = ip => {
-  const address = ipaddr.isValid(ip) ? ipaddr.process(ip) : null;
-  return address?.kind() === 'ipv6'
-    ? address.parts.slice(0, 4).join(':')
-    : String(address);
 };
 
 export const createTries = (db, now) => {

@@ -1,6 +1,9 @@
 // Hosts, ports and serial numbers as people type them. Each is parsed once,
 // strictly, and that one result is shown, bound to the password and dialled.
 import ipaddr from 'ipaddr.js';
+import {formatHostPort} from '../net/hosts.js';
+
+export {formatHostPort, isLoopback} from '../net/hosts.js';
 
 const MAX_HOST_LENGTH = 253;
 const MAX_PORT = 65535;
@@ -55,11 +58,6 @@ export const parseHost = text => {
     : labels.every(label => DNS_LABEL.test(label) && !label.endsWith('-'));
   return isValid ? host : null;
 };
-
-/** Whether a host, as `parseHost` spells it, is this machine itself. */
-export const isLoopback = host =>
-  host === 'localhost' ||
-  (ipaddr.isValid(host) && ipaddr.parse(host).range() === 'loopback');
 
 /** A whole number from 1 to `max`, given as a number or typed; else null. */
 export const parseCount = (value, max) => {
@@ -129,8 +127,12 @@ export const splitAddress = text => {
   };
 };
 
-export const formatHostPort = ({host, port}) =>
-  `${host.includes(':') ? `[${host}]` : host}:${port}`;
+/** `{host, port?}` from a typed HOST or HOST:PORT; else null. */
+export const parseAddress = text => {
+  const {host, port, userId} = splitAddress(text) ?? {};
+  const isValid = host && userId === undefined && typeof port !== 'string';
+  return isValid ? {host, ...(port && {port})} : null;
+};
 
 /** Where a device is, for people: `host:port`, or its serial number. */
 export const formatAddress = device =>

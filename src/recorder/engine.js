@@ -2,13 +2,19 @@
 // desktop viewer and the command line in Node. Each hands it what differs.
 import {createPasswordStore} from '../credentials/passwordStore.js';
 import {createMediaServer} from '../media/mediaServer.js';
+import {createSerialRouter} from '../p2p/serialRouter.js';
 import {FAMILIES} from './families/index.js';
 import {createRecorderClient} from './recorderClient.js';
 import {openAddressRoute} from './session/addressRoute.js';
 
-/** `createMedia()` stands in for the loopback server where frames go elsewhere, such as a file. */
+/**
+ * `createMedia()` stands in for the loopback server where frames go elsewhere,
+ * such as a file. Without `udp`, no serial number is looked for on the local network.
+ */
 export const createEngine = ({
   sockets,
+  udp = null,
+  loadPeerConnection,
   keystore,
   mediaOptions,
   createMedia = () => createMediaServer({sockets, ...mediaOptions}),
@@ -16,17 +22,36 @@ export const createEngine = ({
   demoAddressBook = null,
 }) => {
   const passwordStore = createPasswordStore(keystore);
+  const refusedIds = new Set();
+
+  const routerFor = (device, family) => {
+    const {streamsOnControlPort} = family;
+    const openAt = address =>
+      openAddressRoute({
+        sockets,
+        device: {...device, ...address},
+        streamsOnControlPort,
+      });
+    if (device.connectionMethod !== 'p2p') {
+      return () => openAt({});
+    }
+    const pairings = {
+      read: () => passwordStore.readPairing(device),
+      save: pairing => passwordStore.savePairing(device, pairing),
+      refusedIds,
+    };
+    const host = {sockets, udp, loadPeerConnection};
+    return createSerialRouter({...host, device, family, pairings, openAt});
+  };
 
   const createClient = device => {
     const family = FAMILIES[device.type];
-    const {streamsOnControlPort} = family;
     return createRecorderClient({
       device,
       family,
       media: createMedia(),
       readPassword: () => passwordStore.read(device),
-      openRoute: () =>
-        openAddressRoute({sockets, device, streamsOnControlPort}),
+      openRoute: routerFor(device, family),
     });
   };
 

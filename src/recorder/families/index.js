@@ -1,8 +1,12 @@
 // The supported recorder families. A new one is a folder here and a row below.
+import {reolinkProbe} from './reolink/discovery.js';
 import {createReolinkDriver} from './reolink/index.js';
+import {xiongmaiProbe} from './xiongmai/discovery.js';
 import {createXiongmaiDriver} from './xiongmai/index.js';
+import {dahuaProbe} from './dahua/discovery.js';
 import {createDahuaDriver} from './dahua/index.js';
 import {createHanwhaDriver} from './hanwha/index.js';
+import {hikvisionProbe} from './hikvision/discovery.js';
 import {createHikvisionDriver} from './hikvision/index.js';
 import {createOnvifDriver} from './onvif/index.js';
 import {createRtspDriver} from './rtsp/index.js';
@@ -13,18 +17,21 @@ export const FAMILIES = {
     createDriver: createHikvisionDriver,
     defaultPort: 80,
     p2p: true,
+    probe: hikvisionProbe,
   },
   dahua: {
     label: 'Dahua, Amcrest, Lorex',
     createDriver: createDahuaDriver,
     defaultPort: 80,
     p2p: true,
+    probe: dahuaProbe,
   },
   xiongmai: {
     label: 'Xiongmai, XMEye',
     createDriver: createXiongmaiDriver,
     defaultPort: 34567,
     p2p: true,
+    probe: xiongmaiProbe,
   },
   reolink: {
     label: 'Reolink',
@@ -32,6 +39,7 @@ export const FAMILIES = {
     defaultPort: 443,
     defaultTls: true,
     p2p: true,
+    probe: reolinkProbe,
   },
   hanwha: {
     label: 'Hanwha Vision, Wisenet',

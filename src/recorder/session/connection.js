@@ -85,7 +85,7 @@ export const openConnection = async ({
       LOGIN_TIMEOUT_MS,
       noAnswer,
     );
-    route.checkSerial?.(facts.serialNumber);
+    route.checkSerial?.(facts.longSerial ?? facts.serialNumber);
     checkSerial(trust, facts.serialNumber);
   } catch (error) {
     close();
@@ -116,5 +116,12 @@ export const openConnection = async ({
   // Playback speeds, negative in reverse, that the recorder refused or did not keep up.
   const failedSpeeds = new Set();
 
-  return {driver, info, failedSpeeds, described: describe(), close};
+  return {
+    driver,
+    info,
+    failedSpeeds,
+    described: describe(),
+    lost: route.lost,
+    close,
+  };
 };

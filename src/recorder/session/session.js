@@ -46,7 +46,8 @@ export const createSession = ({
     try {
       password = userRequest?.password ?? password ?? (await readPassword());
       const userAsked = Boolean(userRequest);
-      const route = await openRoute({password, trust, userAsked, accept});
+      const wishes = {...userRequest, password, trust, userAsked};
+      const route = await openRoute(wishes);
       return await openConnection({device, family, route, password, trust});
     } catch (error) {
       if (needsUser(error)) {
@@ -67,6 +68,7 @@ export const createSession = ({
         if (opening === attempt) {
           current = connection;
           publish(connection);
+          connection.lost?.then(() => dropIfCurrent(connection));
           connection.described.then(
             () => current === connection && publish(connection),
           );

@@ -78,6 +78,7 @@ export const createHikvisionDriver = context => {
     return {
       model: facts.model,
       serialNumber: facts.serialNumber,
+      longSerial: identity.longSerial,
       channels: listed(),
       clock,
       alarmOutputCount,

@@ -58,6 +58,7 @@ export const readIdentity = ({DeviceInfo: info}) => ({
     textOf(info?.subSerialNumber) ||
     labelSerial(textOf(info?.serialNumber) ?? '') ||
     null,
+  longSerial: textOf(info?.serialNumber),
   isRecorder: /DVR|NVR|HVR|XVR/i.test(textOf(info?.deviceType)),
 });
 

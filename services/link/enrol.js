@@ -1,0 +1,91 @@
+// Checks a login against its recorder, and gives what the link keeps of both.
+import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {parseSerial} from '../../src/devices/address.js';
+import {RecorderError} from '../../src/net/RecorderError.js';
+import {cancelled, ignore, settledWithin} from '../../src/net/waiting.js';
+import {loginSecret} from '../../src/p2p/handshake.js';
+import {isSerialOf} from '../../src/p2p/lanSearch.js';
+import {FAMILIES} from '../../src/recorder/families/index.js';
+import {
+  openAddressRoute,
+  streamPortOf,
+} from '../../src/recorder/session/addressRoute.js';
+import {openConnection} from '../../src/recorder/session/connection.js';
+
+const STREAM_TRIAL_MS = 10_000;
+
+const serialFor = (family, {label, reported, shortForm}) => {
+  if (label && !(reported && isSerialOf(family.probe, reported, label))) {
+    throw new RecorderError(
+      'badInput',
+      `The recorder’s serial number is ${reported ?? 'not readable by this user'}, which does not match ${label}`,
+    );
+  }
+  const serial = label ?? parseSerial(shortForm);
+  if (!serial) {
+    throw new RecorderError(
+      'badInput',
+      'The recorder reports no serial number of 8 to 32 letters and digits',
+    );
+  }
+  return serial;
+};
+
+/** Starts a stream only to see which port the driver asks for, if any. */
+const tryStream = async ({driver, info}) => {
+  const trial = new AbortController();
+  const channel = info().channels[0]?.number ?? 1;
+  const wish = {channel, stream: 'main', audio: false, signal: trial.signal};
+  await settledWithin(
+    driver
+      .openLive(wish, {frame: ignore, end: ignore})
+      .then(source => source.close()),
+    STREAM_TRIAL_MS,
+  );
+  trial.abort();
+};
+
+/** `device` has a host and port. Gives `{recorder, login}` for the store. */
+export const checkEnrolment = async ({device, password, label}) => {
+  const {type, host, port, userId} = device;
+  const family = FAMILIES[type];
+  const trust = {...device.trust};
+  const direct = openAddressRoute({sockets: nodeSockets, device});
+  let streamPort = device.streamPort ?? null;
+  let reported = null;
+  const route = {
+    ...direct,
+    checkSerial: serial => {
+      reported = serial;
+    },
+    dial: async (service, options) => {
+      if (service === 'stream') {
+        streamPort = streamPortOf(device, options.reportedPort);
+        throw cancelled();
+      }
+      return direct.dial(service, options);
+    },
+  };
+
+  const connection = await openConnection({
+    device,
+    family,
+    route,
+    password,
+    trust,
+  });
+  try {
+    await connection.described;
+    const {model, serialNumber: shortForm} = connection.info();
+    const serial = serialFor(family, {label, reported, shortForm});
+    await tryStream(connection);
+    const tls = Boolean(device.tls);
+    const {peerKey} = trust;
+    return {
+      recorder: {serial, type, model, host, port, tls, peerKey, streamPort},
+      login: {userId, secret: loginSecret({serial, userId, password})},
+    };
+  } finally {
+    await connection.close();
+  }
+};

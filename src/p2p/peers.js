@@ -1,0 +1,193 @@
+// One end of a tunnel: a few WebRTC peer connections, set up by sealed messages
+// on a line, which live and die together.
+import EventEmitter from 'eventemitter3';
+import {isLoopback} from '../net/hosts.js';
+import {ignore} from '../net/waiting.js';
+import {createChannelSocket} from './channelSocket.js';
+
+// Channels on one connection share one congestion window, which loss keeps small.
+export const PEER_COUNT = 4;
+const PULSE_MS = 1000;
+const FIRST_SILENT_PULSES = 30;
+const GOODBYE = 'goodbye';
+export const GOODBYE_MS = 100;
+
+const addressIn = candidate => candidate.split(' ')[4];
+
+/**
+ * Emits 'open' (peer), 'socket' (socket, label) for a channel that the other end
+ * made, and 'close', also when the other end falls silent.
+ * Ends that are `bothOnLoopback`, with no relay, name no other address.
+ */
+export const createPeers = ({
+  PeerConnection,
+  line,
+  cipher,
+  iceServers,
+  bothOnLoopback,
+}) => {
+  const events = new EventEmitter();
+  const peers = [];
+  let servers = iceServers;
+  let silence = 0;
+  let silentPulses = FIRST_SILENT_PULSES;
+  let isClosed = false;
+
+  const signal = value => line.send({type: 'sealed', box: cipher.seal(value)});
+  const heard = () => {
+    silence = 0;
+  };
+
+  const sayToAll = text =>
+    peers.forEach(({pulse}) => {
+      try {
+        pulse.send(text);
+      } catch {
+        // Not open yet, or no longer.
+      }
+    });
+
+  const close = () => {
+    if (isClosed) {
+      return;
+    }
+    isClosed = true;
+    clearInterval(pulseTimer);
+    line.close();
+    peers.forEach(peer =>
+      peer.sockets.forEach((_, socket) => socket.destroy()),
+    );
+    sayToAll(GOODBYE);
+    setTimeout(
+      () => peers.forEach(({connection}) => connection.close()),
+      GOODBYE_MS,
+    );
+    events.emit('close');
+  };
+
+  // ICE takes half a minute to give up on a peer that has lost power.
+  const pulseTimer = setInterval(
+    () => (++silence > silentPulses ? close() : sayToAll('.')),
+    PULSE_MS,
+  );
+
+  const adopt = (peer, channel) => {
+    const socket = createChannelSocket(channel);
+    channel.addEventListener('message', heard);
+    peer.sockets.set(socket, channel.label);
+    socket.once('close', () => peer.sockets.delete(socket));
+    return socket;
+  };
+
+  const addPeer = index => {
+    // react-native-webrtc rewrites the objects that it is given.
+    const connection = new PeerConnection({
+      iceServers: servers.map(server => ({...server})),
+    });
+    const pulse = connection.createDataChannel('pulse', {
+      negotiated: true,
+      id: 0,
+    });
+    const peer = {
+      connection,
+      pulse,
+      sockets: new Map(),
+      isOpen: false,
+      steps: Promise.resolve(),
+      openSocket: label => adopt(peer, connection.createDataChannel(label)),
+    };
+    const onLost = () => peer.isOpen && close();
+
+    pulse.addEventListener('open', () => {
+      peer.isOpen = true;
+      heard();
+      events.emit('open', peer);
+    });
+    pulse.addEventListener('close', onLost);
+    pulse.addEventListener('message', ({data}) =>
+      data === GOODBYE ? close() : heard(),
+    );
+    connection.addEventListener('connectionstatechange', () => {
+      if (connection.connectionState === 'failed') {
+        onLost();
+      }
+    });
+    connection.addEventListener('datachannel', ({channel}) => {
+      const socket = adopt(peer, channel);
+      if (isClosed || !events.emit('socket', socket, channel.label)) {
+        socket.destroy();
+      }
+    });
+    connection.addEventListener('icecandidate', event => {
+      const {candidate, sdpMid, sdpMLineIndex} = event.candidate ?? {};
+      const loopbackOnly = bothOnLoopback && servers.length === 0;
+      if (candidate && (!loopbackOnly || isLoopback(addressIn(candidate)))) {
+        signal({index, candidate: {candidate, sdpMid, sdpMLineIndex}});
+      }
+    });
+    peers[index] = peer;
+    return peer;
+  };
+
+  // Sent before it is set, so that it goes ahead of its candidates.
+  const describe = (index, {type, sdp}) => {
+    signal({index, description: {type, sdp}});
+    return peers[index].connection.setLocalDescription({type, sdp});
+  };
+
+  const inTurn = (peer, step) => {
+    peer.steps = peer.steps.then(() => isClosed || step()).catch(close);
+  };
+
+  const onSignal = ({index, description, candidate}) => {
+    if (!Number.isInteger(index) || index < 0 || index >= PEER_COUNT) {
+      throw new Error('No such peer connection');
+    }
+    const peer = peers[index] ?? addPeer(index);
+    const {connection} = peer;
+    inTurn(peer, async () => {
+      if (candidate) {
+        // The other end may name a kind of address that this one cannot use.
+        await connection.addIceCandidate(candidate).catch(ignore);
+        return;
+      }
+      await connection.setRemoteDescription(description);
+      if (description.type === 'offer') {
+        await describe(index, await connection.createAnswer());
+      }
+    });
+  };
+
+  // The tunnel outlives its line, and so a restart of the rendezvous.
+  const readLine = async () => {
+    for (;;) {
+      const message = await line.next();
+      if (isClosed || message.type === 'ended') {
+        line.close();
+        return;
+      }
+      if (message.type === 'ice') {
+        servers = message.iceServers;
+      } else {
+        onSignal(cipher.open(message.box));
+      }
+    }
+  };
+  readLine().catch(close);
+
+  return Object.assign(events, {
+    close,
+    allowSilence: seconds => {
+      silentPulses = seconds;
+    },
+    opened: () => peers.filter(peer => peer.isOpen),
+    offer: () => {
+      for (let index = 0; index < PEER_COUNT; index++) {
+        const peer = addPeer(index);
+        inTurn(peer, async () =>
+          describe(index, await peer.connection.createOffer()),
+        );
+      }
+    },
+  });
+};
