@@ -97,13 +97,11 @@ export const createFootage = (context, {soap, rtsp, channels}) => {
     }
     // One replay covers the gaps in a recording, but never two recordings.
     playback.crossesFiles &&= main.length === 1;
-    const footage = spansOf(
-      await findEvents([TRACK_TOPIC], main, range),
-      range,
-    );
-    const asksMotion = withMotion && storesMotion && footage.length > 0;
-    const motion = asksMotion ? await findMotion(main, range) : [];
-    return overlayMotion(footage, spansOf(motion, range));
+    const [footage, motion] = await Promise.all([
+      findEvents([TRACK_TOPIC], main, range),
+      withMotion && storesMotion ? findMotion(main, range) : [],
+    ]);
+    return overlayMotion(spansOf(footage, range), spansOf(motion, range));
   };
 
   const replay = async (token, request, sink) => {

@@ -59,10 +59,12 @@ export const createOnvifDriver = context => {
 
   const connect = async ({signal}) => {
     const clock = await soap.syncClock(signal);
-    const identity = await soap
-      .call('tds:GetDeviceInformation', null, {signal})
-      .catch(ifDeclined(() => ({})));
-    const services = await findServices(soap, signal);
+    const [identity, services] = await Promise.all([
+      soap
+        .call('tds:GetDeviceInformation', null, {signal})
+        .catch(ifDeclined(() => ({}))),
+      findServices(soap, signal),
+    ]);
     soap.addServices(services.paths);
     channels = await media.loadChannels(signal);
     const supportsPlayback = soap.has('tse') && soap.has('trp');

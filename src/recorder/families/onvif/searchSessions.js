@@ -11,13 +11,14 @@ import {
 } from '../../../net/waiting.js';
 import {textOf} from '../../../net/xml.js';
 
+const SEARCHES_AT_ONCE = 4;
 const PAGE_SIZE = 500;
 const MAX_RESULTS = 200000;
 const EMPTY_PAGE_PAUSE_MS = 100;
 const NO_PROGRESS_MS = 30000;
 
 export const createSearchSessions = (context, soap) => {
-  const limit = pLimit(2);
+  const limit = pLimit(SEARCHES_AT_ONCE);
   const running = new Map();
 
   const readPages = async (token, {page, read}, signal) => {

@@ -21,7 +21,7 @@ import {
   usernameToken,
 } from './envelope.js';
 
-const MAX_IN_FLIGHT = 3;
+const MAX_IN_FLIGHT = 4;
 const CLOCK_CALL = 'tds:GetSystemDateAndTime';
 // Devices allow a token about five seconds either way.
 const CLOCK_JUMP_MS = 3000;
