@@ -101,7 +101,7 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
   const confirm = async (page, mode) => {
     const dialog = page
       .getByRole('dialog')
-      .filter({hasText: 'Already the same'});
+      .filter({hasText: 'this phone’s list?'});
     await button(dialog, mode).tap();
   };
 

@@ -36,8 +36,11 @@ export const SignInForm = ({offline}) => {
   const dispatch = useDispatch();
   const saved = useSelector(selectAddressBook);
   const [isNew, setIsNew] = useState(false);
-  const emailInput = useRef(null);
-  const passwordInput = useRef(null);
+  const inputs = {
+    server: useRef(null),
+    email: useRef(null),
+    password: useRef(null),
+  };
 
   const validate = ({server, email, password}) => ({
     ...(!parseServer(server) && {server: t('addressBook.form.badServer')}),
@@ -55,6 +58,12 @@ export const SignInForm = ({offline}) => {
     );
   };
 
+  const send = form => {
+    form.submit();
+    const [firstBadField] = Object.keys(form.getState().errors);
+    inputs[firstBadField]?.current.focus();
+  };
+
   return (
     <Form
       initialValues={{server: saved.server, email: saved.email}}
@@ -66,26 +75,27 @@ export const SignInForm = ({offline}) => {
           <Text variant="bodyLarge">{t('addressBook.form.intro')}</Text>
           <FormField
             name="server"
+            ref={inputs.server}
             label={t('addressBook.form.server')}
             hint={!saved.server && t('addressBook.form.serverHint')}
             placeholder="https://"
             inputMode="url"
             enterKeyHint="next"
-            onSubmitEditing={() => emailInput.current.focus()}
+            onSubmitEditing={() => inputs.email.current.focus()}
           />
           <FormField
             name="email"
-            ref={emailInput}
+            ref={inputs.email}
             label={t('addressBook.form.email')}
             inputMode="email"
             autoComplete="email"
             enterKeyHint="next"
-            onSubmitEditing={() => passwordInput.current.focus()}
+            onSubmitEditing={() => inputs.password.current.focus()}
           />
           <FormField
             name="password"
             as={PasswordField}
-            ref={passwordInput}
+            ref={inputs.password}
             label={t('addressBook.form.password')}
             hint={
               isNew
@@ -94,7 +104,7 @@ export const SignInForm = ({offline}) => {
             }
             autoComplete={isNew ? 'new-password' : 'current-password'}
             enterKeyHint="go"
-            onSubmitEditing={() => !offline && form.submit()}
+            onSubmitEditing={() => !offline && send(form)}
           />
           {Boolean(submitError) && !dirtySinceLastSubmit && (
             <Warning text={submitError} />
@@ -107,7 +117,7 @@ export const SignInForm = ({offline}) => {
             }
             busy={submitting}
             disabled={offline}
-            onPress={() => form.submit()}
+            onPress={() => send(form)}
           />
           <PillButton
             mode="text"

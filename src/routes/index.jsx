@@ -2,6 +2,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {DeviceFormScreen} from '../screens/DeviceFormScreen';
 import {LiveScreen} from '../screens/LiveScreen';
@@ -9,12 +10,16 @@ import {NoticesScreen} from '../screens/NoticesScreen';
 import {PrivacyPolicyScreen} from '../screens/PrivacyPolicyScreen';
 import {QrScannerScreen} from '../screens/QrScannerScreen';
 import {SearchScreen} from '../screens/SearchScreen';
+import {BrowserBackButton} from './BrowserBackButton';
 import {darkLayout, darkOptions} from './darkScreens';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator();
 // From iOS 26 the back swipe starts anywhere, and would take the swipe between pages.
 const VIDEO_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+const headerLeft = Platform.select({
+  web: props => <BrowserBackButton {...props} />,
+});
 
 export const Routes = () => {
   const {t} = useTranslation();
@@ -28,6 +33,7 @@ export const Routes = () => {
         screenOptions={{
           headerBackButtonDisplayMode: 'minimal',
           headerBackTitle: t('common.back'),
+          headerLeft,
         }}>
         <Stack.Screen
           name="Tabs"

@@ -45,7 +45,8 @@ export const AddressBookScreen = ({navigation}) => {
     );
   }
   return (
-    <FormScreen>
+    // The key scrolls back to the top at a sign-in or a sign-out.
+    <FormScreen key={accountUid}>
       {offline && <Warning icon="wifi-off" text={t('common.noNetwork')} />}
       {accountUid ? (
         <AccountPanel offline={offline} />

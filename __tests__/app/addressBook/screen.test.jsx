@@ -150,7 +150,9 @@ test('a server out of reach leaves the list, and disables the buttons until Retr
   world.switches.failing = true;
   await press('Download');
   await press('Replace');
-  await sees('Could not reach server');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Could not reach server',
+  );
   expect(listNames()).toEqual(['Shop']);
   ['Upload', 'Download', 'Delete account'].forEach(name =>
     expect(button(name)).toBeDisabled(),

@@ -23,7 +23,7 @@ const Fact = ({label, value, note}) => {
       <Text variant="bodyMedium" style={muted}>
         {label}
       </Text>
-      <Text variant="titleMedium">{value}</Text>
+      <Text variant="titleSmall">{value}</Text>
       {Boolean(note) && (
         <Text variant="bodyMedium" style={muted}>
           {note}

@@ -27,18 +27,21 @@ export const PlanSummary = ({plan}) => {
           {t('addressBook.plan.passwordsLost', {count: plan.passwordsLost})}
         </Text>
       )}
-      <View>
+      <View style={styles.counts}>
         {COUNTS.map(name => {
           const label = t(`addressBook.plan.counts.${name}`);
+          const color = counts[name] > 0 ? colors.text : colors.secondaryText;
           return (
             <View
               key={name}
               accessible
               aria-label={`${label}: ${counts[name]}`}
-              style={[styles.row, {borderColor: colors.divider}]}>
-              <Text variant="bodyLarge">{label}</Text>
-              <Text variant={counts[name] > 0 ? 'titleSmall' : 'bodyLarge'}>
+              style={styles.count}>
+              <Text variant="titleLarge" style={{color}}>
                 {counts[name]}
+              </Text>
+              <Text variant="bodySmall" style={{color}}>
+                {label}
               </Text>
             </View>
           );
@@ -62,10 +65,6 @@ export const PlanSummary = ({plan}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingVertical: 6,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-  },
+  counts: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  count: {flexGrow: 1, alignItems: 'center'},
 });

@@ -28,10 +28,13 @@ export const useBookActions = offline => {
   const [checking, setChecking] = useState(false);
 
   const report = useCallback(
-    error => {
-      if (OUT_OF_REACH.includes(error.code)) {
+    (error, {unasked = false} = {}) => {
+      const isOutage = OUT_OF_REACH.includes(error.code);
+      if (isOutage) {
         setOutage(error);
-      } else if (error.code !== 'superseded') {
+      }
+      // The outage's own line may be scrolled away from the button just pressed.
+      if (error.code !== 'superseded' && !(isOutage && unasked)) {
         showError(bookErrorText(t, error));
       }
     },
@@ -40,7 +43,10 @@ export const useBookActions = offline => {
 
   const check = useCallback(async () => {
     setChecking(true);
-    await dispatch(downloadBook()).then(() => setOutage(null), report);
+    await dispatch(downloadBook()).then(
+      () => setOutage(null),
+      error => report(error, {unasked: true}),
+    );
     setChecking(false);
   }, [dispatch, report]);
 
