@@ -8,6 +8,7 @@ import {createFrameReader} from '../../src/recorder/families/xiongmai/frames.js'
 import {
   readChannels,
   readClock,
+  readZone,
 } from '../../src/recorder/families/xiongmai/identity.js';
 import {hashPassword} from '../../src/recorder/families/xiongmai/login.js';
 import {createMediaReader} from '../../src/recorder/families/xiongmai/media.js';
@@ -236,6 +237,21 @@ test('summer time comes out the same whether or not the stated offset includes i
       [60, 120, 120, 60],
     );
   }
+});
+
+test('this year’s Sundays become a rule by week, and older dates stay dates', () => {
+  const location = {
+    DSTRule: 'On',
+    DSTStart: {Year: 2027, Month: 3, Week: 0, Day: 14, Hour: 2},
+    DSTEnd: {Year: 2027, Month: 10, Week: 0, Day: 31, Hour: 3},
+  };
+  const {start, end} = readZone(0, location, 2027).summer;
+  assert.deepEqual([start.week, end.week, end.weekday], [2, 5, 0]);
+  assert.deepEqual(readZone(0, location, 2028).summer.start, {
+    month: 3,
+    day: 14,
+    minutes: 120,
+  });
 });
 
 test('empty slots are not channels, and lists are cut to the channel count', () => {

@@ -8,6 +8,7 @@ import {MESSAGE} from './packets.js';
 const OPTIONAL_TIMEOUT_MS = 2500;
 const MOST_CHANNELS = 256;
 const SUMMER_SHIFT_MINUTES = 60;
+const LAST_WEEK = 5;
 const WELL_SET_MS = 29 * 60000;
 const NOT_GIVEN = ['unsupported', 'forbidden', 'noRecording', 'badReply'];
 
@@ -39,17 +40,32 @@ export const readChannels = (slotCount, titles, statuses) => {
 export const readCameraPtz = abilities =>
   abilities?.OtherFunction?.SupportPTZDirectionControl !== false;
 
-/** `Week` 0 makes `Day` a date. Otherwise `Day` is a weekday, and -1 is the last week. */
-const readChange = ({Month, Week, Day, Hour = 0, Minute = 0}) => ({
-  month: Month,
-  ...(Week ? {week: Week < 0 ? 5 : Week, weekday: Day % 7} : {day: Day}),
-  minutes: Hour * 60 + Minute,
+/**
+ * `Week` 0 makes `Day` a date. A Sunday entered for this year stands for that
+ * week's Sunday, which keeps last year's footage right too.
+ */
+const readDay = ({Year, Month, Week, Day}, thisYear) => {
+  if (Week) {
+    return {week: Week < 0 ? LAST_WEEK : Week, weekday: Day % 7};
+  }
+  const dateIn = days => new Date(Date.UTC(Year, Month - 1, Day + days));
+  if (!(Year >= thisYear) || dateIn(0).getUTCDay() !== 0) {
+    return {day: Day};
+  }
+  const isLast = dateIn(7).getUTCMonth() !== Month - 1;
+  return {week: isLast ? LAST_WEEK : Math.ceil(Day / 7), weekday: 0};
+};
+
+const readChange = (change, thisYear) => ({
+  month: change.Month,
+  ...readDay(change, thisYear),
+  minutes: (change.Hour ?? 0) * 60 + (change.Minute ?? 0),
 });
 
 const isChange = change =>
   change?.Month >= 1 && change.Month <= 12 && Number.isInteger(change.Day);
 
-export const readZone = (offsetMinutes, location) =>
+export const readZone = (offsetMinutes, location, thisYear) =>
   location?.DSTRule === 'On' &&
   isChange(location.DSTStart) &&
   isChange(location.DSTEnd)
@@ -57,8 +73,8 @@ export const readZone = (offsetMinutes, location) =>
         offsetMinutes,
         summer: {
           offsetMinutes: offsetMinutes + SUMMER_SHIFT_MINUTES,
-          start: readChange(location.DSTStart),
-          end: readChange(location.DSTEnd),
+          start: readChange(location.DSTStart, thisYear),
+          end: readChange(location.DSTEnd, thisYear),
         },
       }
     : fixedZone(offsetMinutes);
@@ -76,7 +92,7 @@ export const readClock = ({time, timeZone, location, nowMs}) => {
   const [asWinter, asSummer] = [0, SUMMER_SHIFT_MINUTES].map(shift =>
     measureClock({
       wall,
-      zone: readZone(offsetMinutes - shift, location),
+      zone: readZone(offsetMinutes - shift, location, wall.year),
       nowMs,
     }),
   );
