@@ -1,156 +1,173 @@
-// What a Reolink device says about itself, and its PTZ. A recorder's abilities
-// are modelled on a camera's, as no real reply is known.
+// What a Reolink device says about itself, and its PTZ.
 import {pad} from '../core/wallClock.js';
-import {ERRORS, isCamera, refusal, spellTime, success} from './replies.js';
+import {BAD_CHANNEL, BAD_PARAMETER, NO_ABILITY} from './refusals.js';
 
-const FEWEST_SLOTS = 8;
-const MOVES = {
-  Stop: {},
-  ZoomInc: {zoom: 1},
-  ZoomDec: {zoom: -1},
-  Up: {tilt: 1},
-  Down: {tilt: -1},
-  Left: {pan: -1},
-  Right: {pan: 1},
-};
+const PAN_TILT_ZOOM = 2;
+const PTZ_OP = /^(?:(Left|Right)?(Up|Down)?|Zoom(Inc|Dec))$/;
+const PTZ_SIGNS = {Left: -1, Right: 1, Down: -1, Up: 1, Dec: -1, Inc: 1};
 
-const describeChange = (
-  edge,
-  {month = 1, week = 1, weekday = 0, hour = 2, minute = 0} = {},
-) => ({
-  [`${edge}Mon`]: month,
-  [`${edge}Week`]: week,
-  [`${edge}Weekday`]: weekday,
-  [`${edge}Hour`]: hour,
-  [`${edge}Min`]: minute,
+export const isCamera = ({quirks}) => quirks.form === 'camera';
+
+const slots = recorder =>
+  Array.from(
+    {length: Math.max(...recorder.channels.map(({number}) => number))},
+    (_, index) => recorder.channel(index + 1),
+  );
+
+export const apiTime = ({year, month, day, hour, minute, second}) => ({
+  year,
+  mon: month,
+  day,
+  hour,
+  min: minute,
+  sec: second,
 });
 
-const ability = ver => ({permit: ver ? 6 : 0, ver});
+export const livePath = (recorder, channel, stream) => {
+  const {codec} = recorder.video(channel, stream);
+  const prefix = recorder.quirks.codecInPaths ? codec : '';
+  return `/${prefix}Preview_${pad(channel)}_${stream}`;
+};
 
-/** Older firmware knows only the paths that name a codec. */
-export const previewPath = (recorder, channel, stream) =>
-  `/${recorder.quirks.codecInPaths ? recorder.video(channel, stream).codec : ''}Preview_${pad(channel)}_${stream}`;
+const ability = ver => ({permit: ver ? 6 : 0, ver: Number(ver)});
 
-export const deviceCommands = (recorder, rtsp) => {
-  const {quirks, wall, now, channels} = recorder;
-  const slotCount = Math.max(
-    isCamera(recorder) ? 1 : FEWEST_SLOTS,
-    ...channels.map(({number}) => number),
-  );
-  const slots = describe =>
-    Array.from({length: slotCount}, (_, index) =>
-      describe(recorder.channel(index + 1), index),
-    );
-  const forChannel = answer => (param, request) => {
-    const channel = recorder.channel(param.channel + 1);
-    return channel ? answer(channel, param, request) : refusal(ERRORS.channel);
-  };
+const channelAbilities = (recorder, channel) => ({
+  alarmAudio: ability(1),
+  alarmIoOut: ability(0),
+  live: ability(2),
+  mainEncType: ability(
+    !!channel && recorder.video(channel.number, 'main').codec === 'h265',
+  ),
+  ptzCtrl: ability(!!channel?.ptz),
+  ptzDirection: {permit: 1, ver: Number(!!recorder.quirks.noDiagonals)},
+  ptzType: ability(channel?.ptz ? PAN_TILT_ZOOM : 0),
+  recDownload: ability(1),
+  recReplay: ability(1),
+  snap: ability(1),
+  supportPtzSpeed: ability(!!channel?.ptz),
+});
 
+const getTime = ({recorder: {wall, now}}) => {
+  const {standardMinutes, summer} = wall.rule(now());
+  const change = (edge, {month, week, weekday, hour, minute}) => ({
+    [`${edge}Mon`]: month,
+    [`${edge}Week`]: week,
+    [`${edge}Weekday`]: weekday,
+    [`${edge}Hour`]: hour,
+    [`${edge}Min`]: minute,
+    [`${edge}Sec`]: 0,
+  });
+  const unused = {week: 5, weekday: 0, hour: 2, minute: 0};
   return {
-    GetDevInfo: () =>
-      success({
-        DevInfo: {
-          IOOutputNum: 0,
-          channelNum: slotCount,
-          firmVer: 'v3.0.0.59_20080734',
-          model: isCamera(recorder) ? 'RLC-823A' : 'RLN16-410',
-          name: isCamera(recorder) ? channels[0].name : 'NVR',
-          serial: '00000000000000',
-          type: isCamera(recorder) ? 'IPC' : 'NVR',
-        },
-      }),
-
-    GetP2p: () => success({P2p: {enable: 1, uid: recorder.serial}}),
-
-    GetChannelstatus: () =>
-      isCamera(recorder)
-        ? refusal(ERRORS.unsupported)
-        : success({
-            count: slotCount,
-            status: slots((channel, index) => ({
-              channel: index,
-              name: channel?.name ?? '',
-              online: Number(recorder.hasSignal(index + 1)),
-            })),
-          }),
-
-    GetAbility: () =>
-      success({
-        Ability: {
-          abilityChn: slots((channel, index) => ({
-            mainEncType: ability(
-              Number(recorder.video(index + 1, 'main').codec === 'h265'),
-            ),
-            ptzDirection: ability(Number(!!quirks.noDiagonals)),
-            ptzType: ability(channel?.ptz ? 2 : 0),
-            recReplay: ability(1),
-          })),
-        },
-      }),
-
-    GetNetPort: () =>
-      success({
-        NetPort: {
-          httpsPort: 443,
-          mediaPort: 9000,
-          rtmpPort: 1935,
-          rtspEnable: Number(!quirks.streamPortClosed),
-          rtspPort: rtsp.reportedPort,
-        },
-      }),
-
-    GetTime: () => {
-      const {standardMinutes, summer} = wall.rule(now());
-      return success({
-        Dst: {
-          enable: Number(!!summer),
-          offset: summer ? (summer.minutes - standardMinutes) / 60 : 1,
-          ...describeChange('start', summer?.start),
-          ...describeChange('end', summer?.end),
-        },
-        Time: {
-          ...spellTime(wall.parts(now())),
-          timeZone: -standardMinutes * 60,
-        },
-      });
+    Dst: {
+      enable: summer ? 1 : 0,
+      offset: summer ? (summer.minutes - standardMinutes) / 60 : 1,
+      ...change('start', summer?.start ?? {...unused, month: 3}),
+      ...change('end', summer?.end ?? {...unused, month: 10}),
     },
-
-    GetEnc: forChannel(({number}) => {
-      const [mainStream, subStream] = ['main', 'sub'].map(stream => {
-        const {codec, width, height, fps} = recorder.video(number, stream);
-        return {
-          frameRate: fps,
-          height,
-          width,
-          vType: quirks.codecInPaths ? undefined : codec,
-        };
-      });
-      return success({
-        Enc: {
-          audio: Number(!!recorder.audio()),
-          channel: number - 1,
-          mainStream,
-          subStream,
-        },
-      });
-    }),
-
-    GetRtspUrl: forChannel(({number}, param, request) => {
-      const [mainStream, subStream] = ['main', 'sub'].map(stream =>
-        rtsp.url(request, previewPath(recorder, number, stream)),
-      );
-      return success({rtspUrl: {channel: number - 1, mainStream, subStream}});
-    }),
-
-    PtzCtrl: forChannel(async ({number, ptz}, {op}) => {
-      const parts = (/^(Left|Right)(Up|Down)$/.exec(op)?.slice(1) ?? [op]).map(
-        part => MOVES[part],
-      );
-      if (!ptz || !parts[0] || (parts.length > 1 && quirks.noDiagonals)) {
-        return refusal(ptz ? ERRORS.parameter : ERRORS.ability);
-      }
-      await recorder.movePtz(number, Object.assign({}, ...parts));
-      return success({rspCode: 200});
-    }),
+    Time: {...apiTime(wall.parts(now())), timeZone: -standardMinutes * 60},
   };
+};
+
+const FACTS = {
+  GetDevInfo: ({recorder}) => ({
+    DevInfo: {
+      IOInputNum: 0,
+      IOOutputNum: 0,
+      channelNum: slots(recorder).length,
+      firmVer: 'v3.0.0.59_20080734',
+      name: 'Simulator',
+      serial: '00000000000000',
+      ...(isCamera(recorder)
+        ? {model: 'RLC-411WS', type: 'IPC'}
+        : {model: 'RLN16-410', type: 'NVR', exactType: 'NVR'}),
+    },
+  }),
+  GetP2p: ({recorder}) => ({P2p: {enable: 1, uid: recorder.serial}}),
+  GetChannelstatus: ({recorder}) => ({
+    count: slots(recorder).length,
+    status: slots(recorder).map((channel, index) => ({
+      channel: index,
+      name: channel?.name ?? '',
+      online: Number(recorder.hasSignal(index + 1)),
+      typeInfo: channel ? 'RLC-810A' : '',
+    })),
+  }),
+  GetAbility: ({recorder}) => ({
+    Ability: {
+      abilityChn: slots(recorder).map(each => channelAbilities(recorder, each)),
+    },
+  }),
+  GetNetPort: ({recorder: {quirks}, rtsp}) => ({
+    NetPort: {
+      httpEnable: 1,
+      httpPort: 80,
+      httpsEnable: 1,
+      httpsPort: 443,
+      mediaPort: 9000,
+      onvifPort: 8000,
+      rtmpEnable: quirks.rtmpOff ? 0 : 1,
+      rtmpPort: 1935,
+      rtspEnable: quirks.rtspOff ? 0 : 1,
+      rtspPort: rtsp.reportedPort,
+    },
+  }),
+  GetTime: getTime,
+};
+
+const getEnc = ({recorder}, channel) => {
+  const describe = stream => {
+    const {codec, width, height, fps} = recorder.video(channel, stream);
+    return {vType: codec, width, height, frameRate: fps};
+  };
+  return {
+    value: {
+      Enc: {
+        audio: recorder.audio() ? 1 : 0,
+        channel: channel - 1,
+        mainStream: describe('main'),
+        subStream: describe('sub'),
+      },
+    },
+  };
+};
+
+const getRtspUrl = ({recorder, rtsp, request}, channel) => {
+  const url = stream => rtsp.url(request, livePath(recorder, channel, stream));
+  const streams = {mainStream: url('main'), subStream: url('sub')};
+  return {value: {rtspUrl: {channel: channel - 1, ...streams}}};
+};
+
+const ptzCtrl = async ({recorder}, channel, {op}) => {
+  const words = op === 'Stop' ? [] : op && PTZ_OP.exec(op)?.slice(1);
+  if (!words) {
+    return BAD_PARAMETER;
+  }
+  const [pan, tilt, zoom] = words.map(word => PTZ_SIGNS[word] ?? 0);
+  if (
+    !recorder.channel(channel).ptz ||
+    (pan && tilt && recorder.quirks.noDiagonals)
+  ) {
+    return NO_ABILITY;
+  }
+  await recorder.movePtz(channel, {pan, tilt, zoom});
+  return {value: {rspCode: 200}};
+};
+
+/** A command of one channel gets our number for it, from 1. */
+export const ofChannel = command => (caller, param) =>
+  caller.recorder.channel(param.channel + 1)
+    ? command(caller, param.channel + 1, param)
+    : BAD_CHANNEL;
+
+export const DEVICE_COMMANDS = {
+  ...Object.fromEntries(
+    Object.entries(FACTS).map(([name, read]) => [
+      name,
+      caller => ({value: read(caller)}),
+    ]),
+  ),
+  GetEnc: ofChannel(getEnc),
+  GetRtspUrl: ofChannel(getRtspUrl),
+  PtzCtrl: ofChannel(ptzCtrl),
 };

@@ -1,69 +1,69 @@
-// FLV as Reolink writes it: no flags in the header, and the audio's header only
-// after the first key frame.
+// FLV as Reolink sends it: the header claims neither audio nor video, and the
+// audio configuration comes after the first key frame.
+const [AUDIO_TAG, VIDEO_TAG] = [8, 9];
+const [AVC_KEY, AVC_DELTA, AAC] = [0x17, 0x27, 0xaf];
+const [CONFIGURATION, DATA] = [0, 1];
+const FILE_HEADER = Buffer.from('464c560100' + '00000009' + '00000000', 'hex');
 
-const [AUDIO, VIDEO] = [8, 9];
-const hex = text => Buffer.from(text, 'hex');
-
-const sized = (lengthBytes, bytes) => {
-  const length = Buffer.alloc(lengthBytes);
-  length.writeUIntBE(bytes.length, 0, lengthBytes);
-  return Buffer.concat([length, bytes]);
-};
-
-const tag = (type, timeMs, ...parts) => {
-  const data = Buffer.concat(parts);
-  const bytes = Buffer.concat([Buffer.alloc(11), data, Buffer.alloc(4)]);
-  bytes[0] = type;
-  bytes.writeUIntBE(data.length, 1, 3);
-  bytes.writeUIntBE(timeMs % 2 ** 24, 4, 3);
-  bytes[7] = timeMs / 2 ** 24;
-  bytes.writeUInt32BE(bytes.length - 4, bytes.length - 4);
+const number = (value, byteCount) => {
+  const bytes = Buffer.alloc(byteCount);
+  bytes.writeUIntBE(value, 0, byteCount);
   return bytes;
 };
 
-/** Times count from `originMs`, else from the first frame. H.265 does not come through. */
-export const createFlv = (clip, tone, originMs) => {
+const tag = (type, timeMs, parts) => {
+  const data = Buffer.concat(parts.map(part => Buffer.from(part)));
+  const header = Buffer.alloc(11);
+  header[0] = type;
+  header.writeUIntBE(data.length, 1, 3);
+  header.writeUIntBE(timeMs % 2 ** 24, 4, 3);
+  header[7] = timeMs >>> 24;
+  return Buffer.concat([header, data, number(header.length + data.length, 4)]);
+};
+
+const videoConfiguration = ([sps, pps], timeMs) =>
+  tag(VIDEO_TAG, timeMs, [
+    [AVC_KEY, CONFIGURATION, 0, 0, 0],
+    [1, ...sps.subarray(1, 4), 0xff, 0xe1],
+    number(sps.length, 2),
+    sps,
+    [1],
+    number(pps.length, 2),
+    pps,
+  ]);
+
+/** Starts the reply and gives `write(frame)`. Times count from `originMs`, or the first picture. */
+export const startFlv = (recorder, response, {originMs} = {}) => {
   let zeroMs = originMs;
-  let isFirst = true;
+  let hasStarted = false;
+  response.writeHead(200, {'Content-Type': 'video/x-flv'});
+  response.write(FILE_HEADER);
 
-  const packVideo = ({key, nals}, timeMs) => {
-    const [sps, pps] = clip.parameterSets;
-    const units = nals.filter(nal => nal !== sps && nal !== pps);
-    const picture = tag(
-      VIDEO,
-      timeMs,
-      hex(key ? '1701000000' : '2701000000'),
-      ...units.map(nal => sized(4, nal)),
-    );
-    if (!isFirst) {
-      return picture;
+  return frame => {
+    if (!hasStarted && !frame.key) {
+      return;
     }
-    isFirst = false;
-    return Buffer.concat([
-      tag(
-        VIDEO,
-        timeMs,
-        hex('170000000001'),
-        sps.subarray(1, 4),
-        hex('ffe1'),
-        sized(2, sps),
-        hex('01'),
-        sized(2, pps),
-      ),
-      picture,
-      ...(tone?.config ? [tag(AUDIO, timeMs, hex('af00'), tone.config)] : []),
-    ]);
-  };
-
-  return {
-    opening: hex('464c5601000000000900000000'),
-    pack(frame) {
-      zeroMs ??= frame.timeMs;
-      const timeMs = Math.round(frame.timeMs - zeroMs);
-      if (frame.codec === 'aac') {
-        return tag(AUDIO, timeMs, hex('af01'), frame.data);
-      }
-      return frame.codec === 'h264' ? packVideo(frame, timeMs) : '';
-    },
+    zeroMs ??= frame.timeMs;
+    const timeMs = Math.round(frame.timeMs - zeroMs);
+    if (frame.kind === 'audio') {
+      response.write(tag(AUDIO_TAG, timeMs, [[AAC, DATA], frame.data]));
+      return;
+    }
+    if (!hasStarted) {
+      response.write(videoConfiguration(frame.nals, timeMs));
+    }
+    response.write(
+      tag(VIDEO_TAG, timeMs, [
+        [frame.key ? AVC_KEY : AVC_DELTA, DATA, 0, 0, 0],
+        ...frame.nals.flatMap(nal => [number(nal.length, 4), nal]),
+      ]),
+    );
+    if (!hasStarted && carriesAudio(recorder)) {
+      const {config} = recorder.audio();
+      response.write(tag(AUDIO_TAG, timeMs, [[AAC, CONFIGURATION], config]));
+    }
+    hasStarted = true;
   };
 };
+
+export const carriesAudio = recorder => recorder.audio()?.codec === 'aac';

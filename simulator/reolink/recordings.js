@@ -1,151 +1,178 @@
-// The search, and the two routes that play a file as FLV at about real time.
-import {sendDownload} from '../core/download.js';
-import {DAY_MS, formatUtc, utcParts} from '../core/wallClock.js';
-import {createFlv} from './flv.js';
-import {
-  ERRORS,
-  isCamera,
-  readTime,
-  refusal,
-  spellTime,
-  success,
-} from './replies.js';
+// A Reolink device's search, and its FLV over the web port.
+import {formatUtc, utcParts} from '../core/wallClock.js';
+import {apiTime, isCamera, ofChannel} from './device.js';
+import {carriesAudio, startFlv} from './flv.js';
+import {BAD_PARAMETER} from './refusals.js';
 
+const BYTES_A_MS = 32;
+const TRIGGER_FLAGS = {normal: '6D28810', event: '6D28808'};
 const STREAMS = ['main', 'sub'];
-const BYTES_PER_MS = 32;
-const WIDEST_LIST_MS = 2 * DAY_MS;
-const FLAGS = {normal: '6D28810', event: '6D28808'};
-const NOT_FOUND = {status: 404};
 
 const digitsOf = text => text.replace(/\D/g, '');
+const sizeOf = file => (file.endMs - file.startMs) * BYTES_A_MS;
 
-export const createRecordings = recorder => {
-  const {wall, footage, quirks} = recorder;
+const playbackParts = ({wall, quirks}, file) =>
+  (quirks.localPlaybackTime ? wall.parts : utcParts)(file.startMs);
 
-  /** A recorder's files have no name, and go by their start in UTC. */
-  const nameOf = (file, stream) => {
-    if (!isCamera(recorder)) {
-      return digitsOf(formatUtc(file.startMs));
-    }
-    const [date, begin] = wall.format(file.startMs).split(' ');
-    const times = [date, begin, wall.format(file.endMs).slice(11)].map(
-      digitsOf,
+const playbackId = ({wall, quirks}, file) =>
+  digitsOf((quirks.localPlaybackTime ? wall.format : formatUtc)(file.startMs));
+
+/** A recorder's files have no name, and go by their playback time. */
+const nameOf = (recorder, file, stream) => {
+  if (!isCamera(recorder)) {
+    return playbackId(recorder, file);
+  }
+  const [start, end] = [file.startMs, file.endMs].map(recorder.wall.format);
+  const [date, from, until] = [start.slice(0, 10), start, end].map(
+    (text, index) => digitsOf(index ? text.slice(11) : text),
+  );
+  const size = sizeOf(file).toString(16).toUpperCase();
+  return `Mp4Record/${start.slice(0, 10)}/Rec${stream === 'sub' ? 'S' : 'M'}01_${date}_${from}_${until}_${TRIGGER_FLAGS[file.kind]}_${size}.mp4`;
+};
+
+const describeFile = (recorder, file, stream) => ({
+  StartTime: apiTime(recorder.wall.parts(file.startMs)),
+  EndTime: apiTime(recorder.wall.parts(file.endMs)),
+  frameRate: 0,
+  height: 0,
+  width: 0,
+  type: stream,
+  ...(isCamera(recorder)
+    ? {name: nameOf(recorder, file, stream), size: sizeOf(file)}
+    : {
+        PlaybackTime: apiTime(playbackParts(recorder, file)),
+        size: String(sizeOf(file)),
+      }),
+});
+
+const monthTables = ({footage}, channel, first, last) => {
+  const count = (last.year - first.year) * 12 + last.mon - first.mon + 1;
+  return Array.from({length: count}, (_, index) => {
+    const lastDay = utcParts(Date.UTC(first.year, first.mon + index, 0));
+    const days = footage.days(channel, lastDay.year, lastDay.month);
+    const marks = Array.from({length: lastDay.day}, (__, at) =>
+      Number(days.includes(at + 1)),
     );
-    return `Mp4Record/${date}/Rec${stream[0].toUpperCase()}01_${times.join('_')}_${FLAGS[file.kind]}_E4B0AE.mp4`;
+    return {year: lastDay.year, mon: lastDay.month, table: marks.join('')};
+  }).filter(({table}) => table.includes('1'));
+};
+
+const searchChannel = ({recorder}, channel, query) => {
+  const {StartTime, EndTime, streamType, onlyStatus} = query;
+  if (!StartTime || !EndTime || !STREAMS.includes(streamType)) {
+    return BAD_PARAMETER;
+  }
+  const [fromMs, lastMs] = [StartTime, EndTime].map(
+    ({mon, min, sec, ...rest}) =>
+      recorder.wall.fromParts({...rest, month: mon, minute: min, second: sec}),
+  );
+  const isRecorded = recorder.recordedStream(streamType) === streamType;
+  const lists = isRecorded && {
+    Status: monthTables(recorder, channel, StartTime, EndTime),
+    File: (onlyStatus
+      ? []
+      : recorder.footage.files(channel, fromMs, lastMs + 1)
+    ).map(file => describeFile(recorder, file, streamType)),
   };
-
-  const describeFile = (file, type) => {
-    const size = (file.endMs - file.startMs) * BYTES_PER_MS;
-    return {
-      StartTime: spellTime(wall.parts(file.startMs)),
-      EndTime: spellTime(wall.parts(file.endMs)),
-      type,
-      ...(isCamera(recorder)
-        ? {name: nameOf(file, type), size}
-        : {
-            PlaybackTime: spellTime(utcParts(file.startMs)),
-            size: String(size),
-          }),
-    };
+  // An empty list is left out.
+  const found = Object.entries(lists).filter(([, list]) => list.length > 0);
+  return {
+    value: {SearchResult: {channel: channel - 1, ...Object.fromEntries(found)}},
   };
+};
 
-  const search = ({
-    Search: {channel, onlyStatus, streamType, StartTime, EndTime},
-  }) => {
-    const [fromMs, untilMs] = [StartTime, EndTime].map(time =>
-      readTime(wall, time),
-    );
-    if (
-      !recorder.channel(channel + 1) ||
-      !STREAMS.includes(streamType) ||
-      !(fromMs <= untilMs)
-    ) {
-      return refusal(ERRORS.parameter);
-    }
-    if (!onlyStatus && untilMs - fromMs > WIDEST_LIST_MS) {
-      return refusal(ERRORS.timeout);
-    }
-    const {year, mon} = StartTime;
-    const days = footage.days(channel + 1, year, mon);
-    const table = Array.from({length: 31}, (_, index) =>
-      Number(days.includes(index + 1)),
-    ).join('');
-    const files =
-      onlyStatus || recorder.recordedStream(streamType) !== streamType
-        ? []
-        : footage.files(channel + 1, fromMs, untilMs + 1000);
-    return success({
-      SearchResult: {
-        channel,
-        File:
-          files.length > 0
-            ? files.map(file => describeFile(file, streamType))
-            : undefined,
-        Status: days.length > 0 ? [{mon, table, year}] : undefined,
-      },
-    });
-  };
+export const search = (caller, {Search = {}}) =>
+  ofChannel(searchChannel)(caller, Search);
 
-  // The name of a file that is still being recorded changes after its start time.
-  const stem = name => name?.replace(/_\d{6}_\w{7}_\w+\.mp4$/, '');
+const hangUp = response => {
+  response.destroy();
+};
 
-  const play = (query, name, response) => {
-    const channel = Number(query.get('channel')) + 1;
-    const stream = STREAMS[query.get('type')];
-    const file =
-      stream &&
-      recorder.recordedStream(stream) === stream &&
-      footage
-        .files(channel)
-        .find(each => stem(nameOf(each, stream)) === stem(name));
-    if (!file) {
-      return NOT_FOUND;
-    }
-    const span = {
+const fitsFlv = (recorder, channel, stream) =>
+  recorder.video(channel, stream).codec === 'h264';
+
+/** One whole file, from `seek` seconds in, at real time. */
+const playFile = (recorder, response, query, isWanted) => {
+  const channel = Number(query.get('channel')) + 1;
+  const stream = STREAMS[query.get('type')];
+  const file =
+    recorder.channel(channel) &&
+    stream &&
+    recorder.recordedStream(stream) === stream &&
+    recorder.footage.files(channel).find(each => isWanted(each, stream));
+  if (!file) {
+    return {status: 404};
+  }
+  const release =
+    !response.destroyed &&
+    fitsFlv(recorder, channel, stream) &&
+    recorder.hold('playbacks');
+  if (!release) {
+    return hangUp(response);
+  }
+  response.on('close', release);
+  recorder.openPlayback(
+    {
       channel,
       stream,
-      fromMs: file.startMs + query.get('seek') * 1000,
+      fromMs: file.startMs + Number(query.get('seek')) * 1000,
       untilMs: file.endMs,
-      speed: 1,
-    };
-    const container = createFlv(
-      recorder.video(channel, stream),
-      recorder.audio(),
-      quirks.timesFromFileStart ? file.startMs : undefined,
-    );
-    if (!sendDownload(recorder, response, span, container)) {
-      response.destroy();
-    }
-    return undefined;
-  };
-
-  const servedRoute = () =>
-    quirks.playbackRoute ?? (isCamera(recorder) ? 'flv' : 'command');
-
-  return {
-    search,
-
-    playByCommand: ({query}, response) =>
-      servedRoute() === 'command' &&
-      ['start', 'seek', 'playbackTime'].every(name => query.has(name))
-        ? play(query, query.get('source'), response)
-        : NOT_FOUND,
-
-    /** This service does not decode its login, and closes without a byte on what it will not serve. */
-    playByService({query, target}, response) {
-      const raw = name => new RegExp(`&${name}=([^&]*)`).exec(target)?.[1];
-      const isServed =
-        servedRoute() === 'flv' &&
-        query.get('stream') === 'playback.bcs' &&
-        recorder.login(
-          raw('user'),
-          password => password === raw('password'),
-        ) === 'ok';
-      if (isServed) {
-        return play(query, query.get('start'), response);
-      }
-      response.destroy();
-      return undefined;
+      audio: carriesAudio(recorder),
+      outlet: response,
     },
-  };
+    startFlv(recorder, response, {
+      originMs: recorder.quirks.timesFromFileStart ? file.startMs : undefined,
+    }),
+    () => response.end(),
+  );
+};
+
+/** `cmd=Playback`. A recorder needs every parameter. */
+export const playByCommand = (recorder, response, query) =>
+  recorder.quirks.playbackRoute === 'flv' ||
+  isCamera(recorder) ||
+  !query.has('seek')
+    ? {status: 404}
+    : playFile(
+        recorder,
+        response,
+        query,
+        (file, stream) =>
+          query.get('source') === nameOf(recorder, file, stream) &&
+          query.get('playbackTime') === playbackId(recorder, file) &&
+          query.get('start') === digitsOf(recorder.wall.format(file.startMs)),
+      );
+
+/** `/flv`, the proxy for the RTMP service. It refuses by closing without a byte. */
+export const serveFlv = (recorder, response, {target, query}) => {
+  const {quirks} = recorder;
+  // The password is compared as it stands in the address, not decoded.
+  const given = /[?&]password=([^&]*)/.exec(target)?.[1];
+  if (
+    quirks.rtmpOff ||
+    recorder.login(query.get('user'), password => password === given) !== 'ok'
+  ) {
+    return hangUp(response);
+  }
+  if (query.get('stream') === 'playback.bcs') {
+    return quirks.playbackRoute === 'flv' || isCamera(recorder)
+      ? playFile(
+          recorder,
+          response,
+          query,
+          (file, stream) =>
+            query.get('start') === nameOf(recorder, file, stream),
+        )
+      : hangUp(response);
+  }
+  const [, index, stream] =
+    /^channel(\d+)_(main|sub)\.bcs$/.exec(query.get('stream')) ?? [];
+  const channel = Number(index) + 1;
+  if (!recorder.hasSignal(channel) || !fitsFlv(recorder, channel, stream)) {
+    return hangUp(response);
+  }
+  recorder.openLive(
+    {channel, stream, audio: carriesAudio(recorder), outlet: response},
+    startFlv(recorder, response),
+  );
 };

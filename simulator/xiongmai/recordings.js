@@ -1,60 +1,71 @@
-// The calendar and the file list.
+// A Xiongmai recorder's calendar and file list.
 import {pad} from '../core/wallClock.js';
-import {RET} from './wire.js';
+import {RET, hex} from './packets.js';
 
 const PAGE_SIZE = 64;
-const KILOBYTES_PER_SECOND = 32;
-const NAME = /^\/idea0\/([\d-]+)\/(\d+)\/([\d.]+)-[\d.]+\[\w\]\[@(\w+)\]/;
+const KILOBYTES_A_SECOND = 256;
+const FILE_NAME = /^\/idea0\/([\d-]{10})\/(\d{3})\/([\d.]{8})-.*\[@(\w+)]/;
 
-const describeFile = (wall, {channel, startMs, endMs, kind}) => {
-  const [begin, end] = [startMs, endMs].map(wall.format);
-  const span = `${begin.slice(11)}-${end.slice(11)}`.replaceAll(':', '.');
-  const place = Math.floor(startMs / 1000).toString(16);
-  const kilobytes = Math.round(
-    ((endMs - startMs) / 1000) * KILOBYTES_PER_SECOND,
-  );
+// The `@` number, a place on the disk, tells apart the two hours that repeat.
+const diskPlace = file => Math.floor(file.startMs / 1000).toString(16);
+
+const describeFile = ({wall}, file) => {
+  const [begin, end] = [file.startMs, file.endMs].map(wall.format);
+  const clock = text => text.slice(11).replaceAll(':', '.');
+  const kind = file.kind === 'event' ? 'M' : 'R';
+  const seconds = Math.ceil((file.endMs - file.startMs) / 1000);
   return {
     BeginTime: begin,
-    DiskNo: 0,
     EndTime: end,
-    FileLength: `0x${pad(kilobytes.toString(16), 8)}`,
-    FileName: `/idea0/${begin.slice(0, 10)}/${pad(channel, 3)}/${span}[${kind === 'event' ? 'M' : 'R'}][@${place}][0].h264`,
+    DiskNo: 0,
     SerialNo: 0,
+    FileLength: hex(seconds * KILOBYTES_A_SECOND),
+    FileName: `/idea0/${begin.slice(0, 10)}/${pad(file.channel, 3)}/${clock(begin)}-${clock(end)}[${kind}][@${diskPlace(file)}][0].h264`,
   };
 };
 
-/** The file of this name. Its `@` part tells two apart in the repeated hour. */
-export const fileNamed = ({wall, footage}, name) => {
-  const [, date, channel, time, place] = NAME.exec(name) ?? [];
-  const begin = `${date} ${time?.replaceAll('.', ':')}`;
-  const placeMs = parseInt(place, 16) * 1000;
-  const startMs =
-    placeMs && wall.format(placeMs) === begin ? placeMs : wall.parse(begin);
-  return footage
-    .files(Number(channel), startMs, startMs + 1000)
-    .find(file => file.startMs >= startMs);
+/** The file of that name. One that this recorder did not list is found by its start. */
+export const findFile = ({wall, footage}, name) => {
+  const [, date, channel, clock, place] = FILE_NAME.exec(name) ?? [];
+  const files = date ? footage.files(Number(channel)) : [];
+  const startMs = wall.parse(`${date} ${clock}`);
+  return (
+    files.find(file => diskPlace(file) === place) ??
+    files.find(file => file.startMs === startMs)
+  );
 };
 
-export const recordingCalls = ({wall, footage, quirks}) => ({
-  '1446 OPSCalendar': ({value: {Channel = 0, Year, Month}}) =>
-    quirks.noCalendar
-      ? {ret: RET.illegal}
-      : {
-          value: {
-            Mask: footage
-              .days(Channel + 1, Year, Month)
-              .reduce((mask, day) => mask + 2 ** (day - 1), 0),
-          },
-        },
+export const queryFiles = (recorder, {BeginTime, EndTime, Channel, Type}) => {
+  const {wall, footage, quirks} = recorder;
+  const [fromMs, lastMs] = [BeginTime, EndTime].map(wall.parse);
+  if (Number.isNaN(fromMs + lastMs)) {
+    return {Ret: RET.illegalRequest};
+  }
+  const files =
+    Type === 'h264' && recorder.channel(Channel + 1)
+      ? footage
+          .files(Channel + 1, fromMs, lastMs + 1)
+          .filter(file => !quirks.listsByStart || file.startMs >= fromMs)
+          .slice(0, PAGE_SIZE)
+      : [];
+  return files.length > 0
+    ? {
+        Ret: RET.ok,
+        OPFileQuery: files.map(file => describeFile(recorder, file)),
+      }
+    : {Ret: quirks.emptySearchRet ?? RET.nothingFound};
+};
 
-  '1440 OPFileQuery': ({value: {Channel, BeginTime, EndTime}}) => {
-    const fromMs = wall.parse(BeginTime);
-    const page = footage
-      .files(Channel + 1, fromMs, wall.parse(EndTime) + 1)
-      .filter(file => quirks.listsOverlaps || file.startMs >= fromMs)
-      .slice(0, PAGE_SIZE);
-    return page.length > 0
-      ? {value: page.map(file => describeFile(wall, file))}
-      : {ret: RET.nothingFound};
-  },
-});
+/** No source shows that a device heeds `Channel`, so a switch ignores it. */
+export const queryCalendar = (recorder, {Year, Month, Channel}) => {
+  const {channels, footage, quirks} = recorder;
+  if (quirks.noCalendar) {
+    return {Ret: RET.unsupportedVersion};
+  }
+  const ofAll = quirks.calendarOfAllChannels || Channel === undefined;
+  const Mask = channels
+    .filter(({number}) => ofAll || number === Channel + 1)
+    .flatMap(({number}) => footage.days(number, Year, Month))
+    .reduce((mask, day) => mask | (1 << (day - 1)), 0);
+  return {Ret: RET.ok, OPSCalendar: {Mask}};
+};

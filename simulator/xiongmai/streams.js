@@ -1,150 +1,189 @@
-// Live view and playback: one socket claims a stream, and any socket of that
-// session starts and steers it.
-import {fileNamed} from './recordings.js';
-import {RET, createFrameWriter, packet} from './wire.js';
+// Live and recorded video. A socket claims a stream; that socket or the
+// session's control socket then starts and steers it.
+import {carriesAudio, packFrame} from './frames.js';
+import {RET, writeEmpty, writeMedia, writeReply} from './packets.js';
+import {findFile} from './recordings.js';
 
-const [LIVE_DATA, PLAYBACK_DATA, END_OF_FILE] = [1412, 1422, 1423];
+const [LIVE_DATA, PLAYBACK_DATA, PLAYBACK_END, DOWNLOAD_DATA] = [
+  1412, 1422, 1423, 1426,
+];
+const PLAYBACKS_A_LOGIN = 4;
 const FAST_SPEEDS = [1, 2, 3, 5, 10.5];
-const PLAYBACKS_PER_CLIENT = 4;
-const ILLEGAL = {ret: RET.illegal};
+const TAIL_OF_A_FRAME = Buffer.from('9a5500000001419a246c41', 'hex');
+const OK = {Ret: RET.ok};
+const REFUSED = {Ret: RET.illegalRequest};
 
-const endOfFile = (manner, session) =>
-  ({
-    message: packet({id: END_OF_FILE, session}),
-    empty: packet({id: PLAYBACK_DATA, session}),
-    flag: packet(
-      {id: PLAYBACK_DATA, session, isLast: true},
-      Buffer.from('000001f901000000', 'hex'),
-    ),
-    silence: Buffer.alloc(0),
-  })[manner];
-
-export const streamCalls = recorder => {
-  const {quirks, wall} = recorder;
-  const hasAudio = () => ['pcma', 'pcmu'].includes(quirks.audioCodec);
-
-  const claim = ({session, socket}, stream, release) => {
-    const end = () => {
-      session.streams.delete(entry);
-      entry.feed?.close();
-      release?.();
-    };
-    const entry = {...stream, socket, end};
-    session.streams.add(entry);
-    socket.on('close', end);
-    return {};
+const addClaim = ({session, socket}, fields) => {
+  const claim = {
+    ...fields,
+    socket,
+    end() {
+      claim.feed?.close();
+      claim.release?.();
+      session.claims.delete(claim);
+      socket.off('close', claim.end);
+    },
   };
+  session.claims.add(claim);
+  socket.on('close', claim.end);
+  return OK;
+};
 
-  const steer = ({session, value}, key, actions) => {
-    const entry = [...session.streams].findLast(each => each.key === key);
-    if (!entry || !Object.hasOwn(actions, value.Action)) {
-      return ILLEGAL;
-    }
-    actions[value.Action](entry);
-    return {};
-  };
+const openStream = ({quirks}, socket, address) => {
+  if (quirks.opensMidFrame) {
+    writeMedia(socket, address, TAIL_OF_A_FRAME);
+  }
+};
 
-  const liveKey = ({Channel, StreamType}) => `${Channel} ${StreamType}`;
-  const streamNamed = name =>
-    ({Main: 'main', [quirks.subStreamName ?? 'Extra1']: 'sub'})[name];
+const findClaim = ({session, socket}, matches) => {
+  const claims = [...session.claims].filter(matches);
+  return claims.find(claim => claim.socket === socket) ?? claims[0];
+};
 
-  const play = (entry, session, fromMs) => {
-    const {file, socket, speed, write} = entry;
-    entry.feed?.close();
-    entry.feed = recorder.openPlayback(
-      // A recorder sends the main stream whatever is asked.
-      {
-        channel: file.channel,
-        stream: 'main',
-        fromMs,
-        untilMs: file.endMs,
-        speed,
-        audio: hasAudio(),
-        outlet: socket,
-      },
-      write,
-      () => socket.write(endOfFile(quirks.fileEnd ?? 'message', session.id)),
-    );
-  };
-
+const readMonitor = ({recorder}, {Parameter = {}}) => {
+  const subName = recorder.quirks.subStreamName ?? 'Extra1';
   return {
-    '1413 OPMonitor': request => {
-      const {Parameter} = request.value;
-      if (!streamNamed(Parameter.StreamType)) {
-        return ILLEGAL;
-      }
-      return recorder.hasSignal(Parameter.Channel + 1)
-        ? claim(request, {key: liveKey(Parameter)})
-        : {ret: RET.notConnected};
-    },
-
-    '1410 OPMonitor': request => {
-      const {Parameter} = request.value;
-      return steer(request, liveKey(Parameter), {
-        Start(entry) {
-          entry.feed ??= recorder.openLive(
-            {
-              channel: Parameter.Channel + 1,
-              stream: streamNamed(Parameter.StreamType),
-              audio: hasAudio(),
-              outlet: entry.socket,
-            },
-            createFrameWriter(recorder, entry.socket, {
-              id: LIVE_DATA,
-              session: request.session.id,
-            }),
-          );
-        },
-        Stop: entry => entry.end(),
-      });
-    },
-
-    '1424 OPPlayBack': request => {
-      const {session, socket, value} = request;
-      const key = value.Parameter.FileName;
-      const file = fileNamed(recorder, key);
-      if (!file) {
-        return {ret: RET.nothingFound};
-      }
-      const playing = [...session.streams].filter(
-        each => each.file && each.feed,
-      );
-      const release =
-        playing.length < PLAYBACKS_PER_CLIENT &&
-        playing.every(each => each.file.channel !== file.channel) &&
-        recorder.hold('playbacks');
-      const write = createFrameWriter(recorder, socket, {
-        id: PLAYBACK_DATA,
-        session: session.id,
-      });
-      return release
-        ? claim(request, {key, file, write, speed: 1}, release)
-        : ILLEGAL;
-    },
-
-    '1420 OPPlayBack': request => {
-      const {session, value} = request;
-      const reply = steer(request, value.Parameter.FileName, {
-        Start: entry => play(entry, session, entry.file.startMs),
-        Pause: entry => entry.feed?.pause(),
-        Continue: entry => entry.feed?.resume(),
-        Locate(entry) {
-          const intoFileMs =
-            wall.parse(value.StartTime) -
-            wall.parse(wall.format(entry.file.startMs));
-          play(entry, session, entry.file.startMs + Math.max(intoFileMs, 0));
-        },
-        Fast(entry) {
-          entry.speed = quirks.ignoresFast
-            ? 1
-            : FAST_SPEEDS[value.Parameter.Value];
-          entry.feed?.setSpeed(entry.speed);
-        },
-        Stop: entry => entry.end(),
-      });
-      // Started before its claim, a playback is acknowledged and never sent.
-      const answer = value.Action === 'Start' ? {} : reply;
-      return quirks.silentControls ? undefined : answer;
-    },
+    channel: Parameter.Channel + 1,
+    stream: {Main: 'main', [subName]: 'sub'}[Parameter.StreamType],
   };
+};
+
+export const claimLive = (caller, request) => {
+  const {channel, stream} = readMonitor(caller, request);
+  if (!stream || !caller.recorder.channel(channel)) {
+    return REFUSED;
+  }
+  return caller.recorder.hasSignal(channel)
+    ? addClaim(caller, {channel, stream})
+    : {Ret: RET.notConnected};
+};
+
+export const steerLive = (caller, request) => {
+  const {recorder, session} = caller;
+  const {channel, stream} = readMonitor(caller, request);
+  const isStart = request.Action === 'Start';
+  const claim = findClaim(
+    caller,
+    each =>
+      each.channel === channel &&
+      each.stream === stream &&
+      isStart === !each.feed,
+  );
+  if (claim && isStart) {
+    const address = {id: LIVE_DATA, sessionId: session.id, channel};
+    const outlet = claim.socket;
+    openStream(recorder, outlet, address);
+    claim.feed = recorder.openLive(
+      {channel, stream, audio: carriesAudio(recorder), outlet},
+      frame => writeMedia(outlet, address, packFrame(recorder, frame)),
+    );
+  } else if (request.Action === 'Stop') {
+    claim?.end();
+  }
+  return claim ? OK : REFUSED;
+};
+
+const readPlayback = ({recorder}, {Parameter = {}, StartTime}) =>
+  Parameter.PlayMode === 'ByTime'
+    ? // A real recorder plays its first channel whatever is asked.
+      recorder.footage.fileFrom(1, recorder.wall.parse(StartTime))
+    : findFile(recorder, Parameter.FileName);
+
+export const claimPlayback = (caller, request) => {
+  const {recorder, session} = caller;
+  const file = readPlayback(caller, request);
+  if (!file) {
+    return {Ret: RET.nothingFound};
+  }
+  const playing = [...session.claims].filter(claim => claim.file);
+  const isAllowed =
+    playing.length < (recorder.quirks.playbacksPerLogin ?? PLAYBACKS_A_LOGIN) &&
+    !playing.some(claim => claim.file.channel === file.channel);
+  const release = isAllowed && recorder.hold('playbacks');
+  return release ? addClaim(caller, {file, release, speed: 1}) : REFUSED;
+};
+
+const announceEnd = ({quirks}, socket, address) => {
+  const ending = quirks.fileEnd ?? 'flag';
+  if (ending === 'message') {
+    writeReply(socket, {...address, id: PLAYBACK_END}, {...OK, Name: ''});
+  } else if (ending !== 'silence') {
+    writeEmpty(socket, address, ending === 'flag');
+  }
+};
+
+const playFrom = ({recorder, session}, claim, fromMs) => {
+  const {file, socket: outlet, speed, dataId} = claim;
+  const {channel} = file;
+  const address = {id: dataId, sessionId: session.id, channel};
+  if (claim.feed) {
+    claim.feed.close();
+  } else {
+    openStream(recorder, outlet, address);
+  }
+  claim.feed = recorder.openPlayback(
+    {
+      channel,
+      // `StreamType` is ignored.
+      stream: 'main',
+      fromMs: Math.max(fromMs, file.startMs),
+      untilMs: file.endMs,
+      speed,
+      audio: carriesAudio(recorder),
+      outlet,
+    },
+    frame => writeMedia(outlet, address, packFrame(recorder, frame)),
+    () => announceEnd(recorder, outlet, address),
+  );
+  if (claim.isPaused) {
+    claim.feed.pause();
+  }
+};
+
+/** In the hour that repeats, a time means the one inside the file. */
+const instantInFile = ({wall}, file, text) => {
+  const firstMs = wall.parse(text);
+  const shiftMinutes =
+    wall.offsetMinutes(firstMs) - wall.offsetMinutes(file.startMs);
+  return firstMs < file.startMs ? firstMs + shiftMinutes * 60000 : firstMs;
+};
+
+export const steerPlayback = (caller, request) => {
+  const {recorder} = caller;
+  const channel = readPlayback(caller, request)?.channel;
+  const claim = findClaim(caller, ({file}) => file && file.channel === channel);
+  const start = dataId => () => {
+    claim.dataId = dataId;
+    playFrom(caller, claim, claim.file.startMs);
+  };
+  const setPaused = isPaused => () => {
+    claim.isPaused = isPaused;
+    claim.feed?.[isPaused ? 'pause' : 'resume']();
+  };
+  const actions = {
+    Start: start(PLAYBACK_DATA),
+    DownloadStart: start(DOWNLOAD_DATA),
+    Pause: setPaused(true),
+    Continue: setPaused(false),
+    Locate: () =>
+      claim.feed &&
+      playFrom(
+        caller,
+        claim,
+        instantInFile(recorder, claim.file, request.StartTime),
+      ),
+    Fast: () => {
+      const speed = FAST_SPEEDS[request.Parameter.Value];
+      claim.speed = recorder.quirks.ignoresFast ? 1 : (speed ?? 1);
+      claim.feed?.setSpeed(claim.speed);
+    },
+    Stop: () => claim.end(),
+    DownloadStop: () => claim.end(),
+  };
+  const action = actions[request.Action];
+  // A start before its claim is acknowledged, and nothing is sent.
+  if (claim) {
+    action?.();
+  }
+  return action ? OK : REFUSED;
 };
