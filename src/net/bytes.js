@@ -9,6 +9,10 @@ export const asBuffer = bytes =>
 export const asPlainBytes = bytes =>
   new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
 
+/** `bytes.subarray(start, end)` for bounds known to be good, at half its cost in Hermes. */
+export const partOf = (bytes, start, end) =>
+  new Uint8Array(bytes.buffer, bytes.byteOffset + start, end - start);
+
 export const viewOf = bytes =>
   new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
@@ -20,13 +24,13 @@ export const toText = (bytes, encoding = 'utf8') =>
   asBuffer(bytes).toString(encoding);
 
 export const concatBytes = parts => {
-  const joined = new Uint8Array(
-    parts.reduce((length, part) => length + part.length, 0),
-  );
-  let offset = 0;
-  for (const part of parts) {
-    joined.set(part, offset);
-    offset += part.length;
+  const offsets = [0];
+  for (let index = 0; index < parts.length; index++) {
+    offsets[index + 1] = offsets[index] + parts[index].length;
+  }
+  const joined = new Uint8Array(offsets[parts.length]);
+  for (let index = 0; index < parts.length; index++) {
+    joined.set(parts[index], offsets[index]);
   }
   return joined;
 };

@@ -61,6 +61,7 @@ const pictureSetId = (nal, at) => {
 
 export const createVideoFramer = (codec, initialParameterSets = []) => {
   const {headerLength, parameterSets, isNoise, isKey} = CODECS[codec];
+  const isSliceType = CODECS[codec].isSlice;
   const pictureSetType = parameterSets[parameterSets.length - 1];
   // Type to id to unit. One stream can use several picture parameter sets.
   const known = new Map(parameterSets.map(type => [type, new Map()]));
@@ -79,14 +80,26 @@ export const createVideoFramer = (codec, initialParameterSets = []) => {
 
   /** Null when the units hold no picture, or a key frame that nothing could decode. */
   const frame = (units, timeMs) => {
-    let nals = units.filter(
-      nal => nal.length >= headerLength && !isNoise(nalType(codec, nal)),
-    );
-    nals.filter(isParameterSet).forEach(remember);
-    if (!nals.some(nal => isSlice(codec, nal))) {
+    let nals = [];
+    let hasSlice = false;
+    let key = false;
+    // One pass, since this runs for every frame of every tile.
+    for (let index = 0; index < units.length; index++) {
+      const nal = units[index];
+      const type = nalType(codec, nal);
+      if (nal.length >= headerLength && !isNoise(type)) {
+        nals.push(nal);
+        if (isSliceType(type)) {
+          hasSlice = true;
+          key ||= isKey(type);
+        } else if (known.has(type)) {
+          remember(nal);
+        }
+      }
+    }
+    if (!hasSlice) {
       return null;
     }
-    const key = nals.some(nal => isKey(nalType(codec, nal)));
     if (key) {
       const sets = [...known.values()].map(byId => [...byId.values()]);
       if (sets.some(ofType => ofType.length === 0)) {

@@ -1,5 +1,5 @@
 // The RTP header (RFC 3550), with ONVIF's replay extension.
-import {viewOf} from '../bytes.js';
+import {partOf, viewOf} from '../bytes.js';
 
 const NTP_TO_UNIX_SECONDS = 2208988800;
 const REPLAY_EXTENSIONS = [0xabac, 0xabad];
@@ -34,7 +34,8 @@ export const parseRtp = bytes => {
       (uint16(bytes, start - length) || uint16(bytes, start - length + 2));
     replay = hasTime ? readReplayExtension(bytes, start - length) : null;
   }
-  const end = bytes.length - (bytes[0] & 0x20 ? bytes[bytes.length - 1] : 0);
+  const {length: size} = bytes;
+  const end = size - (bytes[0] & 0x20 ? bytes[size - 1] : 0);
   if (bytes[0] >> 6 !== 2 || start > end) {
     return null;
   }
@@ -44,7 +45,7 @@ export const parseRtp = bytes => {
     sequence: uint16(bytes, 2),
     timestamp: ((uint16(bytes, 4) << 16) | uint16(bytes, 6)) >>> 0,
     replay,
-    payload: bytes.subarray(start, end),
+    payload: partOf(bytes, start, end),
   };
 };
 

@@ -1,5 +1,5 @@
 // H.264 (RFC 6184) and H.265 (RFC 7798) packets to frames.
-import {concatBytes} from '../bytes.js';
+import {concatBytes, partOf} from '../bytes.js';
 import {frameTooLarge, MAX_FRAME_BYTES} from '../limits.js';
 import {
   createVideoFramer,
@@ -64,7 +64,10 @@ export const createVideoDepacketiser = ({codec, parameterSets}, onFrame) => {
     reset();
     if (frame && (!needsKey || (frame.key && whole))) {
       needsKey = false;
-      onFrame(Object.assign(frame, time));
+      if (time.recordedAt !== undefined) {
+        frame.recordedAt = time.recordedAt;
+      }
+      onFrame(frame);
     }
   };
 
@@ -104,7 +107,7 @@ export const createVideoDepacketiser = ({codec, parameterSets}, onFrame) => {
       lose();
       return;
     }
-    fragments.push(payload.subarray(headerLength + 1));
+    fragments.push(partOf(payload, headerLength + 1, payload.length));
     if (flags & FRAGMENT_END) {
       addUnit(concatBytes(fragments), timestamp, time);
       fragments = null;
@@ -113,7 +116,8 @@ export const createVideoDepacketiser = ({codec, parameterSets}, onFrame) => {
 
   const push = (packet, time) => {
     const {payload, timestamp, marker} = packet;
-    if (payload.length > headerLength) {
+    const {length} = payload;
+    if (length > headerLength) {
       const type = nalType(codec, payload);
       const continues =
         type === fragmentType && !(payload[headerLength] & FRAGMENT_START);
@@ -123,7 +127,7 @@ export const createVideoDepacketiser = ({codec, parameterSets}, onFrame) => {
       if (!continues && timestamp !== picture?.timestamp) {
         flush();
       }
-      size += Math.max(payload.length, MIN_PIECE_BYTES);
+      size += length > MIN_PIECE_BYTES ? length : MIN_PIECE_BYTES;
       if (size > MAX_FRAME_BYTES) {
         reset();
         throw frameTooLarge();

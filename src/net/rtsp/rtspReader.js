@@ -118,8 +118,31 @@ export const createRtspReader = ({onMessage, onPacket}) => {
     return readLine();
   };
 
+  /** Nearly every read is whole packets, which need no queue. Gives where they end. */
+  const readWholePackets = bytes => {
+    const {buffer, byteOffset, length} = bytes;
+    let at = 0;
+    while (at + 4 <= length && bytes[at] === DOLLAR) {
+      const size = (bytes[at + 2] << 8) | bytes[at + 3];
+      if (at + 4 + size > length) {
+        break;
+      }
+      onPacket(
+        bytes[at + 1],
+        new Uint8Array(buffer, byteOffset + at + 4, size),
+      );
+      at += 4 + size;
+    }
+    return at;
+  };
+
   return bytes => {
-    queue.push(bytes);
+    const isBetweenItems = speaksRtsp && !head && queue.length === 0;
+    const used = isBetweenItems ? readWholePackets(bytes) : 0;
+    if (used === bytes.length) {
+      return;
+    }
+    queue.push(bytes.subarray(used));
     while (readNext()) {
       // Each turn consumes a line, a body or a packet.
     }
