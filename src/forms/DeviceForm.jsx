@@ -12,6 +12,7 @@ import {ConfirmModal} from '../modals/ConfirmModal';
 import {ConnectionPromptModal} from '../modals/ConnectionPromptModal';
 import {TestResultModal} from '../modals/TestResultModal';
 import {useLastShown} from '../modals/useLastShown';
+import {ignore} from '../net/waiting';
 import {changeValues, DeviceFields} from './DeviceFields';
 import {afterAddress, afterScan} from './deviceValues';
 import {useDeviceActions} from './useDeviceActions';
@@ -96,6 +97,15 @@ export const DeviceForm = ({
       }
     },
   });
+
+  // react-final-form resets a field that mounts unregistered, which would undo a
+  // scan or a paste in every field that appears because of it.
+  useEffect(() => {
+    const stops = Object.keys(initialValues).map(name =>
+      form.registerField(name, ignore, {}),
+    );
+    return () => stops.forEach(stop => stop());
+  }, [form, initialValues]);
 
   useEffect(() => {
     if (scanned) {

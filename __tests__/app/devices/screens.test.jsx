@@ -340,6 +340,19 @@ describe('QR Scanner', () => {
     });
   });
 
+  test('a code fills fields that were not on screen, and they survive being hidden', async () => {
+    const code = {...BY_SERIAL, streamPort: 10554};
+    await open();
+    await press('Add device', 'Scan QR');
+    await scan(JSON.stringify(code));
+    await press('IP and port', 'Advanced', 'Peer-to-peer', 'Advanced');
+    expect(
+      ['Serial number', 'Rendezvous server', 'Stream port'].map(valueOf),
+    ).toEqual(['AB12345678', 'meet.example', '10554']);
+    await saveForm();
+    expect(await saved('AB12345678')).toMatchObject(code);
+  });
+
   test('without permission it offers Settings, and scans once that is given', async () => {
     camera.allowed = false;
     await open();
