@@ -68,7 +68,10 @@ export const createDahuaDriver = context => {
       model: read.readIdentity(new Map([...facts.system, ...type])).model,
       alarmOutputCount,
       channels: await markPtzChannels(facts.channels, channel =>
-        ptz.canMove(channel, signal),
+        ptz.canMove(channel, {
+          isAlone: channel === 1 && facts.channels.length === 1,
+          signal,
+        }),
       ),
     };
   };

@@ -15,9 +15,10 @@ const commandFor = ({pan, tilt, zoom}, head) => {
       arg2: middle(head.panSpeeds),
     };
   }
-  if (pan && tilt && !head.missingDirections.includes(across + upOrDown)) {
+  const diagonal = across + upOrDown;
+  if (pan && tilt && !head.missingDirections.includes(diagonal.toUpperCase())) {
     return {
-      code: across + upOrDown,
+      code: diagonal,
       arg1: middle(head.tiltSpeeds),
       arg2: middle(head.panSpeeds),
     };
@@ -27,6 +28,7 @@ const commandFor = ({pan, tilt, zoom}, head) => {
     : {code: upOrDown, arg1: 0, arg2: middle(head.tiltSpeeds)};
 };
 
+/** `numbering.first` is shared with searches, which can also find that it is 0. */
 export const createPtz = (cgi, numbering) => {
   const heads = new Map();
   const lastMoves = new Map();
@@ -37,10 +39,29 @@ export const createPtz = (cgi, numbering) => {
       {mayBeForbidden: true, ...options},
     );
 
+  const askAbilities = (channel, query, signal) =>
+    call('getCurrentProtocolCaps', channel, query, {signal});
+
+  // Older cameras count from 0. On a recorder, a refusal says nothing of the kind.
+  const askLoneCamera = async signal => {
+    try {
+      return await askAbilities(1, {}, signal);
+    } catch (error) {
+      if (error.code !== 'unsupported') {
+        throw error;
+      }
+      const values = await askAbilities(1, {channel: 0}, signal);
+      numbering.first = values.size > 0 ? 0 : numbering.first;
+      return values;
+    }
+  };
+
   return {
-    canMove: async (channel, signal) => {
+    canMove: async (channel, {isAlone, signal}) => {
       const head = readPtzAbilities(
-        await call('getCurrentProtocolCaps', channel, {}, {signal}),
+        await (isAlone
+          ? askLoneCamera(signal)
+          : askAbilities(channel, {}, signal)),
       );
       heads.set(channel, head);
       return head.pan || head.tilt || head.zoom;

@@ -62,13 +62,15 @@ export const createRecordings = (isapi, facts, now) => {
       position: 0,
     };
     const {matches = [], hasMore} = await searchPage(search).catch(orElse({}));
-    const newestMs = Math.max(
-      ...placeWallSpans(earlier, matches).map(({endMs}) => endMs),
-    );
-    if (hasMore || newestMs > nowMs + 4 * JUST_NOW_MS) {
+    const spans = placeWallSpans(earlier, matches);
+    if (hasMore || spans.some(({endMs}) => endMs > nowMs + 4 * JUST_NOW_MS)) {
       return later;
     }
-    return matches.length > 0 ? earlier : usual;
+    // An event that ended just one offset ago would look the same, so only
+    // continuous footage counts.
+    const endsNow = ({kind, endMs}) =>
+      kind === 'normal' && Math.abs(endMs - nowMs) < JUST_NOW_MS;
+    return spans.some(endsNow) ? earlier : usual;
   };
 
   const searchZone = () => {

@@ -4,6 +4,7 @@ import {expectJpeg, wrongType} from '../../../net/http/httpFailures.js';
 
 // Their web servers are small: a dozen calls at once can wedge one.
 const MAX_IN_FLIGHT = 4;
+const JPEG_FIRST_BYTE = 0xff;
 const DECLINED = ['unsupported', 'forbidden', 'badReply'];
 
 export const isDeclined = error => DECLINED.includes(error.code);
@@ -57,7 +58,10 @@ export const createWebApi = (context, readFailure) => {
 
     jpeg: async (path, signal) => {
       const reply = await http.request({path, signal});
-      return expectJpeg(reply.status === 200 ? reply : accepted(reply));
+      // A refusal can come under HTTP 200, and a picture is not worth reading as text.
+      return expectJpeg(
+        reply.body[0] === JPEG_FIRST_BYTE ? reply : accepted(reply),
+      );
     },
 
     stream: async (path, options) => {

@@ -1,0 +1,136 @@
+// The MPEG-PS and DHAV readers: against ffmpeg, and on split and damaged bytes.
+import assert from 'node:assert/strict';
+import {describe, test} from 'node:test';
+import fc from 'fast-check';
+import {toAnnexB} from '../../simulator/core/clips.js';
+import {RecorderError} from '../../src/net/RecorderError.js';
+import {createDhavReader} from '../../src/recorder/families/dahua/dhav.js';
+import {createProgramStreamReader} from '../../src/recorder/families/hikvision/programStream.js';
+import {createStampClock} from '../../src/recorder/families/shared/stampClock.js';
+import {
+  skipWithoutClients as skip,
+  startForClients,
+} from '../support/outsideClients.js';
+import {pictureChecksums} from '../support/testMedia.js';
+
+const SEEDED = {seed: 20260301, numRuns: 60};
+const CONTAINERS = {
+  hikvision: {
+    createReader: createProgramStreamReader,
+    request: [
+      '/ISAPI/ContentMgmt/download',
+      '--data',
+      '<downloadRequest><playbackURI>rtsp://127.0.0.1/Streaming/tracks/101/?starttime=20260301T003006Z&amp;endtime=20260301T003010Z</playbackURI></downloadRequest>',
+    ],
+  },
+  dahua: {
+    createReader: createDhavReader,
+    request: [
+      '/cgi-bin/loadfile.cgi?action=startLoad&channel=1&startTime=2026-03-01%2000:30:06&endTime=2026-03-01%2000:30:10&subtype=0',
+    ],
+  },
+};
+
+const readAll = (createReader, parts) => {
+  const read = {pictures: [], sounds: []};
+  const reader = createReader({
+    video: frame => read.pictures.push(frame),
+    audio: (track, frame) => read.sounds.push({track, ...frame}),
+  });
+  parts.forEach(reader.push);
+  reader.flush?.();
+  return read;
+};
+
+for (const [type, {createReader, request}] of Object.entries(CONTAINERS)) {
+  const download = async (t, quirks) =>
+    (await (await startForClients(t, type, {quirks})).curl(...request)).bytes;
+  const placeIn = bytes => fc.nat(bytes.length - 1);
+
+  describe(`${type} downloads`, {skip}, () => {
+    for (const [h265, audioCodec] of [
+      [undefined, 'pcma'],
+      ['main', 'aac'],
+    ]) {
+      test(`${h265 ? 'H.265' : 'H.264'} with ${audioCodec} gives the pictures that ffmpeg finds`, async t => {
+        const bytes = await download(t, {h265, audioCodec});
+        const {pictures, sounds} = readAll(createReader, [bytes]);
+        assert.deepEqual(
+          pictures.map(({timeMs}) => Math.round(timeMs)),
+          Array.from({length: 100}, (_, index) => index * 40),
+        );
+        assert.deepEqual(
+          pictureChecksums(toAnnexB(pictures.flatMap(({nals}) => nals))),
+          pictureChecksums(bytes),
+        );
+        assert.equal(sounds[0].track.codec, audioCodec);
+        assert.ok(Math.abs(sounds.at(-1).timeMs - 4000) < 100);
+      });
+    }
+
+    test('where reads are split changes nothing', async t => {
+      const bytes = await download(t);
+      const whole = readAll(createReader, [bytes]);
+      fc.assert(
+        fc.property(
+          fc.array(placeIn(bytes), {maxLength: 300, size: 'max'}),
+          places => {
+            const cuts = [0, ...places.sort((a, b) => a - b)];
+            const parts = cuts.map((at, index) =>
+              bytes.subarray(at, cuts[index + 1]),
+            );
+            assert.deepEqual(readAll(createReader, parts), whole);
+          },
+        ),
+        SEEDED,
+      );
+    });
+
+    test('a stream that opens anywhere reaches its last key frame', async t => {
+      const bytes = await download(t);
+      const lastKey = ({pictures}) => pictures.findLast(({key}) => key).nals;
+      const expected = lastKey(readAll(createReader, [bytes]));
+      fc.assert(
+        fc.property(fc.nat(bytes.length >> 2), start => {
+          assert.deepEqual(
+            lastKey(readAll(createReader, [bytes.subarray(start)])),
+            expected,
+          );
+        }),
+        SEEDED,
+      );
+    });
+
+    test('damaged bytes give frames or a named failure', async t => {
+      const bytes = (await download(t)).subarray(0, 30000);
+      const damage = fc.tuple(
+        fc.oneof(fc.nat(200), placeIn(bytes)),
+        fc.nat(255),
+      );
+      fc.assert(
+        fc.property(fc.array(damage, {maxLength: 40, size: 'max'}), changes => {
+          const damaged = Uint8Array.from(bytes);
+          changes.forEach(([at, value]) => (damaged[at] = value));
+          try {
+            const {pictures, sounds} = readAll(createReader, [damaged]);
+            return [...pictures, ...sounds].every(({timeMs}) =>
+              Number.isFinite(timeMs),
+            );
+          } catch (error) {
+            return error instanceof RecorderError;
+          }
+        }),
+        {...SEEDED, numRuns: 500},
+      );
+    });
+  });
+}
+
+test('time runs on where stamps wrap, and where they jump at a join', () => {
+  const clock = createStampClock(2 ** 16);
+  assert.deepEqual(
+    [65456, 65496, 0, 40, 30000, 30040].map(clock.video),
+    [0, 40, 80, 120, 160, 200],
+  );
+  assert.equal(clock.audio(30060), 220);
+});
