@@ -1,11 +1,12 @@
 // Two browser profiles, each with its own list and keystore, and the real server
-// over HTTPS. Only the simulator is ever dialled.
+// over HTTPS. Only servers that the test starts are ever dialled.
 import assert from 'node:assert/strict';
 import {createHash, X509Certificate} from 'node:crypto';
 import {mkdtempSync, readdirSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, afterEach, before, describe, test} from 'node:test';
+import {startSimulator} from '../../simulator/index.js';
 import {planReplace} from '../../src/addressBook/merge.js';
 import {createEmptyList} from '../../src/devices/listEdits.js';
 import {ipEntry, p2pEntry} from '../support/bookEntries.js';
@@ -18,6 +19,7 @@ import {launchBrowser, openApp} from '../support/browser.js';
 import {startDvrViewer} from '../support/commandLine.js';
 import {skipWithout} from '../support/needs.js';
 import {showList} from '../support/showList.js';
+import {throughLink} from '../support/site.js';
 import {until} from '../support/until.js';
 
 const RECORDER_PASSWORD = 'recorder-secret';
@@ -112,6 +114,17 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
     await page.getByText('List downloaded').waitFor();
   };
 
+  const watchWithPassword = async page => {
+    await rows(page).first().tap();
+    await tap(page, 'Live');
+    await page.getByText('Enter the password').waitFor();
+    await page.getByLabel('Password', {exact: true}).fill(RECORDER_PASSWORD);
+    await tap(page, 'Connect');
+    await page.waitForFunction(
+      () => document.querySelector('video')?.currentTime > 0,
+    );
+  };
+
   test('acceptance 12: address book round trip', async () => {
     const recorder = {type: 'onvif', channels: 1, password: RECORDER_PASSWORD};
     const bySerial = {
@@ -147,20 +160,31 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
     assert.deepEqual(await rowLabels(page, 2), expected);
     assert.match(expected[1], /Serial ABCD12345678/);
 
-    const [{recorder: shop}] = a.simulators;
-    await rows(page).first().tap();
-    await tap(page, 'Live');
-    await page.getByText('Enter the password').waitFor();
-    assert.equal(shop.failedLogins, 0);
-    await page.getByLabel('Password', {exact: true}).fill(RECORDER_PASSWORD);
-    await tap(page, 'Connect');
-    await page.waitForFunction(
-      () => document.querySelector('video')?.currentTime > 0,
-    );
+    await watchWithPassword(page);
+    assert.equal(a.simulators[0].recorder.failedLogins, 0);
 
     for (const file of readdirSync(folder)) {
       assert.ok(!readFileSync(join(folder, file)).includes(RECORDER_PASSWORD));
     }
+  });
+
+  test('a downloaded peer-to-peer entry plays with nothing but its password', async t => {
+    const options = {type: 'dahua', channels: 1, password: RECORDER_PASSWORD};
+    const simulator = await startSimulator(options);
+    t.after(() => simulator.close());
+    const {device} = await throughLink()(t, options, simulator);
+    const a = await openPhone({entries: [ipEntry('Far away', device)]});
+    await enter(a.page, 'Sign up', 'far@example.com');
+    await upload(a.page);
+
+    const {page} = await openPhone({});
+    await enter(page, 'Sign in', 'far@example.com');
+    await download(page, 'Merge');
+    assert.match(
+      (await rowLabels(page, 1))[0],
+      new RegExp(`Serial ${device.serialNumber}.*Needs its password`),
+    );
+    await watchWithPassword(page);
   });
 
   test('two phones each add a device and upload, and both devices survive', async () => {
