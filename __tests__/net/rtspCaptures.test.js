@@ -3,19 +3,11 @@ import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {describeVideo} from '../../src/media/codecs/videoTrack.js';
 import {challengeOf} from '../../src/net/login/authenticator.js';
-import {createRtspReader} from '../../src/net/rtsp/rtspReader.js';
 import {readDescription, readSetup} from '../../src/net/rtsp/sdp.js';
-import {readCapture, skipWithoutCaptures} from '../support/needs.js';
+import {skipWithoutCaptures} from '../support/needs.js';
+import {rtspRepliesIn} from '../support/rtspCaptures.js';
 
-const repliesIn = name => {
-  const bytes = readCapture(`rtsp/${name}`);
-  if (name.endsWith('.sdp')) {
-    return [{headers: {}, text: String(bytes)}];
-  }
-  const replies = [];
-  createRtspReader({onMessage: reply => replies.push(reply)})(bytes);
-  return replies;
-};
+const repliesIn = name => rtspRepliesIn(`rtsp/${name}`);
 
 // File, video, its path, audio, and each SETUP as "session timeout channel".
 const DAHUA = '/cam/realmonitor?channel=1&subtype=';
