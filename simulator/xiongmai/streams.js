@@ -77,6 +77,10 @@ export const steerLive = (caller, request) => {
       {channel, stream, audio: carriesAudio(recorder), outlet},
       frame => writeMedia(outlet, address, packFrame(recorder, frame)),
     );
+    // Clients that start on the claiming socket take what comes next for media.
+    if (outlet === caller.socket) {
+      return null;
+    }
   } else if (request.Action === 'Stop') {
     claim?.end();
   }
