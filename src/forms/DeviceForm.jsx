@@ -1,6 +1,7 @@
 // The Device Form inside react-final-form: its fields, buttons and questions.
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
+import {useForm} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
 import {TargetSummary} from '../components/devices/TargetSummary';
@@ -67,7 +68,6 @@ const DiscardModal = ({hasChanges}) => {
 
 /** `read(values)` gives `{fields, errors}`; `scanned` is the last QR code's content. */
 export const DeviceForm = ({
-  form,
   values,
   initialValues,
   read,
@@ -77,6 +77,8 @@ export const DeviceForm = ({
 }) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  // Not the render prop's `form`, which is a new object at every render.
+  const form = useForm();
   const [inputs] = useState({});
   const scrollRef = useRef(null);
   const [isSaved, setIsSaved] = useState(false);

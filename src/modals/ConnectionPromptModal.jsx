@@ -1,10 +1,11 @@
 // The questions that can stop a login: a missing password, a weaker login than
-// before, a changed identity, or a recorder found by its serial number.
+// before, a changed identity, or a serial number that was found or not.
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FactList, TargetSummary} from '../components/devices/TargetSummary';
 import {PasswordField} from '../components/PasswordField';
-import {formatHostPort} from '../devices/address';
+import {TextField} from '../components/TextField';
+import {formatHostPort, parseAddress} from '../devices/address';
 import {failureText} from '../locales/failureText';
 import {ConfirmModal} from './ConfirmModal';
 import {useLastShown} from './useLastShown';
@@ -19,7 +20,7 @@ const questionOf = ({asksPassword, failure: {code, reason}}) => {
   if (code === 'identityChanged') {
     return reason === 'certificate' ? 'certificate' : 'serial';
   }
-  return 'found';
+  return code === 'notFoundLocally' ? 'notFound' : 'found';
 };
 
 const WARNINGS = ['downgrade', 'certificate', 'serial'];
@@ -36,10 +37,16 @@ export const ConnectionPromptModal = ({prompt}) => {
 
   const {device, failure} = shown;
   const question = questionOf(shown);
-  const password = typed?.prompt === shown ? typed.text : '';
+  const {text = '', isRefused} = typed?.prompt === shown ? typed : {};
+  const type = next => setTyped({prompt: shown, text: next});
   const answer = () => {
+    const value = question === 'notFound' ? parseAddress(text) : text;
+    if (value === null) {
+      setTyped({prompt: shown, text, isRefused: true});
+      return;
+    }
     setTyped(null);
-    prompt?.answer(password);
+    prompt?.answer(value);
   };
   const cancel = () => {
     setTyped(null);
@@ -64,14 +71,32 @@ export const ConnectionPromptModal = ({prompt}) => {
           ]}
         />
       )}
+      {question === 'notFound' && (
+        <TextField
+          label={t('p2p.localAddress')}
+          placeholder={t('p2p.localAddressPlaceholder')}
+          value={text}
+          error={
+            isRefused
+              ? t('devices.errors.host')
+              : Boolean(failure.reason) && failureText(t, failure)
+          }
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="go"
+          onChangeText={type}
+          onSubmitEditing={answer}
+        />
+      )}
       {question === 'password' && (
         <PasswordField
           label={t('devices.form.password')}
-          value={password}
+          value={text}
           error={failure.code !== 'passwordNeeded' && failureText(t, failure)}
           autoFocus
           returnKeyType="go"
-          onChangeText={text => setTyped({prompt: shown, text})}
+          onChangeText={type}
           onSubmitEditing={answer}
         />
       )}

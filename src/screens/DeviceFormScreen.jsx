@@ -32,9 +32,8 @@ export const DeviceFormScreen = ({navigation, route}) => {
       initialValues={initialValues}
       validate={values => read(values).errors}
       onSubmit={ignore}>
-      {({form, values}) => (
+      {({values}) => (
         <DeviceForm
-          form={form}
           values={values}
           initialValues={initialValues}
           read={read}

@@ -5,7 +5,12 @@ import {toFailure} from '../net/RecorderError';
 import {NOT_REACHED} from './devicesSlice';
 
 const REFUSALS = ['authFailed', 'badInput'];
-const CONSENTS = ['consentNeeded', 'identityChanged', 'confirmNeeded'];
+const QUESTIONS = [
+  'consentNeeded',
+  'identityChanged',
+  'confirmNeeded',
+  'notFoundLocally',
+];
 
 export const IDLE = {
   connecting: false,
@@ -17,7 +22,8 @@ export const IDLE = {
 /**
  * `onChange` gets the changed fields of IDLE. `onOutcome` gets `{info,
  * password?}` or `{failure}` after each try. A prompt is `{device, failure,
- * asksPassword, answer(password?), cancel()}`.
+ * asksPassword, answer(typed?), cancel()}`; what is typed is a password, or
+ * `{host, port?}` for a serial number that was not found.
  */
 export const createLoginAttempts = ({
   client,
@@ -35,9 +41,12 @@ export const createLoginAttempts = ({
     device,
     failure,
     asksPassword,
-    answer: password => {
+    answer: typed => {
       wasPrompted ||= asksPassword;
-      return connect(asksPassword ? {password} : {accept: failure.code});
+      if (failure.code === 'notFoundLocally') {
+        return connect({localAddress: typed});
+      }
+      return connect(asksPassword ? {password: typed} : {accept: failure.code});
     },
     cancel: onCancel,
   });
@@ -49,6 +58,7 @@ export const createLoginAttempts = ({
     // After a change of network the client may find a lost recorder by itself.
     if (NOT_REACHED.includes(lastFailure?.code)) {
       lastFailure = null;
+      onChange({prompt: null});
     }
     onChange({connecting: false, info, failure: lastFailure});
     onOutcome({info, password});
@@ -60,21 +70,21 @@ export const createLoginAttempts = ({
       failure.code === 'passwordNeeded' ||
       (wasPrompted && REFUSALS.includes(failure.code));
     const prompt =
-      asksPassword || CONSENTS.includes(failure.code)
+      asksPassword || QUESTIONS.includes(failure.code)
         ? promptFor(failure, asksPassword)
         : null;
     onChange({connecting: false, failure, prompt});
     onOutcome({failure});
   };
 
-  const connect = async ({password, accept} = {}) => {
+  const connect = async ({password, ...answer} = {}) => {
     const thisTry = ++latestTry;
     typedPassword = password ?? typedPassword;
     onChange({connecting: true, failure: null, prompt: null});
     lastFailure = null;
     const ifLatest = handle => result =>
       thisTry === latestTry && handle(result);
-    await client.connect({password: typedPassword, accept}).then(
+    await client.connect({password: typedPassword, ...answer}).then(
       ifLatest(succeed),
       ifLatest(error => fail(toFailure(error))),
     );

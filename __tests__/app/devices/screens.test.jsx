@@ -214,6 +214,23 @@ describe('Device Form', () => {
     ]);
   });
 
+  test('a pasted RTSP address keeps its path, unless that holds a password', async () => {
+    await open();
+    await press('Add device');
+    await type('Host', 'rtsp://viewer:right@cam.example/live?pwd=right');
+    await press('Save');
+    await see('Write {password} in place of the password');
+    await type('Main stream path', '/live?pwd={password}');
+    await saveForm();
+    expect(await saved('cam.example')).toMatchObject({
+      type: 'rtsp',
+      port: 554,
+      userId: 'viewer',
+      mainPath: '/live?pwd={password}',
+    });
+    expect(await savedPassword('cam.example')).toBe('right');
+  });
+
   test('a type without peer-to-peer forces IP and port', async () => {
     await openShop('Edit', 'right', BY_SERIAL);
     await see(/needs a site link/);
@@ -340,7 +357,7 @@ describe('QR Scanner', () => {
     });
   });
 
-  test('a code fills fields that were not on screen, and they survive being hidden', async () => {
+  test('a code fills fields that were not on screen, which survive being hidden and can be edited', async () => {
     const code = {...BY_SERIAL, streamPort: 10554};
     await open();
     await press('Add device', 'Scan QR');
@@ -349,8 +366,14 @@ describe('QR Scanner', () => {
     expect(
       ['Serial number', 'Rendezvous server', 'Stream port'].map(valueOf),
     ).toEqual(['AB12345678', 'meet.example', '10554']);
+    await type('User ID', 'viewer');
+    await type('Password', 'right');
     await saveForm();
-    expect(await saved('AB12345678')).toMatchObject(code);
+    expect(await saved('AB12345678')).toMatchObject({
+      ...code,
+      userId: 'viewer',
+    });
+    expect(await savedPassword('AB12345678')).toBe('right');
   });
 
   test('without permission it offers Settings, and scans once that is given', async () => {
