@@ -20,7 +20,7 @@ import {StartTimeModal} from '../modals/StartTimeModal';
 import {dateAt, fromWall, parseWall, toWall} from '../recorder/zone';
 import {playbackActions, selectTransport} from '../store/playbackSlice';
 import {PLAYBACK_LAYOUTS} from '../store/video/paging';
-import {firstFootage} from '../store/video/timeline';
+import {footageRange} from '../store/video/timeline';
 import {useGrid} from '../store/video/useGrid';
 import {usePlayback} from '../store/video/usePlayback';
 import {useRecorderDay} from '../store/video/useRecorderDay';
@@ -39,7 +39,8 @@ export const SearchScreen = ({route, navigation}) => {
 
   const {zone, today, date, day, foreignOffset} = useRecorderDay(info);
   const segments = useSegments(session, liveOnly ? null : date, numbers);
-  const view = useTimelineRange(day);
+  const footage = footageRange(segments.found.values());
+  const view = useTimelineRange(day, footage);
   const {audibleChannel, retryStreams} = usePlayback(session, grid);
   const {started, paused} = useSelector(selectTransport, shallowEqual);
   const playback = useMemo(
@@ -54,19 +55,18 @@ export const SearchScreen = ({route, navigation}) => {
   const [initialTime, setInitialTime] = useState({hour: 0, minute: 0});
   const fullScreen = useFullScreen(picker !== null);
   const {landscape} = fullScreen;
-  const firstTime = firstFootage(segments.found.values());
   const closePicker = () => setPicker(null);
   const seek = time => actions.sought({time, date: dateAt(zone, time)});
 
   const play = how => {
     if (!started) {
-      seek(firstTime);
+      seek(footage.startMs);
     }
     actions.played(how);
   };
   const askForTime = () => {
     const {position} = store.getState().playback;
-    setInitialTime(toWall(zone, position ?? firstTime ?? day.startMs));
+    setInitialTime(toWall(zone, position ?? (footage ?? day).startMs));
     setPicker('time');
   };
   const pickTime = ({hour, minute}) => {
@@ -112,7 +112,7 @@ export const SearchScreen = ({route, navigation}) => {
   const status = (
     <SearchStatus
       segments={segments}
-      hasFootage={firstTime !== null}
+      hasFootage={footage !== null}
       started={started}
       hasOtherPages={grid.pages > 1}
     />
@@ -166,7 +166,7 @@ export const SearchScreen = ({route, navigation}) => {
               )}
               <Transport
                 grid={grid}
-                canPlay={session.active && (started || firstTime !== null)}
+                canPlay={session.active && (started || footage !== null)}
                 canReverse={grid.layout === 1 && Boolean(info?.supportsReverse)}
                 onPlay={play}
               />

@@ -28,7 +28,7 @@ const useFollowPlayhead = ({day, range}, setRange) => {
 };
 
 /** The zoom is kept from day to day. It lives in the screen, which outlasts the controls. */
-export const useTimelineRange = day => {
+export const useTimelineRange = (day, footage) => {
   const store = useStore();
   const [shown, setShown] = useState({day, range: day});
   const playhead = () => store.getState().playback.position;
@@ -50,7 +50,11 @@ export const useTimelineRange = day => {
 
   const setSpan = span =>
     setRange(range => {
-      const centre = holds(range, playhead()) ? playhead() : middleOf(range);
+      // The middle of today may be in the future, where there is nothing to see.
+      const middle = Math.min(middleOf(range), (footage ?? day).endMs);
+      const centre =
+        [playhead(), middle].find(time => holds(range, time)) ??
+        middleOf(range);
       return rangeAround(day, span, centre);
     });
 

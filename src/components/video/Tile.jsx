@@ -9,6 +9,8 @@ import {TilePicture} from './TilePicture';
 import {channelCaption, stateText} from './tileText';
 import {VideoPill} from './VideoPill';
 
+// In a narrower tile the word would hide the picture, so the icon alone marks stills.
+const NARROWEST_WITH_CAPTION = 110;
 const ACTIONS = [{name: 'activate'}];
 
 const statusOf = (tile, streamlessStatus) => {
@@ -65,6 +67,8 @@ export const Tile = memo(
     let badge = null;
     if (tile?.held) {
       badge = <ActivityIndicator size={12} aria-hidden />;
+    } else if (status.stillUrl) {
+      badge = <Icon source="image-outline" size={14} color={colors.warning} />;
     } else if (audible && tile?.source) {
       const icon = tile.source.hasAudio ? 'volume-high' : 'volume-off';
       badge = <Icon source={icon} size={14} color={colors.onVideo} />;
@@ -92,10 +96,8 @@ export const Tile = memo(
         {status.state !== 'playing' && !tile?.held && (
           <TileCover status={status} frame={frame} onRemedy={onRemedy} />
         )}
-        {Boolean(status.stillUrl) && (
-          <VideoPill text={t('video.stills')} style={styles.stills}>
-            <Icon source="image-outline" size={14} color={colors.warning} />
-          </VideoPill>
+        {Boolean(status.stillUrl) && frame.width >= NARROWEST_WITH_CAPTION && (
+          <VideoPill text={t('video.stills')} style={styles.stills} />
         )}
       </TileFrame>
     );

@@ -92,8 +92,14 @@ export const barsFor = (segments, kind, range, width) => {
   return bars;
 };
 
-/** When the earliest of the channels' sorted segments starts, or null. */
-export const firstFootage = segmentLists => {
-  const starts = [...segmentLists].flatMap(([first]) => first?.start ?? []);
-  return starts.length > 0 ? Math.min(...starts) : null;
+/** From the first to the last footage in the channels' sorted segments, or null. */
+export const footageRange = segmentLists => {
+  const lists = [...segmentLists].filter(segments => segments.length > 0);
+  if (lists.length === 0) {
+    return null;
+  }
+  return {
+    startMs: Math.min(...lists.map(segments => segments[0].start)),
+    endMs: Math.max(...lists.map(segments => segments.at(-1).end)),
+  };
 };

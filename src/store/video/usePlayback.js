@@ -24,17 +24,20 @@ export const usePlayback = ({client, streams, info, active}, grid) => {
     selectTransport,
     shallowEqual,
   );
-  const hasSound = direction === 'forward' && speed === 1;
+  const hasSound = !paused && direction === 'forward' && speed === 1;
   const audio = hasSound ? chooseAudible(grid) : null;
   const zone = info?.zone;
 
   // Until the latest request is answered, the clock still tells of the one before.
   const unanswered = useRef(0);
+  // A picture fetched while paused is the key frame before, and must not move the place.
+  const holdsPlace = useRef(false);
   useEffect(
     () =>
       client?.subscribe(({type, time}) => {
         const ended = type === 'playbackEnded';
-        if ((ended || type === 'clock') && zone && unanswered.current === 0) {
+        const isHeeded = unanswered.current === 0 && !holdsPlace.current;
+        if ((ended || type === 'clock') && zone && isHeeded) {
           actions.clockMoved({time, date: dateAt(zone, time)});
           if (ended) {
             actions.ended();
@@ -70,6 +73,7 @@ export const usePlayback = ({client, streams, info, active}, grid) => {
     playedSeek.current = seekCount;
     const hold =
       numbers.length <= MOST_PICTURES_HELD || before?.numbers.length === 1;
+    holdsPlace.current = paused;
     unanswered.current += 1;
     streams
       .replace(numbers, {hold}, () =>

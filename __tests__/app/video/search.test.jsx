@@ -1,0 +1,318 @@
+// The Search screen on the scripted client. The recorder is in New York; today is 10 November 2026.
+import DateTimePicker from '@react-native-community/datetimepicker';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {i18n} from '../../../src/locales';
+import {fakeInfo} from '../../../src/recorder/fakeClient';
+import {fixedZone, parsePosixZone} from '../../../src/recorder/zone';
+import {SearchScreen} from '../../../src/screens/SearchScreen';
+import {setAppState} from '../../support/renderScreen';
+import {
+  button,
+  openScreen,
+  pass,
+  players,
+  press,
+  showPictures,
+  tapGesture,
+} from '../../support/videoScreens';
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('../../../src/store/engine', () => ({
+  engine: {passwords: {sweep: async () => {}}},
+}));
+jest.mock('../../../src/platform/Player', () => ({Player: 'Player'}));
+jest.useFakeTimers({now: Date.UTC(2026, 10, 10, 20)});
+
+const WIDTH = 240;
+const zone = parsePosixZone('EST5EDT,M3.2.0,M11.1.0');
+const today = time => Date.parse(`2026-11-10T${time}-05:00`);
+const recordings = [
+  {
+    channel: 1,
+    start: Date.parse('2026-11-01T12:00Z'),
+    end: Date.parse('2026-11-01T13:00Z'),
+    kind: 'normal',
+  },
+  {channel: 1, start: today('06:00'), end: today('12:00'), kind: 'normal'},
+  {channel: 2, start: today('08:00'), end: today('09:00'), kind: 'event'},
+  {
+    channel: 16,
+    start: Date.parse('2026-11-04T12:00Z'),
+    end: Date.parse('2026-11-04T13:00Z'),
+    kind: 'normal',
+  },
+];
+
+const openSearch = async (script, facts) => {
+  const client = await openScreen(SearchScreen, {
+    info: fakeInfo({zone, ...facts}),
+    recordings,
+    ...script,
+  });
+  const timeline = screen.queryByLabelText('Timeline');
+  if (timeline) {
+    fireEvent(timeline, 'layout', {nativeEvent: {layout: {width: WIDTH}}});
+    await pass();
+  }
+  return client;
+};
+const tapHour = hour => tapGesture('timeline-tap', {x: (hour / 24) * WIDTH});
+const lastPlayback = client => client.callsOf('playback').at(-1);
+const tick = (client, time) =>
+  act(async () => client.emit({type: 'clock', time}));
+const drawn = id => screen.getByTestId(`timeline-${id}`).props.d;
+
+describe('finding footage', () => {
+  test('each visible channel has a row, where events differ from normal footage in shape', async () => {
+    const client = await openSearch();
+    expect(client.callsOf('segments')).toEqual(
+      [1, 2, 3, 4].map(channel => ['2026-11-10', [channel]]),
+    );
+    const [, from, to, normalHeight] = /M([\d.]+) .*H([\d.]+)v([\d.]+)/
+      .exec(drawn('1-normal'))
+      .map(Number);
+    expect([from, to]).toEqual([60, 120]);
+    expect(Number(/v([\d.]+)/.exec(drawn('2-event'))[1])).toBeGreaterThan(
+      normalHeight * 2,
+    );
+    expect(drawn('3-normal')).toBe('');
+  });
+
+  test('the calendar fills as channels answer, and does not hold up a day', async () => {
+    const client = await openSearch({silent: ['searchDays']});
+    await press(/^Date/);
+    await pass(1000);
+    expect(button('November 1st, 2026')).toBeOnTheScreen();
+    client.answer();
+    await pass();
+    expect(button('November 4th, 2026')).toBeOnTheScreen();
+    expect(button('November 11th, 2026')).toBeDisabled();
+    await press('November 1st, 2026, has recordings');
+    expect(drawn('1-normal')).not.toBe('');
+    expect(screen.getByText('25 h')).toBeOnTheScreen();
+  });
+
+  test('an empty day says so, and the calendar marks days of every channel', async () => {
+    await openSearch();
+    await press(/^Date/);
+    await pass(1000);
+    expect(button('November 4th, 2026, has recordings')).toBeOnTheScreen();
+    await press('November 3rd, 2026');
+    await pass(1000);
+    expect(screen.getByText('No recordings on this date')).toBeOnTheScreen();
+    expect(button('Play')).toBeDisabled();
+  });
+
+  test('a failed search is an error with Retry, never an empty day', async () => {
+    const client = await openSearch({failures: {segments: {code: 'busy'}}});
+    expect(screen.getByText('Search failed')).toBeOnTheScreen();
+    expect(screen.queryByText('No recordings on this date')).toBeNull();
+    client.script.failures = {};
+    await press('Retry');
+    expect(drawn('1-normal')).not.toBe('');
+  });
+
+  test('zooming in before a time is chosen keeps footage in view', async () => {
+    await openSearch({recordings: [recordings[2]]});
+    await press(...Array(4).fill('Zoom timeline in'));
+    expect(screen.getByText('1 h')).toBeOnTheScreen();
+    expect(drawn('2-event')).not.toBe('');
+  });
+
+  test('a live-only device says so and is not searched', async () => {
+    const client = await openSearch({}, {supportsPlayback: false});
+    expect(button('Open Live')).toBeOnTheScreen();
+    expect(client.callsOf('segments')).toEqual([]);
+  });
+
+  test.each([
+    [0, false],
+    [-60, true],
+  ])(
+    'a recorder %i minutes from the phone’s zone has its time labelled: %s',
+    async (minutes, labelled) => {
+      await openSearch(
+        {},
+        {zone: fixedZone(minutes - new Date().getTimezoneOffset())},
+      );
+      expect(
+        screen.queryByText(/Recorder time \(UTC[+-]\d\d:\d\d\)/) !== null,
+      ).toBe(labelled);
+    },
+  );
+
+  test('dates are in the phone’s language', async () => {
+    await openSearch();
+    await act(() => i18n.changeLanguage('ko'));
+    expect(screen.getByText('2026. 11. 10. (화)')).toBeOnTheScreen();
+    await act(() => i18n.changeLanguage('en'));
+  });
+});
+
+describe('playing', () => {
+  test('a tap on the timeline plays that moment, also zoomed to one hour around it', async () => {
+    const client = await openSearch();
+    await tapHour(8.5);
+    expect(lastPlayback(client)).toEqual([
+      today('08:30'),
+      'forward',
+      1,
+      {channels: [1, 2, 3, 4], audio: null, exact: false, paused: false},
+    ]);
+    await press(...Array(4).fill('Zoom timeline in'));
+    expect(button('Zoom timeline in')).toBeDisabled();
+    await tapGesture('timeline-tap', {x: WIDTH / 4});
+    expect(lastPlayback(client)[0]).toBe(today('08:15'));
+  });
+
+  test('the time picker plays from the recorder’s wall clock', async () => {
+    const client = await openSearch();
+    await press('Start time');
+    await pass(1000);
+    const picker = screen.UNSAFE_getByType(DateTimePicker);
+    expect(picker.props.value.getHours()).toBe(6);
+    await act(async () =>
+      picker.props.onValueChange({}, new Date(2010, 0, 20, 7, 45)),
+    );
+    if (Platform.OS === 'ios') {
+      await press('Play from this time');
+    }
+    expect(lastPlayback(client)[0]).toBe(today('07:45'));
+  });
+
+  test('the old pictures stay across a seek until the new ones show', async () => {
+    const client = await openSearch();
+    await press('Single view');
+    await tapHour(7);
+    await showPictures();
+    await tapHour(9);
+    expect(
+      players().map(({props}) => [props.source.url, props.paused]),
+    ).toEqual([
+      ['fake://stream-2', false],
+      ['fake://stream-1', true],
+    ]);
+    await showPictures();
+    expect([...client.streams.keys()]).toEqual(['stream-2']);
+  });
+
+  test('the clock moves the readout, and the date at midnight, but re-renders no player', async () => {
+    const client = await openSearch();
+    await press('Play');
+    expect(lastPlayback(client)[0]).toBe(today('06:00'));
+    await showPictures();
+    const {props} = players()[0];
+    props.onPosition(1.5);
+    expect(client.callsOf('reportPosition')).toEqual([['stream-1', 1.5]]);
+    await tick(client, today('06:00:07'));
+    expect(screen.getByText('06:00:07')).toBeOnTheScreen();
+    expect(players()[0].props).toBe(props);
+    await tick(client, today('00:00') - 1000);
+    expect(screen.getByText('Mon, Nov 9, 2026')).toBeOnTheScreen();
+    expect(client.callsOf('playback')).toHaveLength(1);
+  });
+
+  test('pause holds its place, on another page too, and play carries on exactly', async () => {
+    const client = await openSearch();
+    await tapHour(7);
+    await showPictures();
+    await tick(client, today('07:00:09'));
+    await press('Pause');
+    expect(client.callsOf('pause')).toHaveLength(1);
+    expect(players().map(({props}) => props.paused)).toEqual(
+      Array(4).fill(true),
+    );
+    await press('Next page');
+    expect(lastPlayback(client)[3]).toMatchObject({
+      channels: [5, 6, 7, 8],
+      paused: true,
+    });
+    await tick(client, today('07:00:08'));
+    await press('Play');
+    expect(lastPlayback(client)).toMatchObject([
+      today('07:00:09'),
+      'forward',
+      1,
+      {exact: true, paused: false},
+    ]);
+  });
+
+  test('the fast buttons step through 2x, 4x and 8x', async () => {
+    const client = await openSearch();
+    await press('Single view');
+    await tapHour(7);
+    await press('Fast forward', 'Fast forward', 'Fast forward');
+    expect(screen.getByText('8×')).toBeOnTheScreen();
+    await press('Reverse', 'Fast reverse', '4-split');
+    expect(
+      client
+        .callsOf('playback')
+        .map(([, direction, speed]) => `${direction} ${speed}`),
+    ).toEqual([
+      'forward 1',
+      'forward 2',
+      'forward 4',
+      'forward 8',
+      'reverse 1',
+      'reverse 2',
+      'forward 1',
+    ]);
+  });
+
+  test.each([
+    ['4-split', true],
+    ['Single view', false],
+  ])(
+    'reverse is disabled in %s when the recorder’s support is %s',
+    async (layout, supportsReverse) => {
+      await openSearch({}, {supportsReverse});
+      await press(layout);
+      await tapHour(7);
+      expect(button('Reverse')).toBeDisabled();
+      expect(button('Fast reverse')).toBeDisabled();
+      expect(button('Fast forward')).toBeEnabled();
+    },
+  );
+
+  test('audio plays on one channel, the one last tapped, and only at 1x', async () => {
+    const client = await openSearch();
+    const heard = () => players().map(({props}) => !props.muted);
+    await tapHour(8);
+    await press('Audio');
+    expect(heard()).toEqual([true, false, false, false]);
+    await tapGesture('video-tap', {x: 300, y: 10});
+    expect(heard()).toEqual([false, true, false, false]);
+    expect(lastPlayback(client)[3].audio).toBe(2);
+    await press('Fast forward');
+    expect(heard()).not.toContain(true);
+  });
+
+  test('after the background, playback carries on where it was', async () => {
+    const client = await openSearch();
+    await tapHour(7);
+    await tick(client, today('07:00:09'));
+    await setAppState('background');
+    expect(client.openChannels()).toEqual([]);
+    await setAppState('active');
+    expect(lastPlayback(client)).toMatchObject([
+      today('07:00:09'),
+      'forward',
+      1,
+      {exact: true},
+    ]);
+  });
+
+  test('the last footage ends in a pause that says why', async () => {
+    const client = await openSearch();
+    await tapHour(11);
+    await showPictures();
+    await act(async () =>
+      client.emit({type: 'playbackEnded', time: today('12:00')}),
+    );
+    expect(
+      screen.getByText('No more footage in this direction'),
+    ).toBeOnTheScreen();
+    expect(button('Pause')).toBeSelected();
+  });
+});
