@@ -6,6 +6,7 @@ import {liveContract, loginContract} from './liveContract.js';
 import {networkContract} from './networkContract.js';
 import {playbackContract} from './playbackContract.js';
 import {searchContract} from './searchContract.js';
+import {steadinessContract} from './steadinessContract.js';
 
 // The tests wait on video in real time, so they run side by side.
 const CONCURRENCY = 8;
@@ -15,7 +16,7 @@ export const describeContract = (type, {reach} = {}) =>
   describe(`${type} contract`, {concurrency: CONCURRENCY}, () => {
     const open = (t, options) => openRecorder(t, {type, reach, ...options});
     const parts = [
-      ...(reach ? [] : [networkContract, loginContract]),
+      ...(reach ? [] : [steadinessContract, networkContract, loginContract]),
       ...(FAMILIES[type].liveOnly ? [] : [playbackContract, searchContract]),
       liveContract,
     ];

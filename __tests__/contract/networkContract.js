@@ -3,13 +3,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
+import {AN_HOUR, NOON} from '../support/footage.js';
 import {PASSWORD} from '../support/openRecorder.js';
 
-const NOON = Date.parse('2026-06-11T12:00Z');
-const AN_HOUR = {
-  timeZone: 'UTC',
-  footage: [{startMs: NOON - 1800000, endMs: NOON + 1800000}],
-};
 const WITH_STREAM_PORT = ['hikvision', 'dahua', 'hanwha', 'reolink', 'onvif'];
 const PLAYS_OVER_WEB_PORT = ['hikvision', 'dahua', 'reolink'];
 

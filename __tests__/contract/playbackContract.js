@@ -2,17 +2,17 @@
 // which footage each picture really is.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {
+  AN_HOUR,
+  disk,
+  furthestApartMs,
+  MIDNIGHT,
+  NOON,
+  secondsShown,
+  watched,
+} from '../support/footage.js';
 
-const MIDNIGHT = Date.parse('2026-06-11T00:00Z');
-const NOON = MIDNIGHT + 12 * 3600000;
 const GROUP_MS = 2000;
-const files = (origin, ...spans) =>
-  spans.map(([start, end, channel]) => ({
-    startMs: origin + start * 1000,
-    endMs: origin + end * 1000,
-    channel,
-  }));
-const AN_HOUR = {timeZone: 'UTC', footage: files(NOON, [-1800, 1800])};
 
 const speedOf = pictures => {
   const [first, last] = [pictures[0], pictures.at(-1)];
@@ -35,19 +35,15 @@ export const playbackContract = ({open}) => {
   });
 
   test('playback crosses a file join, midnight and a gap, and ends at the last footage', async t => {
-    const footage = files(MIDNIGHT, [-60, -2], [-2, 2], [3600, 3604]);
-    const {play, pictures, events, recorder, until} = await open(t, {
-      timeZone: 'UTC',
-      footage,
-    });
+    const {play, pictures, events, recorder, until} = await open(
+      t,
+      disk(MIDNIGHT, [-60, -2], [-2, 2], [3600, 3604]),
+    );
     const [id] = await play(MIDNIGHT - 4000);
     await until(() => events.some(({type}) => type === 'playbackEnded'));
-    const shown = pictures(id).filter(({durationMs}) => durationMs !== 1);
-    const seconds = shown.map(({timeMs}) =>
-      Math.floor((timeMs - MIDNIGHT) / 1000),
-    );
+    const shown = watched(pictures(id));
     assert.deepEqual(
-      [...new Set(seconds)],
+      secondsShown(shown, MIDNIGHT),
       [-4, -3, -2, -1, 0, 1, 3600, 3601, 3602, 3603],
     );
     assert.ok(
@@ -120,30 +116,18 @@ export const playbackContract = ({open}) => {
   });
 
   test('four tiles keep to one clock, and one in a gap says so and comes back', async t => {
-    const footage = [
-      ...[1, 2, 3].flatMap(channel => files(NOON, [-600, 600, channel])),
-      ...files(NOON, [-600, 2, 4], [6, 600, 4]),
-    ];
+    const whole = [1, 2, 3].map(channel => [-600, 600, channel]);
     const {play, pictures, history, until} = await open(t, {
-      timeZone: 'UTC',
-      footage,
+      ...disk(NOON, ...whole, [-600, 2, 4], [6, 600, 4]),
       quirks: {seekDelayMs: 800},
     });
     const ids = await play(NOON + 500, {channels: [1, 2, 3, 4]});
     await until(() =>
       ids.every(id => pictures(id).at(-1)?.timeMs > NOON + 8000),
     );
-    for (const {writtenAt, timeMs} of pictures(ids[3])) {
-      for (const id of ids.slice(0, 3)) {
-        const beside =
-          pictures(id).findLast(p => p.writtenAt <= writtenAt) ??
-          pictures(id)[0];
-        assert.ok(
-          Math.abs(beside.timeMs - timeMs) <= GROUP_MS,
-          `${beside.timeMs - timeMs} ms apart`,
-        );
-      }
-    }
+    const [withGap, ...others] = ids.map(pictures).reverse();
+    const apartMs = furthestApartMs(withGap, others);
+    assert.ok(apartMs <= GROUP_MS, `${apartMs} ms apart`);
     assert.deepEqual(
       ids.map(id => pictures(id)[0].channel),
       [1, 2, 3, 4],
@@ -162,6 +146,27 @@ export const playbackContract = ({open}) => {
     const states = () =>
       ids.map(id => tile(id).failure?.code ?? tile(id).state);
     await until(() => states().sort().join() === 'busy,busy,playing');
+  });
+
+  test('playback goes on from its place after a restart, and after a network change', async t => {
+    const link = {};
+    const opened = await open(t, {...AN_HOUR, link});
+    const {client, proxy, play, tile, outputsOf, until} = opened;
+    const [id] = await play(NOON);
+    const shownBy = index => watched(outputsOf(id)[index]?.pictures ?? []);
+    await until(() => shownBy(0).length > 10);
+    link.isDown = true;
+    proxy.cut();
+    await until(() => tile(id).state === 'offline');
+    link.isDown = false;
+    await until(() => shownBy(1).length > 10);
+    await client.reconnect();
+    await until(() => shownBy(2).length > 0);
+    for (const index of [1, 2]) {
+      const stepMs =
+        shownBy(index)[0].timeMs - shownBy(index - 1).at(-1).timeMs;
+      assert.ok(Math.abs(stepMs) <= 1000, `${stepMs} ms away`);
+    }
   });
 
   test('200 seeks leak no slot', async t => {

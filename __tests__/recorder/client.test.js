@@ -4,13 +4,9 @@ import {once} from 'node:events';
 import {createServer} from 'node:net';
 import {describe, test} from 'node:test';
 import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {AN_HOUR, NOON} from '../support/footage.js';
 import {openRecorder, PASSWORD} from '../support/openRecorder.js';
 
-const NOON = Date.parse('2026-06-11T12:00Z');
-const AN_HOUR = {
-  timeZone: 'UTC',
-  footage: [{startMs: NOON - 1800000, endMs: NOON + 1800000}],
-};
 const open = (t, options) => openRecorder(t, {type: 'hikvision', ...options});
 
 const listen = async (t, onSocket) => {

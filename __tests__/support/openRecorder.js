@@ -66,8 +66,9 @@ const byAddress = async (t, options, simulator) => ({
 
 /**
  * `options` are the simulator's, plus `device` (fields to change), `link`
- * (faults; see the proxy), `reach` (see `byAddress`), `connect: false`
- * and `reportedSize` (the picture size that the engine is told).
+ * (faults; see the proxy), `reach` (see `byAddress`), `connect: false`,
+ * `reportedSize` (the picture size that the engine is told) and `format`
+ * ('mp4' or 'hls': the real media server, in place of keeping the frames).
  */
 export const openRecorder = async (t, settings) => {
   const {
@@ -76,6 +77,7 @@ export const openRecorder = async (t, settings) => {
     reach = byAddress,
     connect = true,
     reportedSize,
+    format,
     ...given
   } = settings;
   const options = {
@@ -97,7 +99,9 @@ export const openRecorder = async (t, settings) => {
   };
   const client = createNodeEngine({
     sockets: {...nodeSockets, connect: connectOnLoopback},
-    createMedia: () => createWatchedMedia(outputs, reportedSize),
+    ...(format
+      ? {mediaOptions: {format}}
+      : {createMedia: () => createWatchedMedia(outputs, reportedSize)}),
     ...engineOptions,
   }).createClient({channelCount: 4, trust: {}, ...device, ...changes});
   client.subscribe(event => events.push(event));

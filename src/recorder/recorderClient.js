@@ -1,6 +1,6 @@
 // RecorderClient: everything the screens ask of one recorder. Arguments,
 // results and events are plain data, so that the browser can reach it over RPC.
-import {ignore} from '../net/waiting.js';
+import {cancelled, ignore} from '../net/waiting.js';
 import {startLiveStream} from './live/liveStream.js';
 import {startPlayback} from './playback/playback.js';
 import {createPtzQueue} from './ptzQueue.js';
@@ -20,6 +20,19 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
   const streams = new Map();
   let playback = null;
   let lastStreamId = 0;
+  let isSuspended = false;
+  let closing = null;
+
+  /** For a call that needs the recorder. */
+  const inUse =
+    call =>
+    async (...args) => {
+      if (closing) {
+        throw cancelled();
+      }
+      isSuspended = false;
+      return call(...args);
+    };
 
   const addStream = channel => {
     const id = ++lastStreamId;
@@ -62,13 +75,13 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
       return () => listeners.delete(listener);
     },
 
-    connect: (userRequest = {}) => {
+    connect: inUse((userRequest = {}) => {
       const connecting = session.connect(userRequest);
       restartStreams();
       return connecting;
-    },
+    }),
 
-    liveStream: async (channel, streamKind, {audio = false} = {}) => {
+    liveStream: inUse((channel, streamKind, {audio = false} = {}) => {
       const stream = addStream(channel);
       const {tile} = stream;
       stream.live = startLiveStream({
@@ -78,14 +91,14 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
         audio,
       });
       return stream.id;
-    },
+    }),
     closeStream,
 
-    searchDays: search.days,
-    segments: search.segments,
+    searchDays: inUse(search.days),
+    segments: inUse(search.segments),
     cancelSearches: async () => search.cancel(),
 
-    playback: async (timeMs, direction, speed, {channels, ...options}) => {
+    playback: inUse((timeMs, direction, speed, {channels, ...options}) => {
       const reverse = direction === 'reverse';
       playback?.stop();
       const opened = channels.map(addStream);
@@ -101,7 +114,7 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
         channel: tile.channel,
         streamId: id,
       }));
-    },
+    }),
 
     pause: async () => {
       playback?.stop();
@@ -118,31 +131,36 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
     },
 
     ptz: ptz.send,
-    readAlarms,
-    setAlarm: async (index, on) => {
+    readAlarms: inUse(readAlarms),
+    setAlarm: inUse(async (index, on) => {
       await session.call('setAlarm', index, on);
       return readAlarms();
-    },
+    }),
 
     suspend: async () => {
+      isSuspended = true;
       await windDown();
-      // The app may be back already, with new streams on this connection.
-      if (streams.size === 0) {
-        await session.drop();
+      // The app may be back already, with new work on this connection.
+      if (isSuspended) {
+        await session.rest();
       }
     },
 
     reconnect: async () => {
       search.cancel();
       session.drop(sources.released());
+      ptz.stopAll();
       restartStreams();
-      await session.connection().catch(ignore);
+      // In the background, the next call logs in.
+      if (!isSuspended) {
+        await session.connection().catch(ignore);
+      }
     },
 
-    close: async () => {
+    close: () => {
       listeners.clear();
-      await windDown();
-      await session.close();
+      closing ??= windDown().then(session.close);
+      return closing;
     },
   };
 };

@@ -1,20 +1,12 @@
 // What one tile shows: its state, and the URL that its player or image loads.
 import {toFailure} from '../net/RecorderError.js';
-import {needsUser} from './session/retry.js';
-
-const OFFLINE = [
-  'unreachable',
-  'wrongType',
-  'notFoundLocally',
-  'rendezvousUnreachable',
-  'linkOffline',
-];
+import {isOffline, needsUser} from './session/retry.js';
 
 const stateAfter = error => {
   if (needsUser(error)) {
     return 'authFailed';
   }
-  return OFFLINE.includes(error.code) ? 'offline' : 'noSignal';
+  return isOffline(error) ? 'offline' : 'noSignal';
 };
 
 export const createTile = ({id, channel, media, emit}) => {

@@ -13,11 +13,17 @@ export const createFootageBuffer = ({clock, keeps}) => {
   let bytes = 0;
   let source = null;
 
+  const reach = position => {
+    buffer.horizon = position;
+    buffer.heardAt = Date.now();
+  };
+
   const buffer = {
-    /** How far the recorder has delivered. */
+    /** How far the recorder has delivered, and when it last did. */
     horizon: -Infinity,
-    heardAt: 0,
+    heardAt: Date.now(),
     audio: null,
+    reach,
 
     isFull: () =>
       bytes > MAX_BYTES ||
@@ -26,28 +32,26 @@ export const createFootageBuffer = ({clock, keeps}) => {
     wants: timeMs =>
       !buffer.isFull() && sign * timeMs - clock.position <= AHEAD_MS * speed,
 
-    reach: timeMs => {
-      buffer.horizon = Math.max(buffer.horizon, sign * timeMs);
-      buffer.heardAt = Date.now();
-    },
-
-    push: (frame, feed) => {
+    push: (frame, feed, position = sign * frame.recordedAt) => {
       source = feed;
       buffer.audio = feed.audio;
-      const position = sign * frame.recordedAt;
       if (keeps(frame)) {
         items.push({frame, position});
         bytes += sizeOf(frame);
       }
       if (frame.kind === 'video') {
-        buffer.reach(frame.recordedAt);
+        // A file may start before the last one ended; a B-frame only seems to.
+        reach(frame.key ? position : Math.max(buffer.horizon, position));
       }
       if (buffer.isFull()) {
         feed.pause();
       }
     },
 
-    pushGap: endMs => items.push({isGap: true, position: sign * endMs}),
+    pushGap: endMs => {
+      items.push({isGap: true, position: sign * endMs});
+      reach(sign * endMs);
+    },
 
     /** `{frame, position}`, or `{isGap, position}` with the gap's end. */
     peek: () => items[0],

@@ -1,24 +1,27 @@
 // Plays several channels by one clock. The clock waits for the slowest tile,
 // and jumps the gaps that all of them share.
+import {createStepTurns} from './stepping.js';
 import {createTrack} from './track.js';
 
 const TICK_MS = 20;
 const LONGEST_TICK_MS = 1000;
-// The longest that a player runs behind what it was given (HLS).
-const PLAYER_DELAY_MS = 4000;
-const LAST_FRAME_MS = 200;
+const LATE_MS = 500;
+// How long the first tile with a picture waits for the others to have one.
+const CUE_PATIENCE_MS = 2500;
 
 const defined = values => values.filter(value => value !== undefined);
 
 export const startPlayback = (services, options) => {
-  const {tiles, timeMs, reverse, speed, exact, paused, emit} = options;
+  const {tiles, timeMs, reverse, speed, paused, emit} = options;
   const sign = reverse ? -1 : 1;
+  // Nothing before this position is shown; null to start at the key frame before.
+  let exactStart = options.exact ? sign * timeMs : null;
   let isCued = false;
+  let firstPictureAt = null;
   let tickedAt = Date.now();
   let movedAt = 0;
   let previousPosition = sign * timeMs;
   let onScreenMs = null;
-  let finishedAt = null;
   let isStopped = false;
 
   const clock = {
@@ -26,14 +29,12 @@ export const startPlayback = (services, options) => {
     speed,
     position: sign * timeMs,
     isRunning: () => Date.now() - movedAt < LONGEST_TICK_MS,
-    lateBefore: lateMs =>
-      Math.max(
-        previousPosition - lateMs * speed,
-        exact ? sign * timeMs : -Infinity,
-      ),
+    lateBefore: () =>
+      Math.max(previousPosition - LATE_MS * speed, exactStart ?? -Infinity),
   };
+  const shared = {clock, tileCount: tiles.length, inTurn: createStepTurns()};
   const tracks = tiles.map(tile =>
-    createTrack(services, {...options, tile, clock, tileCount: tiles.length}),
+    createTrack(services, {...options, ...shared, tile}),
   );
 
   const stop = () => {
@@ -42,59 +43,87 @@ export const startPlayback = (services, options) => {
     tracks.forEach(track => track.stop());
   };
 
-  const moveTo = position => {
+  const jumpTo = position => {
+    clock.position = position;
+    previousPosition = position;
+  };
+
+  // The clock starts at the earliest of the tiles' first key frames.
+  const cue = () => {
+    const firsts = tracks.map(track => track.cue(clock.position));
+    if (defined(firsts).length === 0) {
+      return;
+    }
+    firstPictureAt ??= Date.now();
+    const isPatient = Date.now() - firstPictureAt < CUE_PATIENCE_MS;
+    const isAwaited = (track, index) =>
+      firsts[index] === undefined
+        ? isPatient && track.isReading()
+        : exactStart !== null && track.isApproaching();
+    if (!tracks.some(isAwaited)) {
+      isCued = true;
+      jumpTo(Math.max(exactStart ?? -Infinity, Math.min(...defined(firsts))));
+    }
+  };
+
+  const run = elapsedMs => {
+    const limits = tracks
+      .filter(track => track.isExpected())
+      .map(track => track.horizon());
+    const position = Math.min(clock.position + elapsedMs * speed, ...limits);
     if (position > clock.position) {
       clock.position = position;
       movedAt = Date.now();
     }
   };
 
-  // The clock starts at the earliest of the tiles' first key frames.
-  const cue = () => {
-    const firsts = tracks.map(track => track.cue(sign * timeMs));
-    const isWaiting = tracks.some(
-      (track, index) => firsts[index] === undefined && track.isExpected(),
-    );
-    if (!isWaiting && defined(firsts).length > 0) {
-      isCued = true;
-      clock.position = exact ? clock.position : Math.min(...defined(firsts));
-      previousPosition = clock.position;
+  // A tile that is still looking, or soon back, may have footage in the gap.
+  const jumpSharedGap = () => {
+    const gapEnds = defined(tracks.map(track => track.gapEnd()));
+    const isOpen = track => track.isReading() || track.isRetrying();
+    if (gapEnds.length > 0 && !tracks.some(isOpen)) {
+      jumpTo(Math.min(...gapEnds));
+      tracks.forEach(track => track.release());
     }
   };
 
   const advance = elapsedMs => {
-    const playing = tracks.filter(track => track.hasFootage());
-    const awaited = tracks.filter(track => track.isExpected());
-    const gapEnds = defined(tracks.map(track => track.gapEnd()));
-    if (playing.length > 0) {
-      const limits = awaited.map(track => track.horizon());
-      if (isCued) {
-        moveTo(Math.min(clock.position + elapsedMs * speed, ...limits));
-        tracks.forEach(track => track.showIfEmpty());
-      }
-    } else if (gapEnds.length > 0 && !tracks.some(track => track.isReading())) {
-      moveTo(Math.min(...gapEnds));
-      previousPosition = clock.position;
-      tracks.forEach(track => track.gapEnd() === undefined && track.release());
+    if (!tracks.some(track => track.hasFootage())) {
+      jumpSharedGap();
+    } else if (isCued) {
+      run(elapsedMs);
+      tracks.forEach(track => track.showIfEmpty());
+    }
+    if (tracks.some(track => track.isRetrying())) {
+      tracks.forEach(track => track.showIfEmpty());
     }
   };
 
+  // Each tile gives its slot back once it has its picture, and a busy one takes it.
+  const holdStill = () =>
+    tracks.forEach(track => {
+      const {presenter} = track;
+      if (presenter.isShowing() && track.horizon() >= clock.position) {
+        track.stop();
+      } else if (!presenter.isShowing()) {
+        track.showIfEmpty();
+      }
+    });
+
   const endIfFinished = () => {
-    if (!tracks.every(track => track.isFinished())) {
+    const finished = tracks.filter(track => track.isFinished());
+    const isOver = track =>
+      track.isLost() || (track.isFinished() && track.presenter.isSeen());
+    if (finished.length === 0 || !tracks.every(isOver)) {
       return;
     }
-    finishedAt ??= Date.now();
-    const lasts = defined(tracks.map(track => track.shownPosition()));
+    const lasts = defined(finished.map(t => t.presenter.newestPosition()));
     const last = lasts.length > 0 ? Math.max(...lasts) : clock.position;
-    const isSeen =
-      onScreenMs === null ||
-      sign * onScreenMs >= last - LAST_FRAME_MS * speed ||
-      Date.now() - finishedAt > PLAYER_DELAY_MS;
-    if (isSeen) {
-      stop();
-      tracks.forEach(track => track.isShowing() || track.showIfEmpty());
-      emit({type: 'playbackEnded', time: sign * last});
-    }
+    finished.forEach(
+      track => track.presenter.isShowing() || track.showIfEmpty(),
+    );
+    stop();
+    emit({type: 'playbackEnded', time: sign * last});
   };
 
   const tick = () => {
@@ -110,24 +139,38 @@ export const startPlayback = (services, options) => {
     if (isCued) {
       tracks.forEach(track => track.release());
     }
-    const isStill = track =>
-      !track.isReading() ||
-      (track.isShowing() && track.horizon() >= clock.position);
-    if (paused && isCued && tracks.every(isStill)) {
-      tracks.forEach(track => track.showIfEmpty());
-      stop();
-    } else {
+    if (!(paused && isCued)) {
       endIfFinished();
+      return;
+    }
+    holdStill();
+    if (!tracks.some(track => track.isReading() || track.isRetrying())) {
+      stop();
     }
   };
   const timer = setInterval(tick, TICK_MS);
 
   const trackOf = tile => tracks.find(track => track.tile === tile);
+  const time = () => onScreenMs ?? sign * clock.position;
 
   return {
     stop,
-    time: () => onScreenMs ?? sign * clock.position,
-    restart: () => isStopped || tracks.forEach(track => track.restart()),
+    time,
+
+    /** Opens every tile anew, at the picture on screen. */
+    restart: () => {
+      if (isStopped) {
+        return;
+      }
+      if (isCued) {
+        jumpTo(sign * time());
+        exactStart = clock.position;
+      }
+      isCued = false;
+      firstPictureAt = null;
+      movedAt = 0;
+      tracks.forEach(track => track.restart());
+    },
 
     closeTile: tile => {
       const track = trackOf(tile);
@@ -140,16 +183,21 @@ export const startPlayback = (services, options) => {
       }
     },
 
-    onPlayerFailure: (tile, reason) =>
-      isStopped || trackOf(tile)?.onPlayerFailure(reason),
+    onPlayerFailure: (tile, reason) => trackOf(tile)?.onPlayerFailure(reason),
 
-    /** The readout follows the picture on the first tile that has one. */
+    /** The readout follows the picture on the first tile that has footage. */
     onPosition: (tile, seconds) => {
-      const leading = tracks.find(track => track.isShowing());
-      const time = leading?.tile === tile ? tile.recordedAt(seconds) : null;
-      if (time !== null && time !== onScreenMs) {
-        onScreenMs = time;
-        emit({type: 'clock', time});
+      const showing = tracks.filter(track => track.presenter.isShowing());
+      const track = showing.find(each => each.tile === tile);
+      const seenMs = track && !isStopped ? tile.recordedAt(seconds) : null;
+      if (seenMs === null) {
+        return;
+      }
+      track.presenter.onSeen(seenMs);
+      const leading = showing.find(each => !each.isEmpty()) ?? showing[0];
+      if (track === leading && seenMs !== onScreenMs) {
+        onScreenMs = seenMs;
+        emit({type: 'clock', time: seenMs});
       }
     },
   };

@@ -1,88 +1,65 @@
-// One tile of a playback: hands its footage to the player as the clock reaches it.
+// One tile of a playback: keeps its footage coming, hands it on as the clock
+// reaches it, and comes back after a failure.
 import {RecorderError} from '../../net/RecorderError.js';
 import {ignore, sleep} from '../../net/waiting.js';
 import {isUnplayable, playerFailure} from '../playerFailure.js';
-import {needsUser, retryDelayMs} from '../session/retry.js';
+import {isOffline, needsUser, retryDelayMs} from '../session/retry.js';
 import {createFootageBuffer} from './footageBuffer.js';
 import {readFootage} from './footageReader.js';
-import {createRetimer} from './retimer.js';
+import {createPresenter} from './presenter.js';
 
-// Players take at most 60 frames a second; beyond that, key frames only.
-const FASTEST_FULL_SPEED = 2;
-const SHORTEST_FRAME_MS = 16;
-// What a phone can decode at once, as pixels on screen: four 1080p streams.
-const PIXEL_BUDGET = 4 * 1920 * 1088;
-const KEY_FRAME_SLICE_MS = 250;
+// How far tiles may be apart, and so how long one may keep the others waiting.
+// An HLS stream survives a wait of this length.
+const APART_MS = 2000;
 // Key frames are far apart, and the clock need not wait for the next.
 const KEY_FRAME_SLACK_MS = 2000;
-const LATE_MS = 500;
-const PATIENCE_MS = 3000;
-const REJOIN_LEAD_MS = 1500;
+const CATCH_UP_MS = 1000;
+const FIRST_LEAD_MS = 1500;
+const LONGEST_LEAD_MS = 20000;
+const STEADY_AFTER_MS = 5000;
+const FAILURES_AWAITED = 3;
+const FOR_GOOD = ['unsupported', 'forbidden'];
 
-const noRecording = () =>
-  new RecorderError('noRecording', 'Nothing was recorded at this time');
+const NO_RECORDING = new RecorderError(
+  'noRecording',
+  'Nothing was recorded at this time',
+);
 
-export const createTrack = (
-  services,
-  {tile, clock, tileCount, audio, stream: wanted},
-) => {
+export const createTrack = (services, options) => {
+  const {tile, clock, tileCount, audio, inTurn} = options;
   const {sign, speed} = clock;
-  const reverse = sign < 0;
-  let stream = wanted ?? (tileCount > 1 ? 'sub' : 'main');
-  let keyFramesOnly = reverse || speed > FASTEST_FULL_SPEED;
-  let status = 'reading';
-  let running = null;
+  let stream = options.stream ?? (tileCount > 1 ? 'sub' : 'main');
+  // 'reading', 'done', 'retrying' (soon), 'lost' (not worth waiting for) or 'stopped'.
+  let status, buffer, running, startedAt, trailingSince;
   let failures = 0;
-  let buffer, output, retimer, shown, sliceEnd, groupStart;
+  let leadMs = FIRST_LEAD_MS;
 
-  const keeps = frame => frame.key || !keyFramesOnly;
+  const keeps = frame => frame.key || !presenter.keyFramesOnly();
 
-  const reset = () => {
+  const begin = nextStatus => {
+    running?.abort();
+    running = new AbortController();
+    status = nextStatus;
     buffer = createFootageBuffer({clock, keeps});
-    retimer = createRetimer(speed);
-    output = null;
-    shown = null;
-    groupStart = null;
-    sliceEnd = -Infinity;
-  };
-
-  const stop = () => running?.abort();
-
-  const fail = error => {
-    stop();
-    reset();
-    status = 'failed';
-    if (isUnplayable(error) && stream === 'main') {
-      stream = 'sub';
-      restart();
-    } else if (error.code === 'cancelled') {
-      // The screen cancelled a search that this track was waiting on too.
-      restart();
-    } else {
-      tile.showFailure(error);
-      if (!needsUser(error) && !isUnplayable(error)) {
-        running = new AbortController();
-        sleep(retryDelayMs(failures++), running.signal).then(rejoin, ignore);
-      }
-    }
+    trailingSince = null;
+    presenter.reset();
+    return running.signal;
   };
 
   const start = position => {
-    stop();
-    reset();
-    status = 'reading';
-    running = new AbortController();
-    const {signal} = running;
+    const signal = begin('reading');
+    startedAt = Date.now();
     const request = {
       channel: tile.channel,
       stream,
       speed,
-      reverse,
-      keyFramesOnly,
-      audio: audio === tile.channel && speed === 1 && !reverse,
+      reverse: sign < 0,
+      keyFramesOnly: presenter.keyFramesOnly(),
+      audio: audio === tile.channel && sign * speed === 1,
     };
     const fromMs = Math.round(sign * position);
-    readFootage(services, {request, fromMs, buffer, signal}).then(
+    const reading = {request, fromMs, buffer, clock, inTurn, signal};
+    readFootage(services, reading).then(
       () => {
         status = signal.aborted ? status : 'done';
       },
@@ -90,112 +67,130 @@ export const createTrack = (
     );
   };
 
-  const restart = () => {
-    tile.showConnecting();
-    start(clock.position);
-    buffer.heardAt = Date.now();
-  };
-
-  // The others do not wait for a tile that keeps failing: it aims ahead of them.
+  // The others do not wait for a tile that joins late: it aims ahead of them.
   const rejoin = () =>
-    start(clock.position + (clock.isRunning() ? REJOIN_LEAD_MS * speed : 0));
+    start(clock.position + (clock.isRunning() ? leadMs * speed : 0));
 
-  const write = frame => {
-    output ??= tile.openOutput({
-      audio: buffer.audio,
-      onFailure: fail,
-      onReady: ({width, height}) => {
-        keyFramesOnly ||=
-          tileCount > 1 && tileCount * width * height * speed > PIXEL_BUDGET;
-      },
-    });
-    output.write(frame);
+  const reconnect = again => {
+    tile.showConnecting();
+    tile.closeOutput();
+    again();
   };
 
-  const watchFrameRate = ({frame, position}) => {
-    if (frame.key) {
-      const frameMs = (position - groupStart?.position) / groupStart?.frames;
-      keyFramesOnly ||=
-        speed > 1 && frameMs > 0 && frameMs / speed < SHORTEST_FRAME_MS;
-      groupStart = {position, frames: 0};
+  const fail = error => {
+    if (status === 'stopped') {
+      return;
     }
-    groupStart.frames += 1;
-  };
-
-  const flow = item => {
-    const {frame, position} = item;
-    const isLate = position < clock.lateBefore(LATE_MS);
-    if (frame.kind === 'audio') {
-      const timed = shown && !isLate && retimer.flow(frame);
-      return timed && write(timed);
+    if (isUnplayable(error) && stream === 'main') {
+      stream = 'sub';
+      reconnect(() => (tileCount > 1 ? rejoin() : start(clock.position)));
+      return;
     }
-    watchFrameRate(item);
-    shown = item;
-    // Late frames cannot be left out, since the next ones build on them.
-    return write(isLate ? retimer.hold(frame, 1) : retimer.flow(frame));
+    if (presenter.isShowing() && Date.now() - startedAt > STEADY_AFTER_MS) {
+      failures = 0;
+    }
+    const isFinal =
+      needsUser(error) || isUnplayable(error) || FOR_GOOD.includes(error.code);
+    const isAwaited =
+      isOffline(error) || error.code === 'busy' || failures < FAILURES_AWAITED;
+    const signal = begin(isAwaited && !isFinal ? 'retrying' : 'lost');
+    tile.showFailure(error);
+    if (!isFinal) {
+      sleep(retryDelayMs(failures++), signal).then(rejoin, ignore);
+    }
   };
 
-  const isDue = item =>
-    item && (item.position <= clock.position || (!shown && item.frame?.key));
+  const presenter = createPresenter({tile, clock, tileCount, onFailure: fail});
 
-  const isInGap = () => buffer.peek()?.isGap && !isDue(buffer.peek());
-  const isFinished = () => status === 'done' && !buffer.peek();
   const horizon = () =>
-    buffer.horizon + (keyFramesOnly ? KEY_FRAME_SLACK_MS : 0);
+    buffer.horizon + (presenter.keyFramesOnly() ? KEY_FRAME_SLACK_MS : 0);
+  const lagMs = () => (clock.position - horizon()) / speed;
+  const isHeard = withinMs => Date.now() - buffer.heardAt < withinMs;
+  const isInGap = () =>
+    Boolean(buffer.peek()?.isGap) && buffer.peek().position > clock.position;
+  const isReading = () => status === 'reading' && !isInGap();
+  const isFinished = () => status === 'done' && !buffer.peek();
+
+  // Frames that the clock has passed are held until they can go by in a blink.
+  const isCatchingUp = () =>
+    status === 'reading' &&
+    !presenter.keyFramesOnly() &&
+    buffer.horizon < clock.lateBefore() &&
+    !buffer.isFull();
+
+  // A first picture is shown a little early, so that tiles come up together.
+  const isDue = item => {
+    const isFirst = item.frame?.key && presenter.newestPosition() === undefined;
+    const isAnyTime = options.paused || presenter.keyFramesOnly();
+    const earlyMs = isAnyTime ? Infinity : APART_MS;
+    return item.position <= clock.position + (isFirst ? earlyMs : 0);
+  };
+
+  /** A recorder that sends in real time never makes up a lag, so the tile seeks again. */
+  const rejoinIfTrailing = () => {
+    const isTrailing =
+      isReading() &&
+      clock.isRunning() &&
+      Number.isFinite(buffer.horizon) &&
+      lagMs() > APART_MS &&
+      isHeard(CATCH_UP_MS);
+    trailingSince = isTrailing ? (trailingSince ?? Date.now()) : null;
+    if (isTrailing && Date.now() - trailingSince > CATCH_UP_MS) {
+      leadMs = Math.min(leadMs + lagMs(), LONGEST_LEAD_MS);
+      reconnect(rejoin);
+    }
+  };
 
   const release = () => {
-    const source = buffer;
-    let hasNewPicture = false;
-    while (source === buffer && isDue(buffer.peek())) {
-      const item = buffer.shift();
-      if (item.isGap) {
-        shown = null;
-        buffer.heardAt = Date.now();
-      } else if (!keyFramesOnly && (shown || item.frame.key)) {
-        flow(item);
-      } else if (item.frame.key) {
-        shown = item;
-        hasNewPicture = true;
+    if (isCatchingUp()) {
+      buffer.skipToKeyFrame(clock.position);
+    } else {
+      while (buffer.peek() && isDue(buffer.peek())) {
+        const item = buffer.shift();
+        if (item.isGap) {
+          buffer.heardAt = Date.now();
+        } else {
+          presenter.take(item, buffer.audio);
+        }
       }
     }
-    const isLast = hasNewPicture && (isInGap() || isFinished());
-    const isSliceDue = clock.position >= sliceEnd || isLast;
-    if (keyFramesOnly && shown?.frame.key && isSliceDue) {
-      const sliceMs = KEY_FRAME_SLICE_MS * speed;
-      const isOnTime = clock.position - sliceEnd < sliceMs;
-      sliceEnd = (isOnTime ? sliceEnd : clock.position) + sliceMs;
-      write(retimer.hold(shown.frame, KEY_FRAME_SLICE_MS));
-    }
-    failures = shown ? 0 : failures;
+    presenter.repeatKeyFrame(isFinished());
     buffer.refill();
+    rejoinIfTrailing();
   };
 
-  restart();
+  start(clock.position);
 
   return {
     tile,
-    stop,
-    restart,
+    presenter,
     release,
     horizon,
+    isReading,
     isFinished,
-    onPlayerFailure: reason =>
-      reason === 'stalled' ? restart() : fail(playerFailure(reason)),
-
-    isShowing: () => Boolean(output),
-    shownPosition: () => shown?.position,
+    isRetrying: () => status === 'retrying',
+    isLost: () => status === 'lost',
+    isEmpty: () => isInGap() || isFinished(),
     gapEnd: () => (isInGap() ? buffer.peek().position : undefined),
+    restart: () => reconnect(() => start(clock.position)),
+    onPlayerFailure: reason => fail(playerFailure(reason)),
+
+    stop: () => {
+      status = 'stopped';
+      running.abort();
+      buffer = createFootageBuffer({clock, keeps});
+    },
+
     hasFootage: () =>
       !isInGap() &&
-      (Boolean(buffer.peek()) ||
-        (status === 'reading' && horizon() > clock.position)),
-    isReading: () => status === 'reading' && !isInGap(),
+      (Boolean(buffer.peek()) || (isReading() && horizon() > clock.position)),
 
-    /** Whether the clock should wait for this tile's next frames. */
-    isExpected: () =>
-      status === 'reading' &&
-      !isInGap() &&
-      Date.now() - buffer.heardAt < PATIENCE_MS,
+    /** Whether the running clock should wait for this tile's next frames. */
+    isExpected: () => isReading() && isHeard(APART_MS) && lagMs() <= APART_MS,
+
+    /** Whether frames arrive that have yet to reach the clock. */
+    isApproaching: () =>
+      Boolean(buffer.peek()?.frame) && isCatchingUp() && isHeard(APART_MS),
 
     /** The first picture's position: the key frame at or before `position`, if there is one. */
     cue: position => {
@@ -203,12 +198,11 @@ export const createTrack = (
       return buffer.peek()?.frame && buffer.peek().position;
     },
 
-    /** While other tiles play on, one without footage says so. */
+    /** A tile without footage says so, once its player has shown what there was. */
     showIfEmpty: () => {
-      if (isInGap() || isFinished()) {
-        tile.showFailure(noRecording());
-        output = null;
-        shown = null;
+      if ((isInGap() || isFinished()) && presenter.isSeen()) {
+        tile.showFailure(NO_RECORDING);
+        presenter.reset();
       }
     },
   };

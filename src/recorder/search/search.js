@@ -1,6 +1,6 @@
 // Finds a recorder's footage, and remembers the answers.
 import pLimit from 'p-limit';
-import {cancelled, unlessAborted} from '../../net/waiting.js';
+import {throwIfAborted, unlessAborted} from '../../net/waiting.js';
 import {dateAt, dayBounds, monthBounds} from '../zone.js';
 import {datesWithFootage, nextStretch, tidySegments} from './segments.js';
 
@@ -36,8 +36,9 @@ export const createSearch = session => {
   const calendarQueue = pLimit(1);
   let searching = new AbortController();
 
-  const recorderClock = async () => {
-    const {zone, skewMs} = (await session.connection()).info();
+  const recorderClock = async signal => {
+    const connection = await unlessAborted(session.connection(), signal);
+    const {zone, skewMs} = connection.info();
     return {zone, nowMs: Date.now() + skewMs};
   };
 
@@ -65,8 +66,8 @@ export const createSearch = session => {
     return entry.answer;
   };
 
-  const filesOfDay = async (channel, date, {signal} = searching) => {
-    const {zone, nowMs} = await recorderClock();
+  const filesOfDay = async (channel, date, signal) => {
+    const {zone, nowMs} = await recorderClock(signal);
     const bounds = dayBounds(zone, date);
     const files = await remember(
       `${channel} ${date}`,
@@ -79,7 +80,7 @@ export const createSearch = session => {
 
   const daysFromSegments = async (channel, month, signal) => {
     const {driver} = await session.connection();
-    const {zone, nowMs} = await recorderClock();
+    const {zone, nowMs} = await recorderClock(signal);
     const bounds = monthBounds(zone, month);
     const files = [];
     for (let ms = bounds.startMs; ms < Math.min(bounds.endMs, nowMs);) {
@@ -93,9 +94,7 @@ export const createSearch = session => {
   };
 
   const askDays = async (channel, month, signal) => {
-    if (signal.aborted) {
-      throw cancelled();
-    }
+    throwIfAborted(signal);
     return session.call('days', {channel, month, signal}).catch(error => {
       if (error.code !== 'unsupported') {
         throw error;
@@ -104,8 +103,8 @@ export const createSearch = session => {
     });
   };
 
-  const daysOfMonth = async (channel, month, {signal} = searching) => {
-    const {zone, nowMs} = await recorderClock();
+  const daysOfMonth = async (channel, month, signal) => {
+    const {zone, nowMs} = await recorderClock(signal);
     const isPast = monthBounds(zone, month).endMs < nowMs;
     return remember(`${channel} ${month}`, isPast, signal, () =>
       calendarQueue(() => askDays(channel, month, signal)),
@@ -113,8 +112,8 @@ export const createSearch = session => {
   };
 
   /** The nearest date beyond `date` with footage, in its month or the one beside it. */
-  const nextDate = async (channel, date, reverse) => {
-    const {zone, nowMs} = await recorderClock();
+  const nextDate = async (channel, date, reverse, signal) => {
+    const {zone, nowMs} = await recorderClock(signal);
     const beyond = ({startMs, endMs}) => (reverse ? startMs - 1 : endMs);
     const month = date.slice(0, 7);
     const otherMonthMs = beyond(monthBounds(zone, month));
@@ -122,7 +121,7 @@ export const createSearch = session => {
       return null;
     }
     for (const searched of [month, dateAt(zone, otherMonthMs).slice(0, 7)]) {
-      const dates = [...(await daysOfMonth(channel, searched))].sort();
+      const dates = [...(await daysOfMonth(channel, searched, signal))].sort();
       const found = reverse
         ? dates.filter(other => other < date).pop()
         : dates.find(other => other > date);
@@ -133,9 +132,25 @@ export const createSearch = session => {
     return null;
   };
 
+  const findStretch = async (channel, timeMs, options, signal) => {
+    const {zone} = await recorderClock(signal);
+    let date = dateAt(zone, options.reverse ? timeMs - 1 : timeMs);
+    while (date) {
+      const {files} = await filesOfDay(channel, date, signal);
+      const stretch = nextStretch(files, timeMs, options);
+      if (stretch) {
+        return stretch;
+      }
+      date = await nextDate(channel, date, options.reverse, signal);
+    }
+    return null;
+  };
+
   return {
     days: async (month, channels) => {
-      const dates = await forChannels(channels, c => daysOfMonth(c, month));
+      const dates = await forChannels(channels, channel =>
+        daysOfMonth(channel, month, searching.signal),
+      );
       return [...new Set(dates)].sort();
     },
 
@@ -143,7 +158,11 @@ export const createSearch = session => {
       forChannels(
         [...channels].sort((a, b) => a - b),
         async channel => {
-          const {files, bounds} = await filesOfDay(channel, date);
+          const {files, bounds} = await filesOfDay(
+            channel,
+            date,
+            searching.signal,
+          );
           return tidySegments(files, bounds).map(({startMs, endMs, kind}) => ({
             channel,
             start: startMs,
@@ -154,18 +173,20 @@ export const createSearch = session => {
       ),
 
     /** What to play next from `timeMs` on, across gaps and days; null at the last footage. */
-    findStretch: async (channel, timeMs, options) => {
-      const {zone} = await recorderClock();
-      let date = dateAt(zone, options.reverse ? timeMs - 1 : timeMs);
-      while (date) {
-        const {files} = await filesOfDay(channel, date);
-        const stretch = nextStretch(files, timeMs, options);
-        if (stretch) {
-          return stretch;
+    findStretch: async (channel, timeMs, {signal, ...options}) => {
+      // Playback shares its questions with the screen, which may cancel them.
+      for (;;) {
+        throwIfAborted(signal);
+        const shared = searching.signal;
+        try {
+          const finding = findStretch(channel, timeMs, options, shared);
+          return await unlessAborted(finding, signal);
+        } catch (error) {
+          if (!shared.aborted) {
+            throw error;
+          }
         }
-        date = await nextDate(channel, date, options.reverse);
       }
-      return null;
     },
 
     cancel: () => {

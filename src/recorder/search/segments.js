@@ -4,7 +4,7 @@ import {dateAt, dayBounds} from '../zone.js';
 // Recorders end one file at 10:59:59 and begin the next at 11:00:00.
 const TOUCHING_MS = 1000;
 // A rest shorter than this may hold no frame at all.
-const SHORTEST_REST_MS = 1000;
+export const SHORTEST_REST_MS = 1000;
 
 const byStart = (a, b) => a.startMs - b.startMs || a.endMs - b.endMs;
 

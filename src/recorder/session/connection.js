@@ -1,6 +1,12 @@
 // One logged-in connection to a recorder: its route, its driver and what it said of itself.
 import {RecorderError} from '../../net/RecorderError.js';
-import {ignore, withDeadline} from '../../net/waiting.js';
+import {
+  ignore,
+  onAbort,
+  settledWithin,
+  unlessAborted,
+  withDeadline,
+} from '../../net/waiting.js';
 import {createDialer} from './dialer.js';
 
 const LOGIN_TIMEOUT_MS = 10000;
@@ -50,38 +56,46 @@ const checkSerial = (trust, serialNumber) => {
   }
 };
 
+/**
+ * `signal` ends the login at any point. `needless` ends it only while no
+ * socket is open, since after that the answer may be a refusal.
+ */
 export const openConnection = async ({
   device,
   family,
   route,
   password,
   trust,
+  signal: closing,
+  needless,
 }) => {
   const {streamsOnControlPort} = family;
   const dialer = createDialer({route, device, trust, streamsOnControlPort});
   const lifetime = new AbortController();
   const {signal} = lifetime;
-  const driver = family.createDriver({
-    device,
-    ...addressing(device, family),
-    dial: dialer.dial,
-    login: {userId: device.userId, password},
-    trust,
-    now: Date.now,
-  });
+  let driver, facts;
 
   const close = async () => {
     lifetime.abort();
-    await withDeadline(driver.close(), LOGOUT_TIMEOUT_MS, noAnswer).catch(
-      ignore,
-    );
+    await settledWithin(Promise.resolve(driver?.close()), LOGOUT_TIMEOUT_MS);
     dialer.close();
   };
 
-  let facts;
+  const listening = [
+    onAbort(closing, () => lifetime.abort()),
+    onAbort(needless, () => dialer.reached || lifetime.abort()),
+  ];
   try {
+    driver = family.createDriver({
+      device,
+      ...addressing(device, family),
+      dial: dialer.dial,
+      login: {userId: device.userId, password},
+      trust,
+      now: Date.now,
+    });
     facts = await withDeadline(
-      driver.connect({signal}),
+      unlessAborted(driver.connect({signal}), signal),
       LOGIN_TIMEOUT_MS,
       noAnswer,
     );
@@ -90,6 +104,8 @@ export const openConnection = async ({
   } catch (error) {
     close();
     throw explain(error, device, dialer);
+  } finally {
+    listening.forEach(stop => stop());
   }
 
   const describe = async () => {

@@ -1,7 +1,12 @@
 // The login gate. Everything that a client asks of its recorder shares one
 // login, and after a refusal only the user can cause another.
 import {RecorderError, toFailure} from '../../net/RecorderError.js';
-import {cancelled, ignore} from '../../net/waiting.js';
+import {
+  cancelled,
+  ignore,
+  throwIfAborted,
+  unlessAborted,
+} from '../../net/waiting.js';
 import {openConnection} from './connection.js';
 import {needsUser} from './retry.js';
 
@@ -24,31 +29,51 @@ export const createSession = ({
   openRoute,
   emit,
 }) => {
+  const closing = new AbortController();
+  const {signal} = closing;
+  let awake = new AbortController();
   let trust = {...device.trust};
   let password;
   let refusal = null;
   let isWanted = false;
-  let opening = null;
+  let attempt = null;
   let current = null;
   let lastClosed = Promise.resolve();
 
   const publish = connection => emit({type: 'info', info: connection.info()});
 
-  const logIn = async userRequest => {
+  const findRoute = async wishes => {
+    throwIfAborted(signal);
+    const finding = Promise.resolve(openRoute({...wishes, signal}));
+    return unlessAborted(finding, signal).catch(error => {
+      finding.then(route => route.close()).catch(ignore);
+      throw error;
+    });
+  };
+
+  const logIn = async (userRequest, dropped) => {
     // A login still in flight must end first: it may be about to be refused.
     await lastClosed;
+    throwIfAborted(signal);
     if (refusal && !userRequest) {
       throw refusal;
     }
-    const accept = userRequest?.accept;
-    trust = trustAfter(accept, trust, refusal);
+    trust = trustAfter(userRequest?.accept, trust, refusal);
     refusal = null;
     try {
-      password = userRequest?.password ?? password ?? (await readPassword());
+      password =
+        userRequest?.password ??
+        password ??
+        (await unlessAborted(readPassword(), signal));
       const userAsked = Boolean(userRequest);
       const wishes = {...userRequest, password, trust, userAsked};
-      const route = await openRoute(wishes);
-      return await openConnection({device, family, route, password, trust});
+      const route = await findRoute(wishes);
+      const login = {device, family, route, password, trust, signal};
+      // The user waits for the answer to their own login, whatever else happens.
+      return await openConnection({
+        ...login,
+        needless: userAsked ? null : dropped,
+      });
     } catch (error) {
       if (needsUser(error)) {
         refusal = error;
@@ -60,51 +85,62 @@ export const createSession = ({
     }
   };
 
+  const adopt = connection => {
+    current = connection;
+    publish(connection);
+    connection.lost?.then(() => dropIfCurrent(connection));
+    connection.described.then(
+      () => current === connection && publish(connection),
+    );
+  };
+
   const begin = userRequest => {
-    const attempt = logIn(userRequest);
-    opening = attempt;
-    attempt.then(
-      connection => {
-        if (opening === attempt) {
-          current = connection;
-          publish(connection);
-          connection.lost?.then(() => dropIfCurrent(connection));
-          connection.described.then(
-            () => current === connection && publish(connection),
-          );
-        }
-      },
+    const dropping = new AbortController();
+    const begun = {dropping, opened: logIn(userRequest, dropping.signal)};
+    attempt = begun;
+    begun.opened.then(
+      connection => attempt === begun && adopt(connection),
       () => {
-        if (opening === attempt) {
-          opening = null;
-        }
+        attempt = attempt === begun ? null : attempt;
       },
     );
-    return attempt;
+    return begun;
   };
 
   /** Logs out once `lastWords` are said. The next call logs in again, if the gate lets it. */
   const drop = lastWords => {
-    const dropped = opening;
-    opening = null;
+    const dropped = attempt;
+    attempt = null;
     current = null;
+    dropped?.dropping.abort();
     lastClosed = Promise.all([lastClosed, lastWords])
-      .then(() => dropped)
+      .then(() => dropped?.opened)
       .then(connection => connection?.close())
       .catch(ignore);
     return lastClosed;
   };
 
   const connection = async () => {
-    if (!isWanted) {
-      throw cancelled();
+    const wanted = awake.signal;
+    while (isWanted && !wanted.aborted) {
+      // A login on its way may be the user's, which lifts the refusal.
+      if (refusal && (current || !attempt)) {
+        throw refusal;
+      }
+      const {opened, dropping} = attempt ?? begin(null);
+      await opened.catch(ignore);
+      if (!dropping.signal.aborted) {
+        return opened;
+      }
     }
-    if (refusal) {
-      throw refusal;
-    }
-    const attempt = opening ?? begin(null);
-    const opened = await attempt;
-    return attempt === opening ? opened : connection();
+    throw cancelled();
+  };
+
+  /** Logs out, and cancels the calls that wait for a login, which would cause another. */
+  const rest = () => {
+    awake.abort();
+    awake = new AbortController();
+    return drop();
   };
 
   const refuse = error => {
@@ -121,12 +157,13 @@ export const createSession = ({
     drop,
     dropIfCurrent,
     refuse,
+    rest,
 
     connect: async userRequest => {
       isWanted = true;
       drop();
-      const opened = await begin(userRequest);
-      await opened.described;
+      const opened = await begin(userRequest).opened;
+      await unlessAborted(opened.described, signal);
       return opened.info();
     },
 
@@ -149,6 +186,7 @@ export const createSession = ({
 
     close: () => {
       isWanted = false;
+      closing.abort();
       return drop();
     },
   };

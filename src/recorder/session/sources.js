@@ -7,12 +7,12 @@ import {
   unlessAborted,
   withDeadline,
 } from '../../net/waiting.js';
+import {isOffline} from './retry.js';
 
 const LEAD_STREAM_MS = 2000;
-const FIRST_FRAME_MS = 15000;
-const SILENCE_MS = 4000;
+const FIRST_FRAME_MS = 12000;
+export const SILENCE_MS = 4000;
 const WATCH_INTERVAL_MS = 250;
-const CONNECTION_LOST = ['unreachable', 'wrongType', 'linkOffline'];
 
 const noVideo = () =>
   new RecorderError('noSignal', 'No video is arriving on this channel');
@@ -49,7 +49,7 @@ export const createSources = session => {
 
   /**
    * Resolves when the source ends or `onFrame` calls `feed.finish()`, and
-   * rejects when it fails or falls silent; either way its slot is free by then.
+   * rejects when it fails or falls silent; `released` then waits for its slot.
    * `onFrame(frame, feed)`: `feed` has `audio`, `pause()`, `resume()` and `finish(error?)`.
    */
   const read = async ({open, onOpen, onFrame, silenceMs, signal}) => {
@@ -139,7 +139,7 @@ export const createSources = session => {
     if (error && !signal.aborted) {
       provenOn = null;
       session.refuse(error);
-      if (CONNECTION_LOST.includes(error.code) && flowingCount === 0) {
+      if (isOffline(error) && flowingCount === 0) {
         session.dropIfCurrent(connection);
       }
     }
