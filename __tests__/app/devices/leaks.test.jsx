@@ -2,7 +2,6 @@
 // nowhere but in the keychain and on the way to the recorder.
 import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {inspect} from 'node:util';
 import {cleanup, render, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {App} from '../../../App.jsx';
@@ -18,19 +17,11 @@ import {tcpSockets} from '../../support/phoneModules';
 import {keychainSettled, startApp} from '../../support/savedPhone';
 import {until} from '../../support/until';
 import {press, saveForm, see, type} from '../../support/userSteps';
+import {note, seen} from './witness';
 
 const RIGHT = 'Mk7 right@/+qZ';
 const WRONG = 'Mk7 wrong@/+qZ';
 const BIN = 'bin/dvr-viewer.js';
-
-/** [where, text], for everything that the app lets out. */
-const mockSeen = [];
-function mockNote(where, value) {
-  mockSeen.push([
-    where,
-    inspect(value, {depth: 12, maxStringLength: null, maxArrayLength: null}),
-  ]);
-}
 
 jest.mock(
   'react-native-modal',
@@ -42,7 +33,7 @@ jest.mock('@reduxjs/toolkit', () => {
   const toolkit = jest.requireActual('@reduxjs/toolkit');
   const witness = store => next => action => {
     const result = next(action);
-    mockNote('Redux', [action, store.getState()]);
+    require('./witness').note('Redux', [action, store.getState()]);
     return result;
   };
   return {
@@ -61,7 +52,7 @@ jest.mock('@react-navigation/native', () => {
     NavigationContainer: props => (
       <navigation.NavigationContainer
         {...props}
-        onStateChange={state => mockNote('navigation', state)}
+        onStateChange={state => require('./witness').note('navigation', state)}
       />
     ),
   };
@@ -70,7 +61,7 @@ jest.mock('@react-navigation/native', () => {
 jest.mock('../../../src/net/RecorderError.js', () => {
   const errors = jest.requireActual('../../../src/net/RecorderError.js');
   const construct = (target, args, newTarget) => {
-    mockNote('error', args);
+    require('./witness').note('error', args);
     return Reflect.construct(target, args, newTarget);
   };
   return {
@@ -102,7 +93,7 @@ const watch = (object, methods, where) =>
   methods.forEach(method => {
     const real = object[method];
     object[method] = (...args) => {
-      mockNote(where, args);
+      note(where, args);
       return where === 'log' ? undefined : real(...args);
     };
   });
@@ -115,7 +106,7 @@ beforeAll(() => {
   const {createClient} = engine;
   engine.createClient = device => {
     const client = createClient(device);
-    client.subscribe(event => mockNote('client event', event));
+    client.subscribe(event => note('client event', event));
     return client;
   };
 });
@@ -182,14 +173,14 @@ const probe = ({type: family, host, port, tls, mainPath}, password) =>
       ],
       {env: {DVR_PASSWORD: password}},
       (error, stdout, stderr) => {
-        mockNote('command output', stdout + stderr);
+        note('command output', stdout + stderr);
         resolve(JSON.parse(stdout).error);
       },
     ),
   );
 
 const noteScreen = () =>
-  mockNote('screen', JSON.stringify(screen.toJSON(), ['children']));
+  note('screen', JSON.stringify(screen.toJSON(), ['children']));
 
 test('the search finds a password in each of its forms', () => {
   for (const leak of [
@@ -210,7 +201,7 @@ const families = Object.keys(FAMILIES).filter(
 test.each(families)(
   '%s: no password leaks, and a 16-split reads one',
   async family => {
-    mockSeen.length = 0;
+    seen.length = 0;
     await startAfresh(addressBookClient);
     watch(addressBookClient, ['signIn', 'upload', 'download'], 'address book');
     const connection = await startRecorder(family);
@@ -243,7 +234,7 @@ test.each(families)(
     await waitFor(() => expect(nativeVideos().length).toBeGreaterThan(0));
     await press('16-split');
     await waitFor(() => expect(nativeVideos().length).toBe(16));
-    mockNote('player', nativeVideos());
+    note('player', nativeVideos());
     expect(keychain.calls.filter(([call]) => call === 'get')).toHaveLength(1);
 
     expect(await probes).toEqual([undefined, 'authFailed']);
@@ -254,8 +245,8 @@ test.each(families)(
     noteScreen();
 
     expect(holdsMarker(JSON.stringify([...keychain.entries]))).toBe(true);
-    expect(mockSeen.filter(([, text]) => holdsMarker(text))).toEqual([]);
-    expect([...new Set(mockSeen.map(([where]) => where))]).toEqual(
+    expect(seen.filter(([, text]) => holdsMarker(text))).toEqual([]);
+    expect([...new Set(seen.map(([where]) => where))]).toEqual(
       expect.arrayContaining([
         'Redux',
         'navigation',
