@@ -11,7 +11,7 @@ export const skipWithoutBrowser = skipWithout('chromium');
 const WEB_ROOT =
   process.env.DVR_WEB_ROOT ??
   fileURLToPath(new URL('../../dist/web', import.meta.url));
-const PHONE = {width: 360, height: 740};
+export const PHONE = {width: 360, height: 740};
 const STEP_SECONDS = 0.016;
 const QUIET_FLAGS = [
   '--disable-gpu',
