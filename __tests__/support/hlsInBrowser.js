@@ -17,7 +17,7 @@ export const openHlsPage = async (browser, url) => {
 };
 
 /**
- * Plays until the position passes `seconds`. Gives each frame shown as
+ * Plays `seconds` on from the first frame. Gives each frame shown as
  * `{at, seconds}`, with `at` in epoch ms, and all media loaded as latin1 text.
  */
 export const playHls = (page, url, seconds) =>
@@ -33,7 +33,7 @@ export const playHls = (page, url, seconds) =>
         const onFrame = (now, {expectedDisplayTime, mediaTime}) => {
           const at = performance.timeOrigin + expectedDisplayTime;
           played.frames.push({at, seconds: mediaTime});
-          if (mediaTime > given.seconds) {
+          if (mediaTime - played.frames[0].seconds > given.seconds) {
             hls.destroy();
             resolve(played);
           } else {
