@@ -2,8 +2,8 @@
 // to them over WebRTC, with no port forwarded.
 import {loadNodePeerConnection} from '../../desktop/nodeWebRtc.js';
 import {isLoopback} from '../../src/net/hosts.js';
-import {ignore, sleep} from '../../src/net/waiting.js';
-import {createPeers, GOODBYE_MS} from '../../src/p2p/peers.js';
+import {ignore} from '../../src/net/waiting.js';
+import {createPeers} from '../../src/p2p/peers.js';
 import {createAdmission} from './admit.js';
 import {forward} from './forward.js';
 import {createGuessLimit} from './guesses.js';
@@ -95,8 +95,7 @@ export const startLink = async ({
     stopWatching();
     registration?.close();
     lan?.close();
-    tunnels.forEach((caller, peers) => peers.close());
-    await sleep(2 * GOODBYE_MS);
+    await Promise.all([...tunnels.keys()].map(peers => peers.close()));
   };
 
   // A rendezvous that is down may come up, but a wrong token stays wrong.

@@ -7,10 +7,11 @@ import {isSerialOf} from './lanSearch.js';
 const HTTPS_PORT = 443;
 const KNOCK_TIMEOUT_MS = 2000;
 
-const notFound = () =>
+const notFound = isTyped =>
   new RecorderError(
     'notFoundLocally',
     'No recorder with this serial number answered on this network',
+    isTyped ? {reason: 'typed'} : {},
   );
 
 /** `openAt({host, port, tls})` gives the route to an address. */
@@ -97,7 +98,7 @@ export const createBareRecorder = ({device, family, sockets, openAt}) => {
         return open(trust);
       }
       if (recorders.length === 0) {
-        throw failure ?? notFound();
+        throw failure ?? notFound(isTyped);
       }
       shown = addressOf(recorders[0]);
       const {model} = recorders[0];

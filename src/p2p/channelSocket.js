@@ -2,69 +2,87 @@
 // Binary messages are payload. Text messages are JSON: {credit}, {end}, and the
 // link's {connected} or {failed}. A data channel cannot be paused, so the
 // receiver grants credit for what it has consumed.
+//
+// {end} is each side's last word, and the opener closes the channel only after
+// both: @roamhq/wrtc crashes when a channel closes during a send.
 import EventEmitter from 'eventemitter3';
 
 export const WINDOW_BYTES = 256 * 1024;
 const CREDIT_STEP_BYTES = 64 * 1024;
 const MAX_MESSAGE_BYTES = 16 * 1024;
 
-/** Also has `notify(notice)`, which the other end gets as a 'notice' event. */
-export const createChannelSocket = channel => {
+/**
+ * Also has `notify(notice)`, which the other end gets as a 'notice' event, and
+ * `abandon()`, which closes it without a word when the whole tunnel goes.
+ */
+export const createChannelSocket = (channel, {isOpener}) => {
   const socket = new EventEmitter();
-  const outbox = [];
-  const inbox = [];
+  const notices = [];
+  let outbox = [];
+  let inbox = [];
   let credit = WINDOW_BYTES;
   let peerCredit = WINDOW_BYTES;
   let consumed = 0;
   let owesDrain = false;
   let isEnding = false;
+  let isSilent = false;
+  let isGone = false;
   let hasPeerEnded = false;
   let isPaused = false;
   let isClosed = false;
 
-  const destroy = () => {
-    if (!isClosed) {
-      isClosed = true;
-      outbox.length = 0;
-      inbox.length = 0;
-      channel.close();
-      Promise.resolve().then(() => socket.emit('close'));
-    }
-  };
-
-  const isOpen = () => !isClosed && channel.readyState === 'open';
+  const canSend = () => !isSilent && channel.readyState === 'open';
 
   const send = data => {
     try {
       channel.send(data);
     } catch {
-      // The native channel closed, and its event is still on the way.
+      // The connection has failed, and its event is still on the way.
     }
   };
 
-  const notify = notice => isOpen() && send(JSON.stringify(notice));
-
   const flush = () => {
-    while (outbox.length > 0 && isOpen()) {
-      const [first] = outbox;
-      if (first.end) {
-        notify(outbox.shift());
-      } else if (credit > 0) {
-        const length = Math.min(first.length, credit, MAX_MESSAGE_BYTES);
-        credit -= length;
-        if (length === first.length) {
-          outbox.shift();
-        } else {
-          outbox[0] = first.subarray(length);
-        }
-        send(first.subarray(0, length));
-      } else {
-        return;
-      }
+    if (!canSend()) {
+      return;
     }
-    if (owesDrain && credit > 0 && isOpen()) {
+    notices.splice(0).forEach(notice => send(JSON.stringify(notice)));
+    while (outbox.length > 0 && credit > 0) {
+      const [first] = outbox;
+      const length = Math.min(first.length, credit, MAX_MESSAGE_BYTES);
+      credit -= length;
+      if (length === first.length) {
+        outbox.shift();
+      } else {
+        outbox[0] = first.subarray(length);
+      }
+      send(first.subarray(0, length));
+    }
+    if (isEnding && outbox.length === 0) {
+      send(JSON.stringify({end: true}));
+      isSilent = true;
+    } else if (owesDrain && credit > 0) {
       owesDrain = false;
       socket.emit('drain');
+    }
+  };
+
+  const notify = notice => {
+    notices.push(notice);
+    flush();
+  };
+
+  const end = () => {
+    isEnding = true;
+    flush();
+  };
+
+  const destroy = () => {
+    outbox = [];
+    inbox = [];
+    end();
+    if (!isClosed) {
+      isClosed = true;
+      Promise.resolve().then(() => socket.emit('close'));
     }
   };
 
@@ -87,7 +105,18 @@ export const createChannelSocket = channel => {
 
   const onPeerEnd = () => {
     hasPeerEnded = true;
+    outbox = [];
+    end();
+    if (isOpener && !isGone) {
+      isGone = true;
+      channel.close();
+    }
     deliver();
+  };
+
+  const forgetChannel = () => {
+    isSilent = true;
+    isGone = true;
   };
 
   const onNotice = text => {
@@ -120,7 +149,10 @@ export const createChannelSocket = channel => {
 
   channel.binaryType = 'arraybuffer';
   channel.addEventListener('open', flush);
-  channel.addEventListener('close', onPeerEnd);
+  channel.addEventListener('close', () => {
+    forgetChannel();
+    onPeerEnd();
+  });
   channel.addEventListener('message', ({data}) =>
     typeof data === 'string' ? onNotice(data) : onPayload(new Uint8Array(data)),
   );
@@ -137,9 +169,14 @@ export const createChannelSocket = channel => {
     on: listening(socket.on),
     once: listening(socket.once),
     notify,
+    end,
     destroy,
+    abandon() {
+      forgetChannel();
+      destroy();
+    },
     write(bytes) {
-      if (isEnding || isClosed) {
+      if (isEnding) {
         return false;
       }
       if (bytes.length > 0) {
@@ -155,14 +192,6 @@ export const createChannelSocket = channel => {
     resume() {
       isPaused = false;
       deliverSoon();
-    },
-    // The other end closes the channel, once it has read everything.
-    end() {
-      if (!isEnding && !isClosed) {
-        isEnding = true;
-        outbox.push({end: true});
-        flush();
-      }
     },
   });
 };

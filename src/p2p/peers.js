@@ -10,7 +10,8 @@ export const PEER_COUNT = 4;
 const PULSE_MS = 1000;
 const FIRST_SILENT_PULSES = 30;
 const GOODBYE = 'goodbye';
-export const GOODBYE_MS = 100;
+const HEARD_GOODBYE_MS = 100;
+const SAID_GOODBYE_MS = 1000;
 
 const addressIn = candidate => candidate.split(' ')[4];
 
@@ -32,6 +33,11 @@ export const createPeers = ({
   let silence = 0;
   let silentPulses = FIRST_SILENT_PULSES;
   let isClosed = false;
+  let releaseTimer;
+  let onReleased;
+  const released = new Promise(resolve => {
+    onReleased = resolve;
+  });
 
   const signal = value => line.send({type: 'sealed', box: cipher.seal(value)});
   const heard = () => {
@@ -47,22 +53,28 @@ export const createPeers = ({
       }
     });
 
-  const close = () => {
-    if (isClosed) {
-      return;
-    }
+  const release = () => {
+    clearTimeout(releaseTimer);
+    peers.splice(0).forEach(({connection}) => connection.close());
+    onReleased();
+  };
+
+  const stop = releaseMs => {
     isClosed = true;
     clearInterval(pulseTimer);
     line.close();
-    peers.forEach(peer =>
-      peer.sockets.forEach((_, socket) => socket.destroy()),
-    );
-    sayToAll(GOODBYE);
-    setTimeout(
-      () => peers.forEach(({connection}) => connection.close()),
-      GOODBYE_MS,
-    );
+    peers.forEach(({sockets}) => sockets.forEach((_, one) => one.abandon()));
+    releaseTimer = setTimeout(release, releaseMs);
     events.emit('close');
+  };
+
+  // The other end closes the connections first, once both have stopped sending.
+  const close = () => {
+    if (!isClosed) {
+      sayToAll(GOODBYE);
+      stop(SAID_GOODBYE_MS);
+    }
+    return released;
   };
 
   // ICE takes half a minute to give up on a peer that has lost power.
@@ -71,8 +83,8 @@ export const createPeers = ({
     PULSE_MS,
   );
 
-  const adopt = (peer, channel) => {
-    const socket = createChannelSocket(channel);
+  const adopt = (peer, channel, isOpener = false) => {
+    const socket = createChannelSocket(channel, {isOpener});
     channel.addEventListener('message', heard);
     peer.sockets.set(socket, channel.label);
     socket.once('close', () => peer.sockets.delete(socket));
@@ -94,18 +106,25 @@ export const createPeers = ({
       sockets: new Map(),
       isOpen: false,
       steps: Promise.resolve(),
-      openSocket: label => adopt(peer, connection.createDataChannel(label)),
+      openSocket: label =>
+        adopt(peer, connection.createDataChannel(label), true),
     };
-    const onLost = () => peer.isOpen && close();
+    const onLost = () => {
+      if (peer.isOpen && !isClosed) {
+        stop(HEARD_GOODBYE_MS);
+      }
+    };
 
     pulse.addEventListener('open', () => {
       peer.isOpen = true;
       heard();
       events.emit('open', peer);
     });
-    pulse.addEventListener('close', onLost);
+    pulse.addEventListener('close', () =>
+      isClosed ? setTimeout(release) : onLost(),
+    );
     pulse.addEventListener('message', ({data}) =>
-      data === GOODBYE ? close() : heard(),
+      data === GOODBYE ? onLost() : heard(),
     );
     connection.addEventListener('connectionstatechange', () => {
       if (connection.connectionState === 'failed') {
@@ -114,7 +133,9 @@ export const createPeers = ({
     });
     connection.addEventListener('datachannel', ({channel}) => {
       const socket = adopt(peer, channel);
-      if (isClosed || !events.emit('socket', socket, channel.label)) {
+      if (isClosed) {
+        socket.abandon();
+      } else if (!events.emit('socket', socket, channel.label)) {
         socket.destroy();
       }
     });
