@@ -106,9 +106,15 @@ test(
     await page.getByRole('button', {name: /^Start time/}).tap();
     await page.locator('input[type="time"]').fill('00:30');
     await button(page, 'Play from this time').tap();
-    const early = await waitForFootage(page, footage =>
-      footage.tiles.every(({shown}) => shown?.timeMs < MIDNIGHT + HOUR_MS),
-    );
+    const early = await waitForFootage(page, footage => {
+      assert.ok(
+        footage.tiles.every(({shown}) => shown),
+        'a tile went black in the seek',
+      );
+      return footage.tiles.every(
+        ({shown}) => shown.timeMs < MIDNIGHT + HOUR_MS,
+      );
+    });
     assertStartsAtKeyFrameBefore(early.tiles, MIDNIGHT + HOUR_MS / 2);
 
     await button(page, 'Back').tap();

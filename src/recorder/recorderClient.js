@@ -117,7 +117,7 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
     }),
 
     pause: async () => {
-      playback?.stop();
+      playback?.pause();
       return playback?.time() ?? null;
     },
 

@@ -23,6 +23,7 @@ export const startPlayback = (services, options) => {
   let previousPosition = sign * timeMs;
   let onScreenMs = null;
   let isStopped = false;
+  let wasPaused = false;
 
   const clock = {
     sign,
@@ -155,6 +156,11 @@ export const startPlayback = (services, options) => {
 
   return {
     stop,
+    /** The player runs on for a moment, and the readout must stop where it does. */
+    pause: () => {
+      wasPaused ||= !isStopped;
+      stop();
+    },
     time,
 
     /** Opens every tile anew, at the picture on screen. */
@@ -189,7 +195,8 @@ export const startPlayback = (services, options) => {
     onPosition: (tile, seconds) => {
       const showing = tracks.filter(track => track.presenter.isShowing());
       const track = showing.find(each => each.tile === tile);
-      const seenMs = track && !isStopped ? tile.recordedAt(seconds) : null;
+      const isFollowed = track && (!isStopped || wasPaused);
+      const seenMs = isFollowed ? tile.recordedAt(seconds) : null;
       if (seenMs === null) {
         return;
       }

@@ -55,7 +55,7 @@ export const usePlayback = ({client, streams, info, active}, grid) => {
     last.current = shown ? {client, numbers, retries, paused} : null;
     const wasShown = before !== null && before.client === client;
     if (wasShown && !before.paused && (!shown || paused)) {
-      // The clock's last tick already holds the place.
+      // The clock's ticks hold the place, up to where the picture stops.
       client.pause().catch(() => {});
     }
     streams?.keepOnly(shown ? numbers : []);
