@@ -2,6 +2,9 @@
 import dgram from 'react-native-udp';
 import {ignore} from '../net/waiting';
 
+// Android drops broadcast replies too, unless the app has joined some group.
+const ALL_HOSTS = '224.0.0.1';
+
 const open = ({port, group, onMessage}) =>
   new Promise((resolve, reject) => {
     const socket = dgram.createSocket({type: 'udp4', reusePort: true});
@@ -15,9 +18,7 @@ const open = ({port, group, onMessage}) =>
         return;
       }
       socket.setBroadcast(true);
-      if (group) {
-        socket.addMembership(group);
-      }
+      socket.addMembership(group ?? ALL_HOSTS);
       resolve({
         send: (bytes, host, toPort) =>
           socket.send(bytes, undefined, undefined, toPort, host, ignore),

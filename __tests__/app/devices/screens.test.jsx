@@ -457,6 +457,26 @@ describe('connecting', () => {
     },
   );
 
+  test('a serial number that is not found asks for its local address', async () => {
+    recorders.question = {code: 'notFoundLocally'};
+    await openShop('Live');
+    await see('Not found on this network');
+    const connect = jest.spyOn(recorders.clients.at(-1), 'connect');
+    const field = screen.getByLabelText('Local address');
+    fireEvent.changeText(field, 'no such@host');
+    await press('Connect');
+    await see('Enter an IP address or a host name');
+    expect(connect).not.toHaveBeenCalled();
+
+    recorders.question = null;
+    fireEvent.changeText(field, ' １９２.0.2.7:8080');
+    await press('Connect');
+    await waitFor(() => expect(recorders.logins).toHaveLength(1));
+    expect(connect).toHaveBeenCalledWith({
+      localAddress: {host: '192.0.2.7', port: 8080},
+    });
+  });
+
   test('a lock-out shows the time left', async () => {
     recorders.question = {code: 'lockedOut', secondsLeft: 1741};
     await openShop('Live');
