@@ -49,8 +49,8 @@ export const signUp = async url => {
   return {email, ...body};
 };
 
-/** Writes a self-signed certificate for 127.0.0.1, and gives the paths `{cert, key}`. */
-export const writeCertificate = async folder => {
+/** Writes a self-signed certificate for an address, and gives the paths `{cert, key}`. */
+export const writeCertificate = async (folder, address = '127.0.0.1') => {
   const [cert, key] = ['cert.pem', 'key.pem'].map(name => join(folder, name));
   await promisify(execFile)('openssl', [
     ...[
@@ -62,7 +62,7 @@ export const writeCertificate = async folder => {
       'ec_paramgen_curve:P-256',
       '-nodes',
     ],
-    ...['-subj', '/CN=address-book', '-addext', 'subjectAltName=IP:127.0.0.1'],
+    ...['-subj', '/CN=address-book', '-addext', `subjectAltName=IP:${address}`],
     ...['-out', cert, '-keyout', key],
   ]);
   return {cert, key};

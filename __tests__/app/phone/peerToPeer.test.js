@@ -81,7 +81,7 @@ test('video comes through a tunnel, and the native codec decodes every frame', a
 });
 
 test('a recorder is found by multicast, even when the reply port is taken', async () => {
-  Object.assign(udp.network, {hosts: [outside.bare.host], busyPorts: [37810]});
+  Object.assign(udp.network, {hosts: [outside.answersAt], busyPorts: [37810]});
   openClient(homeOnly());
   await expect(client.connect({password})).rejects.toMatchObject({
     code: 'confirmNeeded',
@@ -92,7 +92,7 @@ test('a recorder is found by multicast, even when the reply port is taken', asyn
 });
 
 test('without the multicast entitlement, a typed address works', async () => {
-  Object.assign(udp.network, {hosts: [outside.bare.host], mayMulticast: false});
+  Object.assign(udp.network, {hosts: [outside.answersAt], mayMulticast: false});
   openClient(homeOnly());
   await expect(client.connect({password})).rejects.toMatchObject({
     code: 'notFoundLocally',

@@ -1,0 +1,29 @@
+// A tunnel to any TCP server, for tests and benchmarks of the tunnel itself.
+import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {loadNodePeerConnection} from '../../desktop/nodeWebRtc.js';
+import {loginSecret} from '../../src/p2p/handshake.js';
+import {createSerialRouter} from '../../src/p2p/serialRouter.js';
+
+export const LOGIN = {
+  serial: 'PLAINTCP1',
+  userId: 'admin',
+  password: 'correct horse',
+};
+
+/** Enrols a server as if it were a recorder, with both services on its one port. */
+export const enrolServer = (store, {host, port}) =>
+  store.enrol(
+    {serial: LOGIN.serial, host, port, streamPort: port},
+    {userId: LOGIN.userId, secret: loginSecret(LOGIN)},
+  );
+
+/** The route of a phone that has not paired, and keeps off the local network. */
+export const openTunnel = (rendezvous, host) =>
+  createSerialRouter({
+    device: {...rendezvous, serialNumber: LOGIN.serial, userId: LOGIN.userId},
+    family: {},
+    sockets: nodeSockets,
+    loadPeerConnection: loadNodePeerConnection,
+    pairings: {read: async () => null, save: async () => {}},
+    ...host,
+  })({password: LOGIN.password, trust: {}, userAsked: true});
