@@ -146,6 +146,14 @@ test("ML Kit's model is bundled, and nothing is left to send usage reports", () 
   );
 });
 
+test('camera stills are kept out of the image cache on disk', () => {
+  const source = read(
+    'android/app/src/main/java/com/dvrremoteviewer/MainApplication.kt',
+  );
+  const [, config] = source.match(/val (\w+) = .*setDiskCacheEnabled\(false\)/);
+  assert.ok(source.includes(`PackageList(this, MainPackageConfig(${config}))`));
+});
+
 test('it holds no signing key and no signing password', () => {
   assert.deepEqual(
     filesUnder('android').filter(file => /\.(keystore|jks|p12)$/.test(file)),

@@ -21,6 +21,10 @@ const SOURCE_OPTIONS = {
   },
 };
 
+// ExoPlayer takes any endless MP4 for live, and the library then draws a red
+// "LIVE" over it: over the channel's name, and over recordings too.
+const CONTROLS_STYLES = {hideLiveBadge: true};
+
 // By PlaybackException code, before which the library puts a 2.
 const FAILURES = {
   24001: 'noDecoder', // decoder failed to start
@@ -105,6 +109,7 @@ export const useExoPlayer = ({
     reasonForBlank: 'stalled',
     props: {
       rate,
+      controlsStyles: CONTROLS_STYLES,
       // Even a muted player asks for audio focus, and pauses the one that had it.
       disableFocus: true,
       // ExoPlayer leaves out a track that it cannot decode, and calls itself ready.
