@@ -60,6 +60,20 @@ test('it has the name, version, icon and fonts of the app', () => {
   assert.deepEqual(info.UIAppFonts, [...ownFonts, 'MaterialDesignIcons.ttf']);
 });
 
+test('it starts React Native in a scene, as Xcode 27 demands', () => {
+  const {UISceneConfigurations} = info.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const [module, name] = scene.UISceneDelegateClassName.split('.');
+  assert.equal(module, '$(PRODUCT_MODULE_NAME)');
+  const delegate = read(APP, 'AppDelegate.swift')
+    .split(/^class /m)
+    .find(source => source.startsWith(`${name}: `));
+  assert.match(
+    delegate,
+    /UIWindowSceneDelegate.*UIWindow\(windowScene:.*startReactNative/s,
+  );
+});
+
 test('an iPhone may turn to landscape either way', () => {
   assert.deepEqual(info.UISupportedInterfaceOrientations, [
     'UIInterfaceOrientationPortrait',
