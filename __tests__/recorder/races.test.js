@@ -127,8 +127,8 @@ describe('races', {concurrency: true}, () => {
     );
   });
 
-  test('a paused playback says and opens nothing more', async t => {
-    const {client, recorder, play, watch, events} = await open(t);
+  test('a paused playback opens nothing more, and only says where its picture stopped', async t => {
+    const {client, recorder, play, watch, pictures, events} = await open(t);
     const [id] = await play(NOON);
     await watch(id, 5);
     await client.pause();
@@ -139,7 +139,7 @@ describe('races', {concurrency: true}, () => {
     await sleep(QUIET_MS);
     assert.deepEqual(
       events.slice(eventCount).filter(({type}) => type !== 'info'),
-      [],
+      [{type: 'clock', time: pictures(id).at(-1).recordedAt}],
     );
     assert.equal(recorder.playbackLog.length, 1);
   });

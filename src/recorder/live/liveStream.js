@@ -4,6 +4,7 @@ import {RecorderError} from '../../net/RecorderError.js';
 import {ignore, sleep} from '../../net/waiting.js';
 import {isUnplayable, playerFailure} from '../playerFailure.js';
 import {needsUser, retryDelayMs} from '../session/retry.js';
+import {steadyNow} from '../steadyTime.js';
 import {createBacklogMeter} from './backlog.js';
 import {showStills} from './stills.js';
 
@@ -54,7 +55,7 @@ export const startLiveStream = ({
           output = tile.openOutput({audio: feed.audio, onFailure: feed.finish});
         }
         output?.write(frame);
-        if (frame.kind === 'video' && isBehind(frame.timeMs, Date.now())) {
+        if (frame.kind === 'video' && isBehind(frame.timeMs, steadyNow())) {
           feed.finish(new RecorderError('noSignal', 'The link is too slow'));
         }
       },
@@ -64,7 +65,7 @@ export const startLiveStream = ({
   const keepPlaying = async signal => {
     let failures = 0;
     for (;;) {
-      const startedAt = Date.now();
+      const startedAt = steadyNow();
       const error = await play(signal).then(
         () => new RecorderError('noSignal', 'The recorder ended the stream'),
         caught => caught,
@@ -72,7 +73,7 @@ export const startLiveStream = ({
       if (signal.aborted) {
         return;
       }
-      if (activeFeed && Date.now() - startedAt > STEADY_AFTER_MS) {
+      if (activeFeed && steadyNow() - startedAt > STEADY_AFTER_MS) {
         failures = 0;
       }
       activeFeed = null;

@@ -1,6 +1,7 @@
 // Refreshing stills, for a tile that cannot have video.
 import {ignore, sleep} from '../../net/waiting.js';
 import {needsUser, retryDelayMs} from '../session/retry.js';
+import {steadyNow} from '../steadyTime.js';
 
 const STILL_INTERVAL_MS = 1000;
 
@@ -10,7 +11,7 @@ export const showStills = async ({session, media, tile, cause, signal}) => {
   let failures = 0;
   tile.closeOutput();
   while (!signal.aborted) {
-    const askedAt = Date.now();
+    const askedAt = steadyNow();
     try {
       const request = {channel: tile.channel, signal};
       const url = await still.write(await session.call('still', request));
@@ -30,7 +31,9 @@ export const showStills = async ({session, media, tile, cause, signal}) => {
       }
       await sleep(retryDelayMs(failures++), signal).catch(ignore);
     }
-    await sleep(askedAt + STILL_INTERVAL_MS - Date.now(), signal).catch(ignore);
+    await sleep(askedAt + STILL_INTERVAL_MS - steadyNow(), signal).catch(
+      ignore,
+    );
   }
   still.close();
 };

@@ -1,5 +1,6 @@
 // Reads a stretch of footage as one stream, at the recorder's own speed.
 import {SILENCE_MS} from '../session/sources.js';
+import {steadyNow} from '../steadyTime.js';
 
 // Listed ends are only roughly right, and many recorders mark one by silence alone.
 const NEAR_END_MS = 5000;
@@ -15,7 +16,7 @@ const SLOWEST_SHARE = 0.6;
 const createSpeedTrial = speed => {
   let first = null;
   return position => {
-    const now = Date.now();
+    const now = steadyNow();
     first = position === null ? null : (first ?? {now, position});
     const elapsedMs = first ? now - first.now : 0;
     return (

@@ -1,5 +1,6 @@
 // One channel's frames between the recorder and the playback clock. Positions
 // are instants times the direction, so that they rise in reverse too.
+import {steadyNow} from '../steadyTime.js';
 
 const AHEAD_MS = 3000;
 const MAX_BYTES = 8 * 1024 * 1024;
@@ -15,13 +16,13 @@ export const createFootageBuffer = ({clock, keeps}) => {
 
   const reach = position => {
     buffer.horizon = position;
-    buffer.heardAt = Date.now();
+    buffer.heardAt = steadyNow();
   };
 
   const buffer = {
     /** How far the recorder has delivered, and when it last did. */
     horizon: -Infinity,
-    heardAt: Date.now(),
+    heardAt: steadyNow(),
     audio: null,
     reach,
 

@@ -1,5 +1,6 @@
 // Plays several channels by one clock. The clock waits for the slowest tile,
 // and jumps the gaps that all of them share.
+import {steadyNow} from '../steadyTime.js';
 import {createStepTurns} from './stepping.js';
 import {createTrack} from './track.js';
 
@@ -18,8 +19,8 @@ export const startPlayback = (services, options) => {
   let exactStart = options.exact ? sign * timeMs : null;
   let isCued = false;
   let firstPictureAt = null;
-  let tickedAt = Date.now();
-  let movedAt = 0;
+  let tickedAt = steadyNow();
+  let movedAt = -Infinity;
   let previousPosition = sign * timeMs;
   let onScreenMs = null;
   let isStopped = false;
@@ -29,7 +30,7 @@ export const startPlayback = (services, options) => {
     sign,
     speed,
     position: sign * timeMs,
-    isRunning: () => Date.now() - movedAt < LONGEST_TICK_MS,
+    isRunning: () => steadyNow() - movedAt < LONGEST_TICK_MS,
     lateBefore: () =>
       Math.max(previousPosition - LATE_MS * speed, exactStart ?? -Infinity),
   };
@@ -55,8 +56,8 @@ export const startPlayback = (services, options) => {
     if (defined(firsts).length === 0) {
       return;
     }
-    firstPictureAt ??= Date.now();
-    const isPatient = Date.now() - firstPictureAt < CUE_PATIENCE_MS;
+    firstPictureAt ??= steadyNow();
+    const isPatient = steadyNow() - firstPictureAt < CUE_PATIENCE_MS;
     const isAwaited = (track, index) =>
       firsts[index] === undefined
         ? isPatient && track.isReading()
@@ -74,7 +75,7 @@ export const startPlayback = (services, options) => {
     const position = Math.min(clock.position + elapsedMs * speed, ...limits);
     if (position > clock.position) {
       clock.position = position;
-      movedAt = Date.now();
+      movedAt = steadyNow();
     }
   };
 
@@ -128,8 +129,8 @@ export const startPlayback = (services, options) => {
   };
 
   const tick = () => {
-    const elapsedMs = Math.min(Date.now() - tickedAt, LONGEST_TICK_MS);
-    tickedAt = Date.now();
+    const elapsedMs = Math.min(steadyNow() - tickedAt, LONGEST_TICK_MS);
+    tickedAt = steadyNow();
     previousPosition = clock.position;
     if (!(paused && isCued)) {
       advance(elapsedMs);
@@ -174,7 +175,7 @@ export const startPlayback = (services, options) => {
       }
       isCued = false;
       firstPictureAt = null;
-      movedAt = 0;
+      movedAt = -Infinity;
       tracks.forEach(track => track.restart());
     },
 

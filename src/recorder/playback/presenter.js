@@ -1,5 +1,6 @@
 // Writes one tile's due frames to its player, all of them or key frames only,
 // and knows whether the player has got to the last one.
+import {steadyNow} from '../steadyTime.js';
 import {createRetimer} from './retimer.js';
 
 // Players take at most 60 frames a second; beyond that, key frames only.
@@ -61,7 +62,7 @@ export const createPresenter = ({tile, clock, tileCount, onFailure}) => {
     // A B-frame is as late as the frame that it was sent behind.
     if (frame.key || position >= newest.position) {
       newest = item;
-      newestAt = Date.now();
+      newestAt = steadyNow();
       wasLate = position < clock.lateBefore();
     }
     if (!keyFramesOnly) {
@@ -94,7 +95,7 @@ export const createPresenter = ({tile, clock, tileCount, onFailure}) => {
      * player starves on less, and an HLS stream ends.
      */
     repeatKeyFrame: isLast => {
-      const now = Date.now();
+      const now = steadyNow();
       const isWanted = keyFramesOnly && key && !(isLast && writtenKey === key);
       if (isWanted && now >= sliceAt) {
         const isOnTime = now - sliceAt < KEY_FRAME_SLICE_MS;
@@ -111,6 +112,6 @@ export const createPresenter = ({tile, clock, tileCount, onFailure}) => {
     isSeen: () =>
       !newest ||
       seenPosition >= newest.position - LAST_FRAME_MS * speed ||
-      Date.now() - newestAt > delayMs,
+      steadyNow() - newestAt > delayMs,
   };
 };

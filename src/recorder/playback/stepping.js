@@ -3,6 +3,7 @@
 import pLimit from 'p-limit';
 import {throwIfAborted} from '../../net/waiting.js';
 import {SHORTEST_REST_MS} from '../search/segments.js';
+import {steadyNow} from '../steadyTime.js';
 
 const SHORTEST_STRIDE_MS = 2000;
 const STRIDE_MARGIN = 1.1;
@@ -64,19 +65,19 @@ export const createStepper = ({read, find, inTurn, buffer, clock, signal}) => {
       fromMs: Math.min(targetMs, lastMs),
       untilMs: segment.endMs,
     };
-    const openedAt = Date.now();
+    const openedAt = steadyNow();
     await read({...place, speed: 1, reverse: false, audio: false}, {onFrame});
-    seekMs = Date.now() - openedAt;
+    seekMs = steadyNow() - openedAt;
     return sign * targetMs;
   };
 
   return async stretch => {
-    const askedAt = Date.now();
+    const askedAt = steadyNow();
     const target = await inTurn(() => takeKeyFrame(stretch));
     // Slow seeks take longer strides, so that the speed is still the one asked for.
     const strideMs = Math.max(
       SHORTEST_STRIDE_MS,
-      Math.round((Date.now() - askedAt) * speed * STRIDE_MARGIN),
+      Math.round((steadyNow() - askedAt) * speed * STRIDE_MARGIN),
     );
     // No stride leaps over the stretch's last picture.
     const end = sign * stretch.untilMs;

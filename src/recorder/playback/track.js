@@ -4,6 +4,7 @@ import {RecorderError} from '../../net/RecorderError.js';
 import {ignore, sleep} from '../../net/waiting.js';
 import {isUnplayable, playerFailure} from '../playerFailure.js';
 import {isOffline, needsUser, retryDelayMs} from '../session/retry.js';
+import {steadyNow} from '../steadyTime.js';
 import {createFootageBuffer} from './footageBuffer.js';
 import {readFootage} from './footageReader.js';
 import {createPresenter} from './presenter.js';
@@ -48,7 +49,7 @@ export const createTrack = (services, options) => {
 
   const start = position => {
     const signal = begin('reading');
-    startedAt = Date.now();
+    startedAt = steadyNow();
     const request = {
       channel: tile.channel,
       stream,
@@ -86,7 +87,7 @@ export const createTrack = (services, options) => {
       reconnect(() => (tileCount > 1 ? rejoin() : start(clock.position)));
       return;
     }
-    if (presenter.isShowing() && Date.now() - startedAt > STEADY_AFTER_MS) {
+    if (presenter.isShowing() && steadyNow() - startedAt > STEADY_AFTER_MS) {
       failures = 0;
     }
     const isFinal =
@@ -105,7 +106,7 @@ export const createTrack = (services, options) => {
   const horizon = () =>
     buffer.horizon + (presenter.keyFramesOnly() ? KEY_FRAME_SLACK_MS : 0);
   const lagMs = () => (clock.position - horizon()) / speed;
-  const isHeard = withinMs => Date.now() - buffer.heardAt < withinMs;
+  const isHeard = withinMs => steadyNow() - buffer.heardAt < withinMs;
   const isInGap = () =>
     Boolean(buffer.peek()?.isGap) && buffer.peek().position > clock.position;
   const isReading = () => status === 'reading' && !isInGap();
@@ -134,8 +135,8 @@ export const createTrack = (services, options) => {
       Number.isFinite(buffer.horizon) &&
       lagMs() > APART_MS &&
       isHeard(CATCH_UP_MS);
-    trailingSince = isTrailing ? (trailingSince ?? Date.now()) : null;
-    if (isTrailing && Date.now() - trailingSince > CATCH_UP_MS) {
+    trailingSince = isTrailing ? (trailingSince ?? steadyNow()) : null;
+    if (isTrailing && steadyNow() - trailingSince > CATCH_UP_MS) {
       leadMs = Math.min(leadMs + lagMs(), LONGEST_LEAD_MS);
       reconnect(rejoin);
     }
@@ -148,7 +149,7 @@ export const createTrack = (services, options) => {
       while (buffer.peek() && isDue(buffer.peek())) {
         const item = buffer.shift();
         if (item.isGap) {
-          buffer.heardAt = Date.now();
+          buffer.heardAt = steadyNow();
         } else {
           presenter.take(item, buffer.audio);
         }

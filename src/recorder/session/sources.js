@@ -60,14 +60,25 @@ export const createSources = session => {
     let isPaused = false;
     let hasVideo = false;
     let isOver = false;
-    let heardAt = Date.now();
-    let finish;
+    // Counted in ticks, so that a stalled thread is not taken for a silent recorder.
+    let quietMs = 0;
+    let onOver;
     const over = new Promise(resolve => {
-      finish = error => {
-        isOver = true;
-        resolve(error);
-      };
+      onOver = resolve;
     });
+    const closing = over
+      .then(() => opening)
+      .then(() => source?.close())
+      .catch(ignore)
+      .then(() => closings.delete(closing));
+
+    const finish = error => {
+      if (!isOver) {
+        isOver = true;
+        closings.add(closing);
+        onOver(error);
+      }
+    };
 
     const feed = {
       audio: null,
@@ -81,7 +92,7 @@ export const createSources = session => {
       resume: () => {
         if (isPaused && !isOver) {
           isPaused = false;
-          heardAt = Date.now();
+          quietMs = 0;
           source.resume();
         }
       },
@@ -93,7 +104,7 @@ export const createSources = session => {
       if (frame.kind === 'video') {
         flowingCount += hasVideo ? 0 : 1;
         hasVideo = true;
-        heardAt = Date.now();
+        quietMs = 0;
       }
       onFrame(frame, feed);
     };
@@ -105,7 +116,8 @@ export const createSources = session => {
     const stopListening = onAbort(signal, () => finish(cancelled()));
     const watchdog = setInterval(() => {
       const limit = hasVideo ? (silenceMs?.() ?? SILENCE_MS) : FIRST_FRAME_MS;
-      if (!isPaused && Date.now() - heardAt > limit) {
+      quietMs += isPaused ? 0 : WATCH_INTERVAL_MS;
+      if (quietMs > limit) {
         finish(noVideo());
       }
     }, WATCH_INTERVAL_MS);
@@ -133,9 +145,6 @@ export const createSources = session => {
     if (!source) {
       controller.abort();
     }
-    const closing = opening.then(() => source?.close()).catch(ignore);
-    closings.add(closing);
-    closing.then(() => closings.delete(closing));
     if (error && !signal.aborted) {
       provenOn = null;
       session.refuse(error);
@@ -151,8 +160,9 @@ export const createSources = session => {
 
   /** Resolves once every source that is over has given its slot back. */
   const released = async () => {
-    // Sources that were aborted in this same turn have yet to start closing.
-    await new Promise(resolve => setTimeout(resolve));
+    // Sources aborted later in this turn count too. A timer would not do: Android
+    // fires none while the app is in the background.
+    await Promise.resolve();
     await Promise.all(closings);
   };
 
