@@ -2,33 +2,43 @@
 import {readFileSync} from 'node:fs';
 import {Command, CommanderError} from 'commander';
 import {RecorderError} from '../src/net/RecorderError.js';
-import {addAddressBookCommands} from './commands/addressBook.js';
-import {addInspectCommands} from './commands/inspect.js';
-import {addLinkCommands} from './commands/link.js';
 import {printJson} from './commands/output.js';
-import {addQrCommand} from './commands/qr.js';
-import {addRendezvousCommands} from './commands/rendezvous.js';
-import {addSaveCommand} from './commands/save.js';
-import {addSimulateCommand} from './commands/simulate.js';
 import {addViewCommand} from './commands/view.js';
 
-const COMMANDS = [
-  addViewCommand,
-  addInspectCommands,
-  addSaveCommand,
-  addQrCommand,
-  addSimulateCommand,
-  addAddressBookCommands,
-  addRendezvousCommands,
-  addLinkCommands,
+// A command loads only its own file; help loads them all.
+const COMMAND_FILES = [
+  [['probe', 'days', 'segments'], 'inspect', 'addInspectCommands'],
+  [['save'], 'save', 'addSaveCommand'],
+  [['qr'], 'qr', 'addQrCommand'],
+  [['simulate'], 'simulate', 'addSimulateCommand'],
+  [['address-book'], 'addressBook', 'addAddressBookCommands'],
+  [['rendezvous'], 'rendezvous', 'addRendezvousCommands'],
+  [['link'], 'link', 'addLinkCommands'],
 ];
+const INTERRUPTED = 130;
 
 const HINTS = {
   consentNeeded: 'Pass --allow-basic to agree to that.',
   confirmNeeded: 'If it is yours, pass that address as --local.',
 };
 
+const addCommands = async (program, typed) => {
+  const named = COMMAND_FILES.filter(([names]) => names.includes(typed));
+  for (const [, file, add] of named.length > 0 ? named : COMMAND_FILES) {
+    (await import(`./commands/${file}.js`))[add](program);
+  }
+  // With the viewer as the default, a mistyped command would count as its argument.
+  if (named.length === 0 && /^(?!help$)[^-]/.test(typed ?? '')) {
+    const names = program.commands.map(command => command.name()).join(', ');
+    throw new RecorderError('badInput', `No such command. There are: ${names}`);
+  }
+};
+
 const report = error => {
+  if (error.name === 'ExitPromptError') {
+    process.exitCode = INTERRUPTED;
+    return;
+  }
   // Anything without a name is about what was typed: an option, a path, a port in use.
   const code = error instanceof RecorderError ? error.code : 'badInput';
   const message = error.message.replace(/^error: /, '');
@@ -43,11 +53,15 @@ export const runCommandLine = async argv => {
   const program = new Command('dvr-viewer')
     .description(description)
     .version(version)
+    .helpCommand(true)
     .enablePositionalOptions()
     .exitOverride()
     .configureOutput({outputError: () => {}});
-  COMMANDS.forEach(add => add(program));
+  addViewCommand(program);
+  // The reader of a pipe, such as `head`, may leave early.
+  process.stdout.on('error', () => process.exit());
   try {
+    await addCommands(program, argv[2]);
     await program.parseAsync(argv);
   } catch (error) {
     if (!(error instanceof CommanderError && error.exitCode === 0)) {

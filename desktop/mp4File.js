@@ -1,15 +1,43 @@
 // Takes a client's frames into an MP4 file, in place of the loopback server.
-import {closeSync, openSync, renameSync, rmSync, writeFileSync} from 'node:fs';
+import {
+  closeSync,
+  openSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
+import {getSystemErrorMap} from 'node:util';
 import {createMp4Writer} from '../src/media/mp4Writer.js';
+import {RecorderError} from '../src/net/RecorderError.js';
+
+// The writer takes a longer step for a jump of the camera's clock, and so must the count.
+const LONGEST_STEP_MS = 1200;
 
 /** The file gets its name only on `keep()`, so a failed save overwrites nothing. */
 export const createMp4File = (path, lengthMs) => {
   const partPath = `${path}.${process.pid}.part`;
-  const descriptor = openSync(partPath, 'wx');
-  const discard = () => rmSync(partPath, {force: true});
-  process.once('exit', discard);
+  const cannotWrite = reason =>
+    new RecorderError('badInput', `Cannot write ${path}: ${reason}`);
+
+  const onDisk = action => {
+    try {
+      return action();
+    } catch (error) {
+      throw cannotWrite(
+        getSystemErrorMap().get(error.errno)?.[1] ?? error.message,
+      );
+    }
+  };
+
+  const existing = onDisk(() => statSync(path, {throwIfNoEntry: false}));
+  if (existing && !existing.isFile()) {
+    throw cannotWrite('not a regular file');
+  }
+  const descriptor = onDisk(() => openSync(partPath, 'wx'));
+  process.once('exit', () => rmSync(partPath, {force: true}));
   let writer = null;
-  let firstMs = null;
+  let latestMs = null;
   let writtenMs = 0;
   let isFull = false;
   let onFull;
@@ -17,11 +45,19 @@ export const createMp4File = (path, lengthMs) => {
     onFull = resolve;
   });
 
+  const count = timeMs => {
+    const stepMs = timeMs - (latestMs ?? timeMs);
+    const isJump = Math.abs(stepMs) > LONGEST_STEP_MS;
+    if (isJump || stepMs >= 0) {
+      writtenMs += isJump ? 0 : stepMs;
+      latestMs = timeMs;
+    }
+    isFull = Math.round(writtenMs) >= lengthMs;
+  };
+
   const write = frame => {
-    firstMs ??= frame.timeMs;
     if (frame.kind === 'video' && !isFull) {
-      writtenMs = Math.max(writtenMs, frame.timeMs - firstMs);
-      isFull = Math.round(writtenMs) >= lengthMs;
+      count(frame.timeMs);
     }
     return isFull ? onFull() : writer.write(frame);
   };
@@ -29,7 +65,7 @@ export const createMp4File = (path, lengthMs) => {
   const openOutput = ({audio, onFailure}) => {
     writer ??= createMp4Writer({
       audio,
-      onBytes: bytes => writeFileSync(descriptor, bytes),
+      onBytes: bytes => onDisk(() => writeFileSync(descriptor, bytes)),
     });
     return {
       write: frame => {
@@ -50,8 +86,8 @@ export const createMp4File = (path, lengthMs) => {
       isFull = true;
       writer.end();
       closeSync(descriptor);
-      renameSync(partPath, path);
-      return Math.min(writtenMs, lengthMs) / 1000;
+      onDisk(() => renameSync(partPath, path));
+      return Math.round(Math.min(writtenMs, lengthMs)) / 1000;
     },
   };
 };

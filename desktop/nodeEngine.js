@@ -13,6 +13,9 @@ export const createNodeEngine = options =>
   createEngine({
     sockets: nodeSockets,
     loadPeerConnection: loadNodePeerConnection,
+    // Its libraries are a third of a command's start-up time.
+    loadSerialRouter: async () =>
+      (await import('../src/p2p/serialRouter.js')).createSerialRouter,
     keystore: createMemoryKeystore(),
     mediaOptions: {format: 'mp4'},
     ...options,

@@ -4,7 +4,9 @@ import {once} from 'node:events';
 import {createInterface} from 'node:readline';
 import {fileURLToPath} from 'node:url';
 
-const BIN = fileURLToPath(new URL('../../bin/dvr-viewer.js', import.meta.url));
+export const BIN = fileURLToPath(
+  new URL('../../bin/dvr-viewer.js', import.meta.url),
+);
 
 /** Gives `{status, json, stdout, stderr}`. */
 export const dvrViewer = (args, env) =>

@@ -1,4 +1,5 @@
 // The DEVICE options that commands share, and the connection that they name.
+import {constants} from 'node:os';
 import {createInterface} from 'node:readline/promises';
 import {parseAddress, splitAddress} from '../../src/devices/address.js';
 import {describeErrors, readConnection} from '../../src/devices/rules.js';
@@ -50,7 +51,8 @@ export const readDevice = options => {
     type,
     connectionMethod: options.serial ? 'p2p' : 'ipPort',
     host: pasted.host,
-    port: usesDefaults ? FAMILIES[type]?.defaultPort : port,
+    // An unknown type is one mistake, and not a missing port as well.
+    port: usesDefaults ? (FAMILIES[type]?.defaultPort ?? 80) : port,
     tls:
       options.tls ||
       ['https', 'rtsps'].includes(pasted.scheme) ||
@@ -121,7 +123,10 @@ export const withRecorder = async (options, work, engineOptions) => {
     ...engineOptions,
   }).createClient(device);
   // An interrupted command still gives the recorder its slots back.
-  process.once('SIGINT', () => client.close().then(() => process.exit(130)));
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    const status = 128 + constants.signals[signal];
+    process.once(signal, () => client.close().then(() => process.exit(status)));
+  }
   try {
     return await work(
       client,

@@ -31,7 +31,9 @@ const view = async options => {
   });
   if (options.open) {
     const {default: open} = await import('open');
-    await open(viewer.url);
+    await open(viewer.url).catch(() =>
+      printProgress('Open that URL in a browser.'),
+    );
   }
 };
 

@@ -1,5 +1,6 @@
 // Runs the engine on the phone's own sockets and keystore.
 import {Platform} from 'react-native';
+import {createSerialRouter} from '../p2p/serialRouter';
 import {phoneKeystore} from './keystore';
 import {phoneSockets} from './sockets';
 import {phoneUdp} from './udp';
@@ -10,6 +11,7 @@ export const hostEngine = createEngine =>
     sockets: phoneSockets,
     udp: phoneUdp,
     loadPeerConnection: loadPhonePeerConnection,
+    loadSerialRouter: () => createSerialRouter,
     keystore: phoneKeystore,
     // AVPlayer cannot play an endless MP4.
     mediaOptions: {format: Platform.OS === 'ios' ? 'hls' : 'mp4'},

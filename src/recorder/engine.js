@@ -2,7 +2,6 @@
 // desktop viewer and the command line in Node. Each hands it what differs.
 import {createPasswordStore} from '../credentials/passwordStore.js';
 import {createMediaServer} from '../media/mediaServer.js';
-import {createSerialRouter} from '../p2p/serialRouter.js';
 import {FAMILIES} from './families/index.js';
 import {createRecorderClient} from './recorderClient.js';
 import {openAddressRoute} from './session/addressRoute.js';
@@ -10,11 +9,13 @@ import {openAddressRoute} from './session/addressRoute.js';
 /**
  * `createMedia()` stands in for the loopback server where frames go elsewhere,
  * such as a file. Without `udp`, no serial number is looked for on the local network.
+ * `loadSerialRouter()` gives `createSerialRouter`, which a host may load late.
  */
 export const createEngine = ({
   sockets,
   udp = null,
   loadPeerConnection,
+  loadSerialRouter,
   keystore,
   mediaOptions,
   createMedia = () => createMediaServer({sockets, ...mediaOptions}),
@@ -41,7 +42,12 @@ export const createEngine = ({
       refusedIds,
     };
     const host = {sockets, udp, loadPeerConnection};
-    return createSerialRouter({...host, device, family, pairings, openAt});
+    let openRoute = null;
+    return async wishes => {
+      const createRouter = await loadSerialRouter();
+      openRoute ??= createRouter({...host, device, family, pairings, openAt});
+      return openRoute(wishes);
+    };
   };
 
   const createClient = device => {
