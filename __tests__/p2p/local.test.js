@@ -1,8 +1,14 @@
 // Finding and confirming a bare recorder. The "network" is a few loopback
 // addresses, to which a probe is sent one by one.
 import assert from 'node:assert/strict';
+import {createSocket} from 'node:dgram';
+import {once} from 'node:events';
+import {createServer} from 'node:net';
 import {describe, test} from 'node:test';
 import {startSimulator} from '../../simulator/index.js';
+import {randomHex, startHandshake} from '../../src/p2p/handshake.js';
+import {linkProbe} from '../../src/p2p/lanSearch.js';
+import {lineOverSocket} from '../../src/p2p/line.js';
 import {loopbackUdp, randomLoopbackHost} from '../support/loopbackUdp.js';
 import {PASSWORD} from '../support/openRecorder.js';
 import {createPhone, outcomeOf} from '../support/phone.js';
@@ -155,4 +161,48 @@ describe('a recorder with no link', {concurrency: 4}, () => {
     assert.equal(bare.recorder.peak.connections, 0);
     assert.equal((await outcomeOf(client, ACCEPT)).route, 'local');
   });
+});
+
+test('a false link on the Wi-Fi gets no guess from a paired phone, and cannot stop it', async t => {
+  const site = await startSite(t);
+  const {phone, hosts} = await setUp(t, site.address);
+  const recorder = await startSimulator(DAHUA);
+  t.after(recorder.close);
+  await site.enrol(DAHUA, recorder);
+  await site.startLink();
+  await phone.connect();
+
+  const host = randomLoopbackHost();
+  const provedWith = [];
+  const impostor = createServer(async socket => {
+    const line = lineOverSocket(socket.on('error', () => {}));
+    const dial = await line.next();
+    if (dial.type === 'dial') {
+      const {share} = startHandshake({...dial, secret: randomHex()});
+      line.send({type: 'answer', share});
+      if ((await line.next()).type === 'sealed') {
+        provedWith.push(dial.pairId ? 'pairing key' : 'password');
+      }
+    }
+    line.send({type: 'ended', error: 'authFailed'});
+    line.close();
+  }).listen(0, host);
+  await once(impostor, 'listening');
+  const beacon = createSocket('udp4').bind(linkProbe.port, host);
+  beacon.on('message', (bytes, from) =>
+    beacon.send(
+      linkProbe.replyTo(bytes, impostor.address().port),
+      from.port,
+      from.address,
+    ),
+  );
+  t.after(() => [impostor, beacon].forEach(server => server.close()));
+  hosts.push(host);
+
+  // On a busy machine the rendezvous may win a race or two.
+  await until(async () => {
+    assert.equal((await phone.connect()).route, 'direct');
+    return provedWith.length > 0;
+  });
+  assert.deepEqual([...new Set(provedWith)], ['pairing key']);
 });

@@ -93,6 +93,7 @@ describe('the rendezvous', {concurrency: 3}, () => {
       dial,
       {...dial, share: '00'.repeat(32)},
       {...dial, share: {}},
+      {...dial, share: JSON.parse('['.repeat(1000) + ']'.repeat(1000))},
       {...dial, sid: 7},
       {...dial, pairId: []},
       {...dial, userId: null},
@@ -142,10 +143,9 @@ describe('the rendezvous', {concurrency: 3}, () => {
 
   test('a link needs the token, and a signature for this connection', async t => {
     const site = await startSite(t);
-    await assert.rejects(
-      site.startLink({token: 'another'}),
-      /DVR_RENDEZVOUS_TOKEN/,
-    );
+    for (const token of ['another', undefined, {toString: 1}]) {
+      await assert.rejects(site.startLink({token}), /DVR_RENDEZVOUS_TOKEN/);
+    }
     const socket = await connectToRendezvous(site.address, {
       namespace: LINKS_NAMESPACE,
       auth: {token: TOKEN},

@@ -19,11 +19,18 @@ const MESSAGES_BEFORE_ACCEPT = 2;
 const MESSAGES_A_CALL = 512;
 const MAX_SERIALS_A_LINK = 256;
 
-const digest = text => createHash('sha256').update(String(text)).digest();
+const digest = text => createHash('sha256').update(text).digest();
+const isToken = (given, token) =>
+  typeof given === 'string' && timingSafeEqual(digest(given), digest(token));
+
+// Passing on a deeply nested message would overflow the stack.
+const isFlat = message =>
+  typeof message?.type === 'string' &&
+  Object.values(message).every(value => typeof value !== 'object');
 
 const serveLinks = (namespace, {token, claim, linksBySerial, turn, log}) => {
   namespace.use(({handshake}, next) =>
-    timingSafeEqual(digest(handshake.auth.token), digest(token))
+    isToken(handshake.auth.token, token)
       ? next()
       : next(
           Object.assign(new Error('it refused DVR_RENDEZVOUS_TOKEN'), {
@@ -46,7 +53,9 @@ const serveLinks = (namespace, {token, claim, linksBySerial, turn, log}) => {
       }
       const held = serials.filter(
         serial =>
-          parseSerial(serial) === serial && claim(serial, proof.publicKey),
+          serial &&
+          parseSerial(serial) === serial &&
+          claim(serial, proof.publicKey),
       );
       unlist();
       held.forEach(serial => linksBySerial.set(serial, link));
@@ -67,14 +76,17 @@ const serveLinks = (namespace, {token, claim, linksBySerial, turn, log}) => {
     });
     socket.on('message', (callId, message) => {
       const call = link.calls.get(callId);
-      if (call && message?.type === 'accept' && !call.isAccepted) {
+      if (!call || !isFlat(message)) {
+        return;
+      }
+      if (message.type === 'accept' && !call.isAccepted) {
         // Only a phone that the link has accepted may use the relay.
         const iceServers = turn ? iceServersFor(turn) : [];
         call.isAccepted = true;
         socket.send(callId, {type: 'ice', iceServers});
         call.phone.send({...message, iceServers});
       } else {
-        call?.phone.send(message);
+        call.phone.send(message);
       }
     });
     socket.on('hangUp', callId =>
@@ -116,16 +128,18 @@ const servePhones = (namespace, {linksBySerial, behindProxy}) => {
       let count = 0;
       const pass = message => {
         const most = call.isAccepted ? MESSAGES_A_CALL : MESSAGES_BEFORE_ACCEPT;
-        return ++count > most ? hangUp() : link.socket.send(phone.id, message);
+        return ++count > most || !isFlat(message)
+          ? hangUp()
+          : link.socket.send(phone.id, message);
       };
       link.calls.set(phone.id, call);
       link.socket.emit('call', phone.id);
-      pass(dial);
       phone.on('message', pass);
       phone.on('disconnect', () => {
         link.calls.delete(phone.id);
         link.socket.emit('hangUp', phone.id);
       });
+      pass(dial);
     });
   });
 };

@@ -7,7 +7,7 @@ import {DeviceEventEmitter, NativeModules} from 'react-native';
 import {readStamps} from '../../../simulator/frameStamp';
 import {createNativeUdpSockets} from '../../support/nativeUdpSockets';
 import {createNativeWebRtc} from '../../support/nativeWebRtc';
-import {base64Codec} from '../../support/phoneModules';
+import {base64Codec, tcpSockets} from '../../support/phoneModules';
 import {until} from '../../support/until';
 
 // Metro bundles the library's source, which is what the patch changes.
@@ -43,7 +43,9 @@ beforeEach(() =>
 );
 afterEach(async () => {
   await client.close();
-  await until(() => webRtc.openCount() + udp.openCount() === 0);
+  await until(() =>
+    [webRtc, udp, tcpSockets].every(one => one.openCount() === 0),
+  );
 });
 
 // Both phones' players are tested elsewhere; one format is enough to read frames.
