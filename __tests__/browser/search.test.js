@@ -181,6 +181,11 @@ test(
           lead * Math.sign(rate) <= 1000,
           `ahead by ${lead} at ${rate}x`,
         );
+        // Behind by at most a second of play, or the one key frame that has just gone.
+        assert.ok(
+          Math.abs(lead) <= Math.max(Math.abs(rate) * 1000, KEY_FRAME_EVERY_MS),
+          `behind by ${lead} at ${rate}x`,
+        );
         errors.push(Math.abs(lead));
         return (pictureOf(now) - pictureOf(start)) / rate >= 1500;
       });
