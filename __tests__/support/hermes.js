@@ -1,12 +1,14 @@
 // Runs project code in the Hermes VM, which lacks much that Node has.
-import {execFile} from 'node:child_process';
+import {execFile, spawn} from 'node:child_process';
 import {existsSync} from 'node:fs';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {createRequire} from 'node:module';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
+import {createInterface} from 'node:readline';
 import {promisify} from 'node:util';
 import {transformAsync} from '@babel/core';
+import {createBirpc} from 'birpc';
 import {bundle, PROJECT} from './bundle.js';
 
 const require = createRequire(import.meta.url);
@@ -163,4 +165,71 @@ export const runInHermes = async (entryUrl, input = null, {alias} = {}) => {
   } finally {
     await rm(folder, {recursive: true});
   }
+};
+
+// The VM has no input but its prompt, so each line is one turn of an event loop.
+function installEventLoop() {
+  const microtasks = [];
+  const nextFrame = [];
+  globalThis.setImmediate = task => microtasks.push(task);
+  globalThis.setTimeout = task => nextFrame.push(task);
+  globalThis.turn = task => {
+    task();
+    while (microtasks.length > 0) {
+      microtasks.shift()();
+    }
+  };
+  globalThis.frame = () => nextFrame.splice(0).forEach(globalThis.turn);
+}
+
+const FRAME_MS = 16;
+const asAscii = value =>
+  JSON.stringify(value).replace(
+    /[\u0080-\uffff]/g,
+    letter => `\\u${letter.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
+
+/**
+ * Compiles the module at `entryUrl`, which exports `connect(post) -> receive`
+ * for birpc, and gives `start(functions)`: a running VM that may call those.
+ * `timersRun = false` stops its timers, as Android does in the background.
+ */
+export const prepareHermes = async (entryUrl, {alias} = {}) => {
+  const program = await lowerSyntax(`
+    (${installEventLoop})();
+    (${installPhoneGlobals})();
+    ${await bundle(entryUrl, {alias})}
+    var receive = entry.connect(data => print('>' + JSON.stringify(data)));`);
+
+  return functions => {
+    const child = spawn(HERMES, ['-w', '-prompt=']);
+    const send = line => child.stdin.writable && child.stdin.write(`${line}\n`);
+    const lines = createInterface({input: child.stdout});
+    const uncaught = [];
+    send(`void (0, eval)(${asAscii(program)})`);
+    const frames = setInterval(() => vm.timersRun && send('frame()'), FRAME_MS);
+    const onLine = listener => line => {
+      if (line.startsWith('>')) {
+        listener(JSON.parse(line.slice(1)));
+      } else if (line !== 'undefined') {
+        uncaught.push(line);
+      }
+    };
+    const vm = {
+      timersRun: true,
+      uncaught,
+      remote: createBirpc(functions, {
+        post: data => send(`turn(() => receive(${asAscii(data)}))`),
+        on: listener => lines.on('line', onLine(listener)),
+        timeout: -1,
+      }),
+      stop: () => {
+        clearInterval(frames);
+        lines.close();
+        child.stdin.destroy();
+        child.kill();
+      },
+    };
+    return vm;
+  };
 };

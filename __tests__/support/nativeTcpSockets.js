@@ -180,5 +180,8 @@ export const createNativeTcpSockets = (platform, emit) => {
   const openCount = () =>
     [...sockets.values()].filter(one => one.listening ?? !one.destroyed).length;
 
-  return {nativeModule, crashes, openCount};
+  const closeAll = () =>
+    sockets.forEach(one => (one.close ?? one.destroy).call(one));
+
+  return {nativeModule, crashes, openCount, closeAll};
 };

@@ -8,7 +8,7 @@ import {runInHermes} from '../hermes.js';
 import {until} from '../until.js';
 
 const ENTRY = new URL('entry.js', import.meta.url);
-const alias = {
+export const alias = {
   'react-native': fileURLToPath(new URL('reactNative.js', import.meta.url)),
 };
 

@@ -21,6 +21,7 @@ export class NativeEventEmitter {
 
 export const NativeModules = {TcpSockets: {}};
 export const Image = {};
+export const Platform = {};
 
 // The base64 codec is native, so here an ArrayBuffer stands for its own text.
 const unchanged = buffer => buffer;
