@@ -1,6 +1,7 @@
 // The engine's sockets on a phone: TCP and TLS out, and a loopback listener.
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex} from '@noble/hashes/utils.js';
+import {Platform} from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
 import {toBytes} from '../net/bytes';
 import {RecorderError} from '../net/RecorderError';
@@ -17,6 +18,8 @@ const REASONS = [
   ['dns', /resolve host|nodename/i],
   ['tls', /ssl|tls|handshake/i],
   ['timeout', /timed out/i],
+  // What iOS says while it is asking for the local network, and after a refusal.
+  ...(Platform.OS === 'ios' ? [['localNetwork', /no route to host/i]] : []),
 ];
 
 const reasonIn = text =>

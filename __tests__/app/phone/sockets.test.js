@@ -3,7 +3,7 @@ import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import net from 'node:net';
 import tls from 'node:tls';
-import {DeviceEventEmitter} from 'react-native';
+import {DeviceEventEmitter, Platform} from 'react-native';
 import {makeCertificate} from '../../../simulator/core/certificate';
 import {phoneSockets} from '../../../src/platform/sockets';
 import {base64Codec, tcpSockets} from '../../support/phoneModules';
@@ -113,6 +113,22 @@ test('each failure to connect has its reason, and leaves no listener', async () 
     'timeout',
   ]);
   await until(() => DeviceEventEmitter.listenerCount('close') <= listenerCount);
+});
+
+test('on an iPhone, no route points to the local network permission', async () => {
+  const error = 'No route to host';
+  jest
+    .spyOn(tcpSockets.nativeModule, 'connect')
+    .mockImplementationOnce(id =>
+      setImmediate(() => DeviceEventEmitter.emit('error', {id, error})),
+    );
+  const destroy = jest.spyOn(tcpSockets.nativeModule, 'destroy');
+  destroy.mockImplementation(() => {});
+  expect(await failureOf({port: 1})).toEqual([
+    'unreachable',
+    Platform.OS === 'ios' ? 'localNetwork' : 'other',
+  ]);
+  destroy.mockRestore();
 });
 
 test('two silent hosts do not block a third', async () => {
