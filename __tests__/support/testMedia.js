@@ -1,6 +1,5 @@
 // Makes frames with ffmpeg, and reads media back with it.
-import {execFile, execFileSync} from 'node:child_process';
-import {promisify} from 'node:util';
+import {execFileSync} from 'node:child_process';
 import {AAC_FRAME_SAMPLES, splitAdts} from '../../src/net/aac.js';
 import {splitAnnexB} from '../../src/net/videoFrames.js';
 
@@ -33,13 +32,6 @@ const CHECKSUM_ARGS = '-map 0:v -vsync passthrough -f framemd5 -';
 /** The checksum of each picture in a file's bytes, in presentation order. */
 export const pictureChecksums = file =>
   checksumsIn(run('ffmpeg', `-i - ${CHECKSUM_ARGS}`, file));
-
-/** The same for the first `count` pictures at a URL. */
-export const pictureChecksumsAt = async (url, count) => {
-  const args = `-probesize 32 -i ${url} -frames:v ${count} ${CHECKSUM_ARGS}`;
-  const command = [...QUIET, '-xerror', ...words(args)];
-  return checksumsIn((await promisify(execFile)('ffmpeg', command)).stdout);
-};
 
 /** Each picture's presentation time in ms, sorted, from the first picture. */
 export const pictureTimes = file => {

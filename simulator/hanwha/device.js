@@ -22,7 +22,7 @@ export const modelOf = recorder =>
   isCamera(recorder) ? 'XNP-6400' : 'XRN-1620SB1';
 
 /** Recorders have no serial number to tell, so `serial` is their MAC address. */
-export const macOf = ({serial}) =>
+const macOf = ({serial}) =>
   (MAC_DIGITS.test(serial) ? serial : FALLBACK_MAC)
     .toLowerCase()
     .match(/../g)

@@ -5,7 +5,7 @@ import {createNamer} from './names.js';
 import {CONNECTION_FIELDS} from './rules.js';
 
 export const GENERAL_GROUP_ID = '00000000-0000-4000-8000-000000000000';
-export const GENERAL_GROUP_NAME = 'General';
+const GENERAL_GROUP_NAME = 'General';
 
 const timestamp = () => new Date().toISOString();
 

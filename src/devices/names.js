@@ -1,7 +1,7 @@
 // Names of devices and groups: trimmed, NFC, counted in characters, and
 // compared without case.
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTER = /[\u0000-\u001f\u007f-\u009f\u2028\u2029]/;

@@ -42,7 +42,7 @@ export const httpFailure = ({status}) =>
     {status},
   );
 
-export const expectSuccess = reply => {
+const expectSuccess = reply => {
   if (!isSuccess(reply)) {
     throw httpFailure(reply);
   }

@@ -1,7 +1,7 @@
 // Pinch zoom. A view is {scale, x, y}: scaled about its centre, then shifted.
 // These run on the UI thread, so each is a worklet.
 
-export const MAX_ZOOM = 4;
+const MAX_ZOOM = 4;
 export const UNZOOMED = {scale: 1, x: 0, y: 0};
 
 const within = (value, low, high) => {

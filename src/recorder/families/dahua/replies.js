@@ -35,7 +35,7 @@ export const readFailure = (status, text) => {
 };
 
 /** Recorders call themselves `31` and some cameras `IP Camera`: a model has letters and digits. */
-export const isModelName = text => /[a-z]/i.test(text ?? '') && /\d/.test(text);
+const isModelName = text => /[a-z]/i.test(text ?? '') && /\d/.test(text);
 
 /** `updateSerial` comes last because it can name a sibling model. */
 export const readIdentity = values => ({

@@ -49,7 +49,7 @@ export const readFailure = (status, text) => {
 };
 
 /** The nine characters on the label. A recorder's long serial adds a suffix to them. */
-export const labelSerial = longSerial =>
+const labelSerial = longSerial =>
   longSerial.replace(/WC?VU$/, '').slice(-LABEL_SERIAL_LENGTH);
 
 export const readIdentity = ({DeviceInfo: info}) => ({

@@ -52,7 +52,7 @@ const linkByOrder = (recordings, channels) => {
 };
 
 /** Adds `channel` (a number, where it can be told) and `stream` to each recording. */
-export const linkRecordings = (recordings, jobs, channels) => {
+const linkRecordings = (recordings, jobs, channels) => {
   const linked = recordings.map(recording => {
     const names = jobs
       .filter(job => job.recording === recording.token)
