@@ -12,3 +12,22 @@ export const loadNodePeerConnection = async () => {
     );
   }
 };
+
+const SPARE_CHANNELS = 500;
+const spares = [];
+
+/**
+ * For a process that accepts channels for months. @roamhq/wrtc counts references
+ * to its factory from two threads, now and then loses one, and aborts when the
+ * count falls below zero. Each closed channel kept here holds one in reserve.
+ */
+export const guardAgainstMiscount = PeerConnection => {
+  if (spares.length === 0) {
+    const connection = new PeerConnection();
+    while (spares.length < SPARE_CHANNELS) {
+      spares.push(connection.createDataChannel('spare'));
+    }
+    connection.close();
+    spares.push(connection);
+  }
+};

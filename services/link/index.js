@@ -1,6 +1,9 @@
 // The site link: runs beside the recorders, and carries a phone's connections
 // to them over WebRTC, with no port forwarded.
-import {loadNodePeerConnection} from '../../desktop/nodeWebRtc.js';
+import {
+  guardAgainstMiscount,
+  loadNodePeerConnection,
+} from '../../desktop/nodeWebRtc.js';
 import {isLoopback} from '../../src/net/hosts.js';
 import {ignore} from '../../src/net/waiting.js';
 import {createPeers} from '../../src/p2p/peers.js';
@@ -23,6 +26,7 @@ export const startLink = async ({
   log = ignore,
 }) => {
   const PeerConnection = await loadNodePeerConnection();
+  guardAgainstMiscount(PeerConnection);
   const store = openLinkStore(dataDir);
   const tunnels = new Map();
   let recorders = store.recorders.read();

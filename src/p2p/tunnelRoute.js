@@ -69,7 +69,6 @@ const untilConnected = socket =>
 /** `call` is an accepted one; see linkCall.js. The route's `lost` resolves when it dies. */
 export const openTunnelRoute = async ({isLocal, ...call}) => {
   const peers = createPeers(call);
-  const provenServices = new Set();
   let isLost = false;
   const lost = new Promise(resolve => peers.once('close', resolve)).then(() => {
     isLost = true;
@@ -113,6 +112,7 @@ export const openTunnelRoute = async ({isLocal, ...call}) => {
     }
   };
   await refreshKind().catch(ignore);
+  spreadable.then(() => isLost || refreshKind()).catch(ignore);
 
   route.dial = async (service, {signal} = {}) => {
     // A stream stays on the connection that it is given.
@@ -124,11 +124,8 @@ export const openTunnelRoute = async ({isLocal, ...call}) => {
       throw tunnelLost();
     }
     const socket = leastBusy(peers.opened(), service).openSocket(service);
-    // Once a service has worked, a request goes out a round trip earlier.
-    if (provenServices.has(service)) {
-      socket.once('notice', ({failed}) => failed && provenServices.clear());
-      return socket;
-    }
+    // Nothing is sent before the link answers: its library can reorder the first
+    // messages of a channel that it is still setting up.
     try {
       await unlessAborted(
         withDeadline(untilConnected(socket), DIAL_TIMEOUT_MS, tunnelLost),
@@ -138,8 +135,6 @@ export const openTunnelRoute = async ({isLocal, ...call}) => {
       socket.destroy();
       throw isLost ? tunnelLost() : error;
     }
-    provenServices.add(service);
-    refreshKind().catch(ignore);
     return socket;
   };
 
