@@ -12,6 +12,7 @@ import {skipWithout} from '../support/needs.js';
 
 const env = {DVR_PASSWORD: 'correct horse'};
 const BIN = fileURLToPath(new URL('../../bin/dvr-viewer.js', import.meta.url));
+const SIMULATOR = new URL('../../simulator/index.js', import.meta.url);
 const RECORDERS = [
   {type: 'hikvision', serial: 'K98765432', port: 8080},
   {type: 'dahua', serial: '7H0A1B2PAZ00001', port: 81},
@@ -85,6 +86,25 @@ describe('a bare local network', {skip}, () => {
       assert.equal(json.channels.length, 2);
     });
   }
+
+  test('a SADP reply that goes to the multicast group is heard too', async () => {
+    const options = {
+      type: 'hikvision',
+      serial: 'K11111111',
+      listen: '10.77.3.3',
+      discovery: true,
+      quirks: {repliesToGroup: true},
+    };
+    const script = `import {startSimulator} from '${SIMULATOR}';
+      await startSimulator(${JSON.stringify(options)});
+      console.log('listening');`;
+    site.sh('ip route add default dev eth');
+    await site
+      .start([process.execPath, '--input-type=module', '-e', script])
+      .until(/^listening/);
+    const {json} = await phone.dvrViewer(['probe', ...bySerial(options)], env);
+    assert.match(json.message, / at 10\.77\.3\.3:/);
+  });
 
   test('at a terminal it asks, and goes on after a yes', async () => {
     const command = [process.execPath, BIN, 'probe', ...bySerial(RECORDERS[1])];
