@@ -7,6 +7,7 @@ import {cancelled, onAbort, throwIfAborted} from '../src/net/waiting.js';
 import {RecorderError} from '../src/net/RecorderError.js';
 
 const DEFAULT_TIMEOUT_MS = 10000;
+const READ_BYTES = 64 * 1024;
 const REASONS = {
   ECONNREFUSED: 'refused',
   ETIMEDOUT: 'timeout',
@@ -30,6 +31,27 @@ const peerKeyOf = socket =>
     )
     .digest('hex');
 
+const readBuffer = Buffer.allocUnsafeSlow(READ_BYTES);
+
+// Node would allocate 64 KiB for each read and pass it through its stream queue,
+// which is needed only while nobody is reading.
+const connectTcp = (host, port) => {
+  const callback = length => {
+    const bytes = Buffer.from(readBuffer.subarray(0, length));
+    if (!socket.readableFlowing || socket.readableLength > 0) {
+      return socket.push(bytes);
+    }
+    socket.emit('data', bytes);
+    return true;
+  };
+  const socket = net.connect({
+    host,
+    port,
+    onread: {buffer: readBuffer, callback},
+  });
+  return socket;
+};
+
 // Recorders sign their own certificates, so the caller pins `peerKey` instead.
 const connectTls = (host, port) =>
   tls.connect({
@@ -48,7 +70,7 @@ const connect = ({
 }) =>
   new Promise((resolve, reject) => {
     throwIfAborted(signal);
-    const socket = useTls ? connectTls(host, port) : net.connect({host, port});
+    const socket = useTls ? connectTls(host, port) : connectTcp(host, port);
     let reached = false;
 
     const stopWaiting = () => {
