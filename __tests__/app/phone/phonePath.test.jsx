@@ -107,6 +107,19 @@ testWithPrograms(
     for (const video of videos) {
       await showPicture(video);
     }
+    if (isIos) {
+      // The lead-in holds the first picture still for 3 s.
+      const playTo = async currentTime => {
+        for (const video of nativeVideos()) {
+          await sendEvent(video, 'onVideoProgress', {currentTime});
+        }
+      };
+      await playTo(2.9);
+      expect(screen.queryAllByLabelText(/Playing$/)).toHaveLength(0);
+      expect(screen.getAllByText(/^Connecting/)).toHaveLength(4);
+      await playTo(3);
+    }
+    expect(screen.queryAllByText(/^Connecting/)).toHaveLength(0);
     expect(screen.getAllByLabelText(/Playing$/)).toHaveLength(4);
     videos.forEach(video =>
       expect(video).toMatchObject(

@@ -11,13 +11,14 @@ import {VideoPill} from './VideoPill';
 
 // In a narrower tile the word would hide the picture, so the icon alone marks stills.
 const NARROWEST_WITH_CAPTION = 110;
+const CONNECTING = {state: 'connecting'};
 const ACTIONS = [{name: 'activate'}];
 
 const statusOf = (tile, streamlessStatus) => {
   if (!tile) {
     return streamlessStatus;
   }
-  return isAwaitingPicture(tile) ? {state: 'connecting'} : tile;
+  return isAwaitingPicture(tile) ? CONNECTING : tile;
 };
 
 /** The tile's edge and name. Alone, it stands for a channel on a page beside this one. */
@@ -61,7 +62,9 @@ export const Tile = memo(
     const tile = useSyncExternalStore(streams.subscribe, () =>
       streams.getTiles().get(number),
     );
-    const status = statusOf(tile, streamlessStatus);
+    // A first picture that has yet to move must not pass for video.
+    const isStarting = Boolean(tile?.inLeadIn) && !playback?.paused;
+    const status = isStarting ? CONNECTING : statusOf(tile, streamlessStatus);
     const label = [t('video.channel', {number}), name, stateText(t, status)];
 
     let badge = null;
@@ -94,7 +97,12 @@ export const Tile = memo(
           )}
         </View>
         {status.state !== 'playing' && !tile?.held && (
-          <TileCover status={status} frame={frame} onRemedy={onRemedy} />
+          <TileCover
+            status={status}
+            frame={frame}
+            seeThrough={isStarting}
+            onRemedy={onRemedy}
+          />
         )}
         {Boolean(status.stillUrl) && frame.width >= NARROWEST_WITH_CAPTION && (
           <VideoPill text={t('video.stills')} style={styles.stills} />

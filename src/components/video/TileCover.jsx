@@ -1,4 +1,5 @@
-// What a tile shows in place of a picture. It is opaque: a frozen frame must not show through.
+// What a tile shows in place of a picture. It is opaque: a frozen frame must not show
+// through. `seeThrough` only dims a picture that is about to move.
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator, Icon, Text, useTheme} from 'react-native-paper';
@@ -17,7 +18,7 @@ const SHORTEST_WITH_ICON = 80;
 /** Smaller tiles give only their state; the cause then goes under the grid. */
 export const fitsCause = ({width, height}) => width >= 300 && height >= 196;
 
-export const TileCover = ({status, frame, onRemedy}) => {
+export const TileCover = ({status, frame, seeThrough, onRemedy}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {state, failure} = status;
@@ -33,7 +34,13 @@ export const TileCover = ({status, frame, onRemedy}) => {
 
   return (
     <View style={styles.cover}>
-      <View style={[styles.backdrop, {backgroundColor: colors.card}]} />
+      <View
+        style={[
+          styles.backdrop,
+          {backgroundColor: colors.card},
+          seeThrough && styles.dimming,
+        ]}
+      />
       <View style={styles.words}>
         {(frame.height >= SHORTEST_WITH_ICON || !hasWords) && symbol}
         {hasWords && (
@@ -72,6 +79,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   backdrop: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+  dimming: {opacity: 0.7},
   words: {alignItems: 'center', gap: 2, maxWidth: '92%', pointerEvents: 'none'},
   line: {textAlign: 'center'},
 });

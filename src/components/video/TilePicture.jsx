@@ -28,6 +28,11 @@ export const TilePicture = ({tile, streams, view, muted, playback}) => {
     return {transform: [{translateX: x}, {translateY: y}, {scale}]};
   });
 
+  const onPosition = seconds => {
+    streams.playedTo(channel, source.url, seconds);
+    playback?.onPosition(id, seconds);
+  };
+
   // One keyed list, so that a player carries on when its stream becomes the held one.
   const player = (stream, props) => (
     <Player
@@ -44,7 +49,7 @@ export const TilePicture = ({tile, streams, view, muted, playback}) => {
         muted,
         paused: Boolean(playback?.paused) && hasPicture,
         onPicture: () => streams.pictureShown(channel, source.url),
-        onPosition: playback && (seconds => playback.onPosition(id, seconds)),
+        onPosition: playback || tile.inLeadIn ? onPosition : undefined,
       }),
     held && player(held.source, {muted: true, paused: Boolean(playback)}),
   ];

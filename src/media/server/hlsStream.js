@@ -125,7 +125,10 @@ export const createHlsStream = (tracks, keyFrame, {keyFrameSegmentSeconds}) => {
   };
 
   return {
-    describe: address => ({url: `${address}/${MAIN_PLAYLIST}`}),
+    describe: address => ({
+      url: `${address}/${MAIN_PLAYLIST}`,
+      leadInSeconds: leadInMs / 1000,
+    }),
     write,
     serve,
     isOver: () => isOver,

@@ -1,7 +1,8 @@
 // Ties a RecorderClient's streams to tiles. It lives outside Redux so that an
 // event re-renders one tile, and so that stream URLs stay out of the store.
 //
-// tile = {channel, id, request, state, source, stillUrl, failure, hasPicture, attempt, held}
+// tile = {channel, id, request, state, source, stillUrl, failure, hasPicture, inLeadIn, attempt, held}
+// `inLeadIn`: the picture is the first key frame, standing still until the video begins.
 // `held`, {id, source}, is the stream before, on show until this one has a picture.
 import {toFailure} from '../../net/RecorderError.js';
 
@@ -14,6 +15,7 @@ const blankTile = channel => ({
   stillUrl: null,
   failure: null,
   hasPicture: false,
+  inLeadIn: false,
   attempt: 0,
   held: null,
 });
@@ -108,8 +110,17 @@ export class TileStreams {
   }
 
   pictureShown(channel, url) {
-    if (this.#tiles.get(channel)?.source?.url === url) {
-      this.#settle(channel, {hasPicture: true});
+    const source = this.#tiles.get(channel)?.source;
+    if (source?.url === url) {
+      const inLeadIn = source.leadInSeconds > 0;
+      this.#settle(channel, {hasPicture: true, inLeadIn});
+    }
+  }
+
+  playedTo(channel, url, seconds) {
+    const {source, inLeadIn} = this.#tiles.get(channel) ?? {};
+    if (inLeadIn && source?.url === url && seconds >= source.leadInSeconds) {
+      this.#update(channel, {inLeadIn: false});
     }
   }
 
@@ -139,7 +150,8 @@ export class TileStreams {
     const tile = this.#tiles.get(channel);
     if (tile?.id === id) {
       const hasPicture = tile.hasPicture && source?.url === tile.source.url;
-      const change = {state, source, stillUrl, failure, hasPicture};
+      const inLeadIn = hasPicture && tile.inLeadIn;
+      const change = {state, source, stillUrl, failure, hasPicture, inLeadIn};
       if (stillUrl || !['connecting', 'playing'].includes(state)) {
         this.#settle(channel, change);
       } else {
