@@ -13,9 +13,14 @@ const UNEVEN_WITHIN_MS = 10000;
 const CUSHION_STEP_SECONDS = 0.1;
 const MAX_EXTRA_SECONDS = 1;
 const EXTRA_FADES_PER_SECOND = 0.01;
+// A decoder holds frames back, so a slow frame rate needs a longer cushion.
+const CUSHION_FRAMES = 3;
+const MAX_FRAMES_SECONDS = 0.5;
+const REMEMBERED_STEPS = 8;
 
 export const createCatchUp = (baseCushionSeconds, now = Date.now) => {
   let levels = [];
+  let steps = [];
   let rate = 1;
   let lastStallAt = -Infinity;
   let extraAtStall = 0;
@@ -25,10 +30,19 @@ export const createCatchUp = (baseCushionSeconds, now = Date.now) => {
       0,
       extraAtStall - ((now() - lastStallAt) / 1000) * EXTRA_FADES_PER_SECOND,
     );
-  const cushion = () => baseCushionSeconds + extra();
+  const framesSeconds = () =>
+    steps.length > 0
+      ? Math.min(CUSHION_FRAMES * Math.min(...steps), MAX_FRAMES_SECONDS)
+      : 0;
+  const cushion = () => Math.max(baseCushionSeconds, framesSeconds()) + extra();
 
   return {
     cushion,
+
+    /** Takes how many seconds have just arrived, by which it knows the frame rate. */
+    arrived(seconds) {
+      steps = [...steps, seconds].slice(-REMEMBERED_STEPS);
+    },
 
     stalled() {
       const isUneven = now() - lastStallAt < UNEVEN_WITHIN_MS;

@@ -7,6 +7,7 @@ const TICK_MS = 100;
 const CUSHION_SECONDS = 0.12;
 // Beyond this a jump is kinder than fast motion.
 const JUMP_SECONDS = 1.5;
+const SAME_PLACE_SECONDS = 0.1;
 const STUCK_TICKS = 50;
 // The engine ends a stream just before it hands over the next one.
 const ENDED_TICKS = 20;
@@ -28,6 +29,8 @@ export const playMediaSource = (video, {url, codecs, ...report}) => {
   let hasPicture = false;
   let hasEnded = false;
   let lastPosition = 0;
+  let lastEnd = 0;
+  let stalledAt = -Infinity;
   let stuckTicks = 0;
 
   const stop = () => {
@@ -46,7 +49,7 @@ export const playMediaSource = (video, {url, codecs, ...report}) => {
   };
 
   const startIfCushioned = () => {
-    if (!isPaused && video.paused && bufferedEnd() >= CUSHION_SECONDS) {
+    if (!isPaused && video.paused && bufferedEnd() >= catchUp.cushion()) {
       // Refused only for sound before any tap, or when the source is replaced.
       video.play().catch(error => {
         video.muted ||= error.name === 'NotAllowedError';
@@ -54,11 +57,36 @@ export const playMediaSource = (video, {url, codecs, ...report}) => {
     }
   };
 
+  const onAppend = () => {
+    const end = bufferedEnd();
+    if (lastEnd > 0 && end > lastEnd) {
+      catchUp.arrived(end - lastEnd);
+    }
+    lastEnd = end;
+    startIfCushioned();
+  };
+
   const stayClose = aheadSeconds => {
     if (aheadSeconds > JUMP_SECONDS + catchUp.cushion()) {
       video.currentTime += aheadSeconds - catchUp.cushion();
     } else {
       video.playbackRate = catchUp.rateFor(aheadSeconds);
+    }
+  };
+
+  // Once it has run dry, Chromium can discard each frame as it comes, up to
+  // the next key frame. A seek makes it decode them again.
+  const onStall = () => {
+    if (!hasPicture || video.seeking) {
+      return;
+    }
+    const spareSeconds = bufferedEnd() - video.currentTime - catchUp.cushion();
+    const isDiscarding = video.currentTime - stalledAt < SAME_PLACE_SECONDS;
+    stalledAt = video.currentTime;
+    if (!isDiscarding) {
+      catchUp.stalled();
+    } else if (spareSeconds > 0) {
+      video.currentTime += spareSeconds;
     }
   };
 
@@ -93,7 +121,7 @@ export const playMediaSource = (video, {url, codecs, ...report}) => {
     video.addEventListener(name, listener, {signal});
 
   if (window.MediaSource?.isTypeSupported(type)) {
-    feedMediaSource(video, {url, type, signal, onAppend: startIfCushioned})
+    feedMediaSource(video, {url, type, signal, onAppend})
       .catch(() => {})
       .then(() => {
         hasEnded = true;
@@ -101,7 +129,7 @@ export const playMediaSource = (video, {url, codecs, ...report}) => {
     // The frame callback comes sooner, but not for a video that is out of sight.
     video.requestVideoFrameCallback?.(showPicture);
     listen('loadeddata', showPicture);
-    listen('waiting', () => hasPicture && !video.seeking && catchUp.stalled());
+    listen('waiting', onStall);
     listen('error', () => fail(reasonFor(video.error)));
   } else {
     fail('unsupportedCodec');
