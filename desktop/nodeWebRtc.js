@@ -1,9 +1,15 @@
 // WebRTC on Node. The library is optional, as it has no build for some machines.
 import {RecorderError} from '../src/net/RecorderError.js';
 
+// Node's orderly end destroys the library's objects while its threads still
+// run, which can crash a command that has succeeded. An explicit exit skips that.
+const exitAtOnce = () => process.exit();
+
 export const loadNodePeerConnection = async () => {
   try {
-    return (await import('@roamhq/wrtc')).default.RTCPeerConnection;
+    const {RTCPeerConnection} = (await import('@roamhq/wrtc')).default;
+    process.off('exit', exitAtOnce).on('exit', exitAtOnce);
+    return RTCPeerConnection;
   } catch {
     throw new RecorderError(
       'unsupported',
