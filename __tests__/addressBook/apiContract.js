@@ -121,6 +121,23 @@ export const apiContract = createDatabase => {
     assert.equal(etag, stored.etag);
   });
 
+  test('group names are checked, and come back until an upload has none', async () => {
+    await put(owner, {entries: [], groups: ['General', ' Empty ']});
+    for (const [groups, expected] of [
+      [['x'.repeat(41)], [400, 'badEntry']],
+      [[{name: 'A'}], [400, 'badRequest']],
+      [Array(4001).fill('A'), [413, 'tooLarge']],
+    ]) {
+      assert.deepEqual(
+        refusal(await put(owner, {entries: [], groups})),
+        expected,
+      );
+    }
+    assert.deepEqual((await get(owner)).body.groups, ['General', 'Empty']);
+    await put(owner, {entries: []});
+    assert.equal('groups' in (await get(owner)).body, false);
+  });
+
   test('one bad entry, password or unknown field refuses the whole upload', async () => {
     const kept = await get(owner);
     for (const changes of [

@@ -36,16 +36,19 @@ for (const [name, open] of Object.entries(BACKENDS)) {
 
     const empty = await client.download(server, token);
     assert.deepEqual([empty.entries, empty.uploadedAt], [[], null]);
-    const entries = [ipEntry('Shop')];
-    const stamp = await client.upload(server, token, entries, empty.etag);
-    await assert.rejects(client.upload(server, token, [], empty.etag), {
-      code: 'bookChanged',
-    });
+    const contents = {entries: [ipEntry('Shop')], groups: ['General', 'Empty']};
+    const stamp = await client.upload(server, token, contents, empty.etag);
+    await assert.rejects(
+      client.upload(server, token, {entries: []}, empty.etag),
+      {
+        code: 'bookChanged',
+      },
+    );
     await assert.rejects(
       client.upload(
         server,
         token,
-        [ipEntry('Shop', {password: 'x'})],
+        {entries: [ipEntry('Shop', {password: 'x'})]},
         stamp.etag,
       ),
       {code: 'badEntry'},
@@ -59,7 +62,7 @@ for (const [name, open] of Object.entries(BACKENDS)) {
     await client.signOut(server, token);
     await assert.rejects(client.download(server, token), {code: 'signedOut'});
     assert.deepEqual(await client.download(server, second.token), {
-      entries,
+      ...contents,
       ...stamp,
     });
 

@@ -255,3 +255,14 @@ test('Replace removes every device, group and password', () => {
   assert.equal(plan.list.devices[0].passwordRef, null);
   assert.ok(!idsOf(list).includes(plan.list.devices[0].id));
 });
+
+test("a merge adds the book's empty groups once, and passes over bad names", () => {
+  const groups = ['General', 'SHOPS', 'Empty', 'empty', '', 7, null];
+  const before = listOf([ipEntry('A', {groupName: 'Shops'})]);
+  const {list} = planMerge(before, [], [], groups);
+  assert.deepEqual(
+    list.groups.map(({name}) => name),
+    ['General', 'Shops', 'Empty'],
+  );
+  assert.equal(planMerge(list, [], [], groups).list, list);
+});

@@ -4,7 +4,7 @@ import {test} from 'node:test';
 import fc from 'fast-check';
 import {startAddressBook} from '../../services/address-book/index.js';
 import {addressBookClient} from '../../src/addressBook/client.js';
-import {entriesOf} from '../../src/addressBook/entries.js';
+import {contentsOf, entriesOf} from '../../src/addressBook/entries.js';
 import {planMerge, planReplace} from '../../src/addressBook/merge.js';
 import {isNumbered, settingsOf} from '../../src/addressBook/pairing.js';
 import {
@@ -91,21 +91,21 @@ test('an upload and a Replace on another phone reproduce the list', async t => {
   t.after(close);
   const {token} = await signUp(url);
   const shown = ({groups, devices}) =>
-    groups.flatMap(group =>
+    groups.map(group => [
+      group.name,
       devices
         .filter(device => device.groupId === group.id)
-        .map(device => [
-          group.name,
-          device.name,
-          device.streamType,
-          connectionOf(device),
-        ]),
-    );
+        .map(device => [device.name, device.streamType, connectionOf(device)]),
+    ]);
+  // Deleting the first devices leaves empty groups, also ahead of full ones.
+  const thinnedList = fc
+    .tuple(anyList, fc.nat(8))
+    .map(([list, count]) => ({...list, devices: list.devices.slice(count)}));
   await fc.assert(
-    fc.asyncProperty(anyList, anyList, async (first, second) => {
-      await addressBookClient.upload(url, token, entriesOf(first), '*');
-      const {entries} = await addressBookClient.download(url, token);
-      const {list} = planReplace(second, entries);
+    fc.asyncProperty(thinnedList, anyList, async (first, second) => {
+      await addressBookClient.upload(url, token, contentsOf(first), '*');
+      const {entries, groups} = await addressBookClient.download(url, token);
+      const {list} = planReplace(second, entries, groups);
       assert.deepEqual(shown(list), shown(first));
       assert.ok(list.devices.every(device => device.passwordRef === null));
     }),

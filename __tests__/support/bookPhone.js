@@ -20,6 +20,6 @@ export const startAfresh = async client => {
     switches,
     bookNames: async () => (await read()).entries.map(({name}) => name),
     uploadElsewhere: async entries =>
-      calls.upload(SERVER, token, entries, (await read()).etag),
+      calls.upload(SERVER, token, {entries}, (await read()).etag),
   };
 };

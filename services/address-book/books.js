@@ -3,12 +3,12 @@ import {randomUUID} from 'node:crypto';
 import {AddressBookError} from '../../src/addressBook/AddressBookError.js';
 import {checkUpload} from '../../src/addressBook/entries.js';
 
-const rowOf = (entries, uploadedAt) => ({
+const rowOf = (contents, uploadedAt) => ({
   version: randomUUID(),
-  json: JSON.stringify({entries, uploadedAt}),
+  json: JSON.stringify({...contents, uploadedAt}),
 });
 
-export const emptyBook = () => rowOf([], null);
+export const emptyBook = () => rowOf({entries: []}, null);
 
 export const createBooks = (db, now) => ({
   read: uid =>
@@ -20,9 +20,9 @@ export const createBooks = (db, now) => ({
       .executeTakeFirstOrThrow(() => new AddressBookError('signedOut')),
 
   /** With `versions`, writes only over one of them. Comparing and writing are one statement. */
-  write: async (uid, entries, versions) => {
+  write: async (uid, contents, versions) => {
     const uploadedAt = new Date(now()).toISOString();
-    const row = rowOf(checkUpload(entries), uploadedAt);
+    const row = rowOf(checkUpload(contents), uploadedAt);
     const {numUpdatedRows} = await db
       .updateTable('books')
       .set(row)

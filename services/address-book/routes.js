@@ -7,18 +7,21 @@ import {MAX_BOOK_BYTES} from '../../src/addressBook/entries.js';
 
 const TEXT = {type: 'string'};
 
-const bodyOf = properties => ({
+const bodyOf = (required, optional) => ({
   body: {
     type: 'object',
-    properties,
-    required: Object.keys(properties),
+    properties: {...required, ...optional},
+    required: Object.keys(required),
     additionalProperties: false,
   },
 });
 
 const LOGIN = bodyOf({email: TEXT, password: TEXT});
 // What makes an entry valid is not repeated here: the app's own rules check each.
-const BOOK = bodyOf({entries: {type: 'array', items: {type: 'object'}}});
+const BOOK = bodyOf(
+  {entries: {type: 'array', items: {type: 'object'}}},
+  {groups: {type: 'array', items: TEXT}},
+);
 
 /** The versions that an If-Match header allows; undefined for any. */
 const versionsIn = header =>
@@ -110,7 +113,7 @@ export const addRoutes = (app, {accounts, books}) => {
     async ({uid, body, headers}, reply) => {
       const {version, uploadedAt} = await books.write(
         uid,
-        body.entries,
+        body,
         versionsIn(headers['if-match']),
       );
       return reply.header('ETag', `"${version}"`).send({uploadedAt});

@@ -1,8 +1,9 @@
 // One phone's dealings with its address-book account: the token, what the phone
 // last knew of the book, and the checks that come before an upload.
+import {ignore} from '../net/waiting.js';
 import {parseEmail} from './accountRules.js';
 import {AddressBookError} from './AddressBookError.js';
-import {entriesOf} from './entries.js';
+import {contentsOf, isEmptyBook} from './entries.js';
 
 const SETTINGS_KEY = 'addressBook';
 const SETTINGS_VERSION = 1;
@@ -14,6 +15,8 @@ const FIRST_SETTINGS = {
   ...SIGNED_OUT,
   synced: NEVER_SYNCED,
 };
+
+const textOf = ({entries, groups}) => JSON.stringify([entries, groups]);
 
 const readSettings = async storage => {
   try {
@@ -49,7 +52,7 @@ export const openAccount = async ({
     settings = {...settings, ...changes};
     onChange(summary());
     const text = JSON.stringify({version: SETTINGS_VERSION, ...settings});
-    await storage.setItem(SETTINGS_KEY, text).catch(() => {});
+    await storage.setItem(SETTINGS_KEY, text).catch(ignore);
   };
 
   // Counts sign-ins and sign-outs, so that a late reply leaves a newer one alone.
@@ -109,34 +112,36 @@ export const openAccount = async ({
   const markSynced = (etag, sharedIds) =>
     change({synced: {uid: settings.accountUid, etag, sharedIds}});
 
-  const concernAbout = (entries, book) => {
-    if (book.entries.length === 0) {
+  const concernAbout = (contents, book) => {
+    if (isEmptyBook(book)) {
       return null;
     }
-    if (entries.length === 0) {
+    if (contents.entries.length === 0 && book.entries.length > 0) {
       return 'emptyList';
     }
     // An upload that timed out may still have landed; then nothing would be lost.
     const isKnown =
-      book.etag === settings.synced.etag ||
-      JSON.stringify(book.entries) === JSON.stringify(entries);
+      book.etag === settings.synced.etag || textOf(book) === textOf(contents);
     return isKnown ? null : 'bookChanged';
   };
 
   const upload = async (list, agreedBook) => {
-    const entries = entriesOf(list);
+    const contents = contentsOf(list);
     const book = agreedBook ?? (await download());
-    const concern = !agreedBook && concernAbout(entries, book);
+    const concern = !agreedBook && concernAbout(contents, book);
     if (concern) {
       return {concern, book};
     }
     try {
       const {uploadedAt, etag} = await callWithToken(
         'upload',
-        entries,
+        contents,
         book.etag,
       );
-      await change({lastUploadAt: uploadedAt, entryCount: entries.length});
+      await change({
+        lastUploadAt: uploadedAt,
+        entryCount: contents.entries.length,
+      });
       await markSynced(
         etag,
         list.devices.map(device => device.id),
@@ -163,7 +168,7 @@ export const openAccount = async ({
       const token = await tokens.readToken(profile, server).catch(() => null);
       await leave();
       if (token) {
-        client.signOut(server, token).catch(() => {});
+        client.signOut(server, token).catch(ignore);
       }
     },
 

@@ -109,7 +109,7 @@ export const addressBookClient = {
     expect(status === 204);
   },
 
-  /** `{entries, uploadedAt, etag}`. The entries are not yet checked. */
+  /** `{entries, groups?, uploadedAt, etag}`. Entries and groups are not yet checked. */
   download: async (server, token) => {
     const {data, headers} = await send(server, {url: '/addressbook', token});
     expect(
@@ -119,19 +119,20 @@ export const addressBookClient = {
     );
     return {
       entries: data.entries,
+      ...(Array.isArray(data.groups) && {groups: data.groups}),
       uploadedAt: data.uploadedAt,
       etag: strong(headers.etag),
     };
   },
 
   /** Gives `{uploadedAt, etag}`, or rejects `bookChanged` if `etag` is stale. */
-  upload: async (server, token, entries, etag) => {
+  upload: async (server, token, contents, etag) => {
     const {data, headers} = await send(server, {
       method: 'PUT',
       url: '/addressbook',
       token,
       headers: {'If-Match': etag},
-      data: {entries},
+      data: contents,
     });
     expect(isDate(data?.uploadedAt) && isText(headers.etag));
     return {uploadedAt: data.uploadedAt, etag: strong(headers.etag)};

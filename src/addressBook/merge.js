@@ -9,7 +9,7 @@ import {
 } from '../devices/listEdits.js';
 import {createNamer, nameKey, parseName} from '../devices/names.js';
 import {connectionOf, MAX_DEVICES, readEntry} from '../devices/rules.js';
-import {entryOf} from './entries.js';
+import {entryOf, MAX_BOOK_GROUPS} from './entries.js';
 import {isNumbered, pairEntries, settingsOf} from './pairing.js';
 
 // A download is read as untrusted, since a newer app may have written it. Unknown
@@ -29,6 +29,21 @@ const readEntries = downloaded => {
     }
   }
   return {entries, skipped};
+};
+
+/** Adds the book's groups that the list lacks, the empty ones too, in their order. */
+const withGroups = (list, downloaded) => {
+  const taken = new Set(list.groups.map(group => nameKey(group.name)));
+  const added = [];
+  for (const name of downloaded.slice(0, MAX_BOOK_GROUPS).map(parseName)) {
+    if (name !== null && !taken.has(nameKey(name))) {
+      taken.add(nameKey(name));
+      added.push(createGroup(name));
+    }
+  }
+  return added.length > 0
+    ? {...list, groups: [...list.groups, ...added]}
+    : list;
 };
 
 const asEntries = ({groups, devices}, sharedIds) => {
@@ -120,7 +135,13 @@ const deviceFor = ({entry, before, groupId, heldName, name}, updatedAt) => {
  * skipped: [{name, reason}]}`. `sharedIds` names the devices that are in the book:
  * as this phone last knew going in, and as of this download coming out.
  */
-export const planMerge = (list, downloaded, sharedIds = []) => {
+export const planMerge = (
+  saved,
+  downloaded,
+  sharedIds = [],
+  groupNames = [],
+) => {
+  const list = withGroups(saved, groupNames);
   const {entries, skipped} = readEntries(downloaded);
   const pairs = pairEntries(entries, asEntries(list, sharedIds));
   let room = MAX_DEVICES - list.devices.length;
@@ -172,13 +193,15 @@ export const planMerge = (list, downloaded, sharedIds = []) => {
 };
 
 /** The same for Replace. Every device is new, so no password carries over. */
-export const planReplace = (list, downloaded) => ({
+export const planReplace = (list, downloaded, groupNames) => ({
   ...planMerge(
     {
       groups: list.groups.filter(({id}) => id === GENERAL_GROUP_ID),
       devices: [],
     },
     downloaded,
+    [],
+    groupNames,
   ),
   removed: list.devices.length,
   passwordsLost: list.devices.filter(device => device.passwordRef).length,

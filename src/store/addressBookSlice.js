@@ -57,8 +57,8 @@ export const uploadList = agreedBook => (dispatch, getState) =>
 
 const planFor = (mode, list, book) =>
   mode === 'replace'
-    ? planReplace(list, book.entries)
-    : planMerge(list, book.entries, account.sharedIds());
+    ? planReplace(list, book.entries, book.groups)
+    : planMerge(list, book.entries, account.sharedIds(), book.groups);
 
 /** `mode` is 'merge' or 'replace'. Says what `applyBook` would do. */
 export const previewBook = (mode, book) => (dispatch, getState) =>

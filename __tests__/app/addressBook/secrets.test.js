@@ -1,6 +1,7 @@
 // Stored passwords and the token, through upload, Merge and Replace, on the real
 // store and the keychain library's own JavaScript.
 import {addressBookClient as client} from '../../../src/addressBook/client';
+import {addGroup, deleteGroup} from '../../../src/devices/listEdits';
 import {storage} from '../../../src/platform/storage';
 import {
   applyBook,
@@ -12,6 +13,7 @@ import {
   signUp,
   uploadList,
 } from '../../../src/store/addressBookSlice';
+import {editList} from '../../../src/store/devicesSlice';
 import {ipEntry} from '../../support/bookEntries';
 import {LOGIN, SERVER, startAfresh} from '../../support/bookPhone';
 import {keychain} from '../../support/keychain';
@@ -57,9 +59,9 @@ beforeEach(async () => {
 test('no password or token reaches the book, the state or unencrypted storage', async () => {
   const {passwordRef} = await app.add('Shop', SECRET);
   await app.dispatch(uploadList());
-  const [, token, entries] = client.upload.mock.calls[0];
-  expect(entries).toEqual([ipEntry('Shop', SHOP)]);
-  expect(JSON.stringify(entries)).not.toContain(passwordRef);
+  const [, token, contents] = client.upload.mock.calls[0];
+  expect(contents).toStrictEqual({entries: [ipEntry('Shop', SHOP)]});
+  expect(JSON.stringify(contents)).not.toContain(passwordRef);
   expect(await keychainText()).toContain(token);
 
   for (const mode of ['merge', 'replace']) {
@@ -244,6 +246,21 @@ test('a locked keychain signs nobody out', async () => {
 });
 
 describe('an upload', () => {
+  test.each(['merge', 'replace'])(
+    'brings an empty group back: %s',
+    async mode => {
+      await app.dispatch(editList(list => addGroup(list, 'Empty')));
+      await app.dispatch(uploadList());
+      const {id} = app.state().list.groups[1];
+      await app.dispatch(editList(list => deleteGroup(list, id, {})));
+      await app.dispatch(applyBook(mode, await app.dispatch(downloadBook())));
+      expect(app.state().list.groups.map(({name}) => name)).toEqual([
+        'General',
+        'Empty',
+      ]);
+    },
+  );
+
   test('that loses a race after its check sends nothing more, and asks', async () => {
     await app.add('Y', null);
     const upload = client.upload.getMockImplementation();

@@ -3,6 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
+import {isEmptyBook} from '../../addressBook/entries';
 import {
   applyBook,
   downloadBook,
@@ -81,7 +82,7 @@ export const useBookActions = offline => {
 
   const download = async mode => {
     const book = await dispatch(downloadBook());
-    if (book.entries.length === 0) {
+    if (isEmptyBook(book)) {
       showError(t('addressBook.nothingToDownload'));
     } else {
       preview(mode, book);
