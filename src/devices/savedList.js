@@ -78,8 +78,10 @@ export const createSavedList = ({storage, passwords}) => {
   const open = async ({previousCopy}) => {
     const header = await readHeader(storage);
     if (!header) {
-      // A new profile, to which whatever an uninstall left behind is an orphan.
       const profile = bytesToHex(randomBytes(PROFILE_BYTES));
+      // What an uninstall left goes before the header marks this install. An
+      // entry that stays belongs to another profile, so it is never read.
+      await passwords.sweep(profile, []).catch(ignore);
       return write(profile, 0, createEmptyList());
     }
     if (previousCopy) {

@@ -156,15 +156,33 @@ describe('the secure store', () => {
     const before = await startApp();
     await before.add('Shop', 'one');
     await passwords.saveToken(before.state().profile, SERVER, 'token');
+    await keychainSettled();
     keychain.uninstall();
     await storage.clear();
     keychain.entries.set('another.library', {});
     expect(keychain.entries.size).toBe(Platform.OS === 'ios' ? 3 : 1);
 
-    const after = await startApp();
-    expect(await passwords.readToken(after.state().profile, SERVER)).toBeNull();
+    let leftAtFirstWrite;
+    storage.setMany = values => {
+      leftAtFirstWrite ??= [...keychain.entries.keys()];
+      return setMany(values);
+    };
+    await startApp();
+    expect(leftAtFirstWrite).toEqual(['another.library']);
+  });
+
+  test("an old install's token that cannot be removed is never read, and goes at the next start", async () => {
+    await passwords.saveToken('old-install', SERVER, 'token');
+    keychain.beforeCall = async call => call === 'remove' && refuse();
+    const {profile} = (await startApp()).state();
     await keychainSettled();
-    expect([...keychain.entries.keys()]).toEqual(['another.library']);
+    expect(keychain.entries.size).toBe(1);
+    expect(await passwords.readToken(profile, SERVER)).toBeNull();
+
+    keychain.beforeCall = async () => {};
+    await startApp();
+    await keychainSettled();
+    expect(keychain.entries.size).toBe(0);
   });
 
   test('a list restored without its passwords loads, and each is asked for', async () => {
