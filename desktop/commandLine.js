@@ -42,7 +42,11 @@ const report = error => {
   // Anything without a name is about what was typed: an option, a path, a port in use.
   const code = error instanceof RecorderError ? error.code : 'badInput';
   const message = error.message.replace(/^error: /, '');
-  printJson({error: code, message: [message, HINTS[code]].join(' ').trim()});
+  const hint = HINTS[code];
+  printJson({
+    error: code,
+    message: hint ? `${message.replace(/\.?$/, '.')} ${hint}` : message,
+  });
   process.exitCode = 1;
 };
 

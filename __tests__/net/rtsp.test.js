@@ -174,7 +174,7 @@ test('the rtsp family fills in its path, and names a wrong one without the passw
   const {context, requests} = await open(
     t,
     {DESCRIBE: () => reply(404)},
-    {login},
+    {login, trust: {allowBasic: true}},
   );
   const connect = device => createRtspDriver({...context, device}).connect({});
   const {channels} = await connect({
@@ -187,4 +187,13 @@ test('the rtsp family fills in its path, and names a wrong one without the passw
     code: 'noSignal',
     message: 'The device has no stream at this path',
   });
+});
+
+test('a password goes into a path only with consent or TLS', async t => {
+  const {context, requests} = await open(t, {}, {trust: {}});
+  const connect = device => createRtspDriver({...context, device}).connect({});
+  const device = {mainPath: '/main', subPath: '/sub?key={password}'};
+  await assert.rejects(connect(device), {code: 'consentNeeded'});
+  assert.deepEqual(requests, []);
+  assert.equal((await connect({...device, tls: true})).channels.length, 1);
 });

@@ -1,7 +1,9 @@
 // What a password is bound to: everything that decides where it goes, and how.
 
-const sendsPasswordInPath = ({mainPath, subPath}) =>
-  [mainPath, subPath].some(path => path?.includes('{password}'));
+export const holdsPassword = path => Boolean(path?.includes('{password}'));
+
+export const sendsPasswordInPath = ({mainPath, subPath}) =>
+  holdsPassword(mainPath) || holdsPassword(subPath);
 
 /** Equal for two devices only if a password typed for one may go to the other. */
 export const targetOf = device =>

@@ -147,6 +147,7 @@ const startRecorder = async family => {
     ...(family === 'rtsp' && {
       channelCount: 16,
       mainPath: '/channel{channel}/sub?key={password}',
+      trust: {allowBasic: true},
     }),
   };
 };
@@ -169,7 +170,7 @@ const probe = ({type: family, host, port, tls, mainPath}, password) =>
           port,
         ],
         ...(tls ? ['--tls'] : []),
-        ...(mainPath ? ['--main-path', mainPath] : []),
+        ...(mainPath ? ['--main-path', mainPath, '--allow-basic'] : []),
       ],
       {env: {DVR_PASSWORD: password}},
       (error, stdout, stderr) => {

@@ -2,6 +2,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
+import {holdsPassword} from '../../credentials/target';
 import {formatAddress, formatHostPort} from '../../devices/address';
 import {typeLabel} from '../../locales/deviceText';
 
@@ -28,7 +29,7 @@ export const FactList = ({facts}) => {
   );
 };
 
-const ifWithPassword = path => path?.includes('{password}') && path;
+const ifWithPassword = path => holdsPassword(path) && path;
 
 export const TargetSummary = ({device}) => {
   const {t} = useTranslation();

@@ -1,4 +1,5 @@
 // Any RTSP camera or encoder, live only. The device's own paths say where the video is.
+import {sendsPasswordInPath} from '../../../credentials/target.js';
 import {RecorderError} from '../../../net/RecorderError.js';
 import {createRtspClient} from '../../../net/rtsp/rtspClient.js';
 import {unknownClock} from '../../clock.js';
@@ -6,7 +7,7 @@ import {unknownClock} from '../../clock.js';
 const CHANNEL_FAILURES = ['noSignal', 'forbidden', 'busy'];
 
 export const createRtspDriver = context => {
-  const {device, login} = context;
+  const {device, login, trust} = context;
   const rtsp = createRtspClient(context, {service: 'control'});
   const main = device.mainPath ?? device.subPath ?? '/';
   const templates = {main, sub: device.subPath ?? main};
@@ -20,6 +21,16 @@ export const createRtspDriver = context => {
       /\{(channel|user|password)\}/g,
       (_, name) => encodeURIComponent(values[name]),
     );
+  };
+
+  /** Without TLS, a password in a path is as open as Basic. */
+  const checkConsent = () => {
+    if (sendsPasswordInPath(device) && !device.tls && !trust.allowBasic) {
+      throw new RecorderError(
+        'consentNeeded',
+        'The stream path would send the password in clear text',
+      );
+    }
   };
 
   /** RTSP has no login of its own, so the first stream is asked for. */
@@ -47,6 +58,7 @@ export const createRtspDriver = context => {
 
   return {
     connect: async ({signal}) => {
+      checkConsent();
       await logIn(signal).catch(explain);
       return {
         model: null,
