@@ -63,7 +63,11 @@ const readPage = () => ({
   text: document.body.innerText,
   tiles: [...document.querySelectorAll('[data-testid^="tile-"]')].map(tile => {
     const video = [...tile.querySelectorAll('video')].at(-1);
-    const hasPicture = video?.readyState >= 2;
+    const hasPicture = video?.readyState >= 2 || video?.seeking;
+    // During a seek, the frame that was played last stays on screen.
+    const {played, seeking, currentTime} = video ?? {};
+    const playedTo = played?.length > 0 ? played.end(played.length - 1) : 0;
+    const position = seeking ? playedTo : currentTime;
     const {frames = []} =
       (hasPicture && window.appendedStreams.get(video.src)) || {};
     return {
@@ -72,9 +76,7 @@ const readPage = () => ({
       url: video?.src,
       muted: video?.muted,
       first: frames[0]?.head,
-      shown: frames.findLast(
-        ({seconds}) => seconds <= video.currentTime + 0.001,
-      )?.head,
+      shown: frames.findLast(({seconds}) => seconds <= position + 0.001)?.head,
     };
   }),
 });

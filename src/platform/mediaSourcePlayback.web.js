@@ -74,18 +74,19 @@ export const playMediaSource = (video, {url, codecs, ...report}) => {
     }
   };
 
-  // Once it has run dry, Chromium can discard each frame as it comes, up to
-  // the next key frame. A seek makes it decode them again.
+  // Once it has run dry, Chromium's clock can stand still while frames keep
+  // coming, and only a seek starts it again. A decoder that is slow to start
+  // also waits twice in one place, but with no frames piling up.
   const onStall = () => {
     if (!hasPicture || video.seeking) {
       return;
     }
     const spareSeconds = bufferedEnd() - video.currentTime - catchUp.cushion();
-    const isDiscarding = video.currentTime - stalledAt < SAME_PLACE_SECONDS;
+    const isStandingStill = video.currentTime - stalledAt < SAME_PLACE_SECONDS;
     stalledAt = video.currentTime;
-    if (!isDiscarding) {
+    if (!isStandingStill) {
       catchUp.stalled();
-    } else if (spareSeconds > 0) {
+    } else if (spareSeconds > SAME_PLACE_SECONDS) {
       video.currentTime += spareSeconds;
     }
   };
@@ -93,7 +94,8 @@ export const playMediaSource = (video, {url, codecs, ...report}) => {
   const tick = () => {
     const position = video.currentTime;
     const aheadSeconds = bufferedEnd() - position;
-    if (hasPicture) {
+    // In a seek, the position is ahead of the picture.
+    if (hasPicture && !video.seeking) {
       report.onPosition(position);
     }
     // With nothing to play the recorder is at fault, and the engine says so.
