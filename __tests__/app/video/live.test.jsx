@@ -110,10 +110,10 @@ describe('the grid', () => {
     expect(client.openChannels()).toEqual([5, 6, 7, 8]);
   });
 
-  test('a single camera opens alone', async () => {
-    expect(kinds(await openLive({info: fakeInfo({channelCount: 1})}))).toEqual([
-      '1 main',
-    ]);
+  test('a single camera opens alone, and is asked for no other stream', async () => {
+    const client = await openLive({info: fakeInfo({channelCount: 1})});
+    expect(kinds(client)).toEqual(['1 main']);
+    expect(client.callsOf('liveStream')).toHaveLength(1);
   });
 });
 

@@ -1,6 +1,6 @@
 // The page on screen, and the ways to change it, for the `live` or `playback` slice.
 import {bindActionCreators} from '@reduxjs/toolkit';
-import {useLayoutEffect, useMemo} from 'react';
+import {useLayoutEffect, useMemo, useState} from 'react';
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {channelsOnPage, clampPage, pageCount} from './paging';
 
@@ -24,15 +24,18 @@ export const useGrid = (sliceName, sliceActions, {device, info, channels}) => {
     };
   }, [actions, deviceId]);
 
-  // A single camera has nothing to split.
+  // A single camera has nothing to split. That holds before the store has heard
+  // of it, or the split's sub stream would be opened first.
   const isCamera = info?.channels.length === 1;
+  const [wasCamera, setWasCamera] = useState(false);
   useLayoutEffect(() => {
+    setWasCamera(isCamera);
     if (isCamera) {
       actions.layoutChosen(1);
     }
   }, [actions, isCamera]);
 
-  const {layout} = view;
+  const layout = isCamera && !wasCamera ? 1 : view.layout;
   const page = clampPage(view.page, channels.length, layout);
   const visible = useMemo(
     () => channelsOnPage(channels, layout, page),
@@ -47,7 +50,7 @@ export const useGrid = (sliceName, sliceActions, {device, info, channels}) => {
 
   const pages = pageCount(channels.length, layout);
   return useMemo(
-    () => ({...view, page, pages, visible, numbers, actions}),
-    [view, page, pages, visible, numbers, actions],
+    () => ({...view, layout, page, pages, visible, numbers, actions}),
+    [view, layout, page, pages, visible, numbers, actions],
   );
 };
