@@ -1,10 +1,32 @@
-// `npm run notices`: gathers the licences of the fonts and of every production
-// package into assets/notices.json. With --check, says whether that is current.
+// `npm run notices`: gathers the licences of the fonts and of every package that
+// is shipped into assets/notices.json. With --check, says whether that is current.
 import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
-import {join} from 'node:path';
+import {join, posix} from 'node:path';
 import {ROOT} from './run.js';
 
 const OUTPUT = join(ROOT, 'assets/notices.json');
+// How the names of build and test tools start. The other devDependencies are the
+// app's libraries, which its bundles hold and the installed command does not need.
+const TOOLS = [
+  '@babel/core',
+  '@react-native-community/cli',
+  '@react-native/',
+  '@testing-library/',
+  'eslint',
+  'fast-check',
+  'hermes-engine-cli',
+  'hls.js',
+  'jest',
+  'mp4box',
+  'onvif',
+  'patch-package',
+  'playwright-core',
+  'plist',
+  'prettier',
+  'react-test-renderer',
+  'vite',
+  'xcode',
+];
 const LICENCE_FILE = /^((mit-)?licen[cs]e|copying|notice)([.-](?!js$)|$)/i;
 const COPYRIGHT_LINE =
   /^[ \t>*#]*(Copyright +(\([cC]\)|©|\d|(?!License)[A-Z])|©).*$/gm;
@@ -22,9 +44,36 @@ const readPackage = ([folder, {license}]) => ({
     .join('\n\n'),
 });
 
+/** The folder in which Node finds `name` from `folder`. */
+const resolve = (packages, folder, name) => {
+  const nested = posix.join(folder, 'node_modules', name);
+  const parent = folder.replace(/\/?node_modules\/(?!.*node_modules\/).*$/, '');
+  return nested in packages || folder === ''
+    ? nested
+    : resolve(packages, parent, name);
+};
+
 // Optional packages differ by machine, and none of them reaches a phone.
-const isShipped = ([folder, {dev, optional, devOptional}]) =>
-  folder !== '' && !dev && !optional && !devOptional;
+const needsOf = ({dependencies, peerDependencies, peerDependenciesMeta}) =>
+  Object.keys({...dependencies, ...peerDependencies}).filter(
+    name => dependencies?.[name] || !peerDependenciesMeta?.[name]?.optional,
+  );
+
+/** The lock's entries for the command, the app, and all that they need. */
+const shippedIn = packages => {
+  const {dependencies, devDependencies} = packages[''];
+  const folders = new Set(
+    Object.keys({...dependencies, ...devDependencies})
+      .filter(name => !TOOLS.some(tool => name.startsWith(tool)))
+      .map(name => resolve(packages, '', name)),
+  );
+  for (const folder of folders) {
+    needsOf(packages[folder]).forEach(name =>
+      folders.add(resolve(packages, folder, name)),
+    );
+  }
+  return Object.entries(packages).filter(([folder]) => folders.has(folder));
+};
 
 const unwrap = text =>
   text
@@ -57,7 +106,7 @@ const gather = works => {
 const {packages} = JSON.parse(read('package-lock.json'));
 const notices = gather([
   {name: 'Lato', licence: 'OFL-1.1', text: read('assets/fonts/OFL.txt')},
-  ...Object.entries(packages).filter(isShipped).map(readPackage),
+  ...shippedIn(packages).map(readPackage),
 ]);
 const json = `${JSON.stringify(notices, null, 2)}\n`;
 

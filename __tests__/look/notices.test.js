@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {spawnSync} from 'node:child_process';
 import {test} from 'node:test';
-import {pathOf, project, read} from '../support/projectFiles.js';
+import {filesUnder, pathOf, project, read} from '../support/projectFiles.js';
 
 test('the notices are current', () => {
   const {status, stderr} = spawnSync(process.execPath, [
@@ -11,12 +11,18 @@ test('the notices are current', () => {
   assert.equal(status, 0, String(stderr));
 });
 
-test('they name the font and every dependency, with its copyright and terms', () => {
+const importedByApp = () =>
+  filesUnder('src')
+    .filter(file => /\.jsx?$/.test(file))
+    .flatMap(file => [...read(file).matchAll(/from '((@[\w-]+\/)?\w[\w.-]*)/g)])
+    .map(([, name]) => name);
+
+test('they name the font and every library of the app and the command, with its copyright and terms', () => {
   const notices = JSON.parse(read('assets/notices.json'));
   const noticeOf = name =>
     notices.find(({packages}) => packages.includes(name));
   assert.deepEqual(
-    ['Lato', ...Object.keys(project.dependencies)].filter(
+    ['Lato', ...importedByApp(), ...Object.keys(project.dependencies)].filter(
       name => !noticeOf(name),
     ),
     [],

@@ -72,7 +72,10 @@ test('it has the name, icon and fonts of the app, and may rotate', () => {
 });
 
 test("with the libraries' manifests merged, it asks for four permissions", () => {
-  const fromLibraries = Object.keys(project.dependencies)
+  const fromLibraries = Object.keys({
+    ...project.dependencies,
+    ...project.devDependencies,
+  })
     .map(name => `node_modules/${name}/android/src/main`)
     .filter(folder => existsSync(pathOf(folder)))
     .flatMap(filesUnder)
