@@ -272,6 +272,9 @@ describe('devices', {skip: skipWithout('chromium', 'ffmpeg')}, () => {
     await tap('Move to group');
     await tap('Site 0');
     await shows(['Shop', 'Shop (2)']);
+
+    await page.getByRole('button', {name: 'Shop (2),'}).tap();
+    await see('Live');
   });
 
   test('without the camera permission the scanner says so', async t => {

@@ -99,7 +99,6 @@ export const DeviceRow = memo(({device, selected, lifted, drag, actions}) => {
             .filter(Boolean)
             .join(', ')}
           aria-expanded={selected}
-
           onPress={() => actions.select(device.id)}
           {...longPress}
           style={({pressed}) => [styles.summary, pressed && styles.pressed]}>

@@ -18,7 +18,6 @@ export const GroupRow = memo(({group, count, open, actions}) => {
       role="button"
       aria-label={t('devices.groupRow', {name, number: count})}
       aria-expanded={open}
-
       onPress={() => actions.toggleGroup(group.id)}
       {...longPress}
       style={({pressed}) => [
@@ -47,6 +46,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: 10,
+    paddingVertical: 6,
     borderRadius: CARD_RADIUS,
     userSelect: 'none',
   },

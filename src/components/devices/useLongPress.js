@@ -10,7 +10,8 @@ export const useLongPress = openSheet => {
       {name: 'longpress', label: t('devices.moreActions')},
     ],
     onAccessibilityAction: openSheet,
-    onPressIn: () => {
+    // Not onPressIn, which a quick tap gets only after its touch has ended.
+    onTouchStart: () => {
       isHeld.current = false;
     },
     onLongPress: () => {
