@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {splitAnnexB} from '../../src/net/videoFrames.js';
 import {readAlarmStates} from '../../src/recorder/families/xiongmai/alarms.js';
+import {readZone} from '../../src/recorder/families/xiongmai/clock.js';
 import {
   couldBeVideo,
   createFrameReader,
@@ -11,7 +12,6 @@ import {
 import {
   readCameraPtz,
   readSystemInfo,
-  readZone,
 } from '../../src/recorder/families/xiongmai/identity.js';
 import {readLogin} from '../../src/recorder/families/xiongmai/login.js';
 import {createPacketReader} from '../../src/recorder/families/xiongmai/packets.js';

@@ -3,13 +3,13 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {RecorderError} from '../../src/net/RecorderError.js';
-import {createFrameClock} from '../../src/recorder/families/xiongmai/frameClock.js';
-import {createFrameReader} from '../../src/recorder/families/xiongmai/frames.js';
 import {
-  readChannels,
   readClock,
   readZone,
-} from '../../src/recorder/families/xiongmai/identity.js';
+} from '../../src/recorder/families/xiongmai/clock.js';
+import {createFrameClock} from '../../src/recorder/families/xiongmai/frameClock.js';
+import {createFrameReader} from '../../src/recorder/families/xiongmai/frames.js';
+import {readChannels} from '../../src/recorder/families/xiongmai/identity.js';
 import {hashPassword} from '../../src/recorder/families/xiongmai/login.js';
 import {createMediaReader} from '../../src/recorder/families/xiongmai/media.js';
 import {

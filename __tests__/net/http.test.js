@@ -181,6 +181,26 @@ test('requests wait under the cap, but not an urgent one or a flowing stream', a
   assert.deepEqual([body, error], ['first last', undefined]);
 });
 
+test('connections opened ahead carry the requests that follow the first', async t => {
+  let release;
+  const allAsked = new Promise(resolve => (release = resolve));
+  const {get, requests, sockets} = await open(
+    t,
+    async head => {
+      await (head.includes('/later') && allAsked);
+      return reply(200);
+    },
+    {options: {maxInFlight: 3, openAhead: 3}},
+  );
+  await get();
+  await until(() => sockets.length === 3);
+  const later = [1, 2, 3].map(() => get({path: '/later'}));
+  await until(() => requests.length === 4);
+  release();
+  await Promise.all(later);
+  assert.equal(sockets.length, 3);
+});
+
 test('a paused stream holds the sender back', async t => {
   const {http, sockets} = await open(t, () =>
     Buffer.concat([

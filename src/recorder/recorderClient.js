@@ -14,7 +14,7 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
   const emit = event => listeners.forEach(listener => listener(event));
   const session = createSession({...sessionOptions, emit});
   const sources = createSources(session);
-  const search = createSearch(session);
+  const search = createSearch(session, emit);
   const ptz = createPtzQueue(session);
   const services = {session, sources, search, media};
   const streams = new Map();
@@ -94,6 +94,7 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
     }),
     closeStream,
 
+    prepareSearch: async channels => search.prepare(channels),
     searchDays: inUse(search.days),
     segments: inUse(search.segments),
     cancelSearches: async () => search.cancel(),

@@ -113,6 +113,35 @@ describe('finding footage', () => {
     expect(drawn('1-normal')).not.toBe('');
   });
 
+  test('the first rows are asked for while the login is under way', async () => {
+    const client = await openSearch({silent: ['connect']});
+    expect(client.callsOf('prepareSearch')).toEqual([[[1, 2, 3, 4]]]);
+  });
+
+  test('a part of a row is drawn as such, and goes if the search fails', async () => {
+    const client = await openSearch({silent: ['segments']});
+    const report = (channel, date) =>
+      act(async () =>
+        client.emit({
+          type: 'searchProgress',
+          channel,
+          date,
+          segments: [recordings[1]],
+        }),
+      );
+    await report(1, '2026-11-10');
+    await report(2, '2026-11-09');
+    expect(screen.getByTestId('partial-1-normal').props.d).toMatch(/^M60/);
+    expect(screen.queryByTestId('partial-2-normal')).toBeNull();
+    expect(screen.queryByTestId('timeline-1-normal')).toBeNull();
+    expect(screen.queryByText('No recordings on this date')).toBeNull();
+    client.script.failures = {segments: {code: 'busy'}};
+    client.answer();
+    await pass();
+    expect(screen.getByText('Search failed')).toBeOnTheScreen();
+    expect(screen.queryByTestId('partial-1-normal')).toBeNull();
+  });
+
   test('zooming in before a time is chosen keeps footage in view', async () => {
     await openSearch({recordings: [recordings[2]]});
     await press(...Array(4).fill('Zoom timeline in'));

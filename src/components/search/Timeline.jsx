@@ -86,6 +86,7 @@ export const Timeline = ({view, zone, channels, segments, compact, onSeek}) => {
                 <TimelineRows
                   channels={channels}
                   found={segments.found}
+                  partial={segments.partial}
                   zone={zone}
                   day={day}
                   range={range}

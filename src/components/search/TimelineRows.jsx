@@ -21,12 +21,12 @@ const barsPath = (bars, top, height) =>
     )
     .join('');
 
-const Row = memo(({channel, segments, range, width, height}) => {
+const Row = memo(({id, segments, range, width, height}) => {
   const {colors} = useTheme();
   return Object.entries(KINDS).map(([kind, look]) => (
     <Path
       key={kind}
-      testID={`timeline-${channel}-${kind}`}
+      testID={`${id}-${kind}`}
       fill={colors[look.color]}
       d={barsPath(
         barsFor(segments, kind, range, width),
@@ -37,9 +37,9 @@ const Row = memo(({channel, segments, range, width, height}) => {
   ));
 });
 
-/** A channel that `found` lacks has not answered, and its track is left faint. */
+/** A channel that `found` lacks has not answered in full: its track, and any `partial` bars, are faint. */
 export const TimelineRows = memo(
-  ({channels, found, zone, day, range, width, rowHeight}) => {
+  ({channels, found, partial, zone, day, range, width, rowHeight}) => {
     const {colors, fonts} = useTheme();
     const height = AXIS_HEIGHT + channels.length * rowHeight;
     const ticks = ticksFor(zone, day, range, width);
@@ -50,18 +50,18 @@ export const TimelineRows = memo(
         {channels.map((channel, index) => (
           <G
             key={channel}
-            transform={`translate(0 ${AXIS_HEIGHT + index * rowHeight})`}>
+            transform={`translate(0 ${AXIS_HEIGHT + index * rowHeight})`}
+            opacity={found.has(channel) ? 1 : 0.4}>
             <Rect
               y={0.5}
               width={width}
               height={rowHeight - 1}
               fill={colors.card}
-              opacity={found.has(channel) ? 1 : 0.4}
             />
-            {found.has(channel) && (
+            {(found.has(channel) || partial.has(channel)) && (
               <Row
-                channel={channel}
-                segments={found.get(channel)}
+                id={`${found.has(channel) ? 'timeline' : 'partial'}-${channel}`}
+                segments={found.get(channel) ?? partial.get(channel)}
                 range={range}
                 width={width}
                 height={rowHeight}

@@ -1,16 +1,13 @@
 // HTTP to one recorder, over `dial`. Redirects are returned, never followed.
 import pLimit from 'p-limit';
-import {unlessAborted, cancelled} from '../waiting.js';
+import {cancelled, throwIfAborted, unlessAborted} from '../waiting.js';
 import {toBytes} from '../bytes.js';
 import {REPLY_TIMEOUT_MS} from '../limits.js';
 import {createAuthenticator} from '../login/authenticator.js';
 import {createLoginGuard} from '../login/loginGuard.js';
 import {encodePath, formatMessage, otherProtocol} from '../messages.js';
-import {HttpConnection} from './HttpConnection.js';
+import {createConnectionPool} from './connectionPool.js';
 import {fetchReply} from './replies.js';
-
-// Recorders have few connections to give, and streams need them too.
-const IDLE_MS = 5000;
 
 const formatRequest = (authority, request, authorization) => {
   const {method, uri, headers, body} = request;
@@ -30,48 +27,33 @@ const formatRequest = (authority, request, authorization) => {
 /**
  * `inspect(reply)` sees every whole reply before the login logic does, and may
  * throw: that is how a family turns its lock-out body into 'lockedOut'.
+ * `openAhead` connections are opened on the first reply, so that their
+ * handshakes overlap the login and not the requests that follow it.
  */
-export const createHttpClient = (context, {maxInFlight = 3, inspect} = {}) => {
+export const createHttpClient = (
+  context,
+  {maxInFlight = 3, openAhead = 0, inspect} = {},
+) => {
   const guard = createLoginGuard();
   const authenticate = createAuthenticator(context, guard);
   const limit = pLimit(maxInFlight);
-  const connections = new Set();
-  const idleTimers = new Map();
+  const pool = createConnectionPool(context.dial);
   let speaksHttp = false;
-  let closed = false;
-
-  const leavePool = connection => {
-    clearTimeout(idleTimers.get(connection));
-    idleTimers.delete(connection);
-  };
-
-  const dial = async signal => {
-    const socket = await context.dial('control', {signal});
-    if (closed || signal?.aborted) {
-      socket.destroy();
-      throw cancelled();
-    }
-    const connection = new HttpConnection(socket, () => {
-      connections.delete(connection);
-      leavePool(connection);
-    });
-    connections.add(connection);
-    return connection;
-  };
 
   const sendBytes = async (bytes, request, idle) => {
-    if (closed || request.signal?.aborted) {
+    if (pool.isClosed()) {
       throw cancelled();
     }
-    leavePool(idle);
-    const connection = idle ?? (await dial(request.signal));
+    const connection = idle ?? (await pool.open(request.signal));
     try {
       const reply = await fetchReply(connection, bytes, request);
-      speaksHttp = true;
-      if (!reply.read && !connection.closed) {
-        const expire = () => connection.destroy();
-        idleTimers.set(connection, setTimeout(expire, IDLE_MS));
+      if (!reply.read) {
+        pool.giveBack(connection);
       }
+      if (!speaksHttp) {
+        pool.growTo(openAhead);
+      }
+      speaksHttp = true;
       return reply;
     } catch (error) {
       connection.destroy();
@@ -86,10 +68,11 @@ export const createHttpClient = (context, {maxInFlight = 3, inspect} = {}) => {
 
   const perform = request => {
     const send = async authorization => {
+      throwIfAborted(request.signal);
       const reply = await sendBytes(
         formatRequest(context.authority, request, authorization),
         request,
-        [...idleTimers.keys()].pop(),
+        await pool.takeIdle(request.signal),
       );
       if (!reply.read) {
         inspect?.(reply);
@@ -115,9 +98,6 @@ export const createHttpClient = (context, {maxInFlight = 3, inspect} = {}) => {
     request: start,
     /** Holds a place under the cap only until the reply's head has come. */
     stream: options => start({...options, streamed: true}),
-    close: () => {
-      closed = true;
-      connections.forEach(connection => connection.destroy(cancelled()));
-    },
+    close: pool.close,
   };
 };

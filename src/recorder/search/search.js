@@ -1,12 +1,14 @@
 // Finds a recorder's footage, and remembers the answers.
 import pLimit from 'p-limit';
-import {throwIfAborted, unlessAborted} from '../../net/waiting.js';
+import {ignore, throwIfAborted, unlessAborted} from '../../net/waiting.js';
+import {steadyNow} from '../steadyTime.js';
 import {dateAt, dayBounds, monthBounds} from '../zone.js';
 import {datesWithFootage, nextStretch, tidySegments} from './segments.js';
 
 // Footage of today still grows; that of past days changes only when overwritten.
 const TODAY_FRESH_MS = 15000;
 const PAST_FRESH_MS = 600000;
+const PROGRESS_EVERY_MS = 300;
 const MAX_ANSWERS = 256;
 const CHANNEL_REFUSALS = ['unsupported', 'forbidden'];
 
@@ -30,7 +32,15 @@ const forChannels = async (channels, ask) => {
   return answers.flat();
 };
 
-export const createSearch = session => {
+const toSegments = (channel, files, bounds) =>
+  tidySegments(files, bounds).map(({startMs, endMs, kind}) => ({
+    channel,
+    start: startMs,
+    end: endMs,
+    kind,
+  }));
+
+export const createSearch = (session, emit) => {
   const answers = new Map();
   // One calendar question at a time leaves room for the timeline's.
   const calendarQueue = pLimit(1);
@@ -66,6 +76,20 @@ export const createSearch = session => {
     return entry.answer;
   };
 
+  /** Gives a driver's `onPage`, which tells the screen what a long search has found so far. */
+  const reportProgress = (channel, date, bounds) => {
+    const files = [];
+    let reportedAt = -Infinity;
+    return page => {
+      files.push(...page);
+      if (steadyNow() - reportedAt >= PROGRESS_EVERY_MS) {
+        reportedAt = steadyNow();
+        const segments = toSegments(channel, files, bounds);
+        emit({type: 'searchProgress', channel, date, segments});
+      }
+    };
+  };
+
   const filesOfDay = async (channel, date, signal) => {
     const {zone, nowMs} = await recorderClock(signal);
     const bounds = dayBounds(zone, date);
@@ -73,7 +97,10 @@ export const createSearch = session => {
       `${channel} ${date}`,
       bounds.endMs < nowMs,
       signal,
-      () => session.call('segments', {channel, ...bounds, signal}),
+      () => {
+        const onPage = reportProgress(channel, date, bounds);
+        return session.call('segments', {channel, ...bounds, signal, onPage});
+      },
     );
     return {files, bounds};
   };
@@ -163,14 +190,22 @@ export const createSearch = session => {
             date,
             searching.signal,
           );
-          return tidySegments(files, bounds).map(({startMs, endMs, kind}) => ({
-            channel,
-            start: startMs,
-            end: endMs,
-            kind,
-          }));
+          return toSegments(channel, files, bounds);
         },
       ),
+
+    /** The screen can name today only once it has heard of the login, so the question is asked for it. */
+    prepare: channels => {
+      const {signal} = searching;
+      session.searchOnLogin(async ({info}) => {
+        const {zone, skewMs, channels: listed} = info();
+        const today = dateAt(zone, Date.now() + skewMs);
+        const rows = listed
+          .filter(({number}) => channels.includes(number))
+          .map(({number}) => filesOfDay(number, today, signal).catch(ignore));
+        await (rows.length > 0 && Promise.race(rows));
+      });
+    },
 
     /** What to play next from `timeMs` on, across gaps and days; null at the last footage. */
     findStretch: async (channel, timeMs, {signal, ...options}) => {

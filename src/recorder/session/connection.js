@@ -59,6 +59,7 @@ const checkSerial = (trust, serialNumber) => {
 /**
  * `signal` ends the login at any point. `needless` ends it only while no
  * socket is open, since after that the answer may be a refusal.
+ * `waitingSearch()` gives the promise of a search that waits for this login, if one does.
  */
 export const openConnection = async ({
   device,
@@ -68,11 +69,13 @@ export const openConnection = async ({
   trust,
   signal: closing,
   needless,
+  waitingSearch = ignore,
 }) => {
   const {streamsOnControlPort} = family;
   const dialer = createDialer({route, device, trust, streamsOnControlPort});
   const lifetime = new AbortController();
   const {signal} = lifetime;
+  const isSearchWaiting = () => Boolean(waitingSearch());
   let driver, facts;
 
   const close = async () => {
@@ -95,7 +98,7 @@ export const openConnection = async ({
       now: Date.now,
     });
     facts = await withDeadline(
-      unlessAborted(driver.connect({signal}), signal),
+      unlessAborted(driver.connect({signal, isSearchWaiting}), signal),
       LOGIN_TIMEOUT_MS,
       noAnswer,
     );
@@ -109,6 +112,7 @@ export const openConnection = async ({
   }
 
   const describe = async () => {
+    await waitingSearch();
     const more = await driver.describe?.({signal}).catch(ignore);
     facts = {...facts, ...more};
   };

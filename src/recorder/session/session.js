@@ -51,7 +51,7 @@ export const createSession = ({
     });
   };
 
-  const logIn = async (userRequest, dropped) => {
+  const logIn = async (userRequest, dropped, waitingSearch) => {
     // A login still in flight must end first: it may be about to be refused.
     await lastClosed;
     throwIfAborted(signal);
@@ -72,6 +72,7 @@ export const createSession = ({
       // The user waits for the answer to their own login, whatever else happens.
       return await openConnection({
         ...login,
+        waitingSearch,
         needless: userAsked ? null : dropped,
       });
     } catch (error) {
@@ -96,7 +97,8 @@ export const createSession = ({
 
   const begin = userRequest => {
     const dropping = new AbortController();
-    const begun = {dropping, opened: logIn(userRequest, dropping.signal)};
+    const begun = {dropping, search: null};
+    begun.opened = logIn(userRequest, dropping.signal, () => begun.search);
     attempt = begun;
     begun.opened.then(
       connection => attempt === begun && adopt(connection),
@@ -165,6 +167,13 @@ export const createSession = ({
       const opened = await begin(userRequest).opened;
       await unlessAborted(opened.described, signal);
       return opened.info();
+    },
+
+    /** Has `search(connection)` follow the login under way, if any, ahead of the recorder's slower facts. */
+    searchOnLogin: search => {
+      if (attempt && !current) {
+        attempt.search = attempt.opened.then(search).catch(ignore);
+      }
     },
 
     /** Runs one of the driver's optional calls. */

@@ -2,6 +2,7 @@
 import pLimit from 'p-limit';
 import {useEffect, useMemo, useState} from 'react';
 import {toFailure} from '../../net/RecorderError';
+import {ignore} from '../../net/waiting';
 
 // Few enough that the timeline's requests never queue behind a whole month's.
 const CALENDAR_REQUESTS_AT_ONCE = 2;
@@ -61,7 +62,33 @@ const useChannelSearch = (channels, search, atOnce) => {
   };
 };
 
-export const useSegments = ({client, active}, date, channels) => {
+/** What has come so far of the searches that are still running, by channel. */
+const useProgress = (client, date, search) => {
+  const [progress, setProgress] = useState(null);
+  useEffect(() => {
+    if (!search) {
+      return undefined;
+    }
+    let rows = NOTHING;
+    return client.subscribe(event => {
+      if (event.type === 'searchProgress' && event.date === date) {
+        rows = new Map(rows).set(event.channel, event.segments);
+        setProgress({search, rows});
+      }
+    });
+  }, [client, date, search]);
+  return progress?.search === search ? progress.rows : NOTHING;
+};
+
+/** Adds `partial`, which maps the channels that have neither answered nor failed to a part of their lists. */
+export const useSegments = ({client, active, connecting}, date, channels) => {
+  const awaitsToday = connecting && !date;
+  useEffect(() => {
+    if (awaitsToday) {
+      client.prepareSearch(channels).catch(ignore);
+    }
+  }, [client, awaitsToday, channels]);
+
   const search = useMemo(
     () => (active && date ? channel => client.segments(date, [channel]) : null),
     [client, active, date],
@@ -74,7 +101,19 @@ export const useSegments = ({client, active}, date, channels) => {
     },
     [client, search, channels],
   );
-  return useChannelSearch(channels, search, Infinity);
+  const progress = useProgress(client, date, search);
+  const result = useChannelSearch(channels, search, Infinity);
+  const {found, failures} = result;
+  const partial = useMemo(
+    () =>
+      new Map(
+        [...progress].filter(
+          ([channel]) => !found.has(channel) && !failures.has(channel),
+        ),
+      ),
+    [progress, found, failures],
+  );
+  return {...result, partial};
 };
 
 export const useRecordedDays = ({client, active}, month, channels) => {

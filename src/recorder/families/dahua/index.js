@@ -1,9 +1,12 @@
 // Dahua recorders and cameras, and their rebadges: CGI, with RTSP for video.
 import {createRtspClient} from '../../../net/rtsp/rtspClient.js';
+import {ignore, unlessAborted} from '../../../net/waiting.js';
 import {readKeyValues} from '../shared/keyValues.js';
+import {onceEach} from '../shared/onceEach.js';
 import {markPtzChannels} from '../shared/ptzChannels.js';
 import {createWebApi, orElse} from '../shared/webApi.js';
 import {cgiPath} from './cgiPath.js';
+import {createFinders} from './finders.js';
 import {createPlayback, PLAYBACK} from './playback.js';
 import {createPtz} from './ptz.js';
 import {createRecordings} from './recordings.js';
@@ -12,12 +15,17 @@ import * as read from './replies.js';
 const ALARM_MODES = {automatic: '0', on: '1', off: '2'};
 const ONE_CAMERA = [{number: 1, name: null, ptz: false}];
 
+const listChannels = (titles, encoders) => {
+  const channels = read.readChannels(titles, encoders);
+  return channels.length > 0 ? channels : ONE_CAMERA;
+};
+
 export const createDahuaDriver = context => {
   const web = createWebApi(context, read.readFailure);
   const rtsp = createRtspClient(context);
   const numbering = {first: 1};
   const restingModes = new Map();
-  let facts, recordings, openPlayback;
+  let facts, segments, openPlayback;
   let alarmOutputCount = 0;
 
   const cgi = async (name, query, options) =>
@@ -27,34 +35,45 @@ export const createDahuaDriver = context => {
   const config = (name, signal) =>
     ifOffered('configManager', {action: 'getConfig', name}, signal);
   const ptz = createPtz(cgi, numbering);
+  const finders = createFinders(cgi);
+  const titles = onceEach(() => config('ChannelTitle'));
+  const streamPort = onceEach(
+    async () =>
+      context.device.streamPort ?? read.readStreamPort(await config('RTSP')),
+  );
 
-  const connect = async ({signal}) => {
+  const connect = async ({signal, isSearchWaiting}) => {
     const paths = ['getSystemInfo', 'getSerialNo'].map(action =>
       cgiPath('magicBox', {action}),
     );
     const system = readKeyValues(
       await web.identify(paths, /^(serialNumber|sn|deviceType)=/m, signal),
     );
-    const [titles, encoders, time, locales, ports] = await Promise.all([
-      config('ChannelTitle', signal),
+    const asking = Promise.all([
       config('Encode', signal),
       ifOffered('global', {action: 'getCurrentTime'}, signal),
       config('Locales', signal),
-      context.device.streamPort ? new Map() : config('RTSP', signal),
     ]);
-    const channels = read.readChannels(titles, encoders);
-    facts = {
-      system,
-      channels: channels.length > 0 ? channels : ONE_CAMERA,
-      clock: read.readClock(time, locales, context.now()),
-      streamPort: read.readStreamPort(ports),
-    };
-    recordings = createRecordings(cgi, facts, numbering);
-    openPlayback = createPlayback({web, rtsp, facts});
+    // One more request fits under the cap. A search needs its finder sooner than the names.
+    const searchesFirst = isSearchWaiting?.();
+    if (searchesFirst) {
+      finders.prepare();
+    } else {
+      titles().catch(ignore);
+      streamPort().catch(ignore);
+    }
+    const [encoders, time, locales] = await asking;
+    const clock = read.readClock(time, locales, context.now());
+    // Where the encoders are not shown to this user, the titles list the channels.
+    const names =
+      searchesFirst && encoders.size > 0 ? new Map() : await titles();
+    facts = {system, clock, encoders, channels: listChannels(names, encoders)};
+    segments = createRecordings({cgi, finders, facts, numbering});
+    openPlayback = createPlayback({web, rtsp, facts, streamPort});
     return {
       ...read.readIdentity(system),
       channels: facts.channels,
-      clock: facts.clock,
+      clock,
       alarmOutputCount,
       supportsReverse: false,
     };
@@ -64,10 +83,11 @@ export const createDahuaDriver = context => {
     const type = await ifOffered('magicBox', {action: 'getDeviceType'}, signal);
     const slots = await ifOffered('alarm', {action: 'getOutSlots'}, signal);
     alarmOutputCount = Number(slots.get('result')) || 0;
+    const named = listChannels(await titles(), facts.encoders);
     return {
       model: read.readIdentity(new Map([...facts.system, ...type])).model,
       alarmOutputCount,
-      channels: await markPtzChannels(facts.channels, channel =>
+      channels: await markPtzChannels(named, channel =>
         ptz.canMove(channel, {
           isAlone: channel === 1 && facts.channels.length === 1,
           signal,
@@ -98,11 +118,11 @@ export const createDahuaDriver = context => {
     connect,
     describe,
 
-    openLive: ({channel, stream, audio, signal}, sink) =>
+    openLive: async ({channel, stream, audio, signal}, sink) =>
       rtsp.openSource(
         {
           path: `/cam/realmonitor?channel=${channel}&subtype=${stream === 'sub' ? 1 : 0}`,
-          reportedPort: facts.streamPort,
+          reportedPort: await unlessAborted(streamPort(), signal),
           audio,
           signal,
         },
@@ -111,7 +131,7 @@ export const createDahuaDriver = context => {
     still: ({channel, signal}) =>
       web.jpeg(cgiPath('snapshot', {channel}), signal),
 
-    segments: search => recordings.segments(search),
+    segments: search => segments(search),
     playback: PLAYBACK,
     openPlayback: (wish, sink) => openPlayback(wish, sink),
 
@@ -124,7 +144,7 @@ export const createDahuaDriver = context => {
     setAlarm,
 
     close: async () => {
-      await Promise.all([rtsp.close(), recordings?.settled()]);
+      await Promise.all([rtsp.close(), finders.close()]);
       web.close();
     },
   };

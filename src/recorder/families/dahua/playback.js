@@ -1,4 +1,5 @@
 // Plays a Dahua recording over RTSP, or over the web port where that is closed.
+import {unlessAborted} from '../../../net/waiting.js';
 import {fromWall, parseWall} from '../../zone.js';
 import {openDownload} from '../shared/download.js';
 import {ifSpeedRefused, openReplay} from '../shared/replay.js';
@@ -19,11 +20,11 @@ export const PLAYBACK = {
   crossesFiles: true,
 };
 
-export const createPlayback = ({web, rtsp, facts}) => {
+export const createPlayback = ({web, rtsp, facts, streamPort}) => {
   const {zone} = facts.clock;
   const mainOnlyChannels = new Set();
 
-  const openCopy = (subtype, wish, sink) => {
+  const openCopy = async (subtype, wish, sink) => {
     const {channel, speed, audio, signal} = wish;
     const fromMs = Math.floor(wish.fromMs / 1000) * 1000;
     const window = wallWindow(
@@ -57,7 +58,7 @@ export const createPlayback = ({web, rtsp, facts}) => {
       {
         path: `/cam/playback?channel=${channel}${copy}&starttime=${start}&endtime=${end}`,
         fromMs,
-        reportedPort: facts.streamPort,
+        reportedPort: await unlessAborted(streamPort(), signal),
         audio,
         signal,
         playHeaders: {

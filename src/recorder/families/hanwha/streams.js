@@ -1,25 +1,13 @@
 // Hanwha's live and playback streams. Its channels count from 0.
 import {splitUrl} from '../../../net/messages.js';
 import {formatClock} from '../../../net/rtsp/rtspClient.js';
+import {onceEach} from '../shared/onceEach.js';
 import {ifSpeedRefused} from '../shared/replay.js';
 import {compactWall, wallWindow} from '../shared/wallSpans.js';
 import {orElse} from '../shared/webApi.js';
 import {chooseProfiles} from './replies.js';
 
 const RECORDER_STREAM_PORT = 558;
-
-/** Remembers each key's answer, but not a failure. */
-const onceEach = ask => {
-  const answers = new Map();
-  return (key, ...rest) => {
-    if (!answers.has(key)) {
-      const answer = ask(key, ...rest);
-      answers.set(key, answer);
-      answer.catch(() => answers.delete(key));
-    }
-    return answers.get(key);
-  };
-};
 
 export const createStreams = ({view, rtsp, facts}) => {
   const {isRecorder, clock} = facts;

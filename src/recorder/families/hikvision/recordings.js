@@ -2,6 +2,7 @@
 import {v4 as uuid} from 'uuid';
 import {RecorderError} from '../../../net/RecorderError.js';
 import {fixedZone, offsetMinutesAt} from '../../zone.js';
+import {onceEach} from '../shared/onceEach.js';
 import {placeWallSpans, wallWindow} from '../shared/wallSpans.js';
 import {orElse} from '../shared/webApi.js';
 import {readDays, readSearchPage} from './replies.js';
@@ -25,7 +26,6 @@ const searchBody = ({id, track, window: [start, end], position}) =>
 
 export const createRecordings = (isapi, facts, now) => {
   const {zone, skewMs} = facts.clock;
-  let zoneOfZ = null;
 
   const searchPage = async (search, signal) =>
     readSearchPage(
@@ -73,15 +73,16 @@ export const createRecordings = (isapi, facts, now) => {
     return spans.some(endsNow) ? earlier : usual;
   };
 
-  const searchZone = () => {
-    zoneOfZ ??= findZoneOfZ().catch(error => {
-      zoneOfZ = null;
-      throw error;
-    });
-    return zoneOfZ;
-  };
+  const searchZone = onceEach(findZoneOfZ);
 
-  const segments = async ({channel, stream, startMs, endMs, signal}) => {
+  const segments = async ({
+    channel,
+    stream,
+    startMs,
+    endMs,
+    signal,
+    onPage,
+  }) => {
     const zoneInUse = await searchZone();
     const window = wallWindow(zoneInUse, startMs, endMs);
     const search = {id: uuid(), track: streamId(channel, stream), window};
@@ -95,6 +96,7 @@ export const createRecordings = (isapi, facts, now) => {
       if (!hasMore || matches.length === 0) {
         return placeWallSpans(zoneInUse, found);
       }
+      onPage?.(placeWallSpans(zoneInUse, matches));
     }
     throw new RecorderError('badReply', 'The search never ends.');
   };

@@ -33,7 +33,11 @@ const replayHeaders = ({fromMs, untilMs, speed, reverse, keyFramesOnly}) => ({
 
 export const createFootage = (context, {soap, rtsp, channels}) => {
   const search = createSearchSessions(context, soap);
-  const recordingsOf = createRecordings(context, {soap, search, channels});
+  const {prepare, ofChannel: recordingsOf} = createRecordings(context, {
+    soap,
+    search,
+    channels,
+  });
   const playback = {speeds: SPEEDS, reverseSpeeds: SPEEDS, crossesFiles: true};
   let storesMotion = true;
 
@@ -138,5 +142,5 @@ export const createFootage = (context, {soap, rtsp, channels}) => {
       : replayMain();
   };
 
-  return {playback, segments, openPlayback, close: search.close};
+  return {playback, prepare, segments, openPlayback, close: search.close};
 };

@@ -57,17 +57,29 @@ export const createOnvifDriver = context => {
       ptz: Boolean(head) && soap.has('tptz'),
     }));
 
-  const connect = async ({signal}) => {
-    const clock = await soap.syncClock(signal);
-    const [identity, services] = await Promise.all([
-      soap
-        .call('tds:GetDeviceInformation', null, {signal})
-        .catch(ifDeclined(() => ({}))),
+  const connect = async ({signal, isSearchWaiting}) => {
+    const [clock, services] = await Promise.all([
+      soap.syncClock(signal),
       findServices(soap, signal),
     ]);
     soap.addServices(services.paths);
-    channels = await media.loadChannels(signal);
     const supportsPlayback = soap.has('tse') && soap.has('trp');
+    // Until the password is accepted, a call that this user may not make would look like a wrong one.
+    const prepareSearch = () => {
+      if (supportsPlayback && isSearchWaiting?.() && soap.isLoggedIn()) {
+        footage.prepare();
+      }
+    };
+    const asking = Promise.all([
+      soap
+        .call('tds:GetDeviceInformation', null, {signal})
+        .catch(ifDeclined(() => ({})))
+        .finally(prepareSearch),
+      media.loadChannels(signal),
+    ]);
+    prepareSearch();
+    const [identity, loaded] = await asking;
+    channels = loaded;
     facts = {
       ...readIdentity(identity),
       channels: listChannels(),

@@ -98,15 +98,10 @@ export const createRecordings = (context, {soap, search, channels}) => {
         ifDeclined(() => []),
       ),
     ]);
-    return linkRecordings(
-      recordings.filter(({token}) => token),
-      jobs,
-      channels(),
-    );
+    return {recordings: recordings.filter(({token}) => token), jobs};
   };
 
-  /** `{main, sub}`, each a list. A channel that records only its sub stream has it as main. */
-  return async channel => {
+  const current = () => {
     if (!loading || context.now() - loadedAt > FRESH_MS) {
       loadedAt = context.now();
       loading = load();
@@ -114,7 +109,13 @@ export const createRecordings = (context, {soap, search, channels}) => {
         loading = null;
       });
     }
-    const all = await loading;
+    return loading;
+  };
+
+  /** `{main, sub}`, each a list. A channel that records only its sub stream has it as main. */
+  const ofChannel = async channel => {
+    const {recordings, jobs} = await current();
+    const all = linkRecordings(recordings, jobs, channels());
     if (all.length > 0 && !all.some(recording => recording.channel)) {
       throw new RecorderError(
         'unsupported',
@@ -126,4 +127,6 @@ export const createRecordings = (context, {soap, search, channels}) => {
     );
     return main.length > 0 ? {main, sub} : {main: sub, sub: []};
   };
+
+  return {prepare: current, ofChannel};
 };

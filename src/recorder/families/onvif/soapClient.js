@@ -40,6 +40,7 @@ export const createSoapClient = context => {
   // The cap is kept here, so that a token is made, or withheld, only when it can go.
   const http = createHttpClient(context, {
     maxInFlight: Infinity,
+    openAhead: MAX_IN_FLIGHT,
     inspect: readReply,
   });
   const {guard} = http;
@@ -48,6 +49,7 @@ export const createSoapClient = context => {
   let usesToken = false;
   let speaksSoap = false;
   let skewMs = null;
+  let clockReading = null;
 
   const nowMs = () => context.now() + (skewMs ?? 0);
 
@@ -113,6 +115,8 @@ export const createSoapClient = context => {
   const postLoggedIn = async request => {
     if (!usesToken) {
       const reply = await post(request);
+      // A call may set out beside the clock's, which tells what this port is and dates the token.
+      await (request.operation !== CLOCK_CALL && clockReading);
       if (!asksForLogin(reply)) {
         return reply;
       }
@@ -167,12 +171,15 @@ export const createSoapClient = context => {
   return {
     call,
     nowMs,
+    isLoggedIn: guard.isProven,
     has: service => service in paths,
     addServices: more => Object.assign(paths, more, {tds: paths.tds}),
-    syncClock: signal =>
-      call(CLOCK_CALL, null, {signal})
+    syncClock: signal => {
+      clockReading = call(CLOCK_CALL, null, {signal})
         .catch(ifDeclined(() => ({})))
-        .then(followClock),
+        .then(followClock);
+      return clockReading;
+    },
     close: http.close,
   };
 };

@@ -1,6 +1,7 @@
 // Live view over RTSP, whose paths differ by model and firmware.
 import {splitUrl} from '../../../net/messages.js';
 import {unlessAborted} from '../../../net/waiting.js';
+import {onceEach} from '../shared/onceEach.js';
 
 const UNKNOWN_PATH_STATUSES = [400, 404];
 
@@ -8,25 +9,22 @@ const namedPath = (prefix, {channel, stream}) =>
   `/${prefix}Preview_${String(channel).padStart(2, '0')}_${stream}`;
 
 export const createLiveOpener = (api, rtsp, facts) => {
-  let asking = null;
   let isReportedRight = false;
   let prefixes = ['h264', 'h265', ''];
 
   // One request for all channels, so that a grid does not wait in line.
+  const reportedUrls = onceEach(() =>
+    api.values(
+      facts.channels.map(({number}) => ({
+        cmd: 'GetRtspUrl',
+        param: {channel: number - 1},
+      })),
+    ),
+  );
+
   const reportedPath = async ({channel, stream}) => {
-    asking ??= api
-      .values(
-        facts.channels.map(({number}) => ({
-          cmd: 'GetRtspUrl',
-          param: {channel: number - 1},
-        })),
-      )
-      .catch(error => {
-        asking = null;
-        throw error;
-      });
     const at = facts.channels.findIndex(({number}) => number === channel);
-    const url = (await asking)[at]?.rtspUrl?.[`${stream}Stream`];
+    const url = (await reportedUrls())[at]?.rtspUrl?.[`${stream}Stream`];
     return url && typeof url === 'string' ? splitUrl(url).path : null;
   };
 

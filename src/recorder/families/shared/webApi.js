@@ -21,6 +21,7 @@ export const orElse = fallback => error => {
 export const createWebApi = (context, readFailure) => {
   const http = createHttpClient(context, {
     maxInFlight: MAX_IN_FLIGHT,
+    openAhead: MAX_IN_FLIGHT,
     inspect: ({status, text}) => {
       const failure = status !== 200 && readFailure(status, text);
       if (failure?.code === 'lockedOut') {

@@ -1,8 +1,7 @@
 // Xiongmai (XMEye) recorders and cameras, over DVRIP.
 import {createAlarms} from './alarms.js';
-import {askIfSupported, identify, readCameraPtz} from './identity.js';
+import {createIdentity} from './identity.js';
 import {createLiveOpener} from './live.js';
-import {MESSAGE} from './packets.js';
 import {SPEEDS, createPlaybackOpener} from './playback.js';
 import {createPtz} from './ptz.js';
 import {searchDays, searchSegments} from './recordings.js';
@@ -12,6 +11,7 @@ import {takeStill} from './still.js';
 export const createXiongmaiDriver = context => {
   const session = createSession(context);
   const recorder = {dial: context.dial, session};
+  const identity = createIdentity(session, context);
   const alarms = createAlarms(session);
   const openPlayback = createPlaybackOpener(recorder);
   let facts = null;
@@ -20,25 +20,11 @@ export const createXiongmaiDriver = context => {
     searchesOneDay: true,
     playback: {speeds: SPEEDS, reverseSpeeds: [], crossesFiles: false},
 
-    async connect({signal} = {}) {
-      facts = await identify(session, context.now, signal);
+    async connect(options) {
+      facts = await identity.connect(options);
       return facts;
     },
-
-    async describe({signal} = {}) {
-      if (facts.channels.every(({ptz}) => ptz)) {
-        return {};
-      }
-      const ptz = readCameraPtz(
-        await askIfSupported(
-          session,
-          MESSAGE.abilities,
-          'SystemFunction',
-          signal,
-        ),
-      );
-      return {channels: facts.channels.map(channel => ({...channel, ptz}))};
-    },
+    describe: identity.describe,
 
     openLive: createLiveOpener(recorder),
     still: wish => takeStill(session, wish),

@@ -98,7 +98,7 @@ const searchPage = async (session, {channel, signal}, begin, end) => {
 };
 
 export const searchSegments = async (session, zone, search) => {
-  const {startMs, endMs} = search;
+  const {startMs, endMs, onPage} = search;
   const [first, end] = wallWindow(zone, startMs - LONGEST_FILE_MS, endMs).map(
     spacedWall,
   );
@@ -113,6 +113,9 @@ export const searchSegments = async (session, zone, search) => {
       throw new RecorderError('badReply', 'The list of files does not end.');
     }
     const hasMore = isFull && files.size > knownCount;
+    if (hasMore) {
+      onPage?.(readSegments(zone, entries));
+    }
     begin = hasMore ? entries[entries.length - 1].BeginTime : null;
   }
   return readSegments(zone, [...files.values()]).filter(
