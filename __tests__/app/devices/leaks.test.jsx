@@ -1,11 +1,12 @@
 // The whole app on the real engine, with marker passwords that must turn up
 // nowhere but in the keychain and on the way to the recorder.
-import {execFile, spawn} from 'node:child_process';
+import {execFile, fork, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {cleanup, render, screen, waitFor} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 import {App} from '../../../App.jsx';
 import {addressBookClient} from '../../../src/addressBook/client';
+import {loginSecret} from '../../../src/p2p/handshake';
 import {storage} from '../../../src/platform/storage';
 import {FAMILIES} from '../../../src/recorder/families';
 import {hashPassword} from '../../../src/recorder/families/xiongmai/login';
@@ -70,6 +71,22 @@ jest.mock('../../../src/net/RecorderError.js', () => {
   };
 });
 
+// Whatever the phone sends to a rendezvous or gets from it, as the server reads it.
+jest.mock('socket.io-client', () => ({
+  io: (...args) => {
+    const noteIt = (...message) =>
+      require('./witness').note('rendezvous', message);
+    noteIt(...args);
+    const {io} = jest.requireActual('socket.io-client');
+    return io(...args)
+      .onAny(noteIt)
+      .onAnyOutgoing(noteIt);
+  },
+}));
+jest.mock('react-native-webrtc', () =>
+  jest.requireActual('react-native-webrtc/src'),
+);
+
 /** Base64 depends on where in a longer text the password starts. */
 const base64Forms = password =>
   [0, 1, 2].map(shift =>
@@ -86,8 +103,10 @@ const formsOf = password => [
   hashPassword(password),
   ...base64Forms(password),
 ];
-const holdsMarker = text =>
-  [RIGHT, WRONG].flatMap(formsOf).some(form => text.includes(form));
+const holdsMarker = (text, secrets = []) =>
+  [...[RIGHT, WRONG].flatMap(formsOf), ...secrets].some(form =>
+    text.includes(form),
+  );
 
 const watch = (object, methods, where) =>
   methods.forEach(method => {
@@ -98,7 +117,7 @@ const watch = (object, methods, where) =>
     };
   });
 
-let simulator;
+let stopRecorder;
 
 beforeAll(() => {
   watch(console, ['debug', 'log', 'info', 'warn', 'error'], 'log');
@@ -111,7 +130,7 @@ beforeAll(() => {
   };
 });
 afterEach(async () => {
-  simulator?.kill();
+  stopRecorder?.();
   cleanup();
   await until(() => tcpSockets.openCount() === 0);
   await keychainSettled();
@@ -119,7 +138,7 @@ afterEach(async () => {
 
 const startRecorder = async family => {
   const tls = FAMILIES[family].defaultTls;
-  simulator = spawn(
+  const simulator = spawn(
     process.execPath,
     [
       BIN,
@@ -134,6 +153,7 @@ const startRecorder = async family => {
       env: {DVR_PASSWORD: RIGHT},
     },
   );
+  stopRecorder = () => simulator.kill();
   const [line] = await once(simulator.stdout, 'data');
   const [, port, streamPort] = /:(\d+)(?:, stream port (\d+))?/
     .exec(line)
@@ -152,26 +172,28 @@ const startRecorder = async family => {
   };
 };
 
-const probe = ({type: family, host, port, tls, mainPath}, password) =>
-  new Promise(resolve =>
+/** A recorder behind a site link and a rendezvous. */
+const startSite = async () => {
+  const site = fork(require.resolve('../phone/outsideSite.js'), [RIGHT], {
+    execArgv: [],
+  });
+  stopRecorder = () => site.connected && site.disconnect();
+  const [{linked}] = await once(site, 'message');
+  return linked;
+};
+
+const probe = (connection, password) => {
+  const {type: family, host, port, tls, mainPath, serialNumber} = connection;
+  const args = [
+    ...['--type', family, '--user', 'admin', '--host', host, '--port', port],
+    ...(tls ? ['--tls'] : []),
+    ...(mainPath ? ['--main-path', mainPath, '--allow-basic'] : []),
+    ...(serialNumber ? ['--serial', serialNumber, '--no-lan'] : []),
+  ];
+  return new Promise(resolve =>
     execFile(
       process.execPath,
-      [
-        ...[
-          BIN,
-          'probe',
-          '--type',
-          family,
-          '--user',
-          'admin',
-          '--host',
-          host,
-          '--port',
-          port,
-        ],
-        ...(tls ? ['--tls'] : []),
-        ...(mainPath ? ['--main-path', mainPath, '--allow-basic'] : []),
-      ],
+      [BIN, 'probe', ...args],
       {env: {DVR_PASSWORD: password}},
       (error, stdout, stderr) => {
         note('command output', stdout + stderr);
@@ -179,6 +201,7 @@ const probe = ({type: family, host, port, tls, mainPath}, password) =>
       },
     ),
   );
+};
 
 const noteScreen = () =>
   note('screen', JSON.stringify(screen.toJSON(), ['children']));
@@ -194,7 +217,75 @@ test('the search finds a password in each of its forms', () => {
   }
 });
 
-// Drivers are the same on both phones, so each platform takes half of them.
+/**
+ * Uploads, is refused, corrects the password, watches a 16-split, and loses the
+ * recorder. Gives the kinds of keychain entry that were read for the split.
+ */
+const goThroughApp = async (connection, channelCount) => {
+  seen.length = 0;
+  await startAfresh(addressBookClient);
+  watch(addressBookClient, ['signIn', 'upload', 'download'], 'address book');
+  await (await startApp()).add('Shop', WRONG, connection);
+  const probes = Promise.all([
+    probe(connection, RIGHT),
+    probe(connection, WRONG),
+  ]);
+  render(<App />);
+
+  await press('Address Book');
+  await type('Server', SERVER);
+  await type('E-mail', LOGIN.email);
+  await type('Account password', LOGIN.password);
+  await press('Sign in');
+  await see('Nothing uploaded yet');
+  await press('Upload');
+  await see(/^Devices: 1 in the book/);
+
+  await press('Devices', /^Shop,/, 'Live');
+  await see(/^Wrong user ID or password/);
+  noteScreen();
+  await press('Edit');
+  await type('Password', RIGHT);
+  await press('Test');
+  await see('Connected');
+  await press('Done');
+  keychain.calls.length = 0;
+  await saveForm();
+  await waitFor(() => expect(nativeVideos().length).toBeGreaterThan(0));
+  await press('16-split');
+  await waitFor(() => expect(nativeVideos().length).toBe(channelCount));
+  note('player', nativeVideos());
+  const reads = keychain.calls.filter(([call]) => call === 'get');
+
+  expect(await probes).toEqual([undefined, 'authFailed']);
+  stopRecorder();
+  await waitFor(() =>
+    expect(screen.queryAllByLabelText(/Offline/).length).toBeGreaterThan(0),
+  );
+  noteScreen();
+
+  return reads.map(([, service]) => service.split('.')[1]);
+};
+
+const PLACES = [
+  'Redux',
+  'navigation',
+  'error',
+  'storage',
+  'client event',
+  'address book',
+  'command output',
+  'screen',
+  'player',
+];
+
+const expectNoLeak = (places, secrets) => {
+  expect(holdsMarker(JSON.stringify([...keychain.entries]))).toBe(true);
+  expect(seen.filter(([, text]) => holdsMarker(text, secrets))).toEqual([]);
+  expect(seen.map(([where]) => where)).toEqual(expect.arrayContaining(places));
+};
+
+// Drivers are the same on both phones, so each platform takes half of the cases.
 const families = Object.keys(FAMILIES).filter(
   (family, index) => index % 2 === Number(Platform.OS === 'ios'),
 );
@@ -202,63 +293,36 @@ const families = Object.keys(FAMILIES).filter(
 test.each(families)(
   '%s: no password leaks, and a 16-split reads one',
   async family => {
-    seen.length = 0;
-    await startAfresh(addressBookClient);
-    watch(addressBookClient, ['signIn', 'upload', 'download'], 'address book');
-    const connection = await startRecorder(family);
-    await (await startApp()).add('Shop', WRONG, connection);
-    const probes = Promise.all([
-      probe(connection, RIGHT),
-      probe(connection, WRONG),
+    expect(await goThroughApp(await startRecorder(family), 16)).toEqual([
+      'password',
     ]);
-    render(<App />);
-
-    await press('Address Book');
-    await type('Server', SERVER);
-    await type('E-mail', LOGIN.email);
-    await type('Account password', LOGIN.password);
-    await press('Sign in');
-    await see('Nothing uploaded yet');
-    await press('Upload');
-    await see(/^Devices: 1 in the book/);
-
-    await press('Devices', /^Shop,/, 'Live');
-    await see(/^Wrong user ID or password/);
-    noteScreen();
-    await press('Edit');
-    await type('Password', RIGHT);
-    await press('Test');
-    await see('Connected');
-    await press('Done');
-    keychain.calls.length = 0;
-    await saveForm();
-    await waitFor(() => expect(nativeVideos().length).toBeGreaterThan(0));
-    await press('16-split');
-    await waitFor(() => expect(nativeVideos().length).toBe(16));
-    note('player', nativeVideos());
-    expect(keychain.calls.filter(([call]) => call === 'get')).toHaveLength(1);
-
-    expect(await probes).toEqual([undefined, 'authFailed']);
-    simulator.kill();
-    await waitFor(() =>
-      expect(screen.queryAllByLabelText(/Offline/).length).toBeGreaterThan(0),
-    );
-    noteScreen();
-
-    expect(holdsMarker(JSON.stringify([...keychain.entries]))).toBe(true);
-    expect(seen.filter(([, text]) => holdsMarker(text))).toEqual([]);
-    expect([...new Set(seen.map(([where]) => where))]).toEqual(
-      expect.arrayContaining([
-        'Redux',
-        'navigation',
-        'error',
-        'storage',
-        'client event',
-        'address book',
-        'command output',
-        'screen',
-        'player',
-      ]),
-    );
+    expectNoLeak(PLACES);
   },
 );
+
+if (Platform.OS === 'ios') {
+  test('peer-to-peer: no password, hash of one or pairing key leaks, even to the rendezvous', async () => {
+    const webRtc = require('../../support/nativeWebRtc').createNativeWebRtc(
+      (name, event) => DeviceEventEmitter.emit(name, event),
+    );
+    NativeModules.WebRTCModule = webRtc.nativeModule;
+    const connection = await startSite();
+    expect(await goThroughApp(connection, 2)).toEqual(['password', 'pairing']);
+    cleanup();
+    await until(() => webRtc.openCount() === 0);
+
+    const [, pairing] = [...keychain.entries].find(([service]) =>
+      service.includes('.pairing.'),
+    );
+    const {key, passwordTag} = JSON.parse(pairing.password).secret;
+    const {serialNumber: serial, userId} = connection;
+    const hashes = [RIGHT, WRONG].map(password =>
+      loginSecret({serial, userId, password}),
+    );
+    expectNoLeak([...PLACES, 'rendezvous'], [key, passwordTag, ...hashes]);
+    expect(seen).toContainEqual([
+      'rendezvous',
+      expect.stringContaining(serial),
+    ]);
+  });
+}
