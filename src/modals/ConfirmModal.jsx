@@ -1,11 +1,14 @@
 // A centred card that asks one question, with two equal buttons.
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CARD_RADIUS, GUTTER} from '../../assets/styles/themes';
 import {PillButton} from '../components/PillButton';
 import {ModalFrame} from './ModalFrame';
+
+// On a phone held sideways, width makes up for the missing height.
+const SHORT_SCREEN = 480;
 
 /** `children`, such as a field, go between the message and the buttons. */
 export const ConfirmModal = ({
@@ -24,6 +27,7 @@ export const ConfirmModal = ({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {top} = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
 
   return (
     <ModalFrame
@@ -35,6 +39,7 @@ export const ConfirmModal = ({
       <View
         style={[
           styles.card,
+          height < SHORT_SCREEN && styles.wide,
           {backgroundColor: colors.sheet, marginVertical: top + GUTTER},
         ]}>
         <ScrollView
@@ -75,6 +80,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     borderRadius: CARD_RADIUS,
   },
+  wide: {maxWidth: 640},
   content: {padding: 20, paddingBottom: 4, gap: 12},
   buttons: {flexDirection: 'row', gap: 12, padding: GUTTER},
   button: {flex: 1, paddingHorizontal: 8},

@@ -29,7 +29,7 @@ const WARNINGS = ['downgrade', 'certificate', 'serial'];
 export const ConnectionPromptModal = ({prompt}) => {
   const {t} = useTranslation();
   const shown = useLastShown(prompt);
-  // Kept with its prompt, so that text typed for one recorder reaches no other.
+  // Kept with its question, so that text typed for one recorder reaches no other.
   const [typed, setTyped] = useState(null);
   if (!shown) {
     return null;
@@ -37,16 +37,21 @@ export const ConnectionPromptModal = ({prompt}) => {
 
   const {device, failure} = shown;
   const question = questionOf(shown);
-  const {text = '', isRefused} = typed?.prompt === shown ? typed : {};
-  const type = next => setTyped({prompt: shown, text: next});
+  const {text = '', isRefused} =
+    typed?.device === device && typed.question === question ? typed : {};
+  const type = next => setTyped({device, question, text: next});
   const answer = () => {
-    const value = question === 'notFound' ? parseAddress(text) : text;
-    if (value === null) {
-      setTyped({prompt: shown, text, isRefused: true});
+    if (question !== 'notFound') {
+      setTyped(null);
+      prompt?.answer(text);
       return;
     }
-    setTyped(null);
-    prompt?.answer(value);
+    // An address stays in its field, to be corrected if it leads nowhere.
+    const address = parseAddress(text);
+    setTyped({device, question, text, isRefused: !address});
+    if (address) {
+      prompt?.answer(address);
+    }
   };
   const cancel = () => {
     setTyped(null);

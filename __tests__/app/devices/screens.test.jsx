@@ -468,8 +468,14 @@ describe('connecting', () => {
     await see('Enter an IP address or a host name');
     expect(connect).not.toHaveBeenCalled();
 
+    recorders.question = {code: 'notFoundLocally', reason: 'typed'};
+    fireEvent.changeText(field, '192.0.2.8');
+    await press('Connect');
+    await see(/^That address does not lead/);
+    const again = screen.getByDisplayValue('192.0.2.8');
+
     recorders.question = null;
-    fireEvent.changeText(field, ' １９２.0.2.7:8080');
+    fireEvent.changeText(again, ' １９２.0.2.7:8080');
     await press('Connect');
     await waitFor(() => expect(recorders.logins).toHaveLength(1));
     expect(connect).toHaveBeenCalledWith({

@@ -56,8 +56,15 @@ export const TargetSummary = ({device}) => {
 };
 
 const styles = StyleSheet.create({
-  list: {gap: 4},
-  fact: {flexDirection: 'row', gap: 12},
+  // Two columns where there is room.
+  list: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 4, columnGap: 16},
+  fact: {
+    flexBasis: 280,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    gap: 12,
+  },
   label: {flex: 4},
   value: {flex: 5},
 });
