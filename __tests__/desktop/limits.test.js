@@ -89,11 +89,7 @@ describe('the 8 MB limits', {concurrency: 3}, () => {
         ENV,
       );
       assert.equal(status, 1);
-      // DVRIP takes such a length for damage, and reads on to the next frame's mark.
-      assert.match(
-        `${json.error} ${json.message}`,
-        type === 'xiongmai' ? /^noSignal/ : /^badReply.*8 MB/,
-      );
+      assert.match(`${json.error} ${json.message}`, /^badReply.*8 MB/);
     });
   }
 });

@@ -1,9 +1,12 @@
 // The ONVIF driver against the simulator's quirks. What all families share is in the contract suite.
 import assert from 'node:assert/strict';
+import {createServer} from 'node:http';
+import {text} from 'node:stream/consumers';
 import {describe, test} from 'node:test';
 import {usernameToken} from '../../src/recorder/families/onvif/envelope.js';
 import {offsetMinutesAt} from '../../src/recorder/zone.js';
 import {openDriver} from '../support/openDriver.js';
+import {driverAgainst} from '../support/scriptedDevice.js';
 import {until} from '../support/until.js';
 
 const HOUR_MS = 3600000;
@@ -304,4 +307,37 @@ describe('ONVIF driver', {concurrency: 4}, () => {
       assert.deepEqual(await driver.readAlarms(), states);
     });
   }
+});
+
+test('a digest that is refused by a fault, and not by 401, is sent once', async t => {
+  const envelope = body => `<Envelope><Body>${body}</Body></Envelope>`;
+  const OPEN_TO_ALL = {
+    GetSystemDateAndTime: '',
+    GetServices:
+      '<Service><Namespace>http://www.onvif.org/ver10/media/wsdl</Namespace><XAddr>http://camera/media</XAddr></Service>',
+  };
+  let refusals = 0;
+  const server = createServer(async (request, response) => {
+    const [, name] = /Body><\w+:(\w+)/.exec(await text(request));
+    if (name in OPEN_TO_ALL) {
+      response.end(
+        envelope(`<${name}Response>${OPEN_TO_ALL[name]}</${name}Response>`),
+      );
+    } else if (request.headers.authorization) {
+      refusals += 1;
+      response
+        .writeHead(400)
+        .end(
+          envelope('<Fault><Code><Value>NotAuthorized</Value></Code></Fault>'),
+        );
+    } else {
+      response
+        .writeHead(401, {'WWW-Authenticate': 'Digest realm="r", nonce="n"'})
+        .end();
+    }
+  });
+  const driver = await driverAgainst(t, 'onvif', server);
+  await assert.rejects(driver.connect({}), {code: 'authFailed'});
+  await assert.rejects(driver.readAlarms(), {code: 'authFailed'});
+  assert.equal(refusals, 1);
 });

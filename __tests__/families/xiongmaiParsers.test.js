@@ -120,6 +120,15 @@ test('frames survive any split, after a stream that opens mid-frame', () => {
   });
 });
 
+test('a frame beyond 8 MB is refused by its header', () => {
+  const header = Buffer.from(HEADERS.delta, 'hex');
+  header.writeUInt32LE(8 * 1024 * 1024 + 1, 4);
+  assert.throws(() => createFrameReader(assert.fail)(header), {
+    code: 'badReply',
+    message: /8 MB/,
+  });
+});
+
 test('a frame that a seek cuts short does not swallow the next key frame', () => {
   const key = {kind: 'key', data: Uint8Array.of(1, 2, 3)};
   const cut = packFrame({kind: 'delta', data: new Uint8Array(500)}).subarray(

@@ -2,12 +2,12 @@
 import {ByteQueue} from '../../../net/ByteQueue.js';
 import {toBytes, viewOf} from '../../../net/bytes.js';
 import {frameTooLarge, MAX_FRAME_BYTES} from '../../../net/limits.js';
-import {RecorderError} from '../../../net/RecorderError.js';
 import {createVideoFramer, splitAnnexB} from '../../../net/videoFrames.js';
 import {passAudio} from '../shared/download.js';
 import {readPackedTime} from '../shared/packedTime.js';
 import {skipToMark} from '../shared/resync.js';
 import {createStampClock} from '../shared/stampClock.js';
+import {unknownCodec} from '../shared/unknownCodec.js';
 
 const MARK = toBytes('DHAV');
 const HEADER_BYTES = 24;
@@ -57,10 +57,7 @@ export const createDhavReader = frames => {
 
   const readVideo = (payload, stampMs, wall) => {
     if (!VIDEO_CODECS[formats.video]) {
-      throw new RecorderError(
-        'unsupportedCodec',
-        'The video is not H.264 or H.265',
-      );
+      throw unknownCodec();
     }
     framer ??= createVideoFramer(VIDEO_CODECS[formats.video]);
     const frame = framer.frame(splitAnnexB(payload), clock.video(stampMs));

@@ -4,8 +4,9 @@ import {RecorderError} from '../../../net/RecorderError.js';
 import {asList, parseXml} from '../../../net/xml.js';
 import {measureClock, unknownClock} from '../../clock.js';
 import {fixedZone, fromWall, parsePosixZone, parseWall} from '../../zone.js';
+import {markedDates} from '../shared/calendar.js';
 import {isTrue, readRows} from '../shared/keyValues.js';
-import {dateInMonth, placeWallSpans} from '../shared/wallSpans.js';
+import {placeWallSpans} from '../shared/wallSpans.js';
 
 const UTC = fixedZone(0);
 const ACCOUNT_BLOCKED = 490;
@@ -99,12 +100,8 @@ export const chooseProfiles = (profiles, policy) => {
 };
 
 export const readDays = (values, channel, month) => {
-  const [year, monthNumber] = month.split('-');
-  const dayCount = new Date(Date.UTC(year, monthNumber, 0)).getUTCDate();
   const marks = values.get(`Channel.${channel - 1}.Result`) ?? '';
-  return [...marks.slice(0, dayCount)].flatMap((mark, index) =>
-    mark === '1' ? [dateInMonth(month, index + 1)] : [],
-  );
+  return markedDates(month, day => marks[day - 1] === '1');
 };
 
 export const readOverlapIds = values =>

@@ -2,11 +2,11 @@
 import {ByteQueue} from '../../../net/ByteQueue.js';
 import {concatBytes, viewOf} from '../../../net/bytes.js';
 import {frameTooLarge, MAX_FRAME_BYTES} from '../../../net/limits.js';
-import {RecorderError} from '../../../net/RecorderError.js';
 import {createVideoFramer, splitAnnexB} from '../../../net/videoFrames.js';
 import {passAudio} from '../shared/download.js';
 import {skipToMark} from '../shared/resync.js';
 import {createStampClock} from '../shared/stampClock.js';
+import {unknownCodec} from '../shared/unknownCodec.js';
 
 const START_CODE = [0, 0, 1];
 const PACK_HEADER = 0xba;
@@ -61,10 +61,7 @@ export const createProgramStreamReader = frames => {
   // A picture spans packets, and only the next one's time shows where it ends.
   const addVideo = (type, stampMs, payload) => {
     if (!VIDEO_CODECS[type]) {
-      throw new RecorderError(
-        'unsupportedCodec',
-        'The video is not H.264 or H.265',
-      );
+      throw unknownCodec();
     }
     framer ??= createVideoFramer(VIDEO_CODECS[type]);
     if (stampMs !== null && stampMs !== picture?.stampMs) {

@@ -3,7 +3,7 @@ import {RecorderError} from '../../../net/RecorderError.js';
 import {asList, textOf} from '../../../net/xml.js';
 import {measureClock, unknownClock} from '../../clock.js';
 import {parsePosixZone, parseWall} from '../../zone.js';
-import {dateInMonth} from '../shared/wallSpans.js';
+import {markedDates} from '../shared/calendar.js';
 
 const LABEL_SERIAL_LENGTH = 9;
 const STATUS_CODES_OK = ['0', '1'];
@@ -122,9 +122,10 @@ export const readDays = ({trackDailyDistribution: reply}, month) => {
   if (reply === undefined) {
     throw new RecorderError('unsupported', 'The recorder has no calendar.');
   }
-  return asList(reply.dayList?.day)
+  const recorded = asList(reply.dayList?.day)
     .filter(day => textOf(day.record) === 'true')
-    .map(day => dateInMonth(month, textOf(day.dayOfMonth)));
+    .map(day => Number(textOf(day.dayOfMonth)));
+  return markedDates(month, day => recorded.includes(day));
 };
 
 const readKind = descriptor =>

@@ -2,8 +2,9 @@
 import {aacTrack} from '../../../net/aac.js';
 import {ByteQueue} from '../../../net/ByteQueue.js';
 import {toText, viewOf} from '../../../net/bytes.js';
-import {MAX_FRAME_BYTES} from '../../../net/limits.js';
-import {createSampleFramer, malformed, unknownCodec} from './samples.js';
+import {frameTooLarge, MAX_FRAME_BYTES} from '../../../net/limits.js';
+import {unknownCodec} from '../shared/unknownCodec.js';
+import {createSampleFramer, malformed} from './samples.js';
 
 const FILE_HEADER_BYTES = 9;
 // A tag's own 11 bytes, after the 4 that give the size of the tag before.
@@ -77,7 +78,7 @@ export const createFlvReader = output => {
 
   const expect = (count, read) => {
     if (count < 0 || count > MAX_FRAME_BYTES) {
-      throw malformed('FLV tag');
+      throw count < 0 ? malformed('FLV header') : frameTooLarge();
     }
     wanted = count;
     next = read;

@@ -1,7 +1,8 @@
 // The index of an MP4 file (ISO/IEC 14496-12): its tracks, and where each sample lies.
 import {aacTrack} from '../../../net/aac.js';
 import {toText, viewOf} from '../../../net/bytes.js';
-import {createSampleFramer, malformed, unknownCodec} from './samples.js';
+import {unknownCodec} from '../shared/unknownCodec.js';
+import {createSampleFramer, malformed} from './samples.js';
 
 const VIDEO_ENTRIES = {
   avc1: ['h264', 'avcC'],

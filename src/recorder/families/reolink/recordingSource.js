@@ -3,7 +3,7 @@
 import {ByteQueue} from '../../../net/ByteQueue.js';
 import {toText} from '../../../net/bytes.js';
 import {RecorderError} from '../../../net/RecorderError.js';
-import {createPushedSource} from '../shared/pushedSource.js';
+import {openDownload} from '../shared/download.js';
 import {createFlvReader, isFlv} from './flv.js';
 import {createMp4Reader, isMp4} from './mp4.js';
 import {failureOf, parseResults} from './replies.js';
@@ -16,20 +16,20 @@ const LONGEST_GROUP_MS = 10000;
  * Whether FLV times count from the file's start or from the seek is not
  * documented. A first time at about the seek shows the former.
  */
-const flvOrigin = (firstMs, seekMs) =>
+const intoFlvFile = (firstMs, seekMs) =>
   firstMs > 0 && Math.abs(firstMs - seekMs) <= LONGEST_GROUP_MS
-    ? 0
-    : seekMs - firstMs;
+    ? firstMs
+    : seekMs;
 
 export const FLV = {
   matches: isFlv,
   createReader: createFlvReader,
-  origin: flvOrigin,
+  intoFile: intoFlvFile,
 };
 export const MP4 = {
   matches: isMp4,
   createReader: createMp4Reader,
-  origin: firstMs => -firstMs,
+  intoFile: () => 0,
 };
 
 const notARecording = bytes => {
@@ -39,33 +39,15 @@ const notARecording = bytes => {
     : new RecorderError('unsupported', 'The reply is not a recording.');
 };
 
-/** `container` is FLV or MP4, and `seekMs` is how far into the file the request asked to start. */
-export const openRecordingSource = (
-  reply,
-  {container, fileStartMs, seekMs},
-  wish,
-  sink,
-) => {
-  const output = createPushedSource(wish, sink, reply);
+const noPicture = () =>
+  new RecorderError('noSignal', 'The recording holds no picture.');
+
+/** Holds the first bytes back until they show the container; else they are a refusal. */
+const createCheckedReader = (container, frames) => {
   const opening = new ByteQueue();
   let read = null;
-  let originMs = null;
-
-  const timed = frame => ({...frame, recordedAt: originMs + frame.timeMs});
-  const frames = {
-    video(frame) {
-      if (frame.key) {
-        originMs ??= fileStartMs + container.origin(frame.timeMs, seekMs);
-      }
-      if (originMs !== null) {
-        output.video(timed(frame));
-      }
-    },
-    audio: (track, frame) => output.audio(track, timed(frame)),
-  };
-
-  reply.read({
-    data(bytes) {
+  return {
+    push(bytes) {
       if (read) {
         read(bytes);
         return;
@@ -81,18 +63,26 @@ export const openRecordingSource = (
         throw notARecording(opening.peek(MARK_BYTES));
       }
     },
-    end(error) {
-      if (output.hasPicture()) {
-        output.end(error);
-      } else if (read) {
-        output.end(
-          error ??
-            new RecorderError('noSignal', 'The recording holds no picture.'),
-        );
-      } else {
-        output.end(notARecording(opening.take(opening.length)));
-      }
-    },
-  });
-  return output.opened;
+    whyEmpty: error =>
+      read
+        ? (error ?? noPicture())
+        : notARecording(opening.take(opening.length)),
+  };
 };
+
+/** `container` is FLV or MP4, and `seekMs` is how far into the file the request asked to start. */
+export const openRecordingSource = (
+  reply,
+  {container, fileStartMs, seekMs},
+  wish,
+  sink,
+) =>
+  openDownload(
+    reply,
+    {
+      createReader: frames => createCheckedReader(container, frames),
+      originOf: ({timeMs}) => fileStartMs + container.intoFile(timeMs, seekMs),
+    },
+    wish,
+    sink,
+  );

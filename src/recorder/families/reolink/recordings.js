@@ -1,6 +1,7 @@
 // Days with recordings, and the files of a time range.
 import {dateAt, dayBounds, monthBounds, toWall} from '../../zone.js';
-import {dateInMonth, placeWallSpans} from '../shared/wallSpans.js';
+import {markedDates} from '../shared/calendar.js';
+import {placeWallSpans} from '../shared/wallSpans.js';
 import {readWall, valueOf, writeWall} from './replies.js';
 
 const SEARCH_TIMEOUT_MS = 20000;
@@ -27,10 +28,8 @@ export const readDays = (month, {SearchResult}) => {
   const status = listOf(SearchResult?.Status).find(
     each => each?.year === year && each.mon === mon,
   );
-  const length = new Date(Date.UTC(year, mon, 0)).getUTCDate();
-  return [...String(status?.table ?? '').slice(0, length)].flatMap(
-    (mark, index) => (mark === '1' ? dateInMonth(month, index + 1) : []),
-  );
+  const marks = String(status?.table ?? '');
+  return markedDates(month, day => marks[day - 1] === '1');
 };
 
 const compact = wall =>

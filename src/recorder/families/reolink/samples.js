@@ -8,12 +8,6 @@ const HEVC_LISTS_AT = 22;
 export const malformed = what =>
   new RecorderError('badReply', `The recording has a malformed ${what}.`);
 
-export const unknownCodec = () =>
-  new RecorderError(
-    'unsupportedCodec',
-    'The recording is neither H.264 nor H.265.',
-  );
-
 const createCursor = (bytes, start) => {
   let at = start;
   const take = count => {

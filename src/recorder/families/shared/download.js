@@ -4,8 +4,9 @@ import {RecorderError} from '../../../net/RecorderError.js';
 import {createPushedSource} from './pushedSource.js';
 
 /**
- * `createReader({video, audio})` gives `{push(bytes), flush()}`, and
- * `originOf(firstKeyFrame)` the instant at which that frame was recorded.
+ * `createReader({video, audio})` gives `{push(bytes)}`, and may add `flush()` and
+ * `whyEmpty(error)`, the failure of a download that ended with no picture.
+ * `originOf(firstKeyFrame)` gives the instant at which that frame was recorded.
  */
 export const openDownload = (reply, {createReader, originOf}, wish, sink) => {
   const noFootage = () =>
@@ -31,7 +32,11 @@ export const openDownload = (reply, {createReader, originOf}, wish, sink) => {
     data: reader.push,
     end: error => {
       reader.flush?.();
-      output.end(error ?? (output.hasPicture() ? undefined : noFootage()));
+      output.end(
+        output.hasPicture()
+          ? error
+          : (reader.whyEmpty?.(error) ?? error ?? noFootage()),
+      );
     },
   });
   return output.opened;

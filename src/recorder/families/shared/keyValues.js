@@ -1,15 +1,16 @@
 // The `key=value` lines in which Dahua and Hanwha devices answer.
 
 /** A Map in the order sent. Values may hold `=`; of a repeated key the last stands. */
-export const readKeyValues = text =>
-  new Map(
-    text.split('\n').flatMap(line => {
-      const at = line.indexOf('=');
-      return at > 0
-        ? [[line.slice(0, at).trim(), line.slice(at + 1).trim()]]
-        : [];
-    }),
-  );
+export const readKeyValues = text => {
+  const values = new Map();
+  for (const line of text.split('\n')) {
+    const at = line.indexOf('=');
+    if (at > 0) {
+      values.set(line.slice(0, at).trim(), line.slice(at + 1).trim());
+    }
+  }
+  return values;
+};
 
 /**
  * Gathers numbered keys into `[number, Map of fields]` pairs, in numeric order.

@@ -39,7 +39,3 @@ export const compactWall = text => text.replace(/[-:]/g, '');
 
 /** `2026-03-01 00:30:00` from `2026-03-01T00:30:00`. */
 export const spacedWall = text => text.replace('T', ' ');
-
-/** `2026-03-07` from `2026-03` and 7. */
-export const dateInMonth = (month, day) =>
-  `${month}-${String(day).padStart(2, '0')}`;

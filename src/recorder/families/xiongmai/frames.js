@@ -1,8 +1,9 @@
 // Xiongmai's own media frames, cut from the joined payloads of media packets.
 import {ByteQueue} from '../../../net/ByteQueue.js';
 import {viewOf} from '../../../net/bytes.js';
-import {MAX_FRAME_BYTES} from '../../../net/limits.js';
+import {frameTooLarge, MAX_FRAME_BYTES} from '../../../net/limits.js';
 import {readPackedTime} from '../shared/packedTime.js';
+import {skipToMark} from '../shared/resync.js';
 
 const KEY = 0xfc;
 const KINDS = {
@@ -12,16 +13,14 @@ const KINDS = {
   0xf9: {kind: 'info', headerBytes: 8, shortLength: true},
   0xfe: {kind: 'picture', headerBytes: 16},
 };
+const START_CODE = [0, 0, 1];
 const MARK_BYTES = 4;
-const SEARCH_WINDOW_BYTES = 4096;
 const VIDEO_CODECS = {2: 'h264', 3: 'h265'};
 const AUDIO_CODECS = {0x0e: 'pcma', 0x0a: 'pcmu'};
 const SAMPLE_RATES = {2: 8000, 4: 16000};
 
-const markAt = (bytes, at = 0) =>
-  bytes[at] === 0 && bytes[at + 1] === 0 && bytes[at + 2] === 1
-    ? bytes[at + 3]
-    : undefined;
+const markAt = bytes =>
+  START_CODE.every((byte, at) => bytes[at] === byte) ? bytes[3] : undefined;
 
 /** The header that `bytes` start with, or null if they hold no whole one. */
 export const readFrameHeader = bytes => {
@@ -47,13 +46,16 @@ export const readFrameHeader = bytes => {
   return header;
 };
 
-/** How far to skip to the next mark, keeping a tail that could begin one. */
-const bytesBeforeMark = bytes => {
-  let one = bytes.indexOf(1, 3);
-  while (one >= 0 && !KINDS[markAt(bytes, one - 2)]) {
-    one = bytes.indexOf(1, one + 1);
+/** Drops bytes until the queue starts with a frame's mark, and gives that kind of frame if one has come. */
+const skipToFrame = queue => {
+  while (skipToMark(queue, START_CODE) && queue.length >= MARK_BYTES) {
+    const kind = KINDS[markAt(queue.peek(MARK_BYTES))];
+    if (kind) {
+      return kind;
+    }
+    queue.skip(START_CODE.length);
   }
-  return one < 0 ? bytes.length - (MARK_BYTES - 1) : one - 2;
+  return null;
 };
 
 /**
@@ -64,47 +66,34 @@ export const createFrameReader = onFrame => {
   const queue = new ByteQueue();
   let header = null;
 
-  const discard = count => {
-    queue.skip(count);
-    header = null;
-    onFrame({kind: 'gap'});
-  };
-
-  const readNext = () => {
-    if (header) {
-      if (queue.length < header.length) {
-        return false;
-      }
-      const frame = {...header, data: queue.take(header.length)};
-      header = null;
-      onFrame(frame);
-      return true;
+  const takeHeader = () => {
+    const queuedBytes = queue.length;
+    const kind = skipToFrame(queue);
+    if (queue.length < queuedBytes) {
+      onFrame({kind: 'gap'});
     }
-    if (queue.length < MARK_BYTES) {
-      return false;
+    if (!kind || queue.length < kind.headerBytes) {
+      return null;
     }
-    const kind = KINDS[markAt(queue.peek(MARK_BYTES))];
-    if (kind && queue.length < kind.headerBytes) {
-      return false;
+    const taken = readFrameHeader(queue.take(kind.headerBytes));
+    if (taken.length > MAX_FRAME_BYTES) {
+      throw frameTooLarge();
     }
-    header = kind && readFrameHeader(queue.peek(kind.headerBytes));
-    if (header && header.length <= MAX_FRAME_BYTES) {
-      queue.skip(header.headerBytes);
-    } else {
-      discard(bytesBeforeMark(queue.peek(SEARCH_WINDOW_BYTES)));
-    }
-    return true;
+    return taken;
   };
 
   return payload => {
     // A seek can cut a frame short. No NAL unit starts with this mark.
     if (header && header.kind !== 'audio' && markAt(payload) === KEY) {
-      discard(queue.length);
+      queue.skip(queue.length);
+      header = null;
+      onFrame({kind: 'gap'});
     }
     queue.push(payload);
-    let progressed = true;
-    while (progressed) {
-      progressed = readNext();
+    header ??= takeHeader();
+    while (header && queue.length >= header.length) {
+      onFrame({...header, data: queue.take(header.length)});
+      header = takeHeader();
     }
   };
 };

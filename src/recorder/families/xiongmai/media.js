@@ -1,6 +1,6 @@
 // Turns Xiongmai's frames into the video and audio frames that every family shares.
-import {RecorderError} from '../../../net/RecorderError.js';
 import {createVideoFramer, splitAnnexB} from '../../../net/videoFrames.js';
+import {unknownCodec} from '../shared/unknownCodec.js';
 import {createFrameClock} from './frameClock.js';
 import {couldBeVideo, createFrameReader} from './frames.js';
 
@@ -34,10 +34,7 @@ export const createMediaReader = ({placeKey, isPlayback}, output) => {
 
   const key = frame => {
     if (!frame.codec) {
-      throw new RecorderError(
-        'unsupportedCodec',
-        'This stream is neither H.264 nor H.265.',
-      );
+      throw unknownCodec();
     }
     if (frame.codec !== codec) {
       codec = frame.codec;

@@ -1,12 +1,8 @@
 // Days with recordings, and the files of a time range.
 import {RecorderError} from '../../../net/RecorderError.js';
 import {parseWall} from '../../zone.js';
-import {
-  dateInMonth,
-  placeWallSpans,
-  spacedWall,
-  wallWindow,
-} from '../shared/wallSpans.js';
+import {markedDates} from '../shared/calendar.js';
+import {placeWallSpans, spacedWall, wallWindow} from '../shared/wallSpans.js';
 import {MESSAGE} from './packets.js';
 import {SEARCH_PARTIAL} from './results.js';
 
@@ -22,11 +18,7 @@ export const readDays = (month, calendar) => {
   if (Number.isNaN(mask)) {
     throw new RecorderError('unsupported', 'The recorder has no calendar.');
   }
-  const wall = parseWall(`${month}-01`);
-  const length = new Date(Date.UTC(wall.year, wall.month, 0)).getUTCDate();
-  return Array.from({length}, (_, bit) => bit)
-    .filter(bit => (mask >>> bit) & 1)
-    .map(bit => dateInMonth(month, bit + 1));
+  return markedDates(month, day => (mask >>> (day - 1)) & 1);
 };
 
 export const readSegments = (zone, entries) =>
