@@ -20,6 +20,7 @@ const INTERRUPTED = 130;
 const HINTS = {
   consentNeeded: 'Pass --allow-basic to agree to that.',
   confirmNeeded: 'If it is yours, pass that address as --local.',
+  EADDRINUSE: 'Give another --port.',
 };
 
 const addCommands = async (program, typed) => {
@@ -34,6 +35,16 @@ const addCommands = async (program, typed) => {
   }
 };
 
+const messageOf = ({code, message}) => {
+  if (code === 'commander.help') {
+    return 'Name one of the commands above';
+  }
+  // The value of an option that does not exist, such as --password=, may be secret.
+  return message
+    .replace(/^error: /, '')
+    .replace(/^(unknown option '[^=]*)=.*'/, "$1'");
+};
+
 const report = error => {
   if (error.name === 'ExitPromptError') {
     process.exitCode = INTERRUPTED;
@@ -41,8 +52,8 @@ const report = error => {
   }
   // Anything without a name is about what was typed: an option, a path, a port in use.
   const code = error instanceof RecorderError ? error.code : 'badInput';
-  const message = error.message.replace(/^error: /, '');
-  const hint = HINTS[code];
+  const message = messageOf(error);
+  const hint = HINTS[error.code];
   printJson({
     error: code,
     message: hint ? `${message.replace(/\.?$/, '.')} ${hint}` : message,

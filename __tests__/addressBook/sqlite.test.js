@@ -12,7 +12,7 @@ import {
   spawnBookServer,
   writeCertificate,
 } from '../support/bookServer.js';
-import {dvrViewer} from '../support/commandLine.js';
+import {BIN, dvrViewer} from '../support/commandLine.js';
 import {skipWithout} from '../support/needs.js';
 import {apiContract} from './apiContract.js';
 import {processContract} from './processContract.js';
@@ -59,6 +59,12 @@ test('the command says what is wrong with its options', async () => {
     [[], /Give --port/],
     [['--port', '0', '--listen', '0.0.0.0'], /needs TLS/],
     [['--port', '0', '--cert', 'cert.pem'], /together/],
+    [['--port', '0', '--listen', '127.0.0.1:80'], /with no port/],
+    [['--port', '0', '--cert', BIN, '--key', BIN], /must be a PEM certificate/],
+    [
+      ['--port', '0', '--database', 'mysql://a:secret@127.0.0.1'],
+      /: it must be a file or a postgres:\/\/ URL$/,
+    ],
     [['--port', '0', '--database', 'no/such/folder.db'], /no such file/],
     [
       ['reset-password', 'owner@example.com', '--database', newFile()],

@@ -192,6 +192,13 @@ describe(
           'badInput',
           /a date such as/,
         ],
+        [
+          'probe',
+          ['--password=MARKER'],
+          ENV,
+          'badInput',
+          /option '--password'/,
+        ],
         ['days', [], ENV, 'badInput', /--month/],
         [
           'save',

@@ -1,8 +1,8 @@
 // address-book: the server that keeps each account's device list.
 import {existsSync} from 'node:fs';
 import {RecorderError} from '../../src/net/RecorderError.js';
-import {readPassword} from './device.js';
 import {printJson, serveUntilStopped} from './output.js';
+import {readPassword} from './secrets.js';
 import {readServerOptions, withServerOptions} from './serverOptions.js';
 
 const DEFAULT_DATABASE = 'address-book.db';

@@ -1,6 +1,7 @@
 // probe, days and segments: what a recorder is, and what it has recorded.
 import {formatIso, offsetMinutesAt} from '../../src/recorder/zone.js';
-import {withDeviceOptions, withRecorder} from './device.js';
+import {withRecorder} from './connect.js';
+import {withDeviceOptions} from './deviceOptions.js';
 import {date, month} from './optionValues.js';
 import {printJson} from './output.js';
 

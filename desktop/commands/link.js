@@ -6,16 +6,12 @@ import {FAMILIES} from '../../src/recorder/families/index.js';
 import {openLinkStore} from '../../services/link/store.js';
 import {nodeSockets} from '../nodeSockets.js';
 import {nodeUdp} from '../nodeUdp.js';
-import {
-  connectAsking,
-  readDevice,
-  readPassword,
-  withDeviceOptions,
-} from './device.js';
+import {connectAsking} from './connect.js';
+import {readDevice, withDeviceOptions} from './deviceOptions.js';
 import {hostAndPort, serialNumber} from './optionValues.js';
 import {printJson, printProgress, serveUntilStopped} from './output.js';
 import {printQrCode} from './qr.js';
-import {readSecret} from './serverOptions.js';
+import {readPassword, readSecret} from './secrets.js';
 
 /** The confirmed local address of a recorder that was named by its serial number. */
 const locate = async (device, options) => {

@@ -3,6 +3,7 @@ import {InvalidArgumentError} from 'commander';
 import {
   parseAddress,
   parseCount,
+  parseHost,
   parsePort,
   parseSerial,
 } from '../../src/devices/address.js';
@@ -29,6 +30,11 @@ export const countUpTo = max =>
 export const listenPort = reader(
   text => (text === '0' ? 0 : parsePort(text)),
   'a port from 1 to 65535, or 0 for any free one',
+);
+
+export const listenAddress = reader(
+  parseHost,
+  'an address with no port, such as 0.0.0.0',
 );
 
 /** `2026-03-01T00:30:00` if the text names a real time, with nothing after it. */

@@ -1,6 +1,6 @@
 // qr: a code that fills in the app's Device Form. It holds no password.
 import {writeQrPayload} from '../../src/devices/qrPayload.js';
-import {readDevice, withDeviceOptions} from './device.js';
+import {readDevice, withDeviceOptions} from './deviceOptions.js';
 import {printJson, printProgress} from './output.js';
 
 const PIXELS_A_MODULE = 8;

@@ -3,11 +3,8 @@ import {formatHostPort} from '../../src/net/hosts.js';
 import {RecorderError} from '../../src/net/RecorderError.js';
 import {serialNumber, turnUrl} from './optionValues.js';
 import {printJson, printProgress, serveUntilStopped} from './output.js';
-import {
-  readSecret,
-  readServerOptions,
-  withServerOptions,
-} from './serverOptions.js';
+import {readSecret} from './secrets.js';
+import {readServerOptions, withServerOptions} from './serverOptions.js';
 
 const DATA_DIR_OPTION = [
   '--data-dir <folder>',

@@ -3,7 +3,8 @@ import {Option} from 'commander';
 import {RecorderError} from '../../src/net/RecorderError.js';
 import {fromWall, parseWall} from '../../src/recorder/zone.js';
 import {createMp4File} from '../mp4File.js';
-import {withDeviceOptions, withRecorder} from './device.js';
+import {withRecorder} from './connect.js';
+import {withDeviceOptions} from './deviceOptions.js';
 import {countUpTo, wallTime} from './optionValues.js';
 import {printJson, printProgress} from './output.js';
 

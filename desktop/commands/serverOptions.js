@@ -1,20 +1,39 @@
 // The options that say where and how one of our servers listens.
 import {readFileSync} from 'node:fs';
+import {createSecureContext} from 'node:tls';
 import {isLoopback} from '../../src/devices/address.js';
 import {RecorderError} from '../../src/net/RecorderError.js';
-import {listenPort} from './optionValues.js';
+import {listenAddress, listenPort} from './optionValues.js';
 
 // --port is checked below: a required option would be demanded of subcommands too.
 export const withServerOptions = command =>
   command
     .option('--port <port>', 'the port to listen on (required)', listenPort)
-    .option('--listen <address>', 'the address to listen on', '127.0.0.1')
+    .option(
+      '--listen <address>',
+      'the address to listen on',
+      listenAddress,
+      '127.0.0.1',
+    )
     .option('--cert <file>', 'the TLS certificate chain, as PEM')
     .option('--key <file>', 'its private key, as PEM')
     .option(
       '--behind-proxy',
       'one proxy in front does the TLS, and sets X-Forwarded-For',
     );
+
+const readTls = (certFile, keyFile) => {
+  const tls = {cert: readFileSync(certFile), key: readFileSync(keyFile)};
+  try {
+    createSecureContext(tls);
+  } catch (error) {
+    throw new RecorderError(
+      'badInput',
+      `--cert and --key must be a PEM certificate and its private key: ${error.reason ?? error.message}`,
+    );
+  }
+  return tls;
+};
 
 /** Gives `{port, listen, tls, behindProxy}`, where `tls` is `{cert, key}` if given. */
 export const readServerOptions = ({
@@ -36,14 +55,6 @@ export const readServerOptions = ({
       `Listening on ${listen} needs TLS: give --cert and --key, or --behind-proxy`,
     );
   }
-  const tls = cert && {cert: readFileSync(cert), key: readFileSync(key)};
+  const tls = cert && readTls(cert, key);
   return {port, listen, tls, behindProxy};
-};
-
-/** Secrets come from the environment, where other users cannot list them. */
-export const readSecret = name => {
-  if (!process.env[name]) {
-    throw new RecorderError('badInput', `Set ${name}`);
-  }
-  return process.env[name];
 };

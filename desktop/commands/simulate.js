@@ -1,10 +1,10 @@
 // simulate: a recorder on this machine, to try the app or a script against.
 import {Option} from 'commander';
-import {isLoopback} from '../../src/net/hosts.js';
+import {formatHostPort, isLoopback} from '../../src/net/hosts.js';
 import {FAMILIES} from '../../src/recorder/families/index.js';
-import {readPassword} from './device.js';
-import {countUpTo, listenPort} from './optionValues.js';
+import {countUpTo, listenAddress, listenPort} from './optionValues.js';
 import {serveUntilStopped} from './output.js';
+import {readPassword} from './secrets.js';
 
 const MAX_SIMULATED_CHANNELS = 128;
 
@@ -19,7 +19,7 @@ const simulate = async options => {
   const streams =
     streamPort && streamPort !== port ? `, stream port ${streamPort}` : '';
   serveUntilStopped(
-    `Simulated ${options.type} recorder listening on ${options.listen}:${port}${streams}`,
+    `Simulated ${options.type} recorder listening on ${formatHostPort({host: options.listen, port})}${streams}`,
     close,
   );
 };
@@ -39,7 +39,12 @@ export const addSimulateCommand = program =>
       'its RTSP port; any free one if left out',
       listenPort,
     )
-    .option('--listen <address>', 'the address to listen on', '127.0.0.1')
+    .option(
+      '--listen <address>',
+      'the address to listen on',
+      listenAddress,
+      '127.0.0.1',
+    )
     .option(
       '--tls',
       'serve the web port over TLS, with a self-signed certificate',

@@ -8,9 +8,12 @@ const WAIT_MS = 5000;
 
 const sqlite = async file => {
   const {default: Database} = await import('libsql');
+  // libsql would take a URL for a hosted database.
+  if (file.includes('://')) {
+    throw new Error('it must be a file or a postgres:// URL');
+  }
   if (file !== ':memory:') {
-    // Made here, so that only its owner can read it. This also refuses a URL,
-    // which libsql would take for a hosted database.
+    // Made here, so that only its owner can read it.
     closeSync(openSync(file, 'a', 0o600));
   }
   const database = new Database(file);
@@ -54,8 +57,7 @@ const migrateSqlite = async db => {
   await sql`COMMIT`.execute(db);
 };
 
-/** `location` is a file, `:memory:` or a `postgres://` URL. */
-export const openDatabase = async location => {
+const openAndMigrate = async location => {
   const [open, prepare] = isPostgres(location)
     ? [postgres, migrate]
     : [sqlite, migrateSqlite];
@@ -68,3 +70,12 @@ export const openDatabase = async location => {
   }
   return db;
 };
+
+/** `location` is a file, `:memory:` or a `postgres://` URL. */
+export const openDatabase = location =>
+  openAndMigrate(location).catch(cause => {
+    throw new Error(
+      `Cannot open the database: ${cause.message || cause.code}`,
+      {cause},
+    );
+  });

@@ -86,7 +86,7 @@ export const keepRegistered = ({
       } catch (error) {
         socket?.close();
         firstTry.resolve(error);
-        report(`${error.message}; trying again`);
+        report(error.message);
       }
       await sleep(retryDelayMs(failures), signal).catch(ignore);
     }

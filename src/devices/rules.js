@@ -168,7 +168,7 @@ export const connectionOf = device => {
 };
 
 /** A reader's errors in English, as "port must be from 1 to 65535". */
-export const describeErrors = errors =>
+export const describeErrors = (errors, nameOf = field => field) =>
   Object.entries(errors)
-    .map(([field, rule]) => `${field} ${RULES[rule]}`)
+    .map(([field, rule]) => `${nameOf(field)} ${RULES[rule]}`)
     .join('; ');
