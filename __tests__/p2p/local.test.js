@@ -85,8 +85,11 @@ describe('a recorder with no link', {concurrency: 4}, () => {
     const {plugIn, confirm} = await setUp(t);
     const before = await plugIn();
     const client = await confirm();
+    const isPlaying = () =>
+      client.events.findLast(({type}) => type === 'stream')?.state ===
+      'playing';
     await client.liveStream(1, 'sub');
-    await until(() => client.events.at(-1).state === 'playing');
+    await until(isPlaying);
     await before.close();
     const moved = await plugIn();
     const {failure} = await until(() =>
@@ -98,7 +101,7 @@ describe('a recorder with no link', {concurrency: 4}, () => {
     );
     assert.equal(moved.recorder.peak.connections, 0);
     await client.connect(ACCEPT);
-    await until(() => client.events.at(-1).state === 'playing');
+    await until(isPlaying);
   });
 
   test('agreeing to one address is not agreeing to the next that answers', async t => {

@@ -26,7 +26,7 @@ const setUp = async (t, onSocket) => {
   const link = await startDvrViewer(
     [
       ...['link', 'run', '--no-lan', '--data-dir', site.dataDir],
-      ...['--rendezvous', `127.0.0.1:${site.address.port}`],
+      ...['--rendezvous', `${site.address.host}:${site.address.port}`],
     ],
     {env: {DVR_RENDEZVOUS_TOKEN: TOKEN}},
   );

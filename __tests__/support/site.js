@@ -7,6 +7,7 @@ import {checkEnrolment} from '../../services/link/enrol.js';
 import {startLink} from '../../services/link/index.js';
 import {openLinkStore} from '../../services/link/store.js';
 import {startRendezvous} from '../../services/rendezvous/index.js';
+import {randomLoopbackHost} from './loopbackUdp.js';
 
 export const TOKEN = 'a token for links';
 
@@ -15,9 +16,16 @@ export const startSite = async (t, rendezvousOptions) => {
   const folder = mkdtempSync(join(tmpdir(), 'dvr-site-'));
   const dataDir = join(folder, 'link');
   const claimsDir = join(folder, 'rendezvous');
-  const settings = {token: TOKEN, dataDir: claimsDir, ...rendezvousOptions};
+  // An address of its own, where no other test takes the port during a restart.
+  const listen = randomLoopbackHost();
+  const settings = {
+    token: TOKEN,
+    dataDir: claimsDir,
+    listen,
+    ...rendezvousOptions,
+  };
   let rendezvous = await startRendezvous(settings);
-  const address = {host: '127.0.0.1', port: rendezvous.port};
+  const address = {host: listen, port: rendezvous.port};
   const links = new Set();
   const log = [];
 
