@@ -67,15 +67,6 @@ export const ConnectionPromptModal = ({prompt}) => {
       danger={WARNINGS.includes(question)}
       onConfirm={answer}
       onCancel={cancel}>
-      <TargetSummary device={device} />
-      {question === 'found' && (
-        <FactList
-          facts={[
-            [t('devices.model'), failure.model],
-            [t('devices.address'), formatHostPort(failure)],
-          ]}
-        />
-      )}
       {question === 'notFound' && (
         <TextField
           label={t('p2p.localAddress')}
@@ -92,6 +83,15 @@ export const ConnectionPromptModal = ({prompt}) => {
           returnKeyType="go"
           onChangeText={type}
           onSubmitEditing={answer}
+        />
+      )}
+      <TargetSummary device={device} />
+      {question === 'found' && (
+        <FactList
+          facts={[
+            [t('devices.model'), failure.model],
+            [t('devices.address'), formatHostPort(failure)],
+          ]}
         />
       )}
       {question === 'password' && (
