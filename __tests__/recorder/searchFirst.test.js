@@ -1,6 +1,7 @@
 // A search that waits for the login, and one that comes in pages.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {FAMILIES} from '../../src/recorder/families/index.js';
 import {openDriver} from '../support/openDriver.js';
 import {openRecorder, PASSWORD} from '../support/openRecorder.js';
@@ -85,6 +86,15 @@ describe('a search that waits for the login', {concurrency: 3}, () => {
       info.channels.map(({number}) => number),
       [1, 2, 4],
     );
+  });
+
+  test('in the background it causes no second login', async t => {
+    const {client, dialled, connecting} = await openSearch(t, {
+      type: 'xiongmai',
+    });
+    await Promise.all([client.suspend(), connecting]);
+    await nextTurn();
+    assert.equal(dialled.length, 1);
   });
 
   test('Dahua destroys the finder of a search that never comes', async t => {

@@ -218,6 +218,17 @@ test('a gap in the footage is left unpainted', () => {
   ]);
 });
 
+test('footage reaches to the end of a long segment that holds the last event', () => {
+  const segments = [
+    {start: 10, end: 90, kind: 'normal'},
+    {start: 20, end: 30, kind: 'event'},
+  ];
+  assert.deepEqual(timeline.footageRange([segments, []]), {
+    startMs: 10,
+    endMs: 90,
+  });
+});
+
 test('fast forward steps through 2x, 4x and 8x, and a split ends reverse', () => {
   const {played, layoutChosen} = playbackActions;
   let state = playbackReducer(undefined, layoutChosen(1));

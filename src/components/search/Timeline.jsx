@@ -8,7 +8,7 @@ import {useSelector, useStore} from 'react-redux';
 import {holds, spanOf, xOf} from '../../store/video/timeline';
 import {AXIS_HEIGHT, TimelineRows} from './TimelineRows';
 import {TimelineTools} from './TimelineTools';
-import {useTimelineGesture} from './useTimelineRange';
+import {useTimelineGesture} from './useTimelineGesture';
 
 const STEPS_ACROSS = 24;
 const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];

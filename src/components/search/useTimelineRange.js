@@ -1,8 +1,7 @@
-// The part of the day that the timeline shows, and the gestures that move it.
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
-import {Gesture} from 'react-native-gesture-handler';
+// The part of the day that the timeline shows.
+import {useCallback, useEffect, useState} from 'react';
 import {useStore} from 'react-redux';
-import {holds, rangeAround, spanOf, timeAt} from '../../store/video/timeline';
+import {holds, rangeAround, spanOf} from '../../store/video/timeline';
 
 const middleOf = range => range.startMs + spanOf(range) / 2;
 
@@ -59,50 +58,4 @@ export const useTimelineRange = (day, footage) => {
     });
 
   return {day, range: shown.range, setRange, setSpan};
-};
-
-export const useTimelineGesture = ({day, range, setRange}, width, onSeek) => {
-  const latest = useRef(null);
-  useEffect(() => {
-    latest.current = {range, onSeek};
-  });
-
-  return useMemo(() => {
-    const tap = Gesture.Tap()
-      .withTestId('timeline-tap')
-      .runOnJS(true)
-      .onEnd(({x}, succeeded) => {
-        if (succeeded) {
-          latest.current.onSeek(timeAt(latest.current.range, width, x));
-        }
-      });
-    const pan = Gesture.Pan()
-      .runOnJS(true)
-      .maxPointers(1)
-      .activeOffsetX([-10, 10])
-      .failOffsetY([-15, 15])
-      .onChange(({changeX}) =>
-        setRange(now =>
-          rangeAround(
-            day,
-            spanOf(now),
-            now.startMs - (changeX / width) * spanOf(now),
-            0,
-          ),
-        ),
-      );
-    const pinch = Gesture.Pinch()
-      .runOnJS(true)
-      .onChange(({scaleChange, focalX}) =>
-        setRange(now =>
-          rangeAround(
-            day,
-            spanOf(now) / scaleChange,
-            timeAt(now, width, focalX),
-            focalX / width,
-          ),
-        ),
-      );
-    return Gesture.Race(pinch, pan, tap);
-  }, [day, width, setRange]);
 };

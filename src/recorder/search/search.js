@@ -1,15 +1,12 @@
-// Finds a recorder's footage, and remembers the answers.
+// Finds a recorder's footage: for the calendar, the timeline and playback.
 import pLimit from 'p-limit';
 import {ignore, throwIfAborted, unlessAborted} from '../../net/waiting.js';
 import {steadyNow} from '../steadyTime.js';
 import {dateAt, dayBounds, monthBounds} from '../zone.js';
+import {createAnswerMemory} from './answerMemory.js';
 import {datesWithFootage, nextStretch, tidySegments} from './segments.js';
 
-// Footage of today still grows; that of past days changes only when overwritten.
-const TODAY_FRESH_MS = 15000;
-const PAST_FRESH_MS = 600000;
 const PROGRESS_EVERY_MS = 300;
-const MAX_ANSWERS = 256;
 const CHANNEL_REFUSALS = ['unsupported', 'forbidden'];
 
 /** A channel that cannot be searched does not fail those that can. */
@@ -41,39 +38,16 @@ const toSegments = (channel, files, bounds) =>
   }));
 
 export const createSearch = (session, emit) => {
-  const answers = new Map();
+  const remember = createAnswerMemory();
   // One calendar question at a time leaves room for the timeline's.
   const calendarQueue = pLimit(1);
   let searching = new AbortController();
 
   const recorderClock = async signal => {
+    throwIfAborted(signal);
     const connection = await unlessAborted(session.connection(), signal);
     const {zone, skewMs} = connection.info();
     return {zone, nowMs: Date.now() + skewMs};
-  };
-
-  const remember = (key, isPast, signal, ask) => {
-    const known = answers.get(key);
-    if (known && !known.signal?.aborted && Date.now() < known.staleAt) {
-      return known.answer;
-    }
-    const entry = {signal, staleAt: Infinity};
-    entry.answer = unlessAborted(ask(), signal);
-    entry.answer.then(
-      () => {
-        entry.signal = null;
-        entry.staleAt = Date.now() + (isPast ? PAST_FRESH_MS : TODAY_FRESH_MS);
-      },
-      () => {
-        entry.staleAt = 0;
-      },
-    );
-    answers.delete(key);
-    answers.set(key, entry);
-    if (answers.size > MAX_ANSWERS) {
-      answers.delete(answers.keys().next().value);
-    }
-    return entry.answer;
   };
 
   /** Gives a driver's `onPage`, which tells the screen what a long search has found so far. */

@@ -171,8 +171,12 @@ export const createSession = ({
 
     /** Has `search(connection)` follow the login under way, if any, ahead of the recorder's slower facts. */
     searchOnLogin: search => {
-      if (attempt && !current) {
-        attempt.search = attempt.opened.then(search).catch(ignore);
+      const begun = attempt;
+      if (begun && !current) {
+        // After a login that was dropped, a search would cause another.
+        begun.search = begun.opened
+          .then(opened => attempt === begun && search(opened))
+          .catch(ignore);
       }
     },
 

@@ -92,6 +92,9 @@ export const barsFor = (segments, kind, range, width) => {
   return bars;
 };
 
+const lastEnd = segments =>
+  segments.reduce((last, {end}) => Math.max(last, end), -Infinity);
+
 /** From the first to the last footage in the channels' sorted segments, or null. */
 export const footageRange = segmentLists => {
   const lists = [...segmentLists].filter(segments => segments.length > 0);
@@ -100,6 +103,7 @@ export const footageRange = segmentLists => {
   }
   return {
     startMs: Math.min(...lists.map(segments => segments[0].start)),
-    endMs: Math.max(...lists.map(segments => segments.at(-1).end)),
+    // The segment that starts last may be an event inside a longer one.
+    endMs: Math.max(...lists.map(lastEnd)),
   };
 };

@@ -5,6 +5,7 @@ import {readKeyValues} from '../shared/keyValues.js';
 import {onceEach} from '../shared/onceEach.js';
 import {markPtzChannels} from '../shared/ptzChannels.js';
 import {createWebApi, orElse} from '../shared/webApi.js';
+import {createAlarmSwitch} from './alarms.js';
 import {cgiPath} from './cgiPath.js';
 import {createFinders} from './finders.js';
 import {createPlayback, PLAYBACK} from './playback.js';
@@ -12,7 +13,6 @@ import {createPtz} from './ptz.js';
 import {createRecordings} from './recordings.js';
 import * as read from './replies.js';
 
-const ALARM_MODES = {automatic: '0', on: '1', off: '2'};
 const ONE_CAMERA = [{number: 1, name: null, ptz: false}];
 
 const listChannels = (titles, encoders) => {
@@ -24,7 +24,6 @@ export const createDahuaDriver = context => {
   const web = createWebApi(context, read.readFailure);
   const rtsp = createRtspClient(context);
   const numbering = {first: 1};
-  const restingModes = new Map();
   let facts, segments, openPlayback;
   let alarmOutputCount = 0;
 
@@ -96,24 +95,6 @@ export const createDahuaDriver = context => {
     };
   };
 
-  // `Mode` is a stored setting, and "off" there would disable the owner's own
-  // alarm rules. So switching off goes back to the mode that the owner had.
-  const setAlarm = async (index, on) => {
-    const key = `AlarmOut[${index}].Mode`;
-    const mode = (await config('AlarmOut')).get(`table.${key}`);
-    if (mode !== ALARM_MODES.on) {
-      restingModes.set(index, mode);
-    }
-    const wanted = on
-      ? ALARM_MODES.on
-      : (restingModes.get(index) ?? ALARM_MODES.automatic);
-    await cgi(
-      'configManager',
-      {action: 'setConfig', [key]: wanted},
-      {mayBeForbidden: true},
-    );
-  };
-
   return {
     connect,
     describe,
@@ -141,7 +122,7 @@ export const createDahuaDriver = context => {
         await ifOffered('alarm', {action: 'getOutState'}),
         alarmOutputCount,
       ),
-    setAlarm,
+    setAlarm: createAlarmSwitch(cgi, config),
 
     close: async () => {
       await Promise.all([rtsp.close(), finders.close()]);
