@@ -24,21 +24,22 @@ export const createRtpReceiver = (replay, sink) => {
   };
 
   const timeOf = (track, packet) => {
-    track.origin ??= latest;
-    track.anchor ??= latest;
+    // A track keeps numbers, not `latest` itself: V8 recompiles this function without
+    // end while it reads an object that was made before times had fractions.
+    track.originMs ??= latest.timeMs;
     // A signed difference survives the wrap at 32 bits, B-frames and reverse play.
     track.ticks +=
       (packet.timestamp - (track.timestamp ?? packet.timestamp)) | 0;
     track.timestamp = packet.timestamp;
-    const timeMs = track.origin.timeMs + (track.ticks * 1000) / track.clockRate;
+    const timeMs = track.originMs + (track.ticks * 1000) / track.clockRate;
     if (!replay) {
       return {timeMs};
     }
-    if (packet.replay) {
-      track.anchor = {timeMs, recordedAt: packet.replay.recordedAt};
+    if (packet.replay || track.anchorMs === undefined) {
+      track.anchorMs = timeMs;
+      track.anchoredAt = (packet.replay ?? latest).recordedAt;
     }
-    const {anchor} = track;
-    const recordedAt = anchor.recordedAt + (timeMs - anchor.timeMs) * rtpScale;
+    const recordedAt = track.anchoredAt + (timeMs - track.anchorMs) * rtpScale;
     return {timeMs, recordedAt};
   };
 
