@@ -16,6 +16,9 @@ const EXTRA_FADES_PER_SECOND = 0.01;
 // A decoder holds frames back, so a slow frame rate needs a longer cushion.
 const CUSHION_FRAMES = 3;
 const MAX_FRAMES_SECONDS = 0.5;
+// Play starts at the cushion, so the buffer dips a frame below it, and a stall is
+// won back to that level. A slow stream would run dry on a dip of its whole frame.
+const MAX_DIP_SECONDS = 0.04;
 const REMEMBERED_STEPS = 8;
 
 export const createCatchUp = (baseCushionSeconds, now = Date.now) => {
@@ -30,11 +33,12 @@ export const createCatchUp = (baseCushionSeconds, now = Date.now) => {
       0,
       extraAtStall - ((now() - lastStallAt) / 1000) * EXTRA_FADES_PER_SECOND,
     );
-  const framesSeconds = () =>
+  const frameSeconds = () =>
     steps.length > 0
-      ? Math.min(CUSHION_FRAMES * Math.min(...steps), MAX_FRAMES_SECONDS)
+      ? Math.min(...steps, MAX_FRAMES_SECONDS / CUSHION_FRAMES)
       : 0;
-  const cushion = () => Math.max(baseCushionSeconds, framesSeconds()) + extra();
+  const cushion = () =>
+    Math.max(baseCushionSeconds, CUSHION_FRAMES * frameSeconds()) + extra();
 
   return {
     cushion,
@@ -56,8 +60,9 @@ export const createCatchUp = (baseCushionSeconds, now = Date.now) => {
       const at = now();
       levels = levels.filter(level => at - level.at < WINDOW_MS);
       levels.push({at, aheadSeconds});
+      const lowest = Math.min(...levels.map(level => level.aheadSeconds));
       const spare =
-        Math.min(...levels.map(level => level.aheadSeconds)) - cushion();
+        lowest + Math.min(frameSeconds(), MAX_DIP_SECONDS) - cushion();
       if (spare > BRISK_ABOVE_SECONDS) {
         rate = BRISK_RATE;
       } else {
