@@ -38,6 +38,12 @@ const recordAppends = () => {
     return url;
   };
 
+  // `readyState` lags the first painted frame, and drops again during a seek.
+  window.paintedVideos = new WeakSet();
+  const notePainting = ({target}) =>
+    target.requestVideoFrameCallback(() => window.paintedVideos.add(target));
+  addEventListener('loadstart', notePainting, true);
+
   const {addSourceBuffer} = MediaSource.prototype;
   MediaSource.prototype.addSourceBuffer = function (type) {
     const buffer = addSourceBuffer.call(this, type);
@@ -63,7 +69,8 @@ const readPage = () => ({
   text: document.body.innerText,
   tiles: [...document.querySelectorAll('[data-testid^="tile-"]')].map(tile => {
     const video = [...tile.querySelectorAll('video')].at(-1);
-    const hasPicture = video?.readyState >= 2 || video?.seeking;
+    const hasPicture =
+      video?.readyState >= 2 || window.paintedVideos.has(video);
     // During a seek, the frame that was played last stays on screen.
     const {played, seeking, currentTime} = video ?? {};
     const playedTo = played?.length > 0 ? played.end(played.length - 1) : 0;
