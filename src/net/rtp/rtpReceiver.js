@@ -18,7 +18,8 @@ export const createRtpReceiver = (replay, sink) => {
   let latest = {timeMs: 0, recordedAt: fromMs};
 
   const addTrack = (channel, {payloadType, clockRate}, depacketiser) => {
-    const track = {channel, payloadType, clockRate, depacketiser, ticks: 0};
+    const ticksPerMs = clockRate / 1000;
+    const track = {channel, payloadType, ticksPerMs, depacketiser, ticks: 0};
     tracks.set(channel, track);
     return track;
   };
@@ -31,7 +32,7 @@ export const createRtpReceiver = (replay, sink) => {
     track.ticks +=
       (packet.timestamp - (track.timestamp ?? packet.timestamp)) | 0;
     track.timestamp = packet.timestamp;
-    const timeMs = track.originMs + (track.ticks * 1000) / track.clockRate;
+    const timeMs = track.originMs + track.ticks / track.ticksPerMs;
     if (!replay) {
       return {timeMs};
     }
