@@ -154,7 +154,8 @@ export const playbackContract = ({open}) => {
     const {client, proxy, play, tile, outputsOf, until} = opened;
     const [id] = await play(NOON);
     const shownBy = index => watched(outputsOf(id)[index]?.pictures ?? []);
-    await until(() => shownBy(0).length > 10);
+    // Far enough that a seek aimed ahead of the clock would land on the next key frame.
+    await until(() => shownBy(0).at(-1)?.timeMs > NOON + 550);
     link.isDown = true;
     proxy.cut();
     await until(() => tile(id).state === 'offline');

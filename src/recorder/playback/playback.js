@@ -30,7 +30,10 @@ export const startPlayback = (services, options) => {
     sign,
     speed,
     position: sign * timeMs,
-    isRunning: () => steadyNow() - movedAt < LONGEST_TICK_MS,
+    // With no tile left to move it, the clock stands, however lately it moved.
+    isRunning: () =>
+      steadyNow() - movedAt < LONGEST_TICK_MS &&
+      tracks.some(track => track.hasFootage()),
     lateBefore: () =>
       Math.max(previousPosition - LATE_MS * speed, exactStart ?? -Infinity),
   };
