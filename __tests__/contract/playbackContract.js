@@ -9,15 +9,11 @@ import {
   MIDNIGHT,
   NOON,
   secondsShown,
+  speedOf,
   watched,
 } from '../support/footage.js';
 
 const GROUP_MS = 2000;
-
-const speedOf = pictures => {
-  const [first, last] = [pictures[0], pictures.at(-1)];
-  return (last.timeMs - first.timeMs) / (last.outputMs - first.outputMs);
-};
 
 export const playbackContract = ({open}) => {
   test('playback starts at the key frame at or before the time, with audio', async t => {

@@ -9,6 +9,7 @@ import {
   NOON,
   secondsShown,
   slowClips,
+  speedOf,
   watched,
 } from '../support/footage.js';
 import {openRecorder} from '../support/openRecorder.js';
@@ -176,14 +177,23 @@ describe('playback of one tile', {concurrency: true}, () => {
       const [id] = await play(NOON, {speed: 4});
       await until(() => pictures(id).at(-1)?.recordedAt >= NOON + 24000);
       const late = pictures(id).filter(p => p.recordedAt >= NOON + 12000);
-      const [first, last] = [late[0], late.at(-1)];
       assert.ok(late.every(p => Math.abs(p.recordedAt - p.timeMs) <= 2000));
-      assert.ok(
-        last.timeMs - first.timeMs > 2.5 * (last.outputMs - first.outputMs),
-      );
+      assert.ok(speedOf(late) > 2.5);
       assert.deepEqual(failures(id), []);
     });
   }
+
+  test('stepping keeps the player fed at 2x when a seek takes 1.6 s', async t => {
+    const {play, pictures, until} = await open(t, {
+      ...AN_HOUR,
+      type: 'reolink',
+      quirks: {seekDelayMs: 1600},
+    });
+    const [id] = await play(NOON, {speed: 2});
+    await until(() => pictures(id).at(-1)?.timeMs >= NOON + 12000);
+    const speed = speedOf(pictures(id));
+    assert.ok(Math.abs(speed / 2 - 1) < 0.35, `${speed}x`);
+  });
 
   for (const [direction, speed] of [
     ['forward', 2],

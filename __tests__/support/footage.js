@@ -51,3 +51,9 @@ export const furthestApartMs = (tile, others) =>
       }),
     ),
   );
+
+/** Footage passed for each unit of the player's time. */
+export const speedOf = pictures => {
+  const [first, last] = [pictures[0], pictures.at(-1)];
+  return (last.timeMs - first.timeMs) / (last.outputMs - first.outputMs);
+};

@@ -23,9 +23,10 @@ const checkAbility = ({supportsPlayback, supportsReverse}, reverse) => {
 /**
  * Fills `buffer` (a footage buffer) from `fromMs` on, and resolves at the last
  * footage. `request` is `{channel, stream, speed, reverse, keyFramesOnly, audio}`.
+ * `onStep()` says that only key frames will come.
  */
 export const readFootage = async ({session, sources, search}, options) => {
-  const {request, fromMs, buffer, clock, signal} = options;
+  const {request, fromMs, buffer, clock, onStep, signal} = options;
   const {channel, speed, reverse} = request;
   const {sign} = clock;
   const connection = await unlessAborted(session.connection(), signal);
@@ -63,6 +64,9 @@ export const readFootage = async ({session, sources, search}, options) => {
   const readStretch = async stretch => {
     const steps = isStepping();
     const {horizon} = buffer;
+    if (steps) {
+      onStep();
+    }
     try {
       const nextMs = await (steps
         ? step(stretch)

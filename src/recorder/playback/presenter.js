@@ -82,6 +82,9 @@ export const createPresenter = ({tile, clock, tileCount, onFailure}) => {
   return {
     reset,
     keyFramesOnly: () => keyFramesOnly,
+    keepToKeyFrames: () => {
+      keyFramesOnly = true;
+    },
     isShowing: () => Boolean(output),
     newestPosition: () => newest?.position,
 

@@ -59,7 +59,8 @@ export const createTrack = (services, options) => {
       audio: audio === tile.channel && sign * speed === 1,
     };
     const fromMs = Math.round(sign * position);
-    const reading = {request, fromMs, buffer, clock, inTurn, signal};
+    const onStep = presenter.keepToKeyFrames;
+    const reading = {request, fromMs, buffer, clock, inTurn, onStep, signal};
     readFootage(services, reading).then(
       () => {
         status = signal.aborted ? status : 'done';
