@@ -2,7 +2,14 @@
 // orientations use one tree, so that turning the phone restarts no player.
 import {useNavigation} from '@react-navigation/native';
 import {useKeepAwake} from '@sayem314/react-native-keep-awake';
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SystemBars} from 'react-native-edge-to-edge';
@@ -62,6 +69,8 @@ export const VideoScreenFrame = ({
   const {streams, channels, failure, offline, active, prompt} = session;
   const {landscape, reveal} = fullScreen;
   const onRemedy = useRemedy(session, retryStreams);
+  // The first render of grid and controls is slow, and must not hold up the request for video.
+  const drawsBody = useDeferredValue(true, false);
 
   const width = screen.width - insets.left - insets.right;
   const height = Math.round(
@@ -141,7 +150,7 @@ export const VideoScreenFrame = ({
             centred && styles.spare,
             landscape && StyleSheet.absoluteFill,
           ]}>
-          {streams && (
+          {streams && drawsBody && (
             <VideoGrid
               channels={channels}
               grid={grid}
@@ -156,7 +165,7 @@ export const VideoScreenFrame = ({
           )}
         </View>
       )}
-      {controlsShown && !notice && (
+      {controlsShown && !notice && drawsBody && (
         <View
           onStartShouldSetResponderCapture={keepShown}
           style={[
