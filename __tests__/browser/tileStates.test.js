@@ -1,6 +1,7 @@
 // What tiles say in Chromium when they cannot simply play.
 import assert from 'node:assert/strict';
 import {once} from 'node:events';
+import {createServer as createWebServer} from 'node:http';
 import {createServer} from 'node:net';
 import {describe, test} from 'node:test';
 import {skipWithoutBrowser as skip} from '../support/browser.js';
@@ -64,6 +65,28 @@ describe('tile states', {skip, concurrency: 2}, () => {
     await waitForStates(page, 'Offline', /That port is closed/);
     await button(page, 'Retry').waitFor();
   });
+
+  for (const [name, answer, cause] of [
+    [
+      'a router’s login page',
+      response => response.end('<html><body>Log in</body></html>'),
+      /your router’s login/,
+    ],
+    [
+      'a redirect to HTTPS',
+      response =>
+        response.writeHead(302, {Location: 'https://127.0.0.1/'}).end(),
+      /Turn TLS on/,
+    ],
+  ]) {
+    test(`${name} is offline, and is named`, async t => {
+      const server = createWebServer((_, response) => answer(response));
+      await once(server.listen(0, '127.0.0.1'), 'listening');
+      t.after(() => server.close());
+      const {page} = await openLive(t, {device: {port: server.address().port}});
+      await waitForStates(page, 'Offline', cause);
+    });
+  }
 
   test('a wrong password is auth failed after one try, and Edit opens the form', async t => {
     const {page, recorder} = await openLive(t, {savedPassword: 'wrong'});

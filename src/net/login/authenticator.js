@@ -11,7 +11,7 @@ export const basicNeedsConsent = trust =>
     'consentNeeded',
     trust.usedDigest
       ? 'The recorder used to protect the password, and now asks for it in clear text'
-      : 'The recorder asks for the password in clear text (Basic)',
+      : 'The recorder asks for the password in clear text',
     {reason: trust.usedDigest ? 'downgrade' : 'basic'},
   );
 
