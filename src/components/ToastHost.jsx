@@ -5,6 +5,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {CARD_RADIUS, CONTENT_WIDTH} from '../../assets/styles/themes';
 
+// Below the header, so that it never covers Back.
+const TOP_OFFSET = 68;
+
 const show = (type, message) => {
   Toast.show({type, text1: message});
   AccessibilityInfo.announceForAccessibility(message);
@@ -36,7 +39,7 @@ const LAYOUTS = {
 };
 
 export const ToastHost = () => (
-  <Toast config={LAYOUTS} topOffset={useSafeAreaInsets().top + 8} />
+  <Toast config={LAYOUTS} topOffset={useSafeAreaInsets().top + TOP_OFFSET} />
 );
 
 const styles = StyleSheet.create({
