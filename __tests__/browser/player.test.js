@@ -126,6 +126,13 @@ describe('Player in a browser', {skip, concurrency: 3}, () => {
     });
   });
 
+  test('shows a half-width 1080N picture at full width', async t => {
+    const {frames} = encodeVideo({size: '960x1080', count: 1});
+    const player = await open(t, {firstFrames: frames});
+    const {size} = await player.waitFor(({pictures}) => pictures === 1);
+    assert.equal(size, '1920x1080');
+  });
+
   test('shows a lone frame while paused, and moves when told', async t => {
     const {track} = tones[1];
     const player = await open(t, {

@@ -31,6 +31,7 @@ export const look = () => {
   return {
     ...seen,
     isLit: Boolean(video) && isLit(video),
+    size: `${video?.videoWidth}x${video?.videoHeight}`,
     isWaiting: video?.readyState < HTMLMediaElement.HAVE_FUTURE_DATA,
     audioBytes: video?.webkitAudioDecodedByteCount,
     ranges: Array.from({length: buffered?.length}, (_, index) => [

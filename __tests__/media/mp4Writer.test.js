@@ -14,6 +14,7 @@ import {
   pictureTimes,
   pitchOf,
   shifted,
+  shownShape,
 } from '../support/testMedia.js';
 import {writeMp4} from './writeMp4.js';
 
@@ -59,6 +60,17 @@ describe('video', {skip}, () => {
       const {width, height, codecs} = describeVideo(frames[0]);
       assert.equal(`${width}x${height}`, options.size ?? '160x90');
       assert.equal(codecs, info.videoTracks[0].codec);
+    });
+  }
+
+  for (const [codec, size, shape] of [
+    ['h264', '960x1080', '16:9'],
+    ['h265', '1296x1944', '4:3'],
+    ['h264', '1080x1920', '9:16'],
+  ]) {
+    test(`${codec} at ${size} is shown as ${shape}`, () => {
+      const {frames} = encodeVideo({codec, size, count: 1});
+      assert.equal(shownShape(writeMp4(frames)), shape);
     });
   }
 

@@ -39,6 +39,11 @@ export const pictureTimes = file => {
   return times.sort((a, b) => a - b).map(time => time - times[0]);
 };
 
+/** The shape in which a player shows the file, such as `16:9`. */
+export const shownShape = file =>
+  JSON.parse(run('ffprobe', '-show_streams -of json -', file)).streams[0]
+    .display_aspect_ratio;
+
 /** A test pattern as `{frames, checksums}`. `extra` goes to the encoder. */
 export const encodeVideo = ({
   codec = 'h264',

@@ -9,6 +9,9 @@ import {h265} from './h265.js';
 const CODECS = {h264, h265};
 const MAX_SIDE = 16384;
 const MAX_PARAMETER_SET_BYTES = 4096;
+// The "N" or "Lite" modes of analogue recorders keep every other column, and their
+// headers do not say so. 1280x1440 and 1920x2160 could be two pictures stacked.
+const HALF_WIDTH_SIZES = ['944x1080', '960x1080', '1296x1944', '1440x1620'];
 
 const isUsable = nals =>
   nals.length > 0 && nals.every(nal => nal.length <= MAX_PARAMETER_SET_BYTES);
@@ -37,6 +40,7 @@ export const describeVideo = keyFrame => {
 
   return {
     ...description,
+    pixelWidth: HALF_WIDTH_SIZES.includes(sides.join('x')) ? 2 : 1,
     sampleEntry,
     isDeclared,
     isParameterSet: nal => parameterSetTypes.includes(nalType(codec, nal)),

@@ -15,12 +15,12 @@ const ENABLED_IN_MOVIE = 3;
 const DATA_IN_THIS_FILE = 1;
 const SAMPLE_ENTRY_HEAD = [...zeros(6), ...u16(1)];
 
-const videoParts = ({sampleEntry, width, height, configBox}) => ({
+const videoParts = ({sampleEntry, width, height, pixelWidth, configBox}) => ({
   id: VIDEO_TRACK,
   handler: 'vide',
   timescale: VIDEO_TICKS_PER_MS * 1000,
   volume: 0,
-  size: u32(width * ONE, height * ONE),
+  size: u32(width * pixelWidth * ONE, height * ONE),
   mediaHeader: fullBox('vmhd', 1, zeros(8)),
   entry: box(
     sampleEntry,
@@ -32,6 +32,8 @@ const videoParts = ({sampleEntry, width, height, configBox}) => ({
     zeros(32), // compressor name
     u16(24, 0xffff), // colour depth
     configBox,
+    // Left out otherwise, since it would overrule a shape that the stream states.
+    pixelWidth > 1 ? box('pasp', u32(pixelWidth, 1)) : [],
   ),
 });
 
