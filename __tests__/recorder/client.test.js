@@ -4,7 +4,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:net';
 import {describe, test} from 'node:test';
 import {nodeSockets} from '../../desktop/nodeSockets.js';
-import {AN_HOUR, NOON} from '../support/footage.js';
+import {AN_HOUR, NOON, slowClips} from '../support/footage.js';
 import {openRecorder, PASSWORD} from '../support/openRecorder.js';
 
 const open = (t, options) => openRecorder(t, {type: 'hikvision', ...options});
@@ -93,6 +93,23 @@ describe('RecorderClient', {concurrency: true}, () => {
         type,
       );
     }
+  });
+
+  const joinJustAfterKeyFrame = async (t, fps) => {
+    const quirks = {clip: slowClips(t, fps), ignoresKeyFrameRequests: true};
+    const opened = await open(t, {now: NOON + 1000, quirks});
+    const id = await opened.client.liveStream(1, 'sub');
+    await opened.until(() => opened.history(id).length > 1, 60000);
+    return opened.history(id)[1];
+  };
+
+  test('a tile waits for a key frame that comes every 20 s', async t => {
+    assert.equal((await joinJustAfterKeyFrame(t, 1)).state, 'playing');
+  });
+
+  test('video that brings no key frame is named as such', async t => {
+    const {state, failure} = await joinJustAfterKeyFrame(t, 0.25);
+    assert.deepEqual([state, failure.reason], ['noSignal', 'keyFrame']);
   });
 
   test('Basic needs consent, and more so from a recorder that used Digest', async t => {

@@ -88,6 +88,7 @@ export const createRtpReceiver = (replay, sink) => {
 
   return {
     push,
+    hasHeardVideo: () => video.next !== undefined,
     addVideo: (channel, description) => {
       const depacketiser = createVideoDepacketiser(description, sink.frame);
       video = addTrack(channel, description, depacketiser);

@@ -86,6 +86,7 @@ export const createRtspClient = (context, {service = 'stream'} = {}) => {
       return {
         audio: await unlessAborted(session.play(), options.signal),
         replies: session.replies,
+        hasHeardVideo: session.receiver.hasHeardVideo,
         pause: () => session.closing || socket.pause(),
         resume: () => socket.resume(),
         close: () => session.close(),

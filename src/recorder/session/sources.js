@@ -11,11 +11,19 @@ import {isOffline} from './retry.js';
 
 const LEAD_STREAM_MS = 2000;
 const FIRST_FRAME_MS = 12000;
+// A "smart" codec, or a low frame rate, puts key frames this far apart.
+const FIRST_KEY_FRAME_MS = 25000;
 export const SILENCE_MS = 4000;
 const WATCH_INTERVAL_MS = 250;
 
 const noVideo = () =>
   new RecorderError('noSignal', 'No video is arriving on this channel');
+const noKeyFrame = () =>
+  new RecorderError(
+    'noSignal',
+    "Video arrives, but no key frame: shorten the camera's I-frame interval",
+    {reason: 'keyFrame'},
+  );
 
 export const createSources = session => {
   const closings = new Set();
@@ -114,11 +122,19 @@ export const createSources = session => {
     };
 
     const stopListening = onAbort(signal, () => finish(cancelled()));
+    const patience = () => {
+      if (hasVideo) {
+        return [silenceMs?.() ?? SILENCE_MS, noVideo];
+      }
+      return source?.hasHeardVideo?.()
+        ? [FIRST_KEY_FRAME_MS, noKeyFrame]
+        : [FIRST_FRAME_MS, noVideo];
+    };
     const watchdog = setInterval(() => {
-      const limit = hasVideo ? (silenceMs?.() ?? SILENCE_MS) : FIRST_FRAME_MS;
+      const [limitMs, makeError] = patience();
       quietMs += isPaused ? 0 : WATCH_INTERVAL_MS;
-      if (quietMs > limit) {
-        finish(noVideo());
+      if (quietMs > limitMs) {
+        finish(makeError());
       }
     }, WATCH_INTERVAL_MS);
     const opening = Promise.resolve()
