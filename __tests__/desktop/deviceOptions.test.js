@@ -11,6 +11,7 @@ test('a fault in DEVICE is told by the options that were typed', () => {
     [{type: 'hanwha', serial}, /no peer-to-peer/],
     [{serial, port: '8443'}, /both or neither/],
     [{serial, host: 'meet.example'}, /both or neither/],
+    [{host: 'shop.example:8080', port: '81'}, /port 8080, and --port another/],
     [{serial: 'short'}, /^--serial must be/],
     [{host: 'shop.example', streamPort: 'x'}, /^--stream-port must be/],
   ]) {
@@ -18,5 +19,12 @@ test('a fault in DEVICE is told by the options that were typed', () => {
       () => readDevice({type: 'dahua', user: 'admin', ...options}),
       {code: 'badInput', message},
     );
+  }
+});
+
+test('--port goes with a pasted address that names no other', () => {
+  for (const host of ['http://shop.example/', 'shop.example:81']) {
+    const {port} = readDevice({type: 'dahua', user: 'admin', host, port: '81'});
+    assert.equal(port, 81);
   }
 });

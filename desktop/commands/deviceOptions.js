@@ -1,5 +1,9 @@
 // The DEVICE options that commands share, and the device that they name.
-import {splitAddress} from '../../src/devices/address.js';
+import {
+  parsePort,
+  SCHEME_PORTS,
+  splitAddress,
+} from '../../src/devices/address.js';
 import {describeErrors, readConnection} from '../../src/devices/rules.js';
 import {RecorderError} from '../../src/net/RecorderError.js';
 import {FAMILIES} from '../../src/recorder/families/index.js';
@@ -40,9 +44,14 @@ export const withDeviceOptions = command =>
     );
 
 /** A fault that lies between options, where the rules would blame the wrong one. */
-const mismatchIn = ({serial}, family, {host, port, password}) => {
+const mismatchIn = ({serial, port}, family, pasted) => {
+  const {host, password} = pasted;
   if (password !== undefined) {
     return 'Leave the password out of --host: set DVR_PASSWORD';
+  }
+  const namesPort = pasted.port !== SCHEME_PORTS[pasted.scheme];
+  if (namesPort && parsePort(pasted.port) !== parsePort(port)) {
+    return `--host names port ${pasted.port}, and --port another: give one`;
   }
   if (!serial) {
     return host ? null : 'Give --host, or --serial';
@@ -62,7 +71,7 @@ export const readDevice = options => {
   const family = FAMILIES[type];
   const pasted = splitAddress(options.host ?? '') ?? {host: options.host};
   const port = options.port ?? pasted.port;
-  const mismatch = mismatchIn(options, family, {...pasted, port});
+  const mismatch = mismatchIn({...options, port}, family, pasted);
   if (mismatch) {
     throw new RecorderError('badInput', mismatch);
   }

@@ -15,7 +15,7 @@ const PLAIN_ASCII = /^[!-~]*$/;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
 const URL_PARTS = /^(?:([a-z]+):\/\/)?(?:([^/]*)@)?([^/?#]*)([^#]*)/i;
 const HOST_AND_PORT = /^(\[.*\]|[^:]*):([^:]*)$/;
-const SCHEME_PORTS = {http: 80, https: 443, rtsp: 554, rtsps: 322};
+export const SCHEME_PORTS = {http: 80, https: 443, rtsp: 554, rtsps: 322};
 
 /** Undoes a Japanese or Korean keyboard's full-width forms, and stray spaces. */
 const toHalfWidth = text =>
