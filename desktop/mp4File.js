@@ -39,6 +39,7 @@ export const createMp4File = (path, lengthMs) => {
   let writer = null;
   let latestMs = null;
   let writtenMs = 0;
+  let recorded = [];
   let isFull = false;
   let onFull;
   const full = new Promise(resolve => {
@@ -58,6 +59,7 @@ export const createMp4File = (path, lengthMs) => {
   const write = frame => {
     if (frame.kind === 'video' && !isFull) {
       count(frame.timeMs);
+      recorded = [recorded[0] ?? frame.recordedAt, frame.recordedAt];
     }
     return isFull ? onFull() : writer.write(frame);
   };
@@ -82,12 +84,14 @@ export const createMp4File = (path, lengthMs) => {
   return {
     media: {openOutput, close: () => {}},
     full,
+    /** `recorded` holds the instants at which a playback's footage starts and ends. */
     keep: () => {
       isFull = true;
       writer.end();
       closeSync(descriptor);
       onDisk(() => renameSync(partPath, path));
-      return Math.round(Math.min(writtenMs, lengthMs)) / 1000;
+      const seconds = Math.round(Math.min(writtenMs, lengthMs)) / 1000;
+      return {seconds, recorded};
     },
   };
 };

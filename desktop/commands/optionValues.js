@@ -65,13 +65,18 @@ export const date = reader(
   'a date such as 2026-03-01',
 );
 
-export const wallTime = reader(
-  text =>
-    /^\d{4}(\D\d\d?){2}[T ]\d\d?(:\d\d){1,2}$/.test(typed(text))
-      ? realTime(typed(text))
-      : null,
-  "the recorder's wall clock with no zone, such as 2026-03-01T00:30:00",
-);
+// No `Z`: Hikvision recorders put one on their local time.
+const MOMENT =
+  /^(\d{4}(?:\D\d\d?){2}[T ]\d\d?(?::\d\d){1,2})([+-][01]\d:[0-5]\d)?$/;
+
+/** Gives a function from the recorder's zone to the instant. */
+export const moment = reader(text => {
+  const [, digits = '', offset] = MOMENT.exec(typed(text)) ?? [];
+  const time = realTime(digits);
+  const instantIn = zone =>
+    offset ? Date.parse(time + offset) : fromWall(zone, parseWall(time));
+  return time && instantIn;
+}, "the recorder's wall clock, such as 2026-03-01T00:30:00 or 2026-03-01T00:30:00+09:00");
 
 export const serialNumber = reader(parseSerial, '8 to 32 letters and digits');
 

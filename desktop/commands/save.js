@@ -1,11 +1,11 @@
 // save: a channel's live or recorded video, as an MP4 file.
 import {Option} from 'commander';
 import {RecorderError} from '../../src/net/RecorderError.js';
-import {fromWall, parseWall} from '../../src/recorder/zone.js';
+import {formatIso} from '../../src/recorder/zone.js';
 import {createMp4File} from '../mp4File.js';
 import {withRecorder} from './connect.js';
 import {withDeviceOptions} from './deviceOptions.js';
-import {countUpTo, wallTime} from './optionValues.js';
+import {countUpTo, moment} from './optionValues.js';
 import {printJson, printProgress} from './output.js';
 
 const MAX_CHANNEL_NUMBER = 9999;
@@ -32,16 +32,18 @@ const record = async (client, info, file, options) => {
   printProgress(`Saving ${options.seconds} s of channel ${channel}`);
   if (from) {
     await client.playback(
-      fromWall(info.zone, parseWall(from)),
+      from(info.zone),
       reverse ? 'reverse' : 'forward',
       Number(speed),
-      {channels: [channel], stream, audio: channel},
+      {channels: [channel], stream, audio: channel, unpaced: true},
     );
   } else {
     await client.liveStream(channel, stream, {audio: true});
   }
   await Promise.race([file.full, over]);
-  return {file: options.out, seconds: file.keep()};
+  const {seconds, recorded} = file.keep();
+  const [start, end] = from ? recorded.map(ms => formatIso(info.zone, ms)) : [];
+  return {file: options.out, seconds, start, end};
 };
 
 const save = async options => {
@@ -76,7 +78,7 @@ export const addSaveCommand = program =>
     .option(
       '--from <time>',
       "the recorder's wall clock; live if left out",
-      wallTime,
+      moment,
     )
     .addOption(new Option('--speed <speed>').choices(['1', '2', '4', '8']))
     .option('--reverse', 'play backwards from that time')

@@ -22,7 +22,7 @@ const checkAbility = ({supportsPlayback, supportsReverse}, reverse) => {
 
 /**
  * Fills `buffer` (a footage buffer) from `fromMs` on, and resolves at the last
- * footage. `request` is `{channel, stream, speed, reverse, keyFramesOnly, audio}`.
+ * footage. `request` is `{channel, stream, speed, reverse, unpaced, keyFramesOnly, audio}`.
  * `onStep()` says that only key frames will come.
  */
 export const readFootage = async ({session, sources, search}, options) => {

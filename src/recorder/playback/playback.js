@@ -131,9 +131,7 @@ export const startPlayback = (services, options) => {
     emit({type: 'playbackEnded', time: sign * last});
   };
 
-  const tick = () => {
-    const elapsedMs = Math.min(steadyNow() - tickedAt, LONGEST_TICK_MS);
-    tickedAt = steadyNow();
+  const step = elapsedMs => {
     previousPosition = clock.position;
     if (!(paused && isCued)) {
       advance(elapsedMs);
@@ -151,6 +149,21 @@ export const startPlayback = (services, options) => {
     holdStill();
     if (!tracks.some(track => track.isReading() || track.isRetrying())) {
       stop();
+    }
+  };
+
+  // Key frames alone are repeated by the real clock, and cannot be hurried.
+  const isAhead = track =>
+    !track.presenter.keyFramesOnly() &&
+    track.hasFootage() &&
+    track.horizon() > clock.position;
+
+  const tick = () => {
+    const elapsedMs = Math.min(steadyNow() - tickedAt, LONGEST_TICK_MS);
+    tickedAt = steadyNow();
+    step(elapsedMs);
+    while (options.unpaced && isCued && !isStopped && tracks.every(isAhead)) {
+      step(TICK_MS);
     }
   };
   const timer = setInterval(tick, TICK_MS);

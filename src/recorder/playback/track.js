@@ -55,6 +55,7 @@ export const createTrack = (services, options) => {
       stream,
       speed,
       reverse: sign < 0,
+      unpaced: options.unpaced,
       keyFramesOnly: presenter.keyFramesOnly(),
       audio: audio === tile.channel && sign * speed === 1,
     };

@@ -23,10 +23,17 @@ const formatUtc = ms => `${new Date(ms).toISOString().slice(0, 19)}Z`;
  * A device need not take any Scale but 1 and -1, yet must send unpaced when
  * asked. So above 1x it sends as fast as the socket is read, and the client paces.
  */
-const replayHeaders = ({fromMs, untilMs, speed, reverse, keyFramesOnly}) => ({
+const replayHeaders = ({
+  fromMs,
+  untilMs,
+  speed,
+  reverse,
+  unpaced,
+  keyFramesOnly,
+}) => ({
   ...REQUIRE,
   Range: `clock=${formatClock(fromMs)}-${formatClock(untilMs)}`,
-  'Rate-Control': speed > 1 || reverse ? 'no' : undefined,
+  'Rate-Control': speed > 1 || reverse || unpaced ? 'no' : undefined,
   Scale: reverse ? '-1.0' : undefined,
   Frames: keyFramesOnly || reverse ? 'intra' : undefined,
 });
