@@ -113,6 +113,7 @@ export const searchContract = ({type, open}) => {
       ]),
       footage.map(({startMs, endMs}) => [startMs, endMs]),
     );
+    assert.deepEqual(await client.searchDays('2026-06', [1]), ['2026-06-10']);
     for (const [channel, delayMs] of [
       [2, 1],
       [3, 5],

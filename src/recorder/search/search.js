@@ -4,7 +4,8 @@ import {ignore, throwIfAborted, unlessAborted} from '../../net/waiting.js';
 import {steadyNow} from '../steadyTime.js';
 import {dateAt, dayBounds, monthBounds} from '../zone.js';
 import {createAnswerMemory} from './answerMemory.js';
-import {datesWithFootage, nextStretch, tidySegments} from './segments.js';
+import {findListedDates} from './listedDates.js';
+import {nextStretch, tidySegments} from './segments.js';
 
 const PROGRESS_EVERY_MS = 300;
 const CHANNEL_REFUSALS = ['unsupported', 'forbidden'];
@@ -82,16 +83,17 @@ export const createSearch = (session, emit) => {
   const daysFromSegments = async (channel, month, signal) => {
     const {driver} = await session.connection();
     const {zone, nowMs} = await recorderClock(signal);
-    const bounds = monthBounds(zone, month);
-    const files = [];
-    for (let ms = bounds.startMs; ms < Math.min(bounds.endMs, nowMs);) {
-      const part = driver.searchesOneDay
-        ? dayBounds(zone, dateAt(zone, ms))
-        : bounds;
-      files.push(await session.call('segments', {channel, ...part, signal}));
-      ms = part.endMs;
-    }
-    return datesWithFootage(files.flat(), zone, bounds);
+    const {startMs, endMs} = monthBounds(zone, month);
+    return findListedDates(
+      search => session.call('segments', {channel, ...search}),
+      {
+        zone,
+        startMs,
+        endMs: Math.min(endMs, nowMs),
+        searchesOneDay: driver.searchesOneDay,
+        signal,
+      },
+    );
   };
 
   const askDays = async (channel, month, signal) => {
