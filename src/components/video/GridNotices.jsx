@@ -1,6 +1,7 @@
 // What the tiles have no room to say: each cause of failure, once, with its remedy.
 import {useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
+import {failureText} from '../../locales/failureText';
 import {
   groupFailures,
   stateForRecorderFailure,
@@ -43,9 +44,9 @@ export const GridNotices = ({
 
   return (
     <>
-      {groupFailures(untold).map(group => (
+      {groupFailures(untold, each => failureText(t, each)).map(group => (
         <FailureLine
-          key={group.failure.code}
+          key={group.cause}
           title={titleFor(group.channels)}
           failure={group.failure}
           onRemedy={onRemedy}

@@ -25,13 +25,14 @@ export const isAwaitingPicture = ({state, hasPicture, stillUrl}) =>
   state === 'connecting' || (state === 'playing' && !hasPicture && !stillUrl);
 
 /** One entry a cause, with the channels that share it. A gap in the footage is no fault. */
-export const groupFailures = tiles => {
+export const groupFailures = (tiles, textOf) => {
   const groups = new Map();
   for (const {channel, failure} of tiles) {
     if (failure && failure.code !== 'noRecording') {
-      const group = groups.get(failure.code) ?? {failure, channels: []};
+      const cause = textOf(failure);
+      const group = groups.get(cause) ?? {cause, failure, channels: []};
       group.channels.push(channel);
-      groups.set(failure.code, group);
+      groups.set(cause, group);
     }
   }
   return [...groups.values()];
