@@ -34,10 +34,10 @@ export const turnPhone = async orientation => {
   await act(async () => Dimensions.set({window: size, screen: size}));
 };
 
-export const openScreen = async (Screen, script, device) => {
+export const openScreen = async (Screen, script, device, orientation) => {
   setOffline(false);
   await setAppState('active');
-  await turnPhone('portrait');
+  await turnPhone(orientation);
   const client = createFakeClient(script);
   engine.createClient = () => client;
   engine.demoDevices = async () => [{...DEVICE, ...device}];

@@ -155,6 +155,16 @@ describe('tile states', () => {
     expect(hasButton('Retry')).toBe(false);
   });
 
+  test('two causes of one state each get their own line', async () => {
+    const failed = reason => ({
+      state: 'noSignal',
+      failure: {code: 'noSignal', reason},
+    });
+    await openLive({states: {1: failed(), 2: failed('keyFrame')}});
+    expect(screen.getByText(/cable and power/)).toBeOnTheScreen();
+    expect(screen.getByText(/I-frame interval/)).toBeOnTheScreen();
+  });
+
   test('stills are marked as such, with their cause', async () => {
     const failure = {code: 'streamPortClosed', port: 554};
     await openLive({states: {1: {stillUrl: 'fake://still', failure}}});
@@ -279,6 +289,13 @@ describe('the phone', () => {
     await pass(4999);
     expect(hasButton('Alarm')).toBe(true);
     await pass(1);
+    expect(hasButton('Alarm')).toBe(false);
+  });
+
+  test('opened in landscape, it shows the controls for the first 5 s', async () => {
+    await openScreen(LiveScreen, {}, {}, 'landscape');
+    expect(hasButton('Alarm')).toBe(true);
+    await pass(5000);
     expect(hasButton('Alarm')).toBe(false);
   });
 

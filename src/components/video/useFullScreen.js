@@ -8,7 +8,8 @@ const CONTROLS_SHOWN_MS = 5000;
 export const useFullScreen = inUse => {
   const {width, height} = useWindowDimensions();
   const landscape = width > height;
-  const [taps, setTaps] = useState(0);
+  // Opening counts as a tap, or a wide window would start with no control in sight.
+  const [taps, setTaps] = useState(1);
   const reveal = useCallback(() => setTaps(count => count + 1), []);
   const revealed = taps > 0;
 
