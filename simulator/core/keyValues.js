@@ -1,18 +1,20 @@
 // Replies made of `key=value` lines.
 
 /** `indexed(key, index)` spells the key of a list's item. */
-export const keyValueLines = (values, indexed, prefix = '') =>
-  Object.entries(values).flatMap(([name, value]) => {
+export const keyValueLines = (values, indexed, prefix = '', lines = []) => {
+  for (const name of Object.keys(values)) {
+    const value = values[name];
     const key = Array.isArray(values)
       ? indexed(prefix, name)
-      : [prefix, name].filter(Boolean).join('.');
-    if (value === undefined) {
-      return [];
+      : `${prefix}${prefix && '.'}${name}`;
+    if (typeof value === 'object') {
+      keyValueLines(value, indexed, key, lines);
+    } else if (value !== undefined) {
+      lines.push(`${key}=${value}`);
     }
-    return typeof value === 'object'
-      ? keyValueLines(value, indexed, key)
-      : `${key}=${value}`;
-  });
+  }
+  return lines;
+};
 
 export const textReply = (lines, status = 200) => ({
   status,

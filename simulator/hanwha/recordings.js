@@ -11,8 +11,9 @@ export const recordingCalls = recorder => {
 
   const isUtc = text => text?.endsWith('Z');
   const parseTime = text => (isUtc(text) ? parseUtc : wall.parse)(text);
+  const {standardMinutes} = wall.rule(recorder.now());
   const formatLocal = ms =>
-    wall.offsetMinutes(ms) === wall.rule(ms).standardMinutes
+    wall.offsetMinutes(ms) === standardMinutes
       ? wall.format(ms)
       : `${wall.format(ms)} DST`;
 

@@ -20,17 +20,18 @@ const changeMs = (year, rule, offsetBefore) =>
   Date.UTC(year, rule.month - 1, rule.day ?? dayOfChange(year, rule)) +
   (rule.minutes - offsetBefore) * MINUTE_MS;
 
-export const offsetMinutesAt = ({offsetMinutes, summer}, ms) => {
+const isSummer = ({offsetMinutes, summer}, ms) => {
   if (!summer) {
-    return offsetMinutes;
+    return false;
   }
   const year = new Date(ms + offsetMinutes * MINUTE_MS).getUTCFullYear();
   const start = changeMs(year, summer.start, offsetMinutes);
   const end = changeMs(year, summer.end, summer.offsetMinutes);
-  const inSummer =
-    start < end ? ms >= start && ms < end : ms >= start || ms < end;
-  return inSummer ? summer.offsetMinutes : offsetMinutes;
+  return start < end ? ms >= start && ms < end : ms >= start || ms < end;
 };
+
+export const offsetMinutesAt = (zone, ms) =>
+  (isSummer(zone, ms) ? zone.summer : zone).offsetMinutes;
 
 const wallDate = (zone, ms) =>
   new Date(ms + offsetMinutesAt(zone, ms) * MINUTE_MS);
@@ -54,16 +55,13 @@ export const toWall = (zone, ms) => {
 export const fromWall = (zone, wall, notBeforeMs = -Infinity) => {
   const {year, month, day, hour = 0, minute = 0, second = 0} = wall;
   const digitsMs = Date.UTC(year, month - 1, day, hour, minute, second);
-  const at = offset => digitsMs - offset * MINUTE_MS;
-  const readings = [zone.summer ?? zone, zone]
-    .map(({offsetMinutes}) => offsetMinutes)
-    .filter(offset => offsetMinutesAt(zone, at(offset)) === offset)
-    .map(at);
-  return (
-    readings.find(ms => ms >= notBeforeMs) ??
-    readings[0] ??
-    at(zone.offsetMinutes)
-  );
+  const standardMs = digitsMs - zone.offsetMinutes * MINUTE_MS;
+  const summerMs = digitsMs - (zone.summer ?? zone).offsetMinutes * MINUTE_MS;
+  if (!isSummer(zone, summerMs)) {
+    return standardMs;
+  }
+  const wantsSecond = summerMs < notBeforeMs && standardMs >= notBeforeMs;
+  return wantsSecond && !isSummer(zone, standardMs) ? standardMs : summerMs;
 };
 
 const WALL_TEXT =
@@ -77,10 +75,14 @@ export const parseWall = text => {
   if (!match) {
     return null;
   }
-  const [year, month, day, hour, minute, second] = match
-    .slice(1)
-    .map(digits => Number(digits ?? 0));
-  return {year, month, day, hour, minute, second};
+  return {
+    year: Number(match[1]),
+    month: Number(match[2]),
+    day: Number(match[3]),
+    hour: Number(match[4] ?? 0),
+    minute: Number(match[5] ?? 0),
+    second: Number(match[6] ?? 0),
+  };
 };
 
 /** `2026-03-01T00:30:00`, from which drivers make their own spellings. */
