@@ -29,7 +29,7 @@ export const RemedyButtons = ({failure, onRemedy}) => {
 export const InfoLine = ({title, text, children}) => {
   const {colors} = useTheme();
   return (
-    <View role="alert" style={[styles.line, {backgroundColor: colors.card}]}>
+    <View role="alert" style={[styles.line, {backgroundColor: colors.sheet}]}>
       <View style={styles.words}>
         {Boolean(title) && <Text variant="labelLarge">{title}</Text>}
         {Boolean(text) && (
