@@ -1,20 +1,30 @@
 // Imports point one way: a layer may use only those after it.
 const LAYERS = [
-  ['routes', 'screens', 'components', 'modals', 'forms'],
-  ['store', 'locales'],
-  ['addressBook'],
-  ['devices'],
-  ['recorder'],
-  ['credentials'],
-  ['p2p'],
-  ['media'],
-  ['net'],
+  'routes',
+  'screens',
+  'forms',
+  'modals',
+  'components',
+  'hooks',
+  'store',
+  'locales',
+  'platform',
+  'player',
+  'addressBook',
+  'devices',
+  'recorder',
+  'families',
+  'credentials',
+  'p2p',
+  'media',
+  'net',
+  'core',
 ];
-const FIRST_PORTABLE_LAYER = 2;
+const FIRST_PORTABLE_LAYER = LAYERS.indexOf('player');
 
 const folders = names => names.map(name => `**/${name}/**`);
 const outsideTheApp = {
-  group: ['node:*', ...folders(['desktop', 'services', 'simulator'])],
+  group: ['node:*', ...folders(['desktop', 'services', 'node', 'simulator'])],
   message: 'src/ runs on the phone.',
 };
 const hostCode = {
@@ -28,10 +38,10 @@ const restrict = (files, ...patterns) => ({
 
 const layerRules = LAYERS.map((layer, depth) =>
   restrict(
-    layer.map(name => `src/${name}/**`),
+    [`src/${layer}/**`],
     outsideTheApp,
     ...LAYERS.slice(0, depth).map(above => ({
-      group: above.flatMap(name => [`../${name}`, `../**/${name}/**`]),
+      group: [`../**/${above}`, `../**/${above}/**`],
       message: 'Imports point down the layers.',
     })),
     ...(depth >= FIRST_PORTABLE_LAYER ? [hostCode] : []),
@@ -60,9 +70,13 @@ module.exports = {
       },
     },
     ...layerRules,
-    restrict(['src/platform/**'], outsideTheApp, {
-      group: folders(LAYERS.slice(0, 5).flat()),
-      message: 'Platform code knows nothing of the app above it.',
+    restrict(['services/**'], {
+      group: folders(['desktop', 'simulator']),
+      message: 'The command line starts the services, not the other way round.',
+    }),
+    restrict(['node/**'], {
+      group: folders(['desktop', 'services', 'simulator']),
+      message: 'These serve both the desktop host and the services.',
     }),
     restrict(['simulator/**'], {
       group: ['**/src/**'],
@@ -83,12 +97,17 @@ module.exports = {
       files: [
         '*.cjs',
         '*.config.js',
-        '{__tests__,bench,bin,desktop,scripts,services,simulator}/**',
+        '{__tests__,bench,bin,desktop,node,scripts,services,simulator}/**',
       ],
       env: {node: true},
     },
     {
-      files: ['*.web.{js,jsx}', 'desktop/web/**', '{__tests__,bench}/**'],
+      files: [
+        '*.web.{js,jsx}',
+        'src/player/**',
+        'desktop/web/**',
+        '{__tests__,bench}/**',
+      ],
       env: {browser: true},
     },
     {files: ['__tests__/app/**', 'jest.setup.*'], env: {jest: true}},

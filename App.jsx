@@ -9,7 +9,7 @@ import {Provider as StoreProvider} from 'react-redux';
 import {darkTheme, lightTheme} from './assets/styles/themes';
 import {ErrorBoundary} from './src/components/ErrorBoundary';
 import {ToastHost} from './src/components/ToastHost';
-import {usePhoneLanguage} from './src/locales';
+import {usePhoneLanguage} from './src/hooks/usePhoneLanguage';
 import {Routes} from './src/routes';
 import {createAppStore} from './src/store';
 import {loadList} from './src/store/devicesSlice';

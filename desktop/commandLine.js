@@ -1,7 +1,7 @@
 // The `dvr-viewer` command. Results and failures are JSON on standard output.
 import {readFileSync} from 'node:fs';
 import {Command, CommanderError} from 'commander';
-import {RecorderError} from '../src/net/RecorderError.js';
+import {RecorderError} from '../src/core/RecorderError.js';
 import {printJson} from './commands/output.js';
 import {addViewCommand} from './commands/view.js';
 

@@ -9,7 +9,7 @@ import {
 } from 'node:fs';
 import {getSystemErrorMap} from 'node:util';
 import {createMp4Writer} from '../src/media/mp4Writer.js';
-import {RecorderError} from '../src/net/RecorderError.js';
+import {RecorderError} from '../src/core/RecorderError.js';
 
 // The writer takes a longer step for a jump of the camera's clock, and so must the count.
 const LONGEST_STEP_MS = 1200;

@@ -3,8 +3,8 @@ import {setMaxListeners} from 'node:events';
 import {setFlagsFromString} from 'node:v8';
 import {createEngine} from '../src/recorder/engine.js';
 import {createMemoryKeystore} from './keyring.js';
-import {nodeSockets} from './nodeSockets.js';
-import {loadNodePeerConnection} from './nodeWebRtc.js';
+import {nodeSockets} from '../node/sockets.js';
+import {loadNodePeerConnection} from '../node/webRtc.js';
 
 // One abort signal serves a search or a dial of each of 64 channels; Node takes ten for a leak.
 setMaxListeners(256);

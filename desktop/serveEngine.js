@@ -1,7 +1,7 @@
 // Lets one browser page use the engine, and closes what the page leaves open.
 import {createBirpc} from 'birpc';
-import {RecorderError} from '../src/net/RecorderError.js';
-import {rpcOptions} from '../src/platform/engineRpc.js';
+import {RecorderError} from '../src/core/RecorderError.js';
+import {rpcOptions} from '../src/platform/engine/rpc.js';
 
 const callOwn = (target, method, args) => {
   if (!Object.hasOwn(target, method)) {

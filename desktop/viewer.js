@@ -8,8 +8,8 @@ import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import sirv from 'sirv';
 import {WebSocketServer} from 'ws';
-import {RecorderError} from '../src/net/RecorderError.js';
-import {ENGINE_PATH} from '../src/platform/engineRpc.js';
+import {RecorderError} from '../src/core/RecorderError.js';
+import {ENGINE_PATH} from '../src/platform/engine/rpc.js';
 import {createNodeEngine} from './nodeEngine.js';
 import {serveEngine} from './serveEngine.js';
 

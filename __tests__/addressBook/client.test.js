@@ -6,7 +6,7 @@ import {inspect} from 'node:util';
 import {startAddressBook} from '../../services/address-book/index.js';
 import {parseServer} from '../../src/addressBook/accountRules.js';
 import {addressBookClient} from '../../src/addressBook/client.js';
-import {createStandIn} from '../../src/addressBook/standIn.js';
+import {createStandIn} from '../support/addressBookStandIn.js';
 import {ipEntry} from '../support/bookEntries.js';
 import {PASSWORD} from '../support/bookServer.js';
 

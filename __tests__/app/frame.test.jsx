@@ -13,7 +13,7 @@ import {App} from '../../App.jsx';
 import {ErrorBoundary} from '../../src/components/ErrorBoundary';
 import {PasswordField} from '../../src/components/PasswordField';
 import {i18n} from '../../src/locales';
-import {useForeground} from '../../src/store/useForeground';
+import {useForeground} from '../../src/hooks/useForeground';
 import {setAppState} from '../support/renderScreen';
 
 const speak = (...tags) =>

@@ -1,6 +1,6 @@
 // A page with one Player, which notes all that it reports.
 import {createRoot} from 'react-dom/client';
-import {Player} from '../../src/platform/Player';
+import {Player} from '../../src/platform/players/Player';
 
 const root = createRoot(document.body.appendChild(document.createElement('p')));
 const seen = {pictures: 0, position: null, failures: []};

@@ -1,6 +1,6 @@
 // One contract for every family, through RecorderClient against its simulator.
 import {describe} from 'node:test';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 import {openRecorder} from '../support/openRecorder.js';
 import {liveContract, loginContract} from './liveContract.js';
 import {networkContract} from './networkContract.js';

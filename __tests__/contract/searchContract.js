@@ -6,7 +6,7 @@ import {
   formatIso,
   fromWall,
   parseWall,
-} from '../../src/recorder/zone.js';
+} from '../../src/core/zone.js';
 
 const HOUR_MS = 3600000;
 const span = (start, end, more) => ({

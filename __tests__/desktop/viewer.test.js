@@ -10,7 +10,7 @@ import {createBirpc} from 'birpc';
 import {WebSocket} from 'ws';
 import {startDemo} from '../../desktop/demo.js';
 import {startViewer} from '../../desktop/viewer.js';
-import {rpcOptions} from '../../src/platform/engineRpc.js';
+import {rpcOptions} from '../../src/platform/engine/rpc.js';
 import {until} from '../support/until.js';
 
 const start = async t => {

@@ -18,7 +18,7 @@ import {
   readEntry,
   RULES,
 } from '../../src/devices/rules.js';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 import {BY_SERIAL, SHOP} from '../support/sampleDevices.js';
 
 fc.configureGlobal({seed: 4, numRuns: 500});

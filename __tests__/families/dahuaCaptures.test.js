@@ -1,14 +1,10 @@
 // Dahua's reply readers on the replies of real devices.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import * as read from '../../src/recorder/families/dahua/replies.js';
-import {readKeyValues} from '../../src/recorder/families/shared/keyValues.js';
-import {placeWallSpans} from '../../src/recorder/families/shared/wallSpans.js';
-import {
-  fixedZone,
-  formatWall,
-  offsetMinutesAt,
-} from '../../src/recorder/zone.js';
+import * as read from '../../src/families/dahua/replies.js';
+import {readKeyValues} from '../../src/families/shared/keyValues.js';
+import {placeWallSpans} from '../../src/families/shared/localSpans.js';
+import {fixedZone, formatWall, offsetMinutesAt} from '../../src/core/zone.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
 
 const UTC = fixedZone(0);

@@ -3,10 +3,10 @@ import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import fc from 'fast-check';
 import {toAnnexB} from '../../simulator/core/clips.js';
-import {RecorderError} from '../../src/net/RecorderError.js';
-import {createDhavReader} from '../../src/recorder/families/dahua/dhav.js';
-import {createProgramStreamReader} from '../../src/recorder/families/hikvision/programStream.js';
-import {createStampClock} from '../../src/recorder/families/shared/stampClock.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
+import {createDhavReader} from '../../src/media/containers/dhav.js';
+import {createProgramStreamReader} from '../../src/media/containers/programStream.js';
+import {createStampClock} from '../../src/media/containers/stampClock.js';
 import {
   skipWithoutClients as skip,
   startForClients,

@@ -1,7 +1,7 @@
 // Xiongmai and Reolink firmware that differs where the sources disagree or are silent.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import {offsetMinutesAt} from '../../src/recorder/zone.js';
+import {offsetMinutesAt} from '../../src/core/zone.js';
 import {openRecorder} from '../support/openRecorder.js';
 
 const MIDNIGHT = Date.parse('2026-06-11T00:00-04:00');

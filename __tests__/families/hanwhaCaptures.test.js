@@ -1,9 +1,9 @@
 // Hanwha's reply readers on the replies of real recorders, whose line ends are not known.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import * as read from '../../src/recorder/families/hanwha/replies.js';
-import {readKeyValues} from '../../src/recorder/families/shared/keyValues.js';
-import {fixedZone} from '../../src/recorder/zone.js';
+import * as read from '../../src/families/hanwha/replies.js';
+import {readKeyValues} from '../../src/families/shared/keyValues.js';
+import {fixedZone} from '../../src/core/zone.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
 
 for (const lineEnd of ['\r\n', '\n']) {

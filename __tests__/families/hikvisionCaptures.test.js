@@ -3,9 +3,9 @@ import assert from 'node:assert/strict';
 import {createServer} from 'node:http';
 import {describe, test} from 'node:test';
 import {parseXml} from '../../src/net/xml.js';
-import * as read from '../../src/recorder/families/hikvision/replies.js';
-import {placeWallSpans} from '../../src/recorder/families/shared/wallSpans.js';
-import {fixedZone, formatWall} from '../../src/recorder/zone.js';
+import * as read from '../../src/families/hikvision/replies.js';
+import {placeWallSpans} from '../../src/families/shared/localSpans.js';
+import {fixedZone, formatWall} from '../../src/core/zone.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
 import {driverAgainst} from '../support/scriptedDevice.js';
 

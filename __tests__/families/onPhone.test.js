@@ -5,7 +5,7 @@ import {before, describe, test} from 'node:test';
 import {simulatorConnection} from '../../desktop/demo.js';
 import {readStamps} from '../../simulator/frameStamp.js';
 import {startSimulator} from '../../simulator/index.js';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 import {AN_HOUR, NOON} from '../support/footage.js';
 import {prepareHermes, skipWithoutHermes} from '../support/hermes.js';
 import {openHls} from '../support/hlsPlaylist.js';

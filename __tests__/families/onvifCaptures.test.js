@@ -6,24 +6,21 @@ import {
   readClock,
   readIdentity,
   readServices,
-} from '../../src/recorder/families/onvif/deviceFacts.js';
-import {
-  faultError,
-  readEnvelope,
-} from '../../src/recorder/families/onvif/envelope.js';
-import {readUri} from '../../src/recorder/families/onvif/media.js';
-import {readChannels} from '../../src/recorder/families/onvif/profiles.js';
-import {readNodes} from '../../src/recorder/families/onvif/ptz.js';
+} from '../../src/families/onvif/deviceFacts.js';
+import {faultError, readEnvelope} from '../../src/families/onvif/envelope.js';
+import {readUri} from '../../src/families/onvif/media.js';
+import {readChannels} from '../../src/families/onvif/profiles.js';
+import {readNodes} from '../../src/families/onvif/ptz.js';
 import {
   readFoundRecordings,
   readJobs,
   readRecordings,
-} from '../../src/recorder/families/onvif/recordings.js';
+} from '../../src/families/onvif/recordings.js';
 import {
   readRelayStates,
   readRelayTokens,
-} from '../../src/recorder/families/onvif/relays.js';
-import {readEvents, spansOf} from '../../src/recorder/families/onvif/spans.js';
+} from '../../src/families/onvif/relays.js';
+import {readEvents, spansOf} from '../../src/families/onvif/spans.js';
 import {readCapture, skipWithoutCaptures} from '../support/needs.js';
 
 const envelopeOf = name =>

@@ -1,8 +1,8 @@
 // Runs the Xiongmai and Reolink media readers, in Node or in Hermes.
-import {createFlvReader} from '../../src/recorder/families/reolink/flv.js';
-import {createMp4Reader} from '../../src/recorder/families/reolink/mp4.js';
-import {hashPassword} from '../../src/recorder/families/xiongmai/login.js';
-import {createMediaReader} from '../../src/recorder/families/xiongmai/media.js';
+import {createFlvReader} from '../../src/media/containers/flv.js';
+import {createMp4Reader} from '../../src/media/containers/mp4.js';
+import {hashPassword} from '../../src/families/xiongmai/login.js';
+import {createMediaReader} from '../../src/families/xiongmai/media.js';
 
 const READERS = {
   flv: createFlvReader,

@@ -7,18 +7,15 @@ import {
   readClock,
   readDevice,
   readRtspPort,
-} from '../../src/recorder/families/reolink/identity.js';
-import {
-  readDays,
-  readSegments,
-} from '../../src/recorder/families/reolink/recordings.js';
+} from '../../src/families/reolink/identity.js';
+import {readDays, readSegments} from '../../src/families/reolink/recordings.js';
 import {
   NOT_LOGGED_IN,
   parseResults,
   valueOf,
-} from '../../src/recorder/families/reolink/replies.js';
-import {readToken} from '../../src/recorder/families/reolink/token.js';
-import {fixedZone, formatIso, formatWall} from '../../src/recorder/zone.js';
+} from '../../src/families/reolink/replies.js';
+import {readToken} from '../../src/families/reolink/token.js';
+import {fixedZone, formatIso, formatWall} from '../../src/core/zone.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
 
 const zone = fixedZone(120);

@@ -2,26 +2,26 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {splitAnnexB} from '../../src/net/videoFrames.js';
-import {readAlarmStates} from '../../src/recorder/families/xiongmai/alarms.js';
-import {readZone} from '../../src/recorder/families/xiongmai/clock.js';
+import {readAlarmStates} from '../../src/families/xiongmai/alarms.js';
+import {readZone} from '../../src/families/xiongmai/clock.js';
 import {
   couldBeVideo,
   createFrameReader,
   readFrameHeader,
-} from '../../src/recorder/families/xiongmai/frames.js';
+} from '../../src/families/xiongmai/frames.js';
 import {
   readCameraPtz,
   readSystemInfo,
-} from '../../src/recorder/families/xiongmai/identity.js';
-import {readLogin} from '../../src/recorder/families/xiongmai/login.js';
-import {createPacketReader} from '../../src/recorder/families/xiongmai/packets.js';
-import {playbackPlan} from '../../src/recorder/families/xiongmai/playback.js';
+} from '../../src/families/xiongmai/identity.js';
+import {readLogin} from '../../src/families/xiongmai/login.js';
+import {createPacketReader} from '../../src/families/xiongmai/packets.js';
+import {playbackPlan} from '../../src/families/xiongmai/playback.js';
 import {
   readDays,
   readSegments,
-} from '../../src/recorder/families/xiongmai/recordings.js';
-import {readReply} from '../../src/recorder/families/xiongmai/results.js';
-import {fixedZone, formatWall, parseWall} from '../../src/recorder/zone.js';
+} from '../../src/families/xiongmai/recordings.js';
+import {readReply} from '../../src/families/xiongmai/results.js';
+import {fixedZone, formatWall, parseWall} from '../../src/core/zone.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
 
 const UTC = fixedZone(0);

@@ -4,11 +4,11 @@ import {createServer as createHttpServer} from 'node:http';
 import {createServer} from 'node:net';
 import {describe, test} from 'node:test';
 import {inspect} from 'node:util';
-import {hashPassword} from '../../src/recorder/families/xiongmai/login.js';
+import {hashPassword} from '../../src/families/xiongmai/login.js';
 import {
   createPacketReader,
   parsePayload,
-} from '../../src/recorder/families/xiongmai/packets.js';
+} from '../../src/families/xiongmai/packets.js';
 import {PASSWORD} from '../support/openDriver.js';
 import {collectingSink, driverAgainst} from '../support/scriptedDevice.js';
 import {until} from '../support/until.js';

@@ -2,23 +2,20 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {RecorderError} from '../../src/net/RecorderError.js';
-import {
-  readClock,
-  readZone,
-} from '../../src/recorder/families/xiongmai/clock.js';
-import {createFrameClock} from '../../src/recorder/families/xiongmai/frameClock.js';
-import {createFrameReader} from '../../src/recorder/families/xiongmai/frames.js';
-import {readChannels} from '../../src/recorder/families/xiongmai/identity.js';
-import {hashPassword} from '../../src/recorder/families/xiongmai/login.js';
-import {createMediaReader} from '../../src/recorder/families/xiongmai/media.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
+import {readClock, readZone} from '../../src/families/xiongmai/clock.js';
+import {createFrameClock} from '../../src/families/xiongmai/frameClock.js';
+import {createFrameReader} from '../../src/families/xiongmai/frames.js';
+import {readChannels} from '../../src/families/xiongmai/identity.js';
+import {hashPassword} from '../../src/families/xiongmai/login.js';
+import {createMediaReader} from '../../src/families/xiongmai/media.js';
 import {
   createPacketReader,
   encodePacket,
   parsePayload,
-} from '../../src/recorder/families/xiongmai/packets.js';
-import {readDays} from '../../src/recorder/families/xiongmai/recordings.js';
-import {offsetMinutesAt} from '../../src/recorder/zone.js';
+} from '../../src/families/xiongmai/packets.js';
+import {readDays} from '../../src/families/xiongmai/recordings.js';
+import {offsetMinutesAt} from '../../src/core/zone.js';
 import {feedInPieces, pieceSizes} from '../support/splits.js';
 
 const SEEDED = {seed: 34567, numRuns: 200};

@@ -7,7 +7,7 @@ import {
   answerChallenge,
   chooseChallenge,
 } from '../../src/net/login/challenges.js';
-import {RecorderError} from '../../src/net/RecorderError.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
 import {startScriptedServer} from '../support/scriptedServer.js';
 import {until} from '../support/until.js';
 

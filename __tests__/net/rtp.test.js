@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {aacTrack} from '../../src/net/aac.js';
-import {RecorderError} from '../../src/net/RecorderError.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
 import {parseRtp} from '../../src/net/rtp/rtpPacket.js';
 import {createRtpReceiver} from '../../src/net/rtp/rtpReceiver.js';
 import {createRtspReader} from '../../src/net/rtsp/rtspReader.js';

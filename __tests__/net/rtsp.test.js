@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {createRtspClient} from '../../src/net/rtsp/rtspClient.js';
-import {createRtspDriver} from '../../src/recorder/families/rtsp/index.js';
+import {createRtspDriver} from '../../src/families/rtsp/index.js';
 import {KEY, interleaved, rtpPacket} from '../support/rtpPackets.js';
 import {startScriptedServer} from '../support/scriptedServer.js';
 import {until} from '../support/until.js';

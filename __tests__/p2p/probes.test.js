@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {isSerialOf, linkProbe, searchLan} from '../../src/p2p/lanSearch.js';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
 
 const probeOf = type => FAMILIES[type].probe;

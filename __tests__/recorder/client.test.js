@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import {once} from 'node:events';
 import {createServer} from 'node:net';
 import {describe, test} from 'node:test';
-import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {nodeSockets} from '../../node/sockets.js';
 import {AN_HOUR, NOON, slowClips} from '../support/footage.js';
 import {openRecorder, PASSWORD} from '../support/openRecorder.js';
 

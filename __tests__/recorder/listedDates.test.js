@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {throwIfAborted} from '../../src/net/waiting.js';
+import {throwIfAborted} from '../../src/core/waiting.js';
 import {findListedDates} from '../../src/recorder/search/listedDates.js';
-import {fixedZone, monthBounds} from '../../src/recorder/zone.js';
+import {fixedZone, monthBounds} from '../../src/core/zone.js';
 
 const PAGE_SIZE = 3;
 const zone = fixedZone(540);

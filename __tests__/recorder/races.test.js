@@ -2,9 +2,9 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {nodeSockets} from '../../node/sockets.js';
 import {simulatorConnection} from '../../desktop/demo.js';
-import {cancelled, onAbort} from '../../src/net/waiting.js';
+import {cancelled, onAbort} from '../../src/core/waiting.js';
 import {AN_HOUR, NOON} from '../support/footage.js';
 import {openRecorder, PASSWORD} from '../support/openRecorder.js';
 

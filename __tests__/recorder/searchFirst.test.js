@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {setImmediate as nextTurn} from 'node:timers/promises';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 import {openDriver} from '../support/openDriver.js';
 import {openRecorder, PASSWORD} from '../support/openRecorder.js';
 import {until} from '../support/until.js';

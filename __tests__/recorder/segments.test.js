@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {nextStretch, tidySegments} from '../../src/recorder/search/segments.js';
+import {nextStretch, tidySegments} from '../../src/core/segments.js';
 
 const SEED = {seed: 20260301, numRuns: 300};
 const UNIT_MS = 10000;

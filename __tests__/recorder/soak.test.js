@@ -1,7 +1,7 @@
 // The short form of `node bench/soak.js`.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 import {runSoak} from '../support/runSoak.js';
 
 const MAX_GROWTH_BYTES = 2 * 1024 * 1024;

@@ -1,12 +1,7 @@
 // A recorder whose clock is wrong still plays the time that its own clock showed.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import {
-  dateAt,
-  formatWall,
-  fromWall,
-  parseWall,
-} from '../../src/recorder/zone.js';
+import {dateAt, formatWall, fromWall, parseWall} from '../../src/core/zone.js';
 import {openRecorder} from '../support/openRecorder.js';
 
 const MINUTE_MS = 60000;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {measureClock} from '../../src/recorder/clock.js';
+import {measureClock} from '../../src/core/recorderClock.js';
 import {
   dayBounds,
   formatIso,
@@ -10,7 +10,7 @@ import {
   parsePosixZone,
   parseWall,
   toWall,
-} from '../../src/recorder/zone.js';
+} from '../../src/core/zone.js';
 
 const SEED = {seed: 20260301, numRuns: 500};
 const ZONES = {

@@ -4,7 +4,7 @@ import {EventEmitter, once} from 'node:events';
 import {PassThrough} from 'node:stream';
 import {test} from 'node:test';
 import {createRecorder} from '../../simulator/core/recorder.js';
-import {createWallClock, HOUR_MS} from '../../simulator/core/wallClock.js';
+import {createWallClock, HOUR_MS} from '../../simulator/core/localClock.js';
 
 const NOW = Date.parse('2026-03-20T15:30:00Z');
 

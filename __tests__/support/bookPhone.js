@@ -1,5 +1,5 @@
 // Puts a new stand-in in the place of the address-book client, under Jest.
-import {createStandIn} from '../../src/addressBook/standIn';
+import {createStandIn} from './addressBookStandIn';
 import {wipePhone} from './savedPhone';
 
 export const SERVER = 'https://book.example';

@@ -1,9 +1,9 @@
 // The engine for tests of the list and its screens: the real password store on
 // the phone's keystore, and scripted recorders that note each login they get.
 import {createPasswordStore} from '../../src/credentials/passwordStore';
-import {RecorderError} from '../../src/net/RecorderError';
-import {phoneKeystore} from '../../src/platform/keystore';
-import {createFakeClient, fakeInfo} from '../../src/recorder/fakeClient';
+import {RecorderError} from '../../src/core/RecorderError';
+import {phoneKeystore} from '../../src/platform/engine/keystore';
+import {createFakeClient, fakeInfo} from './fakeClient';
 
 export const passwordStore = createPasswordStore(phoneKeystore);
 

@@ -1,7 +1,7 @@
 // A media server on Node sockets with one output, closed with the test.
 import {get} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {nodeSockets} from '../../node/sockets.js';
 import {createMediaServer} from '../../src/media/mediaServer.js';
 import {until} from './until.js';
 

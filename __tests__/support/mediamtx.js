@@ -4,7 +4,7 @@ import {once} from 'node:events';
 import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {nodeSockets} from '../../node/sockets.js';
 import {findProgram} from '../../scripts/findProgram.js';
 import {until} from './until.js';
 

@@ -1,7 +1,7 @@
 // One family's driver against a simulator, with no RecorderClient in between.
-import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {nodeSockets} from '../../node/sockets.js';
 import {startSimulator} from '../../simulator/index.js';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 
 export const PASSWORD = 'correct horse';
 

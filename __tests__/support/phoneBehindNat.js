@@ -3,7 +3,7 @@
 import {startAddressBook} from '../../services/address-book/index.js';
 import {planReplace} from '../../src/addressBook/merge.js';
 import {createEmptyList} from '../../src/devices/listEdits.js';
-import {nodeUdp} from '../../desktop/nodeUdp.js';
+import {nodeUdp} from '../../node/udp.js';
 import {launchBrowser, openApp} from './browser.js';
 import {RECORDER_HOUR} from './natBed.js';
 import {showList} from './showList.js';

@@ -1,7 +1,7 @@
 // A driver against a server whose every answer the test writes, for exchanges
 // that have to go one exact way.
 import {once} from 'node:events';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 import {loopbackContext} from './openDriver.js';
 
 /** `server` is any `net.Server`, and `context` holds fields to change in the driver's. */

@@ -1,5 +1,5 @@
 // A loopback server that answers HTTP or RTSP requests with whatever bytes a test likes.
-import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {nodeSockets} from '../../node/sockets.js';
 import {loopbackContext} from './openDriver.js';
 
 /**

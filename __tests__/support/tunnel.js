@@ -1,6 +1,6 @@
 // A tunnel to any TCP server, for tests and benchmarks of the tunnel itself.
-import {nodeSockets} from '../../desktop/nodeSockets.js';
-import {loadNodePeerConnection} from '../../desktop/nodeWebRtc.js';
+import {nodeSockets} from '../../node/sockets.js';
+import {loadNodePeerConnection} from '../../node/webRtc.js';
 import {loginSecret} from '../../src/p2p/handshake.js';
 import {createSerialRouter} from '../../src/p2p/serialRouter.js';
 

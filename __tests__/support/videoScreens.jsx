@@ -1,5 +1,5 @@
 // Mounts Live or Search on the scripted client, and plays the user's and the player's part.
-// The test file mocks src/store/engine and src/platform/Player.
+// The test file mocks src/platform/engine and src/platform/players/Player.
 /* eslint-env jest */
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
@@ -8,10 +8,10 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import {createFakeClient} from '../../src/recorder/fakeClient';
+import {createFakeClient} from './fakeClient';
 import {createAppStore} from '../../src/store';
 import {loadList} from '../../src/store/devicesSlice';
-import {engine} from '../../src/store/engine';
+import {engine} from '../../src/platform/engine';
 import {renderScreen, setAppState, setOffline} from './renderScreen';
 
 const DEVICE = {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createCatchUp} from '../../src/platform/catchUp.js';
+import {createCatchUp} from '../../src/platform/players/catchUp.js';
 
 const cushionAfter = steps => {
   const catchUp = createCatchUp(0.12, () => 0);

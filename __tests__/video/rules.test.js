@@ -2,15 +2,15 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {dayBounds, parsePosixZone} from '../../src/recorder/zone.js';
+import {dayBounds, parsePosixZone} from '../../src/core/zone.js';
 import {liveActions, liveReducer} from '../../src/store/liveSlice.js';
 import {
   playbackActions,
   playbackReducer,
 } from '../../src/store/playbackSlice.js';
-import * as paging from '../../src/store/video/paging.js';
-import * as timeline from '../../src/store/video/timeline.js';
-import {panBy, pinchBy, UNZOOMED} from '../../src/store/video/zoom.js';
+import * as paging from '../../src/store/paging.js';
+import * as timeline from '../../src/hooks/search/timeline.js';
+import {panBy, pinchBy, UNZOOMED} from '../../src/hooks/video/zoom.js';
 
 const {HOUR_MS} = timeline;
 const check = (...args) =>

@@ -1,6 +1,6 @@
 // address-book: the server that keeps each account's device list.
 import {existsSync} from 'node:fs';
-import {RecorderError} from '../../src/net/RecorderError.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
 import {printJson, serveUntilStopped} from './output.js';
 import {readPassword} from './secrets.js';
 import {readServerOptions, withServerOptions} from './serverOptions.js';

@@ -2,9 +2,9 @@
 import {constants} from 'node:os';
 import {createInterface} from 'node:readline/promises';
 import {parseAddress} from '../../src/devices/address.js';
-import {RecorderError} from '../../src/net/RecorderError.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
 import {createNodeEngine} from '../nodeEngine.js';
-import {nodeUdp} from '../nodeUdp.js';
+import {nodeUdp} from '../../node/udp.js';
 import {readDevice} from './deviceOptions.js';
 import {readPassword} from './secrets.js';
 

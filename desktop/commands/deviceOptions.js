@@ -5,8 +5,8 @@ import {
   splitAddress,
 } from '../../src/devices/address.js';
 import {describeErrors, readConnection} from '../../src/devices/rules.js';
-import {RecorderError} from '../../src/net/RecorderError.js';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
+import {FAMILIES} from '../../src/families/index.js';
 
 const OPTION_NAMES = {
   userId: 'user',

@@ -1,5 +1,5 @@
 // probe, days and segments: what a recorder is, and what it has recorded.
-import {formatIso, offsetMinutesAt} from '../../src/recorder/zone.js';
+import {formatIso, offsetMinutesAt} from '../../src/core/zone.js';
 import {withRecorder} from './connect.js';
 import {withDeviceOptions} from './deviceOptions.js';
 import {date, month} from './optionValues.js';

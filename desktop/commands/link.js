@@ -1,11 +1,11 @@
 // link: the program at the site that makes its recorders reachable by serial number.
-import {RecorderError} from '../../src/net/RecorderError.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
 import {createBareRecorder} from '../../src/p2p/bareRecorder.js';
 import {findRecorders} from '../../src/p2p/findWay.js';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 import {openLinkStore} from '../../services/link/store.js';
-import {nodeSockets} from '../nodeSockets.js';
-import {nodeUdp} from '../nodeUdp.js';
+import {nodeSockets} from '../../node/sockets.js';
+import {nodeUdp} from '../../node/udp.js';
 import {connectAsking} from './connect.js';
 import {readDevice, withDeviceOptions} from './deviceOptions.js';
 import {hostAndPort, serialNumber} from './optionValues.js';

@@ -12,7 +12,7 @@ import {
   formatWall,
   fromWall,
   parseWall,
-} from '../../src/recorder/zone.js';
+} from '../../src/core/zone.js';
 
 const UTC = fixedZone(0);
 

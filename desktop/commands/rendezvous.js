@@ -1,6 +1,6 @@
 // rendezvous: where phones meet site links.
 import {formatHostPort} from '../../src/net/hosts.js';
-import {RecorderError} from '../../src/net/RecorderError.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
 import {serialNumber, turnUrl} from './optionValues.js';
 import {printJson, printProgress, serveUntilStopped} from './output.js';
 import {readSecret} from './secrets.js';

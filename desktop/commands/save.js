@@ -1,7 +1,7 @@
 // save: a channel's live or recorded video, as an MP4 file.
 import {Option} from 'commander';
-import {RecorderError} from '../../src/net/RecorderError.js';
-import {formatIso} from '../../src/recorder/zone.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
+import {formatIso} from '../../src/core/zone.js';
 import {createMp4File} from '../mp4File.js';
 import {withRecorder} from './connect.js';
 import {withDeviceOptions} from './deviceOptions.js';

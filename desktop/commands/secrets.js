@@ -1,5 +1,5 @@
 // Secrets come from the environment or a prompt, where other users cannot list them.
-import {RecorderError} from '../../src/net/RecorderError.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
 
 export const readPassword = async (message = 'Password:') => {
   if (process.env.DVR_PASSWORD !== undefined) {

@@ -2,7 +2,7 @@
 import {readFileSync} from 'node:fs';
 import {createSecureContext} from 'node:tls';
 import {isLoopback} from '../../src/devices/address.js';
-import {RecorderError} from '../../src/net/RecorderError.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
 import {listenAddress, listenPort} from './optionValues.js';
 
 // --port is checked below: a required option would be demanded of subcommands too.

@@ -1,7 +1,7 @@
 // simulate: a recorder on this machine, to try the app or a script against.
 import {Option} from 'commander';
 import {formatHostPort, isLoopback} from '../../src/net/hosts.js';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 import {countUpTo, listenAddress, listenPort} from './optionValues.js';
 import {serveUntilStopped} from './output.js';
 import {readPassword} from './secrets.js';

@@ -1,5 +1,5 @@
 // With no command: the viewer, in a browser on this machine.
-import {nodeUdp} from '../nodeUdp.js';
+import {nodeUdp} from '../../node/udp.js';
 import {listenPort} from './optionValues.js';
 import {printProgress, serveUntilStopped} from './output.js';
 

@@ -1,11 +1,11 @@
 // Checks a login against its recorder, and gives what the link keeps of both.
-import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {nodeSockets} from '../../node/sockets.js';
 import {parseSerial} from '../../src/devices/address.js';
-import {RecorderError} from '../../src/net/RecorderError.js';
-import {cancelled, ignore, settledWithin} from '../../src/net/waiting.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
+import {cancelled, ignore, settledWithin} from '../../src/core/waiting.js';
 import {loginSecret} from '../../src/p2p/handshake.js';
 import {isSerialOf} from '../../src/p2p/lanSearch.js';
-import {FAMILIES} from '../../src/recorder/families/index.js';
+import {FAMILIES} from '../../src/families/index.js';
 import {
   openAddressRoute,
   streamPortOf,

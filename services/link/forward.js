@@ -1,6 +1,6 @@
 // Joins a phone's channel to the enrolled recorder. The channel's label picks
 // one of two ports; nothing that the phone sends names a host or a port.
-import {nodeSockets} from '../../desktop/nodeSockets.js';
+import {nodeSockets} from '../../node/sockets.js';
 
 const targetOf = ({host, port, tls, streamPort}, label) => {
   if (label === 'control') {

@@ -3,9 +3,9 @@
 import {
   guardAgainstMiscount,
   loadNodePeerConnection,
-} from '../../desktop/nodeWebRtc.js';
+} from '../../node/webRtc.js';
 import {isLoopback} from '../../src/net/hosts.js';
-import {ignore} from '../../src/net/waiting.js';
+import {ignore} from '../../src/core/waiting.js';
 import {createPeers} from '../../src/p2p/peers.js';
 import {createAdmission} from './admit.js';
 import {forward} from './forward.js';

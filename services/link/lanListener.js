@@ -1,7 +1,7 @@
 // Lets phones on the site's own network find and call the link, with no rendezvous.
 import {once} from 'node:events';
 import {createServer} from 'node:net';
-import {ignore} from '../../src/net/waiting.js';
+import {ignore} from '../../src/core/waiting.js';
 import {linkProbe} from '../../src/p2p/lanSearch.js';
 import {lineOverSocket} from '../../src/p2p/line.js';
 

@@ -1,11 +1,11 @@
 // Keeps a link registered at its rendezvous, through restarts of either.
-import {ignore, sleep} from '../../src/net/waiting.js';
+import {ignore, sleep} from '../../src/core/waiting.js';
 import {createLine} from '../../src/p2p/line.js';
 import {
   connectToRendezvous,
   LINKS_NAMESPACE,
 } from '../../src/p2p/rendezvousClient.js';
-import {retryDelayMs} from '../../src/recorder/session/retry.js';
+import {retryDelayMs} from '../../src/core/retry.js';
 import {signChallenge} from '../rendezvous/linkIdentity.js';
 
 const REPLY_TIMEOUT_MS = 10_000;

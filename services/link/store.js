@@ -2,7 +2,7 @@
 // `link add` and `link remove` write the recorders; `link run` writes the rest.
 import {readFileSync, unwatchFile, watchFile} from 'node:fs';
 import {join} from 'node:path';
-import {RecorderError} from '../../src/net/RecorderError.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
 import {randomHex} from '../../src/p2p/handshake.js';
 import {writePrivateFile} from '../privateFile.js';
 

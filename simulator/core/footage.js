@@ -1,7 +1,7 @@
 // What is on a recorder's disk: files `{channel, startMs, endMs, kind}`, oldest
 // first, that never reach past the recorder's clock.
 import {createHash} from 'node:crypto';
-import {DAY_MS, HOUR_MS} from './wallClock.js';
+import {DAY_MS, HOUR_MS} from './localClock.js';
 
 const DAYS_KEPT = 35;
 const EMPTY_DAYS_AGO = [3, 9, 10, 17, 26];

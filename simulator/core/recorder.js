@@ -5,7 +5,7 @@ import {audioClip, stillPicture, videoClip} from './clips.js';
 import {createFootage} from './footage.js';
 import {createLiveFeeds} from './liveFeeds.js';
 import {openPlaybackFeed} from './playbackFeed.js';
-import {createWallClock} from './wallClock.js';
+import {createWallClock} from './localClock.js';
 
 const CHANNEL_NAMES = [
   'Entrance',

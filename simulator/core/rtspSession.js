@@ -1,7 +1,7 @@
 // One RTSP session: its tracks, and the live or recorded feed that fills them.
 import {randomInt} from 'node:crypto';
 import {createRtpTrack, replayExtension} from './rtp.js';
-import {formatUtc, parseUtc} from './wallClock.js';
+import {formatUtc, parseUtc} from './localClock.js';
 
 const REPORT_EVERY_MS = 5000;
 

@@ -1,7 +1,7 @@
 // Dahua's DHAV container: each frame between a 24-byte header and an 8-byte tail.
 import {toAnnexB} from '../core/clips.js';
 import {framedAudio} from '../core/download.js';
-import {packDate} from '../core/wallClock.js';
+import {packDate} from '../core/localClock.js';
 
 const [AUDIO, INFO, DELTA, KEY] = [0xf0, 0xf1, 0xfc, 0xfd];
 const HEADER_BYTES = 24;

@@ -1,6 +1,6 @@
 // The file finder, whose objects must be destroyed, and downloads over the web port.
 import {sendDownload} from '../core/download.js';
-import {HOUR_MS, pad} from '../core/wallClock.js';
+import {HOUR_MS, pad} from '../core/localClock.js';
 import {createDhav} from './dhav.js';
 import {
   BAD_REQUEST,

@@ -1,7 +1,7 @@
 // What a Hanwha device says about itself, and its PTZ and alarm outputs. No real
 // reply is known for attributes, PTZ or switching: those follow client code.
 import {byChannelIndex} from '../core/keyValues.js';
-import {formatUtc} from '../core/wallClock.js';
+import {formatUtc} from '../core/localClock.js';
 import {tag} from '../onvif/soap.js';
 import {
   INVALID_VALUE,

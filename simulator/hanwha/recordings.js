@@ -1,6 +1,6 @@
 // The calendar and the timeline. No real reply is known for either: they follow client code.
 import {byChannelIndex} from '../core/keyValues.js';
-import {formatUtc, parseUtc} from '../core/wallClock.js';
+import {formatUtc, parseUtc} from '../core/localClock.js';
 import {INVALID_VALUE, channelAt, isCamera, valuesReply} from './replies.js';
 import {isCurrentTimeline, timelineIds} from './streaming.js';
 

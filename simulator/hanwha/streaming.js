@@ -1,7 +1,7 @@
 // Profiles, stream addresses and RTSP habits. No real recorder's replies are
 // known for these: they follow client code.
 import {randomInt} from 'node:crypto';
-import {parseUtc} from '../core/wallClock.js';
+import {parseUtc} from '../core/localClock.js';
 import {
   INVALID_VALUE,
   NO_CONFIGURATION,

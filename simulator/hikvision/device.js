@@ -1,5 +1,5 @@
 // What a Hikvision device says about itself, and its stills, PTZ and alarm outputs.
-import {pad} from '../core/wallClock.js';
+import {pad} from '../core/localClock.js';
 import {
   BAD_CONTENT,
   DEVICE_ERROR,

@@ -1,6 +1,6 @@
 // Times in searches and playback addresses. They end in Z, but on a recorder
 // the digits are local time.
-import {formatUtc, parseUtc} from '../core/wallClock.js';
+import {formatUtc, parseUtc} from '../core/localClock.js';
 import {isCamera} from './device.js';
 
 export const createIsapiTime = recorder => {

@@ -1,6 +1,6 @@
 // Days, the paged search, and downloads over the web port.
 import {sendDownload} from '../core/download.js';
-import {DAY_MS, pad} from '../core/wallClock.js';
+import {DAY_MS, pad} from '../core/localClock.js';
 import {isCamera, readStreamId} from './device.js';
 import {createProgramStream} from './programStream.js';
 import {

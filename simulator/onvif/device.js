@@ -1,5 +1,5 @@
 // The device service: clock, identity and the list of the other services.
-import {utcParts} from '../core/wallClock.js';
+import {utcParts} from '../core/localClock.js';
 import {fields, NAMESPACES, notSupported, tag} from './soap.js';
 
 const SERVICE_PATHS = {

@@ -1,5 +1,5 @@
 // What a Reolink device says about itself, and its PTZ.
-import {pad} from '../core/wallClock.js';
+import {pad} from '../core/localClock.js';
 import {BAD_CHANNEL, BAD_PARAMETER, NO_ABILITY} from './refusals.js';
 
 const PAN_TILT_ZOOM = 2;

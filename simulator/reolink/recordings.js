@@ -1,5 +1,5 @@
 // A Reolink device's search, and its FLV over the web port.
-import {formatUtc, utcParts} from '../core/wallClock.js';
+import {formatUtc, utcParts} from '../core/localClock.js';
 import {apiTime, isCamera, ofChannel} from './device.js';
 import {carriesAudio, startFlv} from './flv.js';
 import {BAD_PARAMETER} from './refusals.js';

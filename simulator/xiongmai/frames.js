@@ -1,6 +1,6 @@
 // Xiongmai's own frames, which are the same live and recorded.
 import {toAnnexB} from '../core/clips.js';
-import {packDate} from '../core/wallClock.js';
+import {packDate} from '../core/localClock.js';
 
 const [INFO, AUDIO, KEY, DELTA] = [0xf9, 0xfa, 0xfc, 0xfd];
 const VIDEO_CODECS = {h264: 2, h265: 3};

@@ -1,5 +1,5 @@
 // A Xiongmai recorder's calendar and file list.
-import {pad} from '../core/wallClock.js';
+import {pad} from '../core/localClock.js';
 import {RET, hex} from './packets.js';
 
 const PAGE_SIZE = 64;

@@ -1,6 +1,6 @@
 // One phone's dealings with its address-book account: the token, what the phone
 // last knew of the book, and the checks that come before an upload.
-import {ignore} from '../net/waiting.js';
+import {ignore} from '../core/waiting.js';
 import {parseEmail} from './accountRules.js';
 import {AddressBookError} from './AddressBookError.js';
 import {contentsOf, isEmptyBook} from './entries.js';

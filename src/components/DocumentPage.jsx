@@ -5,7 +5,7 @@ import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_WIDTH, GUTTER} from '../../assets/styles/themes';
 import {escapeXml} from '../net/xml';
-import {HtmlView} from '../platform/HtmlView';
+import {HtmlView} from '../platform/widgets/HtmlView';
 
 const element = (tag, text) =>
   text ? `<${tag}>${escapeXml(text)}</${tag}>` : '';

@@ -5,7 +5,7 @@
 // are `password.<profile>.<id>`, `pairing.<profile>.<id>` and `token.<profile>`,
 // and `<profile>.<id>` is a device's `passwordRef`.
 import {bytesToHex, randomBytes} from '@noble/hashes/utils.js';
-import {RecorderError} from '../net/RecorderError.js';
+import {RecorderError} from '../core/RecorderError.js';
 import {targetOf} from './target.js';
 import {createVault} from './vault.js';
 

@@ -4,7 +4,7 @@
 // list() -> names, shared}`. It rejects with the code `keystoreLocked` while it
 // is locked, and is `shared` when several browser profiles use it at once.
 import pLimit from 'p-limit';
-import {RecorderError} from '../net/RecorderError.js';
+import {RecorderError} from '../core/RecorderError.js';
 
 const ENTRY_VERSION = 1;
 const READ_ATTEMPTS = 2;

@@ -3,8 +3,8 @@
 // Revisions alternate between two slots, so the one before stays whole as the
 // last good copy. A slot is split over several values, since Android cannot
 // read one of more than 2 MB, and is written with its header in one transaction.
-import {RecorderError} from '../net/RecorderError.js';
-import {ignore} from '../net/waiting.js';
+import {RecorderError} from '../core/RecorderError.js';
+import {ignore} from '../core/waiting.js';
 import {GENERAL_GROUP_ID} from './listEdits.js';
 import {MAX_DEVICES} from './rules.js';
 

@@ -4,7 +4,7 @@
 // A reader takes untrusted data and gives `{value, errors}`: the listed fields
 // only, in their stored spelling, or else `errors` as `{field: rule}`, where a
 // rule is a key of RULES.
-import {FAMILIES} from '../recorder/families/index.js';
+import {FAMILIES} from '../families/index.js';
 import {parseHost, parsePort, parseSerial} from './address.js';
 import {hasControlCharacter, parseName} from './names.js';
 

@@ -4,7 +4,7 @@
 import {bytesToHex, randomBytes} from '@noble/hashes/utils.js';
 import pLimit from 'p-limit';
 import {sameTarget} from '../credentials/target.js';
-import {ignore} from '../net/waiting.js';
+import {ignore} from '../core/waiting.js';
 import {createEmptyList} from './listEdits.js';
 import {
   readHeader,

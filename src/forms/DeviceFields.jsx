@@ -7,12 +7,12 @@ import {Icon, Switch, Text, useTheme} from 'react-native-paper';
 import {TOUCH_SIZE} from '../../assets/styles/themes';
 import {ChoiceField} from '../components/ChoiceField';
 import {PasswordField} from '../components/PasswordField';
-import {PickerField} from '../components/PickerField';
+import {PickerField} from './PickerField';
 import {PillButton} from '../components/PillButton';
 import {TextField} from '../components/TextField';
 import {STREAM_TYPES} from '../devices/rules';
 import {groupLabel} from '../locales/deviceText';
-import {FAMILIES} from '../recorder/families';
+import {FAMILIES} from '../families';
 import {afterAddress, afterTypeChange} from './deviceValues';
 
 const TYPES = Object.entries(FAMILIES).map(([value, {label}]) => ({

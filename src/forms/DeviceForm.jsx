@@ -13,7 +13,7 @@ import {ConfirmModal} from '../modals/ConfirmModal';
 import {ConnectionPromptModal} from '../modals/ConnectionPromptModal';
 import {TestResultModal} from '../modals/TestResultModal';
 import {useLastShown} from '../modals/useLastShown';
-import {ignore} from '../net/waiting';
+import {ignore} from '../core/waiting';
 import {changeValues, DeviceFields} from './DeviceFields';
 import {afterAddress, afterScan} from './deviceValues';
 import {useDeviceActions} from './useDeviceActions';

@@ -8,7 +8,7 @@ import {
 import {GENERAL_GROUP_ID, namesInGroup} from '../devices/listEdits.js';
 import {createNamer, nameKey, parseName} from '../devices/names.js';
 import {MAX_CHANNELS, readConnection} from '../devices/rules.js';
-import {FAMILIES} from '../recorder/families/index.js';
+import {FAMILIES} from '../families/index.js';
 
 const FIRST_TYPE = Object.keys(FAMILIES)[0];
 const HTTPS_PORT = 443;

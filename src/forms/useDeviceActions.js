@@ -7,7 +7,7 @@ import {sameTarget} from '../credentials/target';
 import {createDevice} from '../devices/listEdits';
 import {failureText} from '../locales/failureText';
 import {factsOf, saveDevice} from '../store/devicesSlice';
-import {useConnectionTest} from '../store/useConnectionTest';
+import {useConnectionTest} from '../hooks/useConnectionTest';
 
 /**
  * `saved` is the device being edited, if any. Gives `run('test' | 'save',

@@ -1,7 +1,7 @@
 // Groups and devices in words.
 import {formatAddress} from '../devices/address';
 import {GENERAL_GROUP_ID} from '../devices/listEdits';
-import {FAMILIES} from '../recorder/families';
+import {FAMILIES} from '../families';
 
 export const groupLabel = (t, group) =>
   group.id === GENERAL_GROUP_ID ? t('devices.general') : group.name;

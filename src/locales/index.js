@@ -3,17 +3,15 @@ import {enUS as enDates} from 'date-fns/locale/en-US';
 import {ja as jaDates} from 'date-fns/locale/ja';
 import {ko as koDates} from 'date-fns/locale/ko';
 import i18next from 'i18next';
-import {useEffect} from 'react';
 import {initReactI18next, useTranslation} from 'react-i18next';
 import {getLocales} from 'react-native-localize';
-import {useForeground} from '../store/useForeground';
 import {en} from './en';
 import {ja} from './ja';
 import {ko} from './ko';
 
 const DATE_LOCALES = {en: enDates, ko: koDates, ja: jaDates};
 
-const phoneLanguage = () => {
+export const phoneLanguage = () => {
   const language = getLocales()[0]?.languageCode;
   return language in DATE_LOCALES ? language : 'en';
 };
@@ -31,16 +29,6 @@ i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: {escapeValue: false},
 });
-
-/** Android keeps the app running while its language is changed in Settings. */
-export const usePhoneLanguage = () => {
-  const inFront = useForeground();
-  useEffect(() => {
-    if (inFront && i18n.language !== phoneLanguage()) {
-      i18n.changeLanguage(phoneLanguage());
-    }
-  }, [inFront]);
-};
 
 /** The date-fns locale, for `format(date, 'PPp', {locale})`. */
 export const useDateLocale = () => DATE_LOCALES[useTranslation().i18n.language];

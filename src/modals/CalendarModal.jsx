@@ -9,7 +9,7 @@ import {TOUCH_SIZE} from '../../assets/styles/themes';
 import {SearchFailure} from '../components/search/SearchStatus';
 import {ControlButton} from '../components/video/ControlButton';
 import {useDateLocale} from '../locales';
-import {useRecordedDays} from '../store/video/useRecordings';
+import {useRecordedDays} from '../hooks/search/useRecordings';
 import {SheetModal} from './SheetModal';
 
 const CALENDAR_THEME = {

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {PillButton} from '../components/PillButton';
-import {opensOwnDialog, TimePicker} from '../platform/TimePicker';
+import {opensOwnDialog, TimePicker} from '../platform/widgets/TimePicker';
 import {SheetModal} from './SheetModal';
 
 const TimeForm = ({initialTime, onPick}) => {

@@ -1,6 +1,6 @@
 // What HTTP and RTSP share: the request's bytes, reply headers, and addresses.
 import {concatBytes, toBytes, toText} from './bytes.js';
-import {RecorderError} from './RecorderError.js';
+import {RecorderError} from '../core/RecorderError.js';
 
 const USER_AGENT = 'DVR Remote Viewer';
 // eslint-disable-next-line no-control-regex

@@ -1,7 +1,7 @@
 // XML replies as plain objects: local names only, attributes as `@name`, and
 // every value as trimmed text, since `007` is a token and not a number.
 import {XMLParser} from 'fast-xml-parser';
-import {RecorderError} from './RecorderError.js';
+import {RecorderError} from '../core/RecorderError.js';
 
 const ENTITIES = {amp: '&', lt: '<', gt: '>', quot: '"', apos: "'"};
 const ENTITY = /&(?:(amp|lt|gt|quot|apos)|#(\d{1,7}|x[\da-fA-F]{1,6}));/g;

@@ -1,7 +1,7 @@
 // A recorder on the local network with no site link. It cannot prove its serial
 // number, so a login goes only to an address that the user has confirmed.
 import {formatHostPort} from '../net/hosts.js';
-import {RecorderError} from '../net/RecorderError.js';
+import {RecorderError} from '../core/RecorderError.js';
 import {isSerialOf} from './lanSearch.js';
 
 const HTTPS_PORT = 443;

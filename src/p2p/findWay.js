@@ -1,7 +1,7 @@
 // Looks for a serial number on the local network and at the rendezvous at the
 // same time. Nothing here uses a password in a way that could be checked.
 import {isLoopback} from '../net/hosts.js';
-import {ignore, sleep} from '../net/waiting.js';
+import {ignore, sleep} from '../core/waiting.js';
 import {isSerialOf, linkProbe, searchLan} from './lanSearch.js';
 import {lineOverSocket} from './line.js';
 import {dialLink} from './linkCall.js';

@@ -4,7 +4,7 @@
 // to `port` of its multicast `group`, or else by broadcast. `udp.open({port,
 // group, onMessage(bytes, host)})` gives `{send(bytes, host, port), close()}`.
 import {toBytes, toText} from '../net/bytes.js';
-import {ignore, sleep} from '../net/waiting.js';
+import {ignore, sleep} from '../core/waiting.js';
 
 export const BROADCAST = '255.255.255.255';
 // Devices miss some probes.

@@ -8,7 +8,7 @@
 //   both   {type: 'sealed', box}      offers, answers and candidates
 //   any    {type: 'ended', error, secondsLeft?}
 import {toBytes, toText} from '../net/bytes.js';
-import {cancelled, withDeadline} from '../net/waiting.js';
+import {cancelled, withDeadline} from '../core/waiting.js';
 
 export const MAX_MESSAGE_BYTES = 16 * 1024;
 const MAX_UNREAD_MESSAGES = 512;

@@ -1,7 +1,7 @@
 // The phone's side of a call to a site link. Dialling reveals nothing about the
 // secret; `confirm` gives whoever answered one guess at it.
-import {RecorderError} from '../net/RecorderError.js';
-import {onAbort} from '../net/waiting.js';
+import {RecorderError} from '../core/RecorderError.js';
+import {onAbort} from '../core/waiting.js';
 import {ID_BYTES, randomHex, startHandshake} from './handshake.js';
 
 const REPLY_TIMEOUT_MS = 8000;

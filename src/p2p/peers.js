@@ -2,7 +2,7 @@
 // on a line, which live and die together.
 import EventEmitter from 'eventemitter3';
 import {isLoopback} from '../net/hosts.js';
-import {ignore} from '../net/waiting.js';
+import {ignore} from '../core/waiting.js';
 import {createChannelSocket} from './channelSocket.js';
 
 // Channels on one connection share one congestion window, which loss keeps small.

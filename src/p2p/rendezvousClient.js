@@ -1,8 +1,8 @@
 // Connects a phone or a site link to the owner's rendezvous server.
 import {io} from 'socket.io-client';
 import {formatHostPort, isLoopback} from '../net/hosts.js';
-import {RecorderError} from '../net/RecorderError.js';
-import {cancelled, onAbort, throwIfAborted} from '../net/waiting.js';
+import {RecorderError} from '../core/RecorderError.js';
+import {cancelled, onAbort, throwIfAborted} from '../core/waiting.js';
 import {createLine} from './line.js';
 
 export const LINKS_NAMESPACE = '/links';

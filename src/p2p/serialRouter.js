@@ -1,8 +1,8 @@
 // From a serial number to a route: decides which secret may be used, and when.
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, hexToBytes} from '@noble/hashes/utils.js';
-import {RecorderError} from '../net/RecorderError.js';
-import {ignore, sleep} from '../net/waiting.js';
+import {RecorderError} from '../core/RecorderError.js';
+import {ignore, sleep} from '../core/waiting.js';
 import {createBareRecorder} from './bareRecorder.js';
 import {callThroughRendezvous, findWay} from './findWay.js';
 import {loginSecret, randomHex} from './handshake.js';

@@ -1,13 +1,13 @@
 // The phone's end of a tunnel, as a route: `dial` opens a channel that names a
 // service. The link alone knows which address and port that is.
-import {RecorderError} from '../net/RecorderError.js';
+import {RecorderError} from '../core/RecorderError.js';
 import {
   ignore,
   settledWithin,
   throwIfAborted,
   unlessAborted,
   withDeadline,
-} from '../net/waiting.js';
+} from '../core/waiting.js';
 import {createPeers, PEER_COUNT} from './peers.js';
 
 const OPEN_TIMEOUT_MS = 10000;

@@ -2,7 +2,7 @@
 // desktop viewer and the command line in Node. Each hands it what differs.
 import {createPasswordStore} from '../credentials/passwordStore.js';
 import {createMediaServer} from '../media/mediaServer.js';
-import {FAMILIES} from './families/index.js';
+import {FAMILIES} from '../families/index.js';
 import {createRecorderClient} from './recorderClient.js';
 import {openAddressRoute} from './session/addressRoute.js';
 

@@ -1,5 +1,5 @@
 // Why a player could not show a stream, in the vocabulary of failures.
-import {RecorderError} from '../net/RecorderError.js';
+import {RecorderError} from '../core/RecorderError.js';
 
 const MESSAGES = {
   unsupportedCodec: 'The player cannot decode this video format',

@@ -1,6 +1,6 @@
 // RecorderClient: everything the screens ask of one recorder. Arguments,
 // results and events are plain data, so that the browser can reach it over RPC.
-import {cancelled, ignore} from '../net/waiting.js';
+import {cancelled, ignore} from '../core/waiting.js';
 import {startLiveStream} from './live/liveStream.js';
 import {startPlayback} from './playback/playback.js';
 import {createPtzQueue} from './ptzQueue.js';

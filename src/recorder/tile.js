@@ -1,6 +1,6 @@
 // What one tile shows: its state, and the URL that its player or image loads.
-import {toFailure} from '../net/RecorderError.js';
-import {isOffline, needsUser} from './session/retry.js';
+import {toFailure} from '../core/RecorderError.js';
+import {isOffline, needsUser} from '../core/retry.js';
 
 const stateAfter = error => {
   if (needsUser(error)) {

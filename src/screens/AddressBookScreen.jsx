@@ -4,13 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
-import {AccountPanel} from '../components/addressBook/AccountPanel';
+import {AccountPanel} from './addressBook/AccountPanel';
 import {FormScreen} from '../components/FormScreen';
 import {Notice} from '../components/Notice';
 import {Warning} from '../components/Warning';
 import {SignInForm} from '../forms/SignInForm';
 import {openAddressBook, selectAddressBook} from '../store/addressBookSlice';
-import {useOffline} from '../store/useOffline';
+import {useOffline} from '../hooks/useOffline';
 
 export const AddressBookScreen = ({navigation}) => {
   const {t} = useTranslation();

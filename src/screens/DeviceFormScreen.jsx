@@ -6,7 +6,7 @@ import {useSelector} from 'react-redux';
 import {findDevice} from '../devices/listEdits';
 import {DeviceForm} from '../forms/DeviceForm';
 import {readValues, valuesOf} from '../forms/deviceValues';
-import {ignore} from '../net/waiting';
+import {ignore} from '../core/waiting';
 import {selectList} from '../store/devicesSlice';
 
 export const DeviceFormScreen = ({navigation, route}) => {

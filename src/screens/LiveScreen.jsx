@@ -11,15 +11,15 @@ import {ControlButton} from '../components/video/ControlButton';
 import {GridControls} from '../components/video/GridControls';
 import {useFullScreen} from '../components/video/useFullScreen';
 import {VideoHeader} from '../components/video/VideoHeader';
-import {VideoScreenFrame} from '../components/video/VideoScreenFrame';
+import {VideoScreenFrame} from './video/VideoScreenFrame';
 import {failureText} from '../locales/failureText';
-import {toFailure} from '../net/RecorderError';
+import {toFailure} from '../core/RecorderError';
 import {liveActions} from '../store/liveSlice';
-import {LIVE_LAYOUTS} from '../store/video/paging';
-import {useAlarms} from '../store/video/useAlarms';
-import {useGrid} from '../store/video/useGrid';
-import {useLiveStreams} from '../store/video/useLiveStreams';
-import {useRecorderSession} from '../store/video/useRecorderSession';
+import {LIVE_LAYOUTS} from '../store/paging';
+import {useAlarms} from '../hooks/live/useAlarms';
+import {useGrid} from '../hooks/video/useGrid';
+import {useLiveStreams} from '../hooks/live/useLiveStreams';
+import {useRecorderSession} from '../hooks/video/useRecorderSession';
 
 export const LiveScreen = ({route}) => {
   const {t} = useTranslation();

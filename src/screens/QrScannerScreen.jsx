@@ -13,8 +13,8 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {GUTTER} from '../../assets/styles/themes';
 import {Notice} from '../components/Notice';
 import {readQrPayload} from '../devices/qrPayload';
-import {openCameraSettings, QrCamera} from '../platform/QrCamera';
-import {useForeground} from '../store/useForeground';
+import {openCameraSettings, QrCamera} from '../platform/widgets/QrCamera';
+import {useForeground} from '../hooks/useForeground';
 
 // The message stays for this long after a wrong code was last in view.
 const WRONG_CODE_MS = 2500;

@@ -14,18 +14,18 @@ import {ControlBar} from '../components/video/ControlBar';
 import {GridControls} from '../components/video/GridControls';
 import {useFullScreen} from '../components/video/useFullScreen';
 import {VideoHeader} from '../components/video/VideoHeader';
-import {VideoScreenFrame} from '../components/video/VideoScreenFrame';
+import {VideoScreenFrame} from './video/VideoScreenFrame';
 import {CalendarModal} from '../modals/CalendarModal';
 import {StartTimeModal} from '../modals/StartTimeModal';
-import {dateAt, fromWall, parseWall, toWall} from '../recorder/zone';
+import {dateAt, fromWall, parseWall, toWall} from '../core/zone';
 import {playbackActions, selectTransport} from '../store/playbackSlice';
-import {PLAYBACK_LAYOUTS} from '../store/video/paging';
-import {footageRange} from '../store/video/timeline';
-import {useGrid} from '../store/video/useGrid';
-import {usePlayback} from '../store/video/usePlayback';
-import {useRecorderDay} from '../store/video/useRecorderDay';
-import {useRecorderSession} from '../store/video/useRecorderSession';
-import {useSegments} from '../store/video/useRecordings';
+import {PLAYBACK_LAYOUTS} from '../store/paging';
+import {footageRange} from '../hooks/search/timeline';
+import {useGrid} from '../hooks/video/useGrid';
+import {usePlayback} from '../hooks/search/usePlayback';
+import {useRecorderDay} from '../hooks/search/useRecorderDay';
+import {useRecorderSession} from '../hooks/video/useRecorderSession';
+import {useSegments} from '../hooks/search/useRecordings';
 
 export const SearchScreen = ({route, navigation}) => {
   const {t} = useTranslation();

@@ -7,7 +7,7 @@ import {addressBookClient} from '../addressBook/client';
 import {planMerge, planReplace} from '../addressBook/merge';
 import {storage} from '../platform/storage';
 import {editList, selectList} from './devicesSlice';
-import {engine} from './engine';
+import {engine} from '../platform/engine';
 
 const slice = createSlice({
   name: 'addressBook',

@@ -12,10 +12,10 @@ import {
   withoutConnection,
 } from '../devices/listEdits';
 import {createSavedList} from '../devices/savedList';
-import {toFailure} from '../net/RecorderError';
-import {ignore} from '../net/waiting';
+import {toFailure} from '../core/RecorderError';
+import {ignore} from '../core/waiting';
 import {storage} from '../platform/storage';
-import {engine} from './engine';
+import {engine} from '../platform/engine';
 
 const savedList = createSavedList({storage, passwords: engine.passwords});
 

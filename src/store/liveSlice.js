@@ -1,6 +1,6 @@
 // The Live screen's session. It is kept in memory only.
 import {createSlice} from '@reduxjs/toolkit';
-import {gridReducers, initialGrid} from './video/gridState.js';
+import {gridReducers, initialGrid} from './gridState.js';
 
 const initialState = {...initialGrid, alarmStates: []};
 

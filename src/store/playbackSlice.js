@@ -1,7 +1,7 @@
 // The Search screen's session. It is kept in memory only.
 // `position` is an instant by the recorder's clock, or null before a time is chosen.
 import {createSlice} from '@reduxjs/toolkit';
-import {gridReducers, initialGrid} from './video/gridState.js';
+import {gridReducers, initialGrid} from './gridState.js';
 
 const TOP_SPEED = 8;
 const FORWARD = {direction: 'forward', speed: 1};

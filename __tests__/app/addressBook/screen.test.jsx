@@ -10,7 +10,7 @@ import {LOGIN, SERVER, startAfresh} from '../../support/bookPhone';
 import {renderScreen, setOffline} from '../../support/renderScreen';
 import {startApp} from '../../support/savedPhone';
 
-jest.mock('../../../src/store/engine', () =>
+jest.mock('../../../src/platform/engine', () =>
   require('../../support/listEngine'),
 );
 

@@ -26,7 +26,7 @@ import {
   storedValues,
 } from '../../support/savedPhone';
 
-jest.mock('../../../src/store/engine', () =>
+jest.mock('../../../src/platform/engine', () =>
   require('../../support/listEngine'),
 );
 

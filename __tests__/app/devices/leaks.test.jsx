@@ -8,9 +8,9 @@ import {App} from '../../../App.jsx';
 import {addressBookClient} from '../../../src/addressBook/client';
 import {loginSecret} from '../../../src/p2p/handshake';
 import {storage} from '../../../src/platform/storage';
-import {FAMILIES} from '../../../src/recorder/families';
-import {hashPassword} from '../../../src/recorder/families/xiongmai/login';
-import {engine} from '../../../src/store/engine';
+import {FAMILIES} from '../../../src/families';
+import {hashPassword} from '../../../src/families/xiongmai/login';
+import {engine} from '../../../src/platform/engine';
 import {LOGIN, SERVER, startAfresh} from '../../support/bookPhone';
 import {keychain} from '../../support/keychain';
 import {nativeVideos} from '../../support/nativeVideo';
@@ -59,8 +59,8 @@ jest.mock('@react-navigation/native', () => {
   };
 });
 // Every failure as it is made, whether or not it reaches a screen.
-jest.mock('../../../src/net/RecorderError.js', () => {
-  const errors = jest.requireActual('../../../src/net/RecorderError.js');
+jest.mock('../../../src/core/RecorderError.js', () => {
+  const errors = jest.requireActual('../../../src/core/RecorderError.js');
   const construct = (target, args, newTarget) => {
     require('./witness').note('error', args);
     return Reflect.construct(target, args, newTarget);

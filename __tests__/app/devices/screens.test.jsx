@@ -27,10 +27,10 @@ import {
   type,
 } from '../../support/userSteps';
 
-jest.mock('../../../src/store/engine', () =>
+jest.mock('../../../src/platform/engine', () =>
   require('../../support/listEngine'),
 );
-jest.mock('../../../src/platform/Player', () => ({Player: 'Player'}));
+jest.mock('../../../src/platform/players/Player', () => ({Player: 'Player'}));
 // The animation is the library's business, and would only add waiting.
 jest.mock(
   'react-native-modal',

@@ -34,7 +34,7 @@ import {
   wipePhone,
 } from '../../support/savedPhone';
 
-jest.mock('../../../src/store/engine', () =>
+jest.mock('../../../src/platform/engine', () =>
   require('../../support/listEngine'),
 );
 

@@ -26,8 +26,7 @@ Object.assign(NativeModules, {
   WebRTCModule: webRtc.nativeModule,
   UdpSockets: udp.nativeModule,
 });
-const {createEngine} = require('../../../src/recorder/engine');
-const {hostEngine} = require('../../../src/platform/engineHost');
+const {engine} = require('../../../src/platform/engine');
 
 let child;
 let outside;
@@ -49,10 +48,15 @@ afterEach(async () => {
 });
 
 // Both phones' players are tested elsewhere; one format is enough to read frames.
+jest.mock('../../../src/recorder/engine', () => ({
+  createEngine: parts =>
+    jest
+      .requireActual('../../../src/recorder/engine')
+      .createEngine({...parts, mediaOptions: {format: 'mp4'}}),
+}));
+
 const openClient = device => {
-  const withMp4 = parts =>
-    createEngine({...parts, mediaOptions: {format: 'mp4'}});
-  client = hostEngine(withMp4).createClient({...device, trust: {}});
+  client = engine.createClient({...device, trust: {}});
 };
 const homeOnly = () => ({...outside.linked, host: null, port: null});
 

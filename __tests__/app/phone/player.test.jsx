@@ -1,7 +1,7 @@
 // The phone's Player, through the library's own JavaScript, on scripted native events.
 import {act, render} from '@testing-library/react-native';
 import {Platform} from 'react-native';
-import {Player} from '../../../src/platform/Player';
+import {Player} from '../../../src/platform/players/Player';
 import {nativeVideos, sendEvent, showPicture} from '../../support/nativeVideo';
 import {videoManager} from '../../support/phoneModules';
 

@@ -5,7 +5,7 @@ import net from 'node:net';
 import tls from 'node:tls';
 import {DeviceEventEmitter, Platform} from 'react-native';
 import {makeCertificate} from '../../../simulator/core/certificate';
-import {phoneSockets} from '../../../src/platform/sockets';
+import {phoneSockets} from '../../../src/platform/engine/sockets';
 import {base64Codec, tcpSockets} from '../../support/phoneModules';
 import {until} from '../../support/until';
 

@@ -3,7 +3,7 @@ import {useNetInfo} from '@react-native-community/netinfo';
 import {useKeepAwake} from '@sayem314/react-native-keep-awake';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
-import {fakeInfo} from '../../../src/recorder/fakeClient';
+import {fakeInfo} from '../../support/fakeClient';
 import {LiveScreen} from '../../../src/screens/LiveScreen';
 import {setAppState, setOffline} from '../../support/renderScreen';
 import {
@@ -18,10 +18,10 @@ import {
   turnPhone,
 } from '../../support/videoScreens';
 
-jest.mock('../../../src/store/engine', () => ({
+jest.mock('../../../src/platform/engine', () => ({
   engine: {passwords: {sweep: async () => {}}},
 }));
-jest.mock('../../../src/platform/Player', () => ({Player: 'Player'}));
+jest.mock('../../../src/platform/players/Player', () => ({Player: 'Player'}));
 jest.useFakeTimers({now: Date.UTC(2026, 10, 10, 20)});
 
 const openLive = (script, device) => openScreen(LiveScreen, script, device);

@@ -3,8 +3,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {i18n} from '../../../src/locales';
-import {fakeInfo} from '../../../src/recorder/fakeClient';
-import {fixedZone, parsePosixZone} from '../../../src/recorder/zone';
+import {fakeInfo} from '../../support/fakeClient';
+import {fixedZone, parsePosixZone} from '../../../src/core/zone';
 import {SearchScreen} from '../../../src/screens/SearchScreen';
 import {setAppState} from '../../support/renderScreen';
 import {
@@ -18,10 +18,10 @@ import {
 } from '../../support/videoScreens';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('../../../src/store/engine', () => ({
+jest.mock('../../../src/platform/engine', () => ({
   engine: {passwords: {sweep: async () => {}}},
 }));
-jest.mock('../../../src/platform/Player', () => ({Player: 'Player'}));
+jest.mock('../../../src/platform/players/Player', () => ({Player: 'Player'}));
 jest.useFakeTimers({now: Date.UTC(2026, 10, 10, 20)});
 
 const WIDTH = 240;

@@ -1,7 +1,7 @@
 // The phone's engine on its real socket code, between a scripted RTSP camera and
 // a scripted player. It needs no host, so it runs in Hermes as it does in Node.
 import {concatBytes, toBytes, toText} from '../../../src/net/bytes.js';
-import {phoneSockets} from '../../../src/platform/sockets.js';
+import {phoneSockets} from '../../../src/platform/engine/sockets.js';
 import {createEngine} from '../../../src/recorder/engine.js';
 import {emit, NativeModules} from './reactNative.js';
 

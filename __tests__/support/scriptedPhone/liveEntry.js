@@ -2,7 +2,7 @@
 // native module and calls the client.
 import {createBirpc} from 'birpc';
 import {toBytes, toText} from '../../../src/net/bytes.js';
-import {phoneSockets} from '../../../src/platform/sockets.js';
+import {phoneSockets} from '../../../src/platform/engine/sockets.js';
 import {createEngine} from '../../../src/recorder/engine.js';
 import {emit, NativeModules} from './reactNative.js';
 

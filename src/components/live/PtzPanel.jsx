@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Icon, Text, useTheme} from 'react-native-paper';
 import {failureText} from '../../locales/failureText';
-import {toFailure} from '../../net/RecorderError';
+import {toFailure} from '../../core/RecorderError';
 import {showError} from '../ToastHost';
 
 const KEY_SIZE = 48;

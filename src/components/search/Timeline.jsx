@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {Text, useTheme} from 'react-native-paper';
 import {useSelector, useStore} from 'react-redux';
-import {holds, spanOf, xOf} from '../../store/video/timeline';
+import {holds, spanOf, xOf} from '../../hooks/search/timeline';
 import {AXIS_HEIGHT, TimelineRows} from './TimelineRows';
 import {TimelineTools} from './TimelineTools';
 import {useTimelineGesture} from './useTimelineGesture';

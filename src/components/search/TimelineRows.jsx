@@ -3,7 +3,7 @@
 import {memo} from 'react';
 import {useTheme} from 'react-native-paper';
 import Svg, {G, Path, Rect, Text as SvgText} from 'react-native-svg';
-import {barsFor, ticksFor} from '../../store/video/timeline';
+import {barsFor, ticksFor} from '../../hooks/search/timeline';
 
 export const AXIS_HEIGHT = 18;
 /** Each kind's share of a row's height, and its colour's role. */

@@ -7,7 +7,7 @@ import {
   spanOf,
   spanZoomedIn,
   spanZoomedOut,
-} from '../../store/video/timeline';
+} from '../../hooks/search/timeline';
 import {ControlButton} from '../video/ControlButton';
 import {KINDS} from './TimelineRows';
 

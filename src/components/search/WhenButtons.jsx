@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useDateLocale} from '../../locales';
-import {formatWall} from '../../recorder/zone';
+import {formatWall} from '../../core/zone';
 import {ControlButton} from '../video/ControlButton';
 
 export const WhenButtons = ({zone, date, onPickDate, onPickTime}) => {

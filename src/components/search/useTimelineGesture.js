@@ -1,7 +1,7 @@
 // The timeline's gestures: tap to seek, drag to move along, pinch to zoom.
 import {useEffect, useMemo, useRef} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
-import {rangeAround, spanOf, timeAt} from '../../store/video/timeline';
+import {rangeAround, spanOf, timeAt} from '../../hooks/search/timeline';
 
 export const useTimelineGesture = ({day, range, setRange}, width, onSeek) => {
   const latest = useRef(null);

@@ -1,7 +1,7 @@
 // The part of the day that the timeline shows.
 import {useCallback, useEffect, useState} from 'react';
 import {useStore} from 'react-redux';
-import {holds, rangeAround, spanOf} from '../../store/video/timeline';
+import {holds, rangeAround, spanOf} from '../../hooks/search/timeline';
 
 const middleOf = range => range.startMs + spanOf(range) / 2;
 

@@ -4,7 +4,7 @@ import {useEffect, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {Carousel} from 'react-native-reanimated-carousel';
-import {channelsOnPage} from '../../store/video/paging';
+import {channelsOnPage} from '../../store/paging';
 import {TileFrame} from './Tile';
 
 const SNAP = {type: 'timing', duration: 180};

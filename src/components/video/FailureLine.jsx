@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 import {CARD_RADIUS} from '../../../assets/styles/themes';
 import {failureText} from '../../locales/failureText';
-import {remediesFor} from '../../store/video/tileStatus';
+import {remediesFor} from '../../hooks/video/tileStatus';
 import {PillButton} from '../PillButton';
 
 export const RemedyButtons = ({failure, onRemedy}) => {

@@ -5,7 +5,7 @@ import {failureText} from '../../locales/failureText';
 import {
   groupFailures,
   stateForRecorderFailure,
-} from '../../store/video/tileStatus';
+} from '../../hooks/video/tileStatus';
 import {FailureLine, InfoLine} from './FailureLine';
 import {stateText} from './tileText';
 

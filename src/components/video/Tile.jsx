@@ -3,7 +3,7 @@ import {memo, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator, Icon, useTheme} from 'react-native-paper';
-import {isAwaitingPicture} from '../../store/video/tileStatus';
+import {isAwaitingPicture} from '../../hooks/video/tileStatus';
 import {TileCover} from './TileCover';
 import {TilePicture} from './TilePicture';
 import {channelCaption, stateText} from './tileText';

@@ -2,7 +2,7 @@
 import {useState} from 'react';
 import {Image, StyleSheet} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import {Player} from '../../platform/Player';
+import {Player} from '../../platform/players/Player';
 
 /** Each still stays until the next has loaded over it, so that they do not blink. */
 const Stills = ({url}) => {

@@ -7,7 +7,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import {slotAt, slotFrame} from '../../store/video/paging';
+import {slotAt, slotFrame} from '../../store/paging';
 import {ChannelPager} from './ChannelPager';
 import {Tile} from './Tile';
 import {useZoomGesture} from './useZoomGesture';

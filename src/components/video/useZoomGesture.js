@@ -4,7 +4,7 @@ import {useEffect, useMemo} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {panBy, pinchBy, UNZOOMED} from '../../store/video/zoom';
+import {panBy, pinchBy, UNZOOMED} from '../../hooks/video/zoom';
 
 // A zoom too slight to see would still stop the swipe.
 const SMALLEST_ZOOM = 1.05;

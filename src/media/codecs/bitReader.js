@@ -1,5 +1,5 @@
 // Reads the bit fields and Exp-Golomb numbers of codec headers.
-import {RecorderError} from '../../net/RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 
 const MAX_GOLOMB_ZEROS = 31;
 

@@ -1,6 +1,6 @@
 // Describes a video track from its first key frame.
 import {equalBytes} from '../../net/bytes.js';
-import {RecorderError} from '../../net/RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 import {nalType} from '../../net/videoFrames.js';
 import {badHeader} from './bitReader.js';
 import {h264} from './h264.js';

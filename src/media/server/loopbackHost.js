@@ -1,7 +1,7 @@
 // The listening ports, and the unguessable addresses on them. Any app on the
 // device can reach loopback, so each address has a random token of its own.
 import {bytesToHex, randomBytes} from '@noble/hashes/utils.js';
-import {ignore} from '../../net/waiting.js';
+import {ignore} from '../../core/waiting.js';
 import {serveHttp} from './httpExchange.js';
 
 const TOKEN_BYTES = 16;

@@ -1,9 +1,9 @@
 // One HTTP/1.1 socket, carrying one exchange at a time.
 import {HTTPParser} from 'http-parser-js';
 import {asBuffer, asPlainBytes, toBytes, toText} from '../bytes.js';
-import {MAX_REPLY_BYTES} from '../limits.js';
+import {MAX_REPLY_BYTES} from '../../core/limits.js';
 import {collectHeaders, connectionLost, otherProtocol} from '../messages.js';
-import {RecorderError} from '../RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 
 const STATUS_LINE_START = 'HTTP/';
 const MAX_FRAMING_BYTES = MAX_REPLY_BYTES / 64;

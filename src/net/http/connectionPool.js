@@ -1,5 +1,5 @@
 // The HTTP sockets open to one recorder, of which the idle ones are used again.
-import {cancelled, ignore, unlessAborted} from '../waiting.js';
+import {cancelled, ignore, unlessAborted} from '../../core/waiting.js';
 import {HttpConnection} from './HttpConnection.js';
 
 // Recorders have few connections to give, and streams need them too.

@@ -1,8 +1,8 @@
 // HTTP to one recorder, over `dial`. Redirects are returned, never followed.
 import pLimit from 'p-limit';
-import {cancelled, throwIfAborted, unlessAborted} from '../waiting.js';
+import {cancelled, throwIfAborted, unlessAborted} from '../../core/waiting.js';
 import {toBytes} from '../bytes.js';
-import {REPLY_TIMEOUT_MS} from '../limits.js';
+import {REPLY_TIMEOUT_MS} from '../../core/limits.js';
 import {createAuthenticator} from '../login/authenticator.js';
 import {createLoginGuard} from '../login/loginGuard.js';
 import {encodePath, formatMessage, otherProtocol} from '../messages.js';

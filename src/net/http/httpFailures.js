@@ -1,5 +1,5 @@
 // Names what an unwanted HTTP reply means.
-import {RecorderError} from '../RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 import {isSuccess} from './replies.js';
 
 const CODES = {

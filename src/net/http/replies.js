@@ -1,10 +1,10 @@
 // Reads one reply off a connection, whole or as a stream.
-import {cancelled, onAbort, throwIfAborted} from '../waiting.js';
+import {cancelled, onAbort, throwIfAborted} from '../../core/waiting.js';
 import {ByteQueue} from '../ByteQueue.js';
 import {toText} from '../bytes.js';
-import {MAX_REPLY_BYTES} from '../limits.js';
+import {MAX_REPLY_BYTES} from '../../core/limits.js';
 import {noAnswer} from '../messages.js';
-import {RecorderError} from '../RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 
 // A reply that keeps coming over a slow line gets this many timeouts in all.
 const SLOW_REPLY_TIMEOUTS = 6;

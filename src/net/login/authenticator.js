@@ -1,6 +1,6 @@
 // Answers HTTP and RTSP challenges. One authenticator is one nonce, reused until
 // the recorder replaces it, so that later requests need no extra round trip.
-import {RecorderError} from '../RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 import {answerChallenge, chooseChallenge} from './challenges.js';
 import {loginRefused, notPermitted} from './loginGuard.js';
 

@@ -1,7 +1,7 @@
 // Recorders lock an account after a few refusals. So requests that put the
 // password to the test take turns, and after one refusal none is sent.
-import {unlessAborted, settledWithin} from '../waiting.js';
-import {RecorderError} from '../RecorderError.js';
+import {unlessAborted, settledWithin} from '../../core/waiting.js';
+import {RecorderError} from '../../core/RecorderError.js';
 
 // Refusals come quickly, so a dead channel holds the others up no longer than this.
 const FIRST_TURN_MS = 5000;

@@ -1,6 +1,6 @@
 // H.264 (RFC 6184) and H.265 (RFC 7798) packets to frames.
 import {concatBytes, partOf} from '../bytes.js';
-import {frameTooLarge, MAX_FRAME_BYTES} from '../limits.js';
+import {frameTooLarge, MAX_FRAME_BYTES} from '../../core/limits.js';
 import {
   createVideoFramer,
   isSlice,

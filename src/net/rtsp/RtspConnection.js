@@ -1,5 +1,5 @@
 // One RTSP socket: numbers requests, matches replies, and passes packets on.
-import {REPLY_TIMEOUT_MS} from '../limits.js';
+import {REPLY_TIMEOUT_MS} from '../../core/limits.js';
 import {
   connectionLost,
   encodePath,

@@ -1,6 +1,6 @@
 // One stream from DESCRIBE to TEARDOWN.
-import {cancelled, ignore, settledWithin} from '../waiting.js';
-import {RecorderError} from '../RecorderError.js';
+import {cancelled, ignore, settledWithin} from '../../core/waiting.js';
+import {RecorderError} from '../../core/RecorderError.js';
 import {createRtpReceiver} from '../rtp/rtpReceiver.js';
 import {RtspConnection} from './RtspConnection.js';
 import {readDescription, readSetup} from './sdp.js';

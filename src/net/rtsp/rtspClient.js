@@ -1,9 +1,9 @@
 // RTSP to one recorder: a connection for each stream, and one login guard for all.
-import {unlessAborted, cancelled, onAbort} from '../waiting.js';
+import {unlessAborted, cancelled, onAbort} from '../../core/waiting.js';
 import {createAuthenticator} from '../login/authenticator.js';
 import {createLoginGuard} from '../login/loginGuard.js';
 import {connectionLost, otherProtocol} from '../messages.js';
-import {RecorderError} from '../RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 import {RtspSession} from './RtspSession.js';
 
 const DEFAULT_PORT = 554;

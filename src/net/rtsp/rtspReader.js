@@ -1,9 +1,9 @@
 // Splits an RTSP connection's bytes into messages and interleaved packets.
 import {ByteQueue} from '../ByteQueue.js';
 import {toText} from '../bytes.js';
-import {MAX_REPLY_BYTES} from '../limits.js';
+import {MAX_REPLY_BYTES} from '../../core/limits.js';
 import {collectHeaders, otherProtocol} from '../messages.js';
-import {RecorderError} from '../RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 
 const DOLLAR = 0x24;
 const CR = 0x0d;

@@ -1,10 +1,10 @@
 // Keeps one tile live: reconnects, and steps down from the main stream to the
 // sub stream to stills when the player or the port allows no better.
-import {RecorderError} from '../../net/RecorderError.js';
-import {ignore, sleep} from '../../net/waiting.js';
+import {RecorderError} from '../../core/RecorderError.js';
+import {ignore, sleep} from '../../core/waiting.js';
 import {isUnplayable, playerFailure} from '../playerFailure.js';
-import {needsUser, retryDelayMs} from '../session/retry.js';
-import {steadyNow} from '../steadyTime.js';
+import {needsUser, retryDelayMs} from '../../core/retry.js';
+import {steadyNow} from '../../core/timers.js';
 import {createBacklogMeter} from './backlog.js';
 import {showStills} from './stills.js';
 

@@ -1,7 +1,7 @@
 // Refreshing stills, for a tile that cannot have video.
-import {ignore, sleep} from '../../net/waiting.js';
-import {needsUser, retryDelayMs} from '../session/retry.js';
-import {steadyNow} from '../steadyTime.js';
+import {ignore, sleep} from '../../core/waiting.js';
+import {needsUser, retryDelayMs} from '../../core/retry.js';
+import {steadyNow} from '../../core/timers.js';
 
 const STILL_INTERVAL_MS = 1000;
 

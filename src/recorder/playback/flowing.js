@@ -1,6 +1,6 @@
 // Reads a stretch of footage as one stream, at the recorder's own speed.
 import {SILENCE_MS} from '../session/sources.js';
-import {steadyNow} from '../steadyTime.js';
+import {steadyNow} from '../../core/timers.js';
 
 // Listed ends are only roughly right, and many recorders mark one by silence alone.
 const NEAR_END_MS = 5000;

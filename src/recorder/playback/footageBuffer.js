@@ -1,6 +1,6 @@
 // One channel's frames between the recorder and the playback clock. Positions
 // are instants times the direction, so that they rise in reverse too.
-import {steadyNow} from '../steadyTime.js';
+import {steadyNow} from '../../core/timers.js';
 
 const AHEAD_MS = 3000;
 const MAX_BYTES = 8 * 1024 * 1024;

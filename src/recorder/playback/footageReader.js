@@ -1,7 +1,7 @@
 // Reads one channel's footage in play order, across files, gaps and midnight:
 // at the recorder's own speed where it has one, else key frame by key frame.
-import {RecorderError} from '../../net/RecorderError.js';
-import {sleep, throwIfAborted, unlessAborted} from '../../net/waiting.js';
+import {RecorderError} from '../../core/RecorderError.js';
+import {sleep, throwIfAborted, unlessAborted} from '../../core/waiting.js';
 import {readFlowing} from './flowing.js';
 import {skippingLeadIn} from './leadIn.js';
 import {createStepper} from './stepping.js';

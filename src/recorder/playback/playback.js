@@ -1,6 +1,6 @@
 // Plays several channels by one clock. The clock waits for the slowest tile,
 // and jumps the gaps that all of them share.
-import {steadyNow} from '../steadyTime.js';
+import {steadyNow} from '../../core/timers.js';
 import {createStepTurns} from './stepping.js';
 import {createTrack} from './track.js';
 

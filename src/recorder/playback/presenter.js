@@ -1,6 +1,6 @@
 // Writes one tile's due frames to its player, all of them or key frames only,
 // and knows whether the player has got to the last one.
-import {steadyNow} from '../steadyTime.js';
+import {steadyNow} from '../../core/timers.js';
 import {createRetimer} from './retimer.js';
 
 // Players take at most 60 frames a second; beyond that, key frames only.

@@ -1,9 +1,9 @@
 // Makes a speed that the recorder lacks: opens the footage at 1x, takes one key
 // frame, closes it, and seeks again.
 import pLimit from 'p-limit';
-import {throwIfAborted} from '../../net/waiting.js';
-import {SHORTEST_REST_MS} from '../search/segments.js';
-import {steadyNow} from '../steadyTime.js';
+import {throwIfAborted} from '../../core/waiting.js';
+import {SHORTEST_REST_MS} from '../../core/segments.js';
+import {steadyNow} from '../../core/timers.js';
 
 const SHORTEST_STRIDE_MS = 2000;
 const STRIDE_MARGIN = 1.1;

@@ -1,10 +1,10 @@
 // One tile of a playback: keeps its footage coming, hands it on as the clock
 // reaches it, and comes back after a failure.
-import {RecorderError} from '../../net/RecorderError.js';
-import {ignore, sleep} from '../../net/waiting.js';
+import {RecorderError} from '../../core/RecorderError.js';
+import {ignore, sleep} from '../../core/waiting.js';
 import {isUnplayable, playerFailure} from '../playerFailure.js';
-import {isOffline, needsUser, retryDelayMs} from '../session/retry.js';
-import {steadyNow} from '../steadyTime.js';
+import {isOffline, needsUser, retryDelayMs} from '../../core/retry.js';
+import {steadyNow} from '../../core/timers.js';
 import {createFootageBuffer} from './footageBuffer.js';
 import {readFootage} from './footageReader.js';
 import {createPresenter} from './presenter.js';

@@ -1,5 +1,5 @@
 // Remembers what a recorder's searches found, and shares those that are still running.
-import {unlessAborted} from '../../net/waiting.js';
+import {unlessAborted} from '../../core/waiting.js';
 
 // Footage of today still grows; that of past days changes only when overwritten.
 const TODAY_FRESH_MS = 15000;

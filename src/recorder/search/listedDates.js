@@ -1,8 +1,8 @@
 // Finds the dates with footage by listing files, where a recorder has no calendar.
 // A day can hold thousands of files, and the first is enough to mark it.
-import {onAbort} from '../../net/waiting.js';
-import {dateAt, dayBounds} from '../zone.js';
-import {datesWithFootage} from './segments.js';
+import {onAbort} from '../../core/waiting.js';
+import {dateAt, dayBounds} from '../../core/zone.js';
+import {datesWithFootage} from '../../core/segments.js';
 
 // About what it costs to start another search.
 const MOST_IDLE_PAGES = 3;

@@ -1,11 +1,11 @@
 // Finds a recorder's footage: for the calendar, the timeline and playback.
 import pLimit from 'p-limit';
-import {ignore, throwIfAborted, unlessAborted} from '../../net/waiting.js';
-import {steadyNow} from '../steadyTime.js';
-import {dateAt, dayBounds, monthBounds} from '../zone.js';
+import {ignore, throwIfAborted, unlessAborted} from '../../core/waiting.js';
+import {steadyNow} from '../../core/timers.js';
+import {dateAt, dayBounds, monthBounds} from '../../core/zone.js';
 import {createAnswerMemory} from './answerMemory.js';
 import {findListedDates} from './listedDates.js';
-import {nextStretch, tidySegments} from './segments.js';
+import {nextStretch, tidySegments} from '../../core/segments.js';
 
 const PROGRESS_EVERY_MS = 300;
 const CHANNEL_REFUSALS = ['unsupported', 'forbidden'];

@@ -1,12 +1,12 @@
 // One logged-in connection to a recorder: its route, its driver and what it said of itself.
-import {RecorderError} from '../../net/RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 import {
   ignore,
   onAbort,
   settledWithin,
   unlessAborted,
   withDeadline,
-} from '../../net/waiting.js';
+} from '../../core/waiting.js';
 import {createDialer} from './dialer.js';
 
 const LOGIN_TIMEOUT_MS = 10000;

@@ -1,13 +1,13 @@
 // A driver's `dial`: pins the certificate, tries a closed stream port once for
 // all tiles, and knows every socket so that none outlives the connection.
-import {RecorderError} from '../../net/RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 import {
   cancelled,
   ignore,
   onAbort,
   unlessAborted,
   withDeadline,
-} from '../../net/waiting.js';
+} from '../../core/waiting.js';
 import {streamPortOf} from './addressRoute.js';
 
 // A port that is not forwarded is often silent, and stills should not wait 10 s.

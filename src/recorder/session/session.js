@@ -1,14 +1,14 @@
 // The login gate. Everything that a client asks of its recorder shares one
 // login, and after a refusal only the user can cause another.
-import {RecorderError, toFailure} from '../../net/RecorderError.js';
+import {RecorderError, toFailure} from '../../core/RecorderError.js';
 import {
   cancelled,
   ignore,
   throwIfAborted,
   unlessAborted,
-} from '../../net/waiting.js';
+} from '../../core/waiting.js';
 import {openConnection} from './connection.js';
-import {needsUser} from './retry.js';
+import {needsUser} from '../../core/retry.js';
 
 /** What the user agrees to is the thing they were shown, and no later change. */
 const trustAfter = (accepted, trust, refusal) => {

@@ -1,13 +1,13 @@
 // Opens a driver's live or playback source, and watches it until it is over.
-import {RecorderError} from '../../net/RecorderError.js';
+import {RecorderError} from '../../core/RecorderError.js';
 import {
   cancelled,
   ignore,
   onAbort,
   unlessAborted,
   withDeadline,
-} from '../../net/waiting.js';
-import {isOffline} from './retry.js';
+} from '../../core/waiting.js';
+import {isOffline} from '../../core/retry.js';
 
 const LEAD_STREAM_MS = 2000;
 const FIRST_FRAME_MS = 12000;

@@ -1,0 +1,158 @@
+// Reads the replies of Hikvision's ISAPI into plain data.
+import {RecorderError} from '../../core/RecorderError.js';
+import {asList, textOf} from '../../net/xml.js';
+import {measureClock, unknownClock} from '../../core/recorderClock.js';
+import {parsePosixZone, parseWall} from '../../core/zone.js';
+import {markedDates} from '../shared/calendar.js';
+
+const LABEL_SERIAL_LENGTH = 9;
+const STATUS_CODES_OK = ['0', '1'];
+const STATUS_CODE_BUSY = '2';
+
+// Error bodies can be HTML or cut short, so they are searched and not parsed.
+const tagText = (text, name) =>
+  new RegExp(`<${name}>\\s*([^<]*?)\\s*</`).exec(text)?.[1];
+
+/** The failure that a reply stands for, or null. A refusal can come under HTTP 200. */
+export const readFailure = (status, text) => {
+  if (tagText(text, 'lockStatus') === 'lock' && status !== 200) {
+    const secondsLeft = Number(tagText(text, 'unlockTime'));
+    return new RecorderError(
+      'lockedOut',
+      'The account is locked.',
+      secondsLeft > 0 ? {secondsLeft} : {},
+    );
+  }
+  const statusCode =
+    text.includes('<ResponseStatus') && tagText(text, 'statusCode');
+  const reason = statusCode && tagText(text, 'subStatusCode');
+  if (status === 200 && (!statusCode || STATUS_CODES_OK.includes(statusCode))) {
+    return null;
+  }
+  if (reason === 'lowPrivilege') {
+    return new RecorderError('forbidden', 'This user may not do that.');
+  }
+  if (status === 401) {
+    return new RecorderError('authFailed', 'The login was refused.');
+  }
+  if (status === 503 || statusCode === STATUS_CODE_BUSY) {
+    return new RecorderError('busy', 'The recorder is busy.');
+  }
+  // 403 is how these devices say "not supported".
+  const isRefusal = [400, 403, 404, 405, 501].includes(status);
+  return new RecorderError(
+    isRefusal || (status === 200 && statusCode !== '3')
+      ? 'unsupported'
+      : 'badReply',
+    `The recorder refused the call: ${reason || `HTTP ${status}`}.`,
+  );
+};
+
+/** The nine characters on the label. A recorder's long serial adds a suffix to them. */
+const labelSerial = longSerial =>
+  longSerial.replace(/WC?VU$/, '').slice(-LABEL_SERIAL_LENGTH);
+
+export const readIdentity = ({DeviceInfo: info}) => ({
+  model: textOf(info?.model),
+  serialNumber:
+    textOf(info?.subSerialNumber) ||
+    labelSerial(textOf(info?.serialNumber) ?? '') ||
+    null,
+  longSerial: textOf(info?.serialNumber),
+  isRecorder: /DVR|NVR|HVR|XVR/i.test(textOf(info?.deviceType)),
+});
+
+/** Analogue inputs or lenses, then IP cameras. The lists' own `size` is wrong. */
+export const readChannels = (inputs, cameras) => {
+  const listed = [
+    // A hybrid gives up an analogue input for each extra IP camera.
+    ...asList(inputs.VideoInputChannelList?.VideoInputChannel).filter(
+      input => textOf(input.videoInputEnabled) !== 'false',
+    ),
+    ...asList(cameras.InputProxyChannelList?.InputProxyChannel),
+  ]
+    .map(entry => ({
+      number: Number(textOf(entry.id)),
+      name: textOf(entry.name) || null,
+      hasSignal: textOf(entry.resDesc) !== 'NO VIDEO',
+    }))
+    .filter(({number}) => Number.isInteger(number) && number > 0);
+  const byNumber = new Map(listed.map(channel => [channel.number, channel]));
+  return [...byNumber.values()].sort((a, b) => a.number - b.number);
+};
+
+/** For a user who may not list the inputs: the channels that have a stream. */
+export const readStreamChannels = ({StreamingChannelList: list}) => {
+  const numbers = asList(list?.StreamingChannel)
+    .map(stream => Math.floor(Number(textOf(stream.id)) / 100))
+    .filter(number => number > 0);
+  return [...new Set(numbers)]
+    .sort((a, b) => a - b)
+    .map(number => ({number, name: null, hasSignal: true}));
+};
+
+export const readAlarmOutputCount = ({DeviceCap: abilities}) =>
+  Number(textOf(abilities?.SysCap?.IOCap?.IOOutputPortNums)) || 0;
+
+export const readAlarmState = ({IOPortStatus: output}) =>
+  ({active: true, inactive: false})[textOf(output?.ioState)] ?? null;
+
+export const readStreamPort = ({AdminAccessProtocolList: list}) => {
+  const rtsp = asList(list?.AdminAccessProtocol).find(
+    entry => textOf(entry.protocol) === 'RTSP',
+  );
+  return Number(textOf(rtsp?.portNo)) || undefined;
+};
+
+/** The digits of `localTime` are right, but its offset stays the winter one. */
+export const readClock = ({Time: time, DeviceStatus: status}, nowMs) => {
+  const wall = parseWall(textOf(time?.localTime ?? status?.currentDeviceTime));
+  return wall
+    ? measureClock({wall, zone: parsePosixZone(textOf(time?.timeZone)), nowMs})
+    : unknownClock();
+};
+
+/** Recorders answer for fixed cameras too, so the reply must name some movement. */
+export const readHasPtz = ({PTZChanelCap, PTZChannelCap}) =>
+  Object.keys(PTZChanelCap ?? PTZChannelCap ?? {}).some(name =>
+    /^(Continuous|Absolute|Relative|Momentary).*Space$/.test(name),
+  );
+
+export const readDays = ({trackDailyDistribution: reply}, month) => {
+  if (reply === undefined) {
+    throw new RecorderError('unsupported', 'The recorder has no calendar.');
+  }
+  const recorded = asList(reply.dayList?.day)
+    .filter(day => textOf(day.record) === 'true')
+    .map(day => Number(textOf(day.dayOfMonth)));
+  return markedDates(month, day => recorded.includes(day));
+};
+
+const readKind = descriptor =>
+  /(?:timing|manual|CMR|continuous)$/i.test(descriptor ?? 'timing')
+    ? 'normal'
+    : 'event';
+
+/** One page of a search, with its times as bare digits. `numOfMatches` differs by device. */
+export const readSearchPage = ({CMSearchResult: result}) => {
+  const state = textOf(result?.responseStatusStrg);
+  if (!state || /FAIL|INVALID|ERROR|TIMEOUT/i.test(state)) {
+    throw new RecorderError('badReply', 'The recorder could not search.');
+  }
+  return {
+    hasMore: state === 'MORE',
+    matches: asList(result.matchList?.searchMatchItem).map(item => ({
+      start: parseWall(textOf(item.timeSpan?.startTime)),
+      end: parseWall(textOf(item.timeSpan?.endTime)),
+      kind: readKind(textOf(item.metadataMatches?.metadataDescriptor)),
+      file: textOf(item.mediaSegmentDescriptor?.playbackURI),
+    })),
+  };
+};
+
+/** The speeds in a SETUP reply's `Media-Properties`, which holds a stray colon. */
+export const readScales = properties =>
+  /Scales="([^"]*)"/
+    .exec(properties ?? '')?.[1]
+    .match(/-?\d+(?:\.\d+)?/g)
+    ?.map(Number) ?? [];

@@ -1,0 +1,109 @@
+// Runs a search to its last page, and ends it at the device on error or cancel.
+import pLimit from 'p-limit';
+import {noAnswer} from '../../net/messages.js';
+import {RecorderError} from '../../core/RecorderError.js';
+import {
+  ignore,
+  onAbort,
+  sleep,
+  throwIfAborted,
+  unlessAborted,
+} from '../../core/waiting.js';
+import {textOf} from '../../net/xml.js';
+
+const SEARCHES_AT_ONCE = 4;
+const PAGE_SIZE = 500;
+const MAX_RESULTS = 200000;
+const EMPTY_PAGE_PAUSE_MS = 100;
+const NO_PROGRESS_MS = 30000;
+
+export const createSearchSessions = (context, soap) => {
+  const limit = pLimit(SEARCHES_AT_ONCE);
+  const running = new Map();
+
+  const readPages = async (token, {page, read}, signal) => {
+    const results = [];
+    let progressAt = context.now();
+    for (;;) {
+      const {ResultList: list} = await soap.call(
+        page,
+        {
+          'tse:SearchToken': token,
+          'tse:MaxResults': PAGE_SIZE,
+          'tse:WaitTime': 'PT2S',
+        },
+        {signal},
+      );
+      const state = textOf(list?.SearchState);
+      const found = state ? read(list) : [];
+      found.forEach(result => results.push(result));
+      if (!state || results.length > MAX_RESULTS) {
+        throw new RecorderError('badReply', 'The search results are unusable');
+      }
+      if (state === 'Completed') {
+        return results;
+      }
+      if (found.length > 0) {
+        progressAt = context.now();
+      } else if (context.now() - progressAt > NO_PROGRESS_MS) {
+        throw noAnswer();
+      } else {
+        await sleep(EMPTY_PAGE_PAUSE_MS, signal);
+      }
+    }
+  };
+
+  const searchOnce = async (search, signal) => {
+    throwIfAborted(signal);
+    const [operation, content] = search.start;
+    // Never aborted: without its reply there would be no token to end the search by.
+    const {SearchToken} = await soap.call(operation, {
+      ...content,
+      'tse:KeepAliveTime': 'PT10S',
+    });
+    const token = textOf(SearchToken);
+    if (!token) {
+      throw new RecorderError('badReply', 'The search has no token');
+    }
+    try {
+      return await readPages(token, search, signal);
+    } catch (error) {
+      await soap
+        .call('tse:EndSearch', {'tse:SearchToken': token}, {urgent: true})
+        .catch(ignore);
+      throw error;
+    }
+  };
+
+  /** A device that refuses a second search gets them one at a time from then on. */
+  const searchInTurn = (search, signal) => {
+    const attempt = () => searchOnce(search, signal);
+    return limit(attempt).catch(error => {
+      if (error.code !== 'busy') {
+        throw error;
+      }
+      limit.concurrency = 1;
+      return limit(attempt);
+    });
+  };
+
+  /** `search` is `{start: [operation, content], page: operation, read(resultList)}`. */
+  const run = (search, signal) => {
+    const controller = new AbortController();
+    const stopListening = onAbort(signal, () => controller.abort());
+    const results = searchInTurn(search, controller.signal);
+    const forget = () => {
+      stopListening();
+      running.delete(controller);
+    };
+    running.set(controller, results.then(forget, forget));
+    return unlessAborted(results, controller.signal);
+  };
+
+  const close = () => {
+    running.forEach((_, controller) => controller.abort());
+    return Promise.all(running.values());
+  };
+
+  return {run, close};
+};

@@ -1,0 +1,122 @@
+// The one token that a device is asked for. Sessions are few, and a token that
+// is not logged out holds its place for an hour.
+import {wrongType} from '../../net/http/httpFailures.js';
+import {RecorderError} from '../../core/RecorderError.js';
+import {cancelled, ignore} from '../../core/waiting.js';
+import {NOT_LOGGED_IN, parseResults, valueOf} from './replies.js';
+import {resultsOf} from './transport.js';
+
+const LONGEST_FIELD = 31;
+const USUAL_LEASE_SECONDS = 3600;
+const RENEW_EARLY_MS = 5 * 60000;
+const LOGOUT_TIMEOUT_MS = 1000;
+const OVERLOADED = [502, 503];
+
+const checkLength = (text, reason, label) => {
+  if ([...text].length > LONGEST_FIELD) {
+    throw new RecorderError(
+      'badInput',
+      `Reolink cannot take a ${label} of more than ${LONGEST_FIELD} characters.`,
+      {reason},
+    );
+  }
+};
+
+export const readToken = result => {
+  const {name, leaseTime} = valueOf(result).Token ?? {};
+  if (!name) {
+    throw new RecorderError('badReply', 'The login gave no token.');
+  }
+  return {name, leaseMs: (Number(leaseTime) || USUAL_LEASE_SECONDS) * 1000};
+};
+
+export const createTokenKeeper = (transport, {login, now}) => {
+  let token = null;
+  let renewing = null;
+  let isReolink = false;
+  let isClosed = false;
+
+  // The login holds the password itself, which a router's page must not get.
+  const recognise = async () => {
+    const reply = await transport.post([{cmd: 'GetDevInfo'}]);
+    if (OVERLOADED.includes(reply.status)) {
+      throw new RecorderError('busy', 'The device is overloaded.');
+    }
+    if (!parseResults(reply.text)) {
+      throw wrongType(reply);
+    }
+    isReolink = true;
+  };
+
+  // Without a token, a logout makes some firmware refuse the next one.
+  const logOut = async () => {
+    const name = token?.name;
+    token = null;
+    if (name) {
+      await transport
+        .post([{cmd: 'Logout'}], {token: name, timeoutMs: LOGOUT_TIMEOUT_MS})
+        .catch(ignore);
+    }
+  };
+
+  const logIn = async () => {
+    const User = {
+      Version: '0',
+      userName: login.userId,
+      password: login.password,
+    };
+    const reply = await transport.post([{cmd: 'Login', param: {User}}]);
+    const {name, leaseMs} = readToken(resultsOf(reply)[0]);
+    const usableMs = Math.max(leaseMs - RENEW_EARLY_MS, leaseMs / 2);
+    token = {name, renewAt: now() + usableMs};
+    return name;
+  };
+
+  const renew = async () => {
+    checkLength(login.userId, 'userId', 'user ID');
+    checkLength(login.password, 'password', 'password');
+    await (isReolink ? logOut() : recognise());
+    transport.checkConsent();
+    if (isClosed) {
+      throw cancelled();
+    }
+    return transport.guard.run(logIn);
+  };
+
+  const current = async () => {
+    transport.guard.throwIfRefused();
+    if (isClosed) {
+      throw cancelled();
+    }
+    if (token && now() < token.renewAt) {
+      return token.name;
+    }
+    renewing ??= renew().finally(() => {
+      renewing = null;
+    });
+    return renewing;
+  };
+
+  return {
+    /** Runs `act(token)`, and once more if the device has forgotten that token. */
+    async withToken(act) {
+      const name = await current();
+      try {
+        return await act(name);
+      } catch (error) {
+        if (error.details?.rspCode !== NOT_LOGGED_IN) {
+          throw error;
+        }
+        token = token?.name === name ? null : token;
+        return act(await current());
+      }
+    },
+
+    async close() {
+      isClosed = true;
+      // A login in flight is about to take a session, which must be given back.
+      await (isReolink && renewing?.catch(ignore));
+      await logOut();
+    },
+  };
+};

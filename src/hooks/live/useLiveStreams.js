@@ -1,0 +1,39 @@
+// Keeps a live stream open for each tile on screen, and for no other.
+import {useCallback, useEffect} from 'react';
+import {streamKindFor} from '../../store/paging';
+
+/** Returns a function that opens the failed streams again. */
+export const useLiveStreams = (
+  {device, client, streams, active},
+  {numbers, layout, audioOn},
+) => {
+  const kind = streamKindFor(device?.streamType, layout);
+  const audio = audioOn && layout === 1;
+  const key = `${kind} ${audio}`;
+
+  const openWhere = useCallback(
+    needsStream => {
+      for (const channel of numbers) {
+        if (needsStream(streams.getTiles().get(channel))) {
+          streams.replace([channel], {key, hold: true}, async () => [
+            {
+              channel,
+              streamId: await client.liveStream(channel, kind, {audio}),
+            },
+          ]);
+        }
+      }
+    },
+    [client, streams, numbers, key, kind, audio],
+  );
+
+  useEffect(() => {
+    // Recorders have few slots and phones few decoders: the old page goes first.
+    streams?.keepOnly(active ? numbers : []);
+    if (active) {
+      openWhere(tile => tile?.request.key !== key);
+    }
+  }, [streams, active, numbers, key, openWhere]);
+
+  return () => openWhere(tile => tile?.failure);
+};

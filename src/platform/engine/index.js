@@ -1,0 +1,18 @@
+// The app's one engine, on the phone's own sockets and keystore.
+import {Platform} from 'react-native';
+import {createSerialRouter} from '../../p2p/serialRouter';
+import {createEngine} from '../../recorder/engine';
+import {phoneKeystore} from './keystore';
+import {phoneSockets} from './sockets';
+import {phoneUdp} from './udp';
+import {loadPhonePeerConnection} from './webRtc';
+
+export const engine = createEngine({
+  sockets: phoneSockets,
+  udp: phoneUdp,
+  loadPeerConnection: loadPhonePeerConnection,
+  loadSerialRouter: () => createSerialRouter,
+  keystore: phoneKeystore,
+  // AVPlayer cannot play an endless MP4.
+  mediaOptions: {format: Platform.OS === 'ios' ? 'hls' : 'mp4'},
+});
