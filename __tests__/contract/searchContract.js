@@ -4,8 +4,8 @@ import {test} from 'node:test';
 import {
   dayBounds,
   formatIso,
-  fromWall,
-  parseWall,
+  fromLocalTime,
+  parseLocalTime,
 } from '../../src/core/zone.js';
 
 const HOUR_MS = 3600000;
@@ -60,7 +60,7 @@ export const searchContract = ({type, open}) => {
       ]);
       assert.deepEqual(await spelt(opened, '2026-03-02'), []);
       const [id] = await play(
-        fromWall(info.zone, parseWall('2026-03-01T00:30:00')),
+        fromLocalTime(info.zone, parseLocalTime('2026-03-01T00:30:00')),
       );
       const [first] = await watch(id, 1);
       assert.equal(first.timeMs, Date.parse('2026-03-01T00:30+09:00'));

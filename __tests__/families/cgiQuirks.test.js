@@ -38,7 +38,7 @@ const listed = async (driver, search = DAY) =>
 const playNoon = async (driver, stream = 'main') => {
   const [segment] = await driver.segments(DAY);
   const sink = collectingSink();
-  const wish = {
+  const request = {
     channel: 1,
     stream,
     fromMs: NOON,
@@ -46,7 +46,7 @@ const playNoon = async (driver, stream = 'main') => {
     segment,
     speed: 1,
   };
-  const source = await driver.openPlayback(wish, sink);
+  const source = await driver.openPlayback(request, sink);
   const frame = await until(
     () => sink.frames[0],
     () => sink.ends,

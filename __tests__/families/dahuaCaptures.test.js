@@ -3,8 +3,12 @@ import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import * as read from '../../src/families/dahua/replies.js';
 import {readKeyValues} from '../../src/families/shared/keyValues.js';
-import {placeWallSpans} from '../../src/families/shared/localSpans.js';
-import {fixedZone, formatWall, offsetMinutesAt} from '../../src/core/zone.js';
+import {placeLocalSpans} from '../../src/families/shared/localSpans.js';
+import {
+  fixedZone,
+  formatLocalTime,
+  offsetMinutesAt,
+} from '../../src/core/zone.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
 
 const UTC = fixedZone(0);
@@ -19,9 +23,9 @@ const device = model =>
       .join(''),
   );
 const files = name =>
-  placeWallSpans(UTC, read.readFiles(values(name)).files).map(
+  placeLocalSpans(UTC, read.readFiles(values(name)).files).map(
     ({channel, startMs, endMs, kind, stream}) =>
-      `${channel} ${formatWall(UTC, startMs)} ${formatWall(UTC, endMs)} ${kind} ${stream}`,
+      `${channel} ${formatLocalTime(UTC, startMs)} ${formatLocalTime(UTC, endMs)} ${kind} ${stream}`,
   );
 
 describe('Dahua captures', {skip}, () => {
@@ -46,7 +50,7 @@ describe('Dahua captures', {skip}, () => {
     });
     assert.equal(read.readStreamPort(camera), 554);
     const {zone, skewMs} = read.readClock(camera, NONE, 0);
-    assert.equal(formatWall(zone, skewMs), '2011-07-03T21:02:32');
+    assert.equal(formatLocalTime(zone, skewMs), '2011-07-03T21:02:32');
     const {missingDirections, ...head} = read.readPtzAbilities(camera);
     assert.deepEqual(head, {
       pan: true,

@@ -4,8 +4,8 @@ import {createServer} from 'node:http';
 import {describe, test} from 'node:test';
 import {parseXml} from '../../src/net/xml.js';
 import * as read from '../../src/families/hikvision/replies.js';
-import {placeWallSpans} from '../../src/families/shared/localSpans.js';
-import {fixedZone, formatWall} from '../../src/core/zone.js';
+import {placeLocalSpans} from '../../src/families/shared/localSpans.js';
+import {fixedZone, formatLocalTime} from '../../src/core/zone.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
 import {driverAgainst} from '../support/scriptedDevice.js';
 
@@ -14,9 +14,9 @@ const text = name => String(readCapture(`hikvision/${name}`));
 const bodyOf = name => text(name).split(/\r?\n\r?\n/)[1];
 const page = name => read.readSearchPage(parseXml(text(name)));
 const spelt = ({matches}) =>
-  placeWallSpans(UTC, matches).map(
+  placeLocalSpans(UTC, matches).map(
     ({startMs, endMs, kind}) =>
-      `${formatWall(UTC, startMs)} ${formatWall(UTC, endMs)} ${kind}`,
+      `${formatLocalTime(UTC, startMs)} ${formatLocalTime(UTC, endMs)} ${kind}`,
   );
 
 const DEVICES = {
@@ -171,7 +171,7 @@ describe('Hikvision captures', {skip}, () => {
       parseXml(bodyOf('http-status-camera.txt')),
       nowMs,
     );
-    assert.equal(formatWall(zone, nowMs + skewMs), '1970-02-22T08:21:26');
+    assert.equal(formatLocalTime(zone, nowMs + skewMs), '1970-02-22T08:21:26');
   });
 
   test('the speeds of a recorder', () => {

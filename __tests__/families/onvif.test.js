@@ -228,7 +228,7 @@ describe('ONVIF driver', {concurrency: 4}, () => {
     [{}, 'sub'],
     [{mainOnlyRecording: true}, 'main'],
   ]) {
-    test(`${JSON.stringify(quirks)}: a wish for the sub stream plays the ${played} recording`, async t => {
+    test(`${JSON.stringify(quirks)}: a request for the sub stream plays the ${played} recording`, async t => {
       const {driver} = await open(t, quirks);
       const request = {
         channel: 2,

@@ -15,7 +15,7 @@ import {
   valueOf,
 } from '../../src/families/reolink/replies.js';
 import {readToken} from '../../src/families/reolink/token.js';
-import {fixedZone, formatIso, formatWall} from '../../src/core/zone.js';
+import {fixedZone, formatIso, formatLocalTime} from '../../src/core/zone.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
 
 const zone = fixedZone(120);
@@ -25,7 +25,7 @@ const value = name => valueOf(result(name));
 const days = name =>
   readDays('2020-12', value(name)).map(date => Number(date.slice(8)));
 const spanOf = ({startMs, endMs, kind}) =>
-  `${formatWall(zone, startMs)} ${formatWall(zone, endMs).slice(11)} ${kind}`;
+  `${formatLocalTime(zone, startMs)} ${formatLocalTime(zone, endMs).slice(11)} ${kind}`;
 
 describe('Reolink captures', {skip}, () => {
   test('a login, and each way of refusing one', () => {

@@ -224,7 +224,7 @@ describe(
   'Reolink playback',
   {skip: skipWithout('ffmpeg'), concurrency: true},
   () => {
-    const play = async (driver, wish) => {
+    const play = async (driver, request) => {
       const [segment] = await driver.segments(DAY);
       const sink = collectingSink();
       const source = await driver.openPlayback(
@@ -233,7 +233,7 @@ describe(
           stream: 'main',
           segment,
           fromMs: MIDNIGHT + 58500,
-          ...wish,
+          ...request,
         },
         sink,
       );

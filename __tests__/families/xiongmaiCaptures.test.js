@@ -21,7 +21,11 @@ import {
   readSegments,
 } from '../../src/families/xiongmai/recordings.js';
 import {readReply} from '../../src/families/xiongmai/results.js';
-import {fixedZone, formatWall, parseWall} from '../../src/core/zone.js';
+import {
+  fixedZone,
+  formatLocalTime,
+  parseLocalTime,
+} from '../../src/core/zone.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
 
 const UTC = fixedZone(0);
@@ -77,8 +81,8 @@ describe('Xiongmai captures', {skip}, () => {
     assert.deepEqual(
       readSegments(UTC, json('filequery-entries-nvr')).map(
         ({startMs, endMs, kind}) => [
-          formatWall(UTC, startMs),
-          formatWall(UTC, endMs),
+          formatLocalTime(UTC, startMs),
+          formatLocalTime(UTC, endMs),
           kind,
         ],
       ),
@@ -128,7 +132,7 @@ describe('Xiongmai captures', {skip}, () => {
         height,
         fps,
         length,
-        stamp: parseWall(time),
+        stamp: parseLocalTime(time),
       });
       createFrameReader(() => assert.fail('the frame is incomplete'))(
         bytes(`${name}.bin`),

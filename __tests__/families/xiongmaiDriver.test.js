@@ -15,7 +15,8 @@ import {until} from '../support/until.js';
 
 const FIVE = Date.parse('2026-11-03T05:00Z');
 const hex = text => Buffer.from(text, 'hex');
-const wall = ms => new Date(ms).toISOString().slice(0, 19).replace('T', ' ');
+const localTime = ms =>
+  new Date(ms).toISOString().slice(0, 19).replace('T', ' ');
 
 const packet = (id, payload, [first, second] = [0, 0]) => {
   const header = Buffer.alloc(20);
@@ -51,7 +52,7 @@ const USUAL = {
   Login: ({send}) => send({Ret: 100, SessionID: '0x57', AliveInterval: 20}),
   SystemInfo: ({give}) =>
     give({HardWare: 'NBD', DigChannel: 2, AlarmOutChannel: 2}),
-  OPTimeQuery: ({give}) => give(wall(Date.now())),
+  OPTimeQuery: ({give}) => give(localTime(Date.now())),
   ...Object.fromEntries(
     ['', 'KeepAlive', 'Claim', 'Start', 'Stop'].map(name => [
       name,
@@ -101,7 +102,11 @@ const silence = () => {};
 const SEGMENT = {
   startMs: FIVE,
   endMs: FIVE + 3600000,
-  file: {name: 'a.h264', begin: wall(FIVE), end: wall(FIVE + 3600000)},
+  file: {
+    name: 'a.h264',
+    begin: localTime(FIVE),
+    end: localTime(FIVE + 3600000),
+  },
 };
 
 describe('Xiongmai driver', {concurrency: true}, () => {
@@ -177,8 +182,8 @@ describe('Xiongmai driver', {concurrency: true}, () => {
 
   test('a search pages by 64, and finds the file that began before the range', async t => {
     const entry = (startMs, endMs) => ({
-      BeginTime: wall(startMs),
-      EndTime: wall(endMs),
+      BeginTime: localTime(startMs),
+      EndTime: localTime(endMs),
       FileName: `${startMs}[R].h264`,
     });
     const files = [
@@ -281,13 +286,13 @@ describe('Xiongmai driver', {concurrency: true}, () => {
       Stop: silence,
     });
     const sink = collectingSink();
-    const wish = {
+    const request = {
       channel: 2,
       segment: SEGMENT,
       fromMs: FIVE + 1688000,
       speed: 4,
     };
-    const source = await driver.openPlayback(wish, sink);
+    const source = await driver.openPlayback(request, sink);
     await until(() => sink.ends.length > 0);
     await source.close();
     await until(() => heard.at(-1).key === 'Stop');
@@ -317,13 +322,13 @@ describe('Xiongmai driver', {concurrency: true}, () => {
   test('cancelling a playback that has sent nothing yet gives its slot back', async t => {
     const controller = new AbortController();
     const {driver, all} = await start(t, {Start: () => controller.abort()});
-    const wish = {
+    const request = {
       channel: 1,
       segment: SEGMENT,
       fromMs: FIVE,
       signal: controller.signal,
     };
-    await assert.rejects(driver.openPlayback(wish, collectingSink()), {
+    await assert.rejects(driver.openPlayback(request, collectingSink()), {
       code: 'cancelled',
     });
     await until(

@@ -1,7 +1,12 @@
 // A recorder whose clock is wrong still plays the time that its own clock showed.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
-import {dateAt, formatWall, fromWall, parseWall} from '../../src/core/zone.js';
+import {
+  dateAt,
+  formatLocalTime,
+  fromLocalTime,
+  parseLocalTime,
+} from '../../src/core/zone.js';
 import {openRecorder} from '../support/openRecorder.js';
 
 const MINUTE_MS = 60000;
@@ -22,19 +27,19 @@ describe('a wrong clock', {concurrency: 6}, () => {
         });
         const {zone} = info;
         const onScreen = ms =>
-          fromWall(zone, parseWall(recorder.wall.format(ms)));
+          fromLocalTime(zone, parseLocalTime(recorder.localTime.format(ms)));
         const presentMs = Date.now() + info.skewMs;
         assert.ok(Math.abs(presentMs - onScreen(recorder.now())) < 10000);
 
-        const date = recorder.wall.format(startMs).slice(0, 10);
+        const date = recorder.localTime.format(startMs).slice(0, 10);
         assert.equal(dateAt(zone, onScreen(startMs)), date);
         assert.ok(
           (await client.searchDays(date.slice(0, 7), [1])).includes(date),
         );
         const [{start}] = await client.segments(date, [1]);
         assert.equal(
-          formatWall(zone, start).replace('T', ' '),
-          recorder.wall.format(startMs),
+          formatLocalTime(zone, start).replace('T', ' '),
+          recorder.localTime.format(startMs),
         );
         const [id] = await play(start + 10000);
         const [first] = await watch(id, 1);

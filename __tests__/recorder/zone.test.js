@@ -5,11 +5,11 @@ import {measureClock} from '../../src/core/recorderClock.js';
 import {
   dayBounds,
   formatIso,
-  formatWall,
-  fromWall,
+  formatLocalTime,
+  fromLocalTime,
   parsePosixZone,
-  parseWall,
-  toWall,
+  parseLocalTime,
+  toLocalTime,
 } from '../../src/core/zone.js';
 
 const SEED = {seed: 20260301, numRuns: 500};
@@ -37,10 +37,10 @@ for (const [timeZone, posix] of Object.entries(ZONES)) {
     });
     const check = ms => {
       assert.equal(
-        formatWall(zone, ms).replace('T', ' '),
+        formatLocalTime(zone, ms).replace('T', ' '),
         reference.format(ms),
       );
-      assert.equal(fromWall(zone, toWall(zone, ms), ms), ms);
+      assert.equal(fromLocalTime(zone, toLocalTime(zone, ms), ms), ms);
       assert.equal(Date.parse(formatIso(zone, ms)), ms);
     };
     fc.assert(fc.property(instants, check), SEED);
@@ -59,7 +59,7 @@ test('days have 23, 24 or 25 hours, and a skipped time moves forward', () => {
     .map(date => dayBounds(zone, date))
     .map(({startMs, endMs}) => (endMs - startMs) / 3600000);
   assert.deepEqual(hours, [23, 24, 25]);
-  const at = text => formatIso(zone, fromWall(zone, parseWall(text)));
+  const at = text => formatIso(zone, fromLocalTime(zone, parseLocalTime(text)));
   assert.equal(at('2026-3-8 2:30:00'), '2026-03-08T03:30:00-04:00');
   assert.equal(at('20261101T013000Z'), '2026-11-01T01:30:00-04:00');
 });
@@ -67,7 +67,7 @@ test('days have 23, 24 or 25 hours, and a skipped time moves forward', () => {
 test('a drifting clock is not taken for another zone', () => {
   const nowMs = Date.parse('2026-03-01T00:00Z');
   assert.deepEqual(
-    measureClock({wall: parseWall('2026-03-01 09:12:00'), nowMs}),
+    measureClock({localTime: parseLocalTime('2026-03-01 09:12:00'), nowMs}),
     {
       zone: {offsetMinutes: 540, summer: null},
       skewMs: 12 * 60000,
@@ -78,7 +78,7 @@ test('a drifting clock is not taken for another zone', () => {
 test("a summer rule that the recorder's own UTC disproves is dropped", () => {
   const utcMs = Date.parse('2026-07-01T17:00Z');
   const {zone, skewMs} = measureClock({
-    wall: parseWall('2026-07-01 12:00:00'),
+    localTime: parseLocalTime('2026-07-01 12:00:00'),
     zone: parsePosixZone(ZONES['America/New_York']),
     utcMs,
     nowMs: utcMs,

@@ -4,7 +4,7 @@ import {EventEmitter, once} from 'node:events';
 import {PassThrough} from 'node:stream';
 import {test} from 'node:test';
 import {createRecorder} from '../../simulator/core/recorder.js';
-import {createWallClock, HOUR_MS} from '../../simulator/core/localClock.js';
+import {createLocalClock, HOUR_MS} from '../../simulator/core/localClock.js';
 
 const NOW = Date.parse('2026-03-20T15:30:00Z');
 
@@ -17,19 +17,19 @@ test('a zone gives its POSIX rule', () => {
     'Australia/Sydney': 'STD-10DST-11,M10.1.0/02:00:00,M4.1.0/03:00:00',
   };
   for (const [zone, rule] of Object.entries(rules)) {
-    assert.equal(createWallClock(zone).posix(NOW), rule);
+    assert.equal(createLocalClock(zone).posix(NOW), rule);
   }
 });
 
 test('local time follows daylight saving both ways', () => {
-  const wall = createWallClock('America/New_York');
+  const localTime = createLocalClock('America/New_York');
   const hoursIn = (month, day) =>
-    (wall.fromParts({year: 2026, month, day: day + 1}) -
-      wall.fromParts({year: 2026, month, day})) /
+    (localTime.fromParts({year: 2026, month, day: day + 1}) -
+      localTime.fromParts({year: 2026, month, day})) /
     HOUR_MS;
   assert.deepEqual([hoursIn(3, 8), hoursIn(11, 1)], [23, 25]);
-  assert.equal(wall.format(NOW), '2026-03-20 11:30:00');
-  assert.equal(wall.parse('20260320T113000Z'), NOW);
+  assert.equal(localTime.format(NOW), '2026-03-20 11:30:00');
+  assert.equal(localTime.parse('20260320T113000Z'), NOW);
 });
 
 test('default footage has events, gaps and empty days, and is always the same', () => {

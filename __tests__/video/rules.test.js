@@ -57,8 +57,8 @@ test('changing layout keeps the first visible channel', () =>
     layouts,
     layouts,
     fc.nat(63),
-    (channels, layout, next, wish) => {
-      const page = paging.clampPage(wish, channels.length, layout);
+    (channels, layout, next, request) => {
+      const page = paging.clampPage(request, channels.length, layout);
       const [first] = paging.channelsOnPage(channels, layout, page);
       const state = liveReducer({layout, page}, liveActions.layoutChosen(next));
       assert.ok(

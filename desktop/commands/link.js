@@ -28,8 +28,8 @@ const locate = async (device, options) => {
     probe: family.probe,
     serial: device.serialNumber,
   });
-  const choose = wishes => {
-    const request = {...wishes, trust: {}};
+  const choose = answer => {
+    const request = {...answer, trust: {}};
     bare.hear(request);
     return request.trust.localAddress
       ? bare.open(request.trust)

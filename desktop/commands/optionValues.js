@@ -9,9 +9,9 @@ import {
 } from '../../src/devices/address.js';
 import {
   fixedZone,
-  formatWall,
-  fromWall,
-  parseWall,
+  formatLocalTime,
+  fromLocalTime,
+  parseLocalTime,
 } from '../../src/core/zone.js';
 
 const UTC = fixedZone(0);
@@ -39,12 +39,12 @@ export const listenAddress = reader(
 
 /** `2026-03-01T00:30:00` if the text names a real time, with nothing after it. */
 const realTime = text => {
-  const wall = /^[\d/.:T -]+$/.test(text) && parseWall(text);
-  if (!wall) {
+  const localTime = /^[\d/.:T -]+$/.test(text) && parseLocalTime(text);
+  if (!localTime) {
     return null;
   }
-  const spelt = formatWall(UTC, fromWall(UTC, wall));
-  return JSON.stringify(parseWall(spelt)) === JSON.stringify(wall)
+  const spelt = formatLocalTime(UTC, fromLocalTime(UTC, localTime));
+  return JSON.stringify(parseLocalTime(spelt)) === JSON.stringify(localTime)
     ? spelt
     : null;
 };
@@ -74,9 +74,11 @@ export const moment = reader(text => {
   const [, digits = '', offset] = MOMENT.exec(typed(text)) ?? [];
   const time = realTime(digits);
   const instantIn = zone =>
-    offset ? Date.parse(time + offset) : fromWall(zone, parseWall(time));
+    offset
+      ? Date.parse(time + offset)
+      : fromLocalTime(zone, parseLocalTime(time));
   return time && instantIn;
-}, "the recorder's wall clock, such as 2026-03-01T00:30:00 or 2026-03-01T00:30:00+09:00");
+}, "the recorder's local time, such as 2026-03-01T00:30:00 or 2026-03-01T00:30:00+09:00");
 
 export const serialNumber = reader(parseSerial, '8 to 32 letters and digits');
 

@@ -77,7 +77,7 @@ export const addSaveCommand = program =>
     )
     .option(
       '--from <time>',
-      "the recorder's wall clock; live if left out",
+      "the recorder's local time; live if left out",
       moment,
     )
     .addOption(new Option('--speed <speed>').choices(['1', '2', '4', '8']))

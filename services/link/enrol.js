@@ -35,10 +35,10 @@ const serialFor = (family, {label, reported, shortForm}) => {
 const tryStream = async ({driver, info}) => {
   const trial = new AbortController();
   const channel = info().channels[0]?.number ?? 1;
-  const wish = {channel, stream: 'main', audio: false, signal: trial.signal};
+  const request = {channel, stream: 'main', audio: false, signal: trial.signal};
   await settledWithin(
     driver
-      .openLive(wish, {frame: ignore, end: ignore})
+      .openLive(request, {frame: ignore, end: ignore})
       .then(source => source.close()),
     STREAM_TRIAL_MS,
   );

@@ -32,13 +32,14 @@ const filesOfHour = (channel, hourMs, allowsGaps) => {
   return [file(hourMs, hourMs + HOUR_MS)];
 };
 
-export const createFootage = ({given, wall, now}) => {
+export const createFootage = ({given, localClock, now}) => {
   const bootMs = now();
-  const today = wall.dayNumber(bootMs);
+  const today = localClock.dayNumber(bootMs);
   const firstHourMs = Math.floor(bootMs / DAY_MS - DAYS_KEPT) * DAY_MS;
   const disks = new Map();
 
-  const isEmptyDay = ms => EMPTY_DAYS_AGO.includes(today - wall.dayNumber(ms));
+  const isEmptyDay = ms =>
+    EMPTY_DAYS_AGO.includes(today - localClock.dayNumber(ms));
 
   const recordUpToNow = (channel, disk) => {
     for (; disk.nextHourMs <= now(); disk.nextHourMs += HOUR_MS) {
@@ -101,7 +102,7 @@ export const createFootage = ({given, wall, now}) => {
 
     /** The local days of a month (from 1) that have footage. */
     days(channel, year, month) {
-      const midnight = day => wall.fromParts({year, month, day});
+      const midnight = day => localClock.fromParts({year, month, day});
       const length = new Date(Date.UTC(year, month, 0)).getUTCDate();
       return Array.from({length}, (_, index) => index + 1).filter(
         day => files(channel, midnight(day), midnight(day + 1)).length > 0,

@@ -63,7 +63,7 @@ const posixOffset = minutes => {
 const posixChange = ({month, week, weekday, hour, minute}) =>
   `M${month}.${week}.${weekday}/${pad(hour)}:${pad(minute)}:00`;
 
-export const createWallClock = timeZone => {
+export const createLocalClock = timeZone => {
   const formatter = new Intl.DateTimeFormat('en-US', {
     timeZone,
     timeZoneName: 'longOffset',

@@ -5,7 +5,7 @@ import {audioClip, stillPicture, videoClip} from './clips.js';
 import {createFootage} from './footage.js';
 import {createLiveFeeds} from './liveFeeds.js';
 import {openPlaybackFeed} from './playbackFeed.js';
-import {createWallClock} from './localClock.js';
+import {createLocalClock} from './localClock.js';
 
 const CHANNEL_NAMES = [
   'Entrance',
@@ -65,7 +65,7 @@ export const createRecorder = ({
   const bootMs = typeof bootTime === 'function' ? bootTime() : bootTime;
   const aheadMs = bootMs - Date.now() + skewMs;
   const now = () => Date.now() + aheadMs;
-  const wall = createWallClock(timeZone);
+  const localClock = createLocalClock(timeZone);
   const quirks = {...switches};
   const timers = new Set();
   const closers = [];
@@ -80,8 +80,8 @@ export const createRecorder = ({
     listen,
     quirks,
     now,
-    wall,
-    footage: createFootage({given, wall, now}),
+    localClock,
+    footage: createFootage({given, localClock, now}),
     alarms: Array(alarmOutputs).fill(false),
     ptzLog: [],
     playbackLog: [],

@@ -21,7 +21,7 @@ const readPlay = (headers, parseTime) => {
 };
 
 export const createRtspSession = (recorder, socket, source, dialect) => {
-  const {quirks, wall} = recorder;
+  const {quirks, localClock} = recorder;
   const {channel, stream, playback} = source;
   const tracks = {};
   let feed;
@@ -31,7 +31,7 @@ export const createRtspSession = (recorder, socket, source, dialect) => {
   let currentManner;
 
   const formatTime = ms => {
-    const text = dialect.localClock ? wall.format(ms) : formatUtc(ms);
+    const text = dialect.localClock ? localClock.format(ms) : formatUtc(ms);
     return `${text.replace(/\D/g, '').replace(/^\d{8}/, '$&T')}Z`;
   };
 
@@ -115,7 +115,7 @@ export const createRtspSession = (recorder, socket, source, dialect) => {
   const playRecording = request => {
     const play = readPlay(
       request.headers,
-      dialect.localClock ? wall.parse : parseUtc,
+      dialect.localClock ? localClock.parse : parseUtc,
     );
     const {fromMs, untilMs, offsetMs, ...manner} = play;
     if (Number.isNaN(fromMs) || Number.isNaN(untilMs) || !play.scale) {

@@ -32,7 +32,7 @@ const describeChange = (Year, {month, week, weekday, hour, minute}) => ({
 });
 
 const configTables = (recorder, rtsp) => {
-  const {channels, wall, now} = recorder;
+  const {channels, localClock, now} = recorder;
 
   const describeFormat = (channel, stream) => {
     const {codec, width, height, fps} = recorder.video(channel, stream);
@@ -73,14 +73,14 @@ const configTables = (recorder, rtsp) => {
     NTP: () => ({
       Enable: true,
       TimeZone: Math.max(
-        ZONE_HOURS.indexOf(wall.rule(now()).standardMinutes / 60),
+        ZONE_HOURS.indexOf(localClock.rule(now()).standardMinutes / 60),
         0,
       ),
     }),
     Locales: () => {
-      const {summer} = wall.rule(now());
+      const {summer} = localClock.rule(now());
       const {start, end} = summer ?? UNUSED_CHANGES;
-      const {year} = wall.parts(now());
+      const {year} = localClock.parts(now());
       return {
         DSTEnable: !!summer,
         DSTStart: describeChange(year, start),
@@ -108,7 +108,7 @@ export const deviceCalls = (recorder, rtsp) => {
       valuesReply({version: '4.004.0000000.0.R,build:2024-03-14'}),
 
     'global getCurrentTime': () => {
-      const text = recorder.wall.format(recorder.now());
+      const text = recorder.localClock.format(recorder.now());
       return valuesReply({
         result: isCamera(recorder) ? text.replace(/-0/g, '-') : text,
       });

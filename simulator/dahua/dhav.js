@@ -29,7 +29,7 @@ export const createDhav = (recorder, channel) => {
     header[6] = channel - 1;
     header.writeUInt32LE(counts[kind], 8);
     header.writeUInt32LE(length, 12);
-    header.writeUInt32LE(packDate(recorder.wall.parts(timeMs)), 16);
+    header.writeUInt32LE(packDate(recorder.localClock.parts(timeMs)), 16);
     // Milliseconds that wrap, and whose zero has nothing to do with the date's.
     header.writeUInt16LE(Math.round(timeMs) % 0x10000, 20);
     header[22] = extensions.length;

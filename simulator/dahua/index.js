@@ -24,7 +24,7 @@ const LOCKED_OUT = {
   }),
 };
 
-const dahuaDialect = ({quirks, wall}, realm) => ({
+const dahuaDialect = ({quirks, localClock}, realm) => ({
   login: {realm},
   controls: {video: 'trackID=0', audio: 'trackID=1'},
   localClock: true,
@@ -42,8 +42,8 @@ const dahuaDialect = ({quirks, wall}, realm) => ({
     if (path === '/cam/realmonitor' && !query.has('starttime')) {
       return source;
     }
-    const fromMs = wall.parse(query.get('starttime'));
-    const untilMs = wall.parse(query.get('endtime'));
+    const fromMs = localClock.parse(query.get('starttime'));
+    const untilMs = localClock.parse(query.get('endtime'));
     return Number.isNaN(fromMs + untilMs)
       ? {status: 400}
       : {...source, playback: {fromMs, untilMs}};

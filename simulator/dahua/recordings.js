@@ -16,9 +16,11 @@ const FIRST_OBJECT_ID = 3021456789;
 const LONGEST_DOWNLOAD_MS = 6 * HOUR_MS;
 const OVERRUN_MS = 2000;
 
-const describeItem = ({wall, quirks}, file, {type, stream}) => {
-  const start = wall.format(file.startMs);
-  const end = wall.format(file.endMs + (quirks.filesOverrun ? OVERRUN_MS : 0));
+const describeItem = ({localClock, quirks}, file, {type, stream}) => {
+  const start = localClock.format(file.startMs);
+  const end = localClock.format(
+    file.endMs + (quirks.filesOverrun ? OVERRUN_MS : 0),
+  );
   const isEvent = file.kind === 'event';
   const span = `${start.slice(11)}-${end.slice(11)}`.replaceAll(':', '.');
   return {
@@ -34,7 +36,7 @@ const describeItem = ({wall, quirks}, file, {type, stream}) => {
 };
 
 export const recordingCalls = recorder => {
-  const {footage, wall, quirks} = recorder;
+  const {footage, localClock, quirks} = recorder;
   const finders = new Map();
   let nextId = FIRST_OBJECT_ID;
 
@@ -71,8 +73,8 @@ export const recordingCalls = recorder => {
     'mediaFileFind findFile': withFinder((finder, query) => {
       finder.items = filesBetween(
         channelNamed(recorder, query.get('condition.Channel')),
-        wall.parse(query.get('condition.StartTime')),
-        wall.parse(query.get('condition.EndTime')),
+        localClock.parse(query.get('condition.StartTime')),
+        localClock.parse(query.get('condition.EndTime')),
       ).flatMap(itemsOf);
       return finder.items.length > 0 ? OK : BAD_REQUEST;
     }),
@@ -104,8 +106,8 @@ export const recordingCalls = recorder => {
     'loadfile startLoad': ({query, response}) => {
       const channel = recorder.channel(Number(query.get('channel')));
       const stream = Number(query.get('subtype')) ? 'sub' : 'main';
-      const fromMs = wall.parse(query.get('startTime'));
-      const untilMs = wall.parse(query.get('endTime'));
+      const fromMs = localClock.parse(query.get('startTime'));
+      const untilMs = localClock.parse(query.get('endTime'));
       if (
         filesBetween(channel, fromMs, untilMs).length === 0 ||
         untilMs - fromMs > LONGEST_DOWNLOAD_MS ||

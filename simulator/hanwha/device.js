@@ -28,14 +28,14 @@ const macOf = ({serial}) =>
     .match(/../g)
     .join(':');
 
-const describeDate = ({wall, now}) => {
-  const {summer} = wall.rule(now());
-  const zone = wall
+const describeDate = ({localClock, now}) => {
+  const {summer} = localClock.rule(now());
+  const zone = localClock
     .posix(now())
     .replace('STD', 'STWT')
     .replace(/DST[^,]*/, 'STWST');
   return {
-    LocalTime: wall.format(now()),
+    LocalTime: localClock.format(now()),
     UTCTime: formatUtc(now()).replace('T', ' ').slice(0, -1),
     SyncType: 'NTP',
     DSTEnable: flag(summer),

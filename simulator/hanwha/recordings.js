@@ -7,15 +7,15 @@ import {isCurrentTimeline, timelineIds} from './streaming.js';
 const CALENDAR_DIGITS = 31;
 
 export const recordingCalls = recorder => {
-  const {footage, wall, quirks} = recorder;
+  const {footage, localClock, quirks} = recorder;
 
   const isUtc = text => text?.endsWith('Z');
-  const parseTime = text => (isUtc(text) ? parseUtc : wall.parse)(text);
-  const {standardMinutes} = wall.rule(recorder.now());
+  const parseTime = text => (isUtc(text) ? parseUtc : localClock.parse)(text);
+  const {standardMinutes} = localClock.rule(recorder.now());
   const formatLocal = ms =>
-    wall.offsetMinutes(ms) === standardMinutes
-      ? wall.format(ms)
-      : `${wall.format(ms)} DST`;
+    localClock.offsetMinutes(ms) === standardMinutes
+      ? localClock.format(ms)
+      : `${localClock.format(ms)} DST`;
 
   const forChannels =
     answer =>
@@ -79,8 +79,8 @@ export const recordingCalls = recorder => {
       quirks.noDisk
         ? INVALID_VALUE
         : valuesReply({
-            StartTime: wall.format(3000),
-            EndTime: wall.format(recorder.now()),
+            StartTime: localClock.format(3000),
+            EndTime: localClock.format(recorder.now()),
           }),
   };
 };

@@ -57,7 +57,7 @@ const routeRecorder = (recorder, path) => {
   };
 };
 
-const routeCamera = ({wall}, path) => {
+const routeCamera = ({localClock}, path) => {
   const [, index = 0, rest] = /^(?:\/(\d+))?(\/.*)?/.exec(path);
   const channel = Number(index) + 1;
   const stream = STREAMS[/^\/profile(\d+)\/media\.smp$/.exec(rest)?.[1]];
@@ -68,7 +68,9 @@ const routeCamera = ({wall}, path) => {
   if (!recording) {
     return stream && {channel, stream};
   }
-  const [fromMs, untilMs] = [1, 2].map(at => timeIn(recording[at], wall.parse));
+  const [fromMs, untilMs] = [1, 2].map(at =>
+    timeIn(recording[at], localClock.parse),
+  );
   return {channel, stream: 'main', playback: {fromMs, untilMs}};
 };
 

@@ -42,16 +42,16 @@ export const readStreamId = (recorder, id) => {
 const clockText = minutes =>
   `${pad(Math.floor(Math.abs(minutes) / 60))}:${pad(Math.abs(minutes) % 60)}`;
 
-const describeTime = ({wall, now}) => {
-  const {standardMinutes, summer} = wall.rule(now());
+const describeTime = ({localClock, now}) => {
+  const {standardMinutes, summer} = localClock.rule(now());
   const [east, west] = standardMinutes < 0 ? '-+' : '+-';
   const offset = clockText(standardMinutes);
-  const changes = wall.posix(now()).replace(/^[^,]*/, '');
+  const changes = localClock.posix(now()).replace(/^[^,]*/, '');
   const shift = summer && clockText(summer.minutes - standardMinutes);
   return {
     timeMode: 'NTP',
     // In summer the digits are right, but the offset stays the winter one.
-    localTime: wall.format(now()).replace(' ', 'T') + east + offset,
+    localTime: localClock.format(now()).replace(' ', 'T') + east + offset,
     timeZone: `CST${west}${offset.replace(/^0/, '')}:00${summer ? `DST${shift}:00${changes}` : ''}`,
   };
 };

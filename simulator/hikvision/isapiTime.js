@@ -4,11 +4,11 @@ import {formatUtc, parseUtc} from '../core/localClock.js';
 import {isCamera} from './device.js';
 
 export const createIsapiTime = recorder => {
-  const {wall, quirks} = recorder;
+  const {localClock, quirks} = recorder;
   const isLocal = !(quirks.utcTimes ?? isCamera(recorder));
   const format = ms =>
-    isLocal ? `${wall.format(ms).replace(' ', 'T')}Z` : formatUtc(ms);
-  const parse = isLocal ? wall.parse : parseUtc;
+    isLocal ? `${localClock.format(ms).replace(' ', 'T')}Z` : formatUtc(ms);
+  const parse = isLocal ? localClock.parse : parseUtc;
   return {
     isLocal,
     format,

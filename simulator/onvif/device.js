@@ -32,7 +32,7 @@ const dateTime = ({year, month, day, hour, minute, second}) => ({
 });
 
 export const deviceCalls = recorder => {
-  const {quirks, wall} = recorder;
+  const {quirks, localClock} = recorder;
 
   const capabilities = prefix =>
     tag(
@@ -58,11 +58,11 @@ export const deviceCalls = recorder => {
         'tds:SystemDateAndTime',
         fields('tt', {
           DateTimeType: 'NTP',
-          DaylightSavings: !!wall.rule(now).summer,
-          TimeZone: {TZ: wall.posix(now)},
+          DaylightSavings: !!localClock.rule(now).summer,
+          TimeZone: {TZ: localClock.posix(now)},
           ...(!quirks.noUtcTime && {UTCDateTime: dateTime(utcParts(now))}),
           ...(!quirks.noLocalTime && {
-            LocalDateTime: dateTime(wall.parts(now)),
+            LocalDateTime: dateTime(localClock.parts(now)),
           }),
         }),
       );

@@ -47,8 +47,8 @@ const channelAbilities = (recorder, channel) => ({
   supportPtzSpeed: ability(!!channel?.ptz),
 });
 
-const getTime = ({recorder: {wall, now}}) => {
-  const {standardMinutes, summer} = wall.rule(now());
+const getTime = ({recorder: {localClock, now}}) => {
+  const {standardMinutes, summer} = localClock.rule(now());
   const change = (edge, {month, week, weekday, hour, minute}) => ({
     [`${edge}Mon`]: month,
     [`${edge}Week`]: week,
@@ -65,7 +65,10 @@ const getTime = ({recorder: {wall, now}}) => {
       ...change('start', summer?.start ?? {...unused, month: 3}),
       ...change('end', summer?.end ?? {...unused, month: 10}),
     },
-    Time: {...apiTime(wall.parts(now())), timeZone: -standardMinutes * 60},
+    Time: {
+      ...apiTime(localClock.parts(now())),
+      timeZone: -standardMinutes * 60,
+    },
   };
 };
 

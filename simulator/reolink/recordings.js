@@ -11,18 +11,22 @@ const STREAMS = ['main', 'sub'];
 const digitsOf = text => text.replace(/\D/g, '');
 const sizeOf = file => (file.endMs - file.startMs) * BYTES_A_MS;
 
-const playbackParts = ({wall, quirks}, file) =>
-  (quirks.localPlaybackTime ? wall.parts : utcParts)(file.startMs);
+const playbackParts = ({localClock, quirks}, file) =>
+  (quirks.localPlaybackTime ? localClock.parts : utcParts)(file.startMs);
 
-const playbackId = ({wall, quirks}, file) =>
-  digitsOf((quirks.localPlaybackTime ? wall.format : formatUtc)(file.startMs));
+const playbackId = ({localClock, quirks}, file) =>
+  digitsOf(
+    (quirks.localPlaybackTime ? localClock.format : formatUtc)(file.startMs),
+  );
 
 /** A recorder's files have no name, and go by their playback time. */
 const nameOf = (recorder, file, stream) => {
   if (!isCamera(recorder)) {
     return playbackId(recorder, file);
   }
-  const [start, end] = [file.startMs, file.endMs].map(recorder.wall.format);
+  const [start, end] = [file.startMs, file.endMs].map(
+    recorder.localClock.format,
+  );
   const [date, from, until] = [start.slice(0, 10), start, end].map(
     (text, index) => digitsOf(index ? text.slice(11) : text),
   );
@@ -31,8 +35,8 @@ const nameOf = (recorder, file, stream) => {
 };
 
 const describeFile = (recorder, file, stream) => ({
-  StartTime: apiTime(recorder.wall.parts(file.startMs)),
-  EndTime: apiTime(recorder.wall.parts(file.endMs)),
+  StartTime: apiTime(recorder.localClock.parts(file.startMs)),
+  EndTime: apiTime(recorder.localClock.parts(file.endMs)),
   frameRate: 0,
   height: 0,
   width: 0,
@@ -64,7 +68,12 @@ const searchChannel = ({recorder}, channel, query) => {
   }
   const [fromMs, lastMs] = [StartTime, EndTime].map(
     ({mon, min, sec, ...rest}) =>
-      recorder.wall.fromParts({...rest, month: mon, minute: min, second: sec}),
+      recorder.localClock.fromParts({
+        ...rest,
+        month: mon,
+        minute: min,
+        second: sec,
+      }),
   );
   const isRecorded = recorder.recordedStream(streamType) === streamType;
   const lists = isRecorded && {
@@ -140,7 +149,8 @@ export const playByCommand = (recorder, response, query) =>
         (file, stream) =>
           query.get('source') === nameOf(recorder, file, stream) &&
           query.get('playbackTime') === playbackId(recorder, file) &&
-          query.get('start') === digitsOf(recorder.wall.format(file.startMs)),
+          query.get('start') ===
+            digitsOf(recorder.localClock.format(file.startMs)),
       );
 
 /** `/flv`, the proxy for the RTMP service. It refuses by closing without a byte. */

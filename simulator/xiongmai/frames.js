@@ -26,12 +26,12 @@ const deltaFrame = data => {
   return [header, data];
 };
 
-const keyFrame = ({codec, width, height, fps}, wallParts, data) => {
+const keyFrame = ({codec, width, height, fps}, localParts, data) => {
   const [across, down] = [width >> 3, height >> 3];
   const type = VIDEO_CODECS[codec] | ((across >> 8) << 4) | ((down >> 8) << 6);
   const header = headerOf(KEY, 16);
   header.set([type, fps, across & 0xff, down & 0xff], 4);
-  header.writeUInt32LE(packDate(wallParts), 8);
+  header.writeUInt32LE(packDate(localParts), 8);
   header.writeUInt32LE(data.length, 12);
   return [header, data];
 };
@@ -45,7 +45,7 @@ const privateBlock = () => {
 
 export const carriesAudio = recorder => recorder.audio()?.codec in AUDIO_CODECS;
 
-export const packFrame = ({wall, quirks}, frame) => {
+export const packFrame = ({localClock, quirks}, frame) => {
   if (frame.kind === 'audio') {
     const fields = [AUDIO_CODECS[frame.codec], RATE_8000];
     return Buffer.concat(withShortLength(AUDIO, fields, frame.data));
@@ -54,7 +54,9 @@ export const packFrame = ({wall, quirks}, frame) => {
   if (!frame.key) {
     return Buffer.concat(deltaFrame(data));
   }
-  const cameraTime = wall.parts(frame.timeMs + (quirks.cameraClockMs ?? 0));
+  const cameraTime = localClock.parts(
+    frame.timeMs + (quirks.cameraClockMs ?? 0),
+  );
   return Buffer.concat([
     ...keyFrame(frame, cameraTime, data),
     ...withShortLength(INFO, [1, 0], Buffer.alloc(8)),

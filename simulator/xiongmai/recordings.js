@@ -9,8 +9,8 @@ const FILE_NAME = /^\/idea0\/([\d-]{10})\/(\d{3})\/([\d.]{8})-.*\[@(\w+)]/;
 // The `@` number, a place on the disk, tells apart the two hours that repeat.
 const diskPlace = file => Math.floor(file.startMs / 1000).toString(16);
 
-const describeFile = ({wall}, file) => {
-  const [begin, end] = [file.startMs, file.endMs].map(wall.format);
+const describeFile = ({localClock}, file) => {
+  const [begin, end] = [file.startMs, file.endMs].map(localClock.format);
   const clock = text => text.slice(11).replaceAll(':', '.');
   const kind = file.kind === 'event' ? 'M' : 'R';
   const seconds = Math.ceil((file.endMs - file.startMs) / 1000);
@@ -25,10 +25,10 @@ const describeFile = ({wall}, file) => {
 };
 
 /** The file of that name. One that this recorder did not list is found by its start. */
-export const findFile = ({wall, footage}, name) => {
+export const findFile = ({localClock, footage}, name) => {
   const [, date, channel, clock, place] = FILE_NAME.exec(name) ?? [];
   const files = date ? footage.files(Number(channel)) : [];
-  const startMs = wall.parse(`${date} ${clock}`);
+  const startMs = localClock.parse(`${date} ${clock}`);
   return (
     files.find(file => diskPlace(file) === place) ??
     files.find(file => file.startMs === startMs)
@@ -36,8 +36,8 @@ export const findFile = ({wall, footage}, name) => {
 };
 
 export const queryFiles = (recorder, {BeginTime, EndTime, Channel, Type}) => {
-  const {wall, footage, quirks} = recorder;
-  const [fromMs, lastMs] = [BeginTime, EndTime].map(wall.parse);
+  const {localClock, footage, quirks} = recorder;
+  const [fromMs, lastMs] = [BeginTime, EndTime].map(localClock.parse);
   if (Number.isNaN(fromMs + lastMs)) {
     return {Ret: RET.illegalRequest};
   }

@@ -59,8 +59,8 @@ const channelStatus = recorder =>
 
 // With `Week` 0 a change is a date, as in the one real sample, where the rule is
 // off. The weekly form is modelled on Dahua's, whose fields have the same names.
-const location = ({wall, now, quirks}) => {
-  const {summer} = wall.rule(now());
+const location = ({localClock, now, quirks}) => {
+  const {summer} = localClock.rule(now());
   const change = ({year, month, week, weekday, day, hour, minute}) => ({
     Year: year,
     Month: month,
@@ -81,10 +81,10 @@ const location = ({wall, now, quirks}) => {
 };
 
 // Devices may or may not count summer time in this; no source says.
-const timeZone = ({wall, now, quirks}) => ({
+const timeZone = ({localClock, now, quirks}) => ({
   timeMin: -(quirks.zoneIncludesSummer
-    ? wall.offsetMinutes(now())
-    : wall.rule(now()).standardMinutes),
+    ? localClock.offsetMinutes(now())
+    : localClock.rule(now()).standardMinutes),
 });
 
 /** By message id, then by name. */
@@ -117,7 +117,7 @@ export const READERS = {
       },
     }),
   },
-  1452: {OPTimeQuery: ({wall, now}) => wall.format(now())},
+  1452: {OPTimeQuery: ({localClock, now}) => localClock.format(now())},
 };
 
 export const automaticOutput = () => ({

@@ -90,7 +90,7 @@ export const steerLive = (caller, request) => {
 const readPlayback = ({recorder}, {Parameter = {}, StartTime}) =>
   Parameter.PlayMode === 'ByTime'
     ? // A real recorder plays its first channel whatever is asked.
-      recorder.footage.fileFrom(1, recorder.wall.parse(StartTime))
+      recorder.footage.fileFrom(1, recorder.localClock.parse(StartTime))
     : findFile(recorder, Parameter.FileName);
 
 export const claimPlayback = (caller, request) => {
@@ -145,10 +145,10 @@ const playFrom = ({recorder, session}, claim, fromMs) => {
 };
 
 /** In the hour that repeats, a time means the one inside the file. */
-const instantInFile = ({wall}, file, text) => {
-  const firstMs = wall.parse(text);
+const instantInFile = ({localClock}, file, text) => {
+  const firstMs = localClock.parse(text);
   const shiftMinutes =
-    wall.offsetMinutes(firstMs) - wall.offsetMinutes(file.startMs);
+    localClock.offsetMinutes(firstMs) - localClock.offsetMinutes(file.startMs);
   return firstMs < file.startMs ? firstMs + shiftMinutes * 60000 : firstMs;
 };
 

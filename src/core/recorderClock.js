@@ -1,5 +1,5 @@
 // Works out a recorder's zone, and how far its clock is from the phone's.
-import {fixedZone, fromWall} from './zone.js';
+import {fixedZone, fromLocalTime} from './zone.js';
 
 const MINUTE_MS = 60000;
 const UTC = fixedZone(0);
@@ -15,23 +15,25 @@ const nearestOffset = minutes =>
     : Math.round(minutes / 30) * 30 + 0);
 
 /**
- * `wall` is the recorder's wall clock, read at the phone's `nowMs`. `zone` is
+ * `localTime` is the recorder's local time, read at the phone's `nowMs`. `zone` is
  * the rule it states and `utcMs` its own UTC, where it gives them.
  * The recorder's present instant is the phone's plus `skewMs`.
  */
-export const measureClock = ({wall, zone, utcMs, nowMs}) => {
-  const aheadMinutes = (fromWall(UTC, wall) - (utcMs ?? nowMs)) / MINUTE_MS;
+export const measureClock = ({localTime, zone, utcMs, nowMs}) => {
+  const aheadMinutes =
+    (fromLocalTime(UTC, localTime) - (utcMs ?? nowMs)) / MINUTE_MS;
   const measured = fixedZone(nearestOffset(aheadMinutes));
   // Recorders list summer rules that are switched off. Only their own UTC can
   // disprove a rule: against the phone, a wrong clock would look the same.
   const agrees = stated =>
     utcMs === undefined ||
-    Math.abs(fromWall(stated, wall, utcMs - ZONE_MISMATCH_MS) - utcMs) <
-      ZONE_MISMATCH_MS;
+    Math.abs(
+      fromLocalTime(stated, localTime, utcMs - ZONE_MISMATCH_MS) - utcMs,
+    ) < ZONE_MISMATCH_MS;
   const chosen = zone && agrees(zone) ? zone : measured;
   return {
     zone: chosen,
-    skewMs: fromWall(chosen, wall, nowMs - ZONE_MISMATCH_MS) - nowMs,
+    skewMs: fromLocalTime(chosen, localTime, nowMs - ZONE_MISMATCH_MS) - nowMs,
   };
 };
 

@@ -1,9 +1,9 @@
-// A recorder's time zone as plain data, and its wall clock. Recorders describe
+// A recorder's time zone as plain data, and its local time. Recorders describe
 // zones by rule and not by name, and Hermes has no zone database.
 //
 // zone = {offsetMinutes, summer: null | {offsetMinutes, start, end}}, east of UTC.
 // start, end = {month, week (5 is the last), weekday (0 is Sunday), minutes},
-// or {month, day, minutes}, on the wall clock in force just before the change.
+// or {month, day, minutes}, in the local time in force just before the change.
 
 const MINUTE_MS = 60000;
 
@@ -33,11 +33,11 @@ const isSummer = ({offsetMinutes, summer}, ms) => {
 export const offsetMinutesAt = (zone, ms) =>
   (isSummer(zone, ms) ? zone.summer : zone).offsetMinutes;
 
-const wallDate = (zone, ms) =>
+const localDate = (zone, ms) =>
   new Date(ms + offsetMinutesAt(zone, ms) * MINUTE_MS);
 
-export const toWall = (zone, ms) => {
-  const date = wallDate(zone, ms);
+export const toLocalTime = (zone, ms) => {
+  const date = localDate(zone, ms);
   return {
     year: date.getUTCFullYear(),
     month: date.getUTCMonth() + 1,
@@ -52,8 +52,8 @@ export const toWall = (zone, ms) => {
  * A time that occurs twice is its first occurrence, or its second if the first
  * is before `notBeforeMs`. A skipped time moves forward by the change.
  */
-export const fromWall = (zone, wall, notBeforeMs = -Infinity) => {
-  const {year, month, day, hour = 0, minute = 0, second = 0} = wall;
+export const fromLocalTime = (zone, localTime, notBeforeMs = -Infinity) => {
+  const {year, month, day, hour = 0, minute = 0, second = 0} = localTime;
   const digitsMs = Date.UTC(year, month - 1, day, hour, minute, second);
   const standardMs = digitsMs - zone.offsetMinutes * MINUTE_MS;
   const summerMs = digitsMs - (zone.summer ?? zone).offsetMinutes * MINUTE_MS;
@@ -64,14 +64,15 @@ export const fromWall = (zone, wall, notBeforeMs = -Infinity) => {
   return wantsSecond && !isSummer(zone, standardMs) ? standardMs : summerMs;
 };
 
-const WALL_TEXT =
+const LOCAL_TIME_TEXT =
   /^(\d{4})\D(\d\d?)\D(\d\d?)(?:\D(\d\d?)\D(\d\d?)(?:\D(\d\d?))?)?/;
-const COMPACT_WALL_TEXT = /^(\d{4})(\d\d)(\d\d)T?(\d\d)(\d\d)(\d\d)/;
+const COMPACT_LOCAL_TIME_TEXT = /^(\d{4})(\d\d)(\d\d)T?(\d\d)(\d\d)(\d\d)/;
 
 /** The digits of `2026-3-1 0:30:00`, `20260301T003000Z` and the like, or null. Any suffix is ignored. */
-export const parseWall = text => {
+export const parseLocalTime = text => {
   const trimmed = String(text).trim();
-  const match = WALL_TEXT.exec(trimmed) ?? COMPACT_WALL_TEXT.exec(trimmed);
+  const match =
+    LOCAL_TIME_TEXT.exec(trimmed) ?? COMPACT_LOCAL_TIME_TEXT.exec(trimmed);
   if (!match) {
     return null;
   }
@@ -86,32 +87,32 @@ export const parseWall = text => {
 };
 
 /** `2026-03-01T00:30:00`, from which drivers make their own spellings. */
-export const formatWall = (zone, ms) =>
-  wallDate(zone, ms).toISOString().slice(0, 19);
+export const formatLocalTime = (zone, ms) =>
+  localDate(zone, ms).toISOString().slice(0, 19);
 
-export const dateAt = (zone, ms) => formatWall(zone, ms).slice(0, 10);
+export const dateAt = (zone, ms) => formatLocalTime(zone, ms).slice(0, 10);
 
 export const formatOffset = offsetMinutes =>
   (offsetMinutes < 0 ? '-' : '+') +
   new Date(Math.abs(offsetMinutes) * MINUTE_MS).toISOString().slice(11, 16);
 
 export const formatIso = (zone, ms) =>
-  formatWall(zone, ms) + formatOffset(offsetMinutesAt(zone, ms));
+  formatLocalTime(zone, ms) + formatOffset(offsetMinutesAt(zone, ms));
 
 /** `date` is `YYYY-MM-DD`. The end is the next midnight, 23 to 25 hours on. */
 export const dayBounds = (zone, date) => {
-  const {year, month, day} = parseWall(date);
+  const {year, month, day} = parseLocalTime(date);
   return {
-    startMs: fromWall(zone, {year, month, day}),
-    endMs: fromWall(zone, {year, month, day: day + 1}),
+    startMs: fromLocalTime(zone, {year, month, day}),
+    endMs: fromLocalTime(zone, {year, month, day: day + 1}),
   };
 };
 
 export const monthBounds = (zone, yearMonth) => {
-  const {year, month} = parseWall(`${yearMonth}-01`);
+  const {year, month} = parseLocalTime(`${yearMonth}-01`);
   return {
-    startMs: fromWall(zone, {year, month, day: 1}),
-    endMs: fromWall(zone, {year, month: month + 1, day: 1}),
+    startMs: fromLocalTime(zone, {year, month, day: 1}),
+    endMs: fromLocalTime(zone, {year, month: month + 1, day: 1}),
   };
 };
 

@@ -7,8 +7,8 @@ import {createChannelSocket} from './channelSocket.js';
 
 // Channels on one connection share one congestion window, which loss keeps small.
 export const PEER_COUNT = 4;
-const PULSE_MS = 1000;
-const FIRST_SILENT_PULSES = 30;
+const HEARTBEAT_MS = 1000;
+const FIRST_SILENT_HEARTBEATS = 30;
 const GOODBYE = 'goodbye';
 const HEARD_GOODBYE_MS = 100;
 const SAID_GOODBYE_MS = 1000;
@@ -31,7 +31,7 @@ export const createPeers = ({
   const peers = [];
   let servers = iceServers;
   let silence = 0;
-  let silentPulses = FIRST_SILENT_PULSES;
+  let silentHeartbeats = FIRST_SILENT_HEARTBEATS;
   let isClosed = false;
   let releaseTimer;
   let onReleased;
@@ -45,9 +45,9 @@ export const createPeers = ({
   };
 
   const sayToAll = text =>
-    peers.forEach(({pulse}) => {
+    peers.forEach(({heartbeat}) => {
       try {
-        pulse.send(text);
+        heartbeat.send(text);
       } catch {
         // Not open yet, or no longer.
       }
@@ -61,7 +61,7 @@ export const createPeers = ({
 
   const stop = releaseMs => {
     isClosed = true;
-    clearInterval(pulseTimer);
+    clearInterval(heartbeatTimer);
     line.close();
     peers.forEach(({sockets}) => sockets.forEach((_, one) => one.abandon()));
     releaseTimer = setTimeout(release, releaseMs);
@@ -78,9 +78,9 @@ export const createPeers = ({
   };
 
   // ICE takes half a minute to give up on a peer that has lost power.
-  const pulseTimer = setInterval(
-    () => (++silence > silentPulses ? close() : sayToAll('.')),
-    PULSE_MS,
+  const heartbeatTimer = setInterval(
+    () => (++silence > silentHeartbeats ? close() : sayToAll('.')),
+    HEARTBEAT_MS,
   );
 
   const adopt = (peer, channel, isOpener = false) => {
@@ -96,13 +96,13 @@ export const createPeers = ({
     const connection = new PeerConnection({
       iceServers: servers.map(server => ({...server})),
     });
-    const pulse = connection.createDataChannel('pulse', {
+    const heartbeat = connection.createDataChannel('pulse', {
       negotiated: true,
       id: 0,
     });
     const peer = {
       connection,
-      pulse,
+      heartbeat,
       sockets: new Map(),
       isOpen: false,
       steps: Promise.resolve(),
@@ -115,15 +115,15 @@ export const createPeers = ({
       }
     };
 
-    pulse.addEventListener('open', () => {
+    heartbeat.addEventListener('open', () => {
       peer.isOpen = true;
       heard();
       events.emit('open', peer);
     });
-    pulse.addEventListener('close', () =>
+    heartbeat.addEventListener('close', () =>
       isClosed ? setTimeout(release) : onLost(),
     );
-    pulse.addEventListener('message', ({data}) =>
+    heartbeat.addEventListener('message', ({data}) =>
       data === GOODBYE ? onLost() : heard(),
     );
     connection.addEventListener('connectionstatechange', () => {
@@ -199,7 +199,7 @@ export const createPeers = ({
   return Object.assign(events, {
     close,
     allowSilence: seconds => {
-      silentPulses = seconds;
+      silentHeartbeats = seconds;
     },
     opened: () => peers.filter(peer => peer.isOpen),
     offer: () => {

@@ -43,10 +43,10 @@ export const createEngine = ({
     };
     const host = {sockets, udp, loadPeerConnection};
     let openRoute = null;
-    return async wishes => {
+    return async request => {
       const createRouter = await loadSerialRouter();
       openRoute ??= createRouter({...host, device, family, pairings, openAt});
-      return openRoute(wishes);
+      return openRoute(request);
     };
   };
 

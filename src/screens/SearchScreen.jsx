@@ -17,7 +17,7 @@ import {VideoHeader} from '../components/video/VideoHeader';
 import {VideoScreenFrame} from './video/VideoScreenFrame';
 import {CalendarModal} from '../modals/CalendarModal';
 import {StartTimeModal} from '../modals/StartTimeModal';
-import {dateAt, fromWall, parseWall, toWall} from '../core/zone';
+import {dateAt, fromLocalTime, parseLocalTime, toLocalTime} from '../core/zone';
 import {playbackActions, selectTransport} from '../store/playbackSlice';
 import {PLAYBACK_LAYOUTS} from '../store/paging';
 import {footageRange} from '../hooks/search/timeline';
@@ -66,12 +66,12 @@ export const SearchScreen = ({route, navigation}) => {
   };
   const askForTime = () => {
     const {position} = store.getState().playback;
-    setInitialTime(toWall(zone, position ?? (footage ?? day).startMs));
+    setInitialTime(toLocalTime(zone, position ?? (footage ?? day).startMs));
     setPicker('time');
   };
   const pickTime = ({hour, minute}) => {
     closePicker();
-    seek(fromWall(zone, {...parseWall(date), hour, minute}));
+    seek(fromLocalTime(zone, {...parseLocalTime(date), hour, minute}));
   };
   const pickDate = picked => {
     closePicker();

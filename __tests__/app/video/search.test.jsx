@@ -195,7 +195,7 @@ describe('playing', () => {
     expect(lastPlayback(client)[0]).toBe(today('08:15'));
   });
 
-  test('the time picker plays from the recorder’s wall clock', async () => {
+  test('the time picker plays from the recorder’s local time', async () => {
     const client = await openSearch();
     await press('Start time');
     await pass(1000);

@@ -4,14 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useDateLocale} from '../../locales';
-import {formatWall} from '../../core/zone';
+import {formatLocalTime} from '../../core/zone';
 import {ControlButton} from '../video/ControlButton';
 
 export const WhenButtons = ({zone, date, onPickDate, onPickTime}) => {
   const {t} = useTranslation();
   const locale = useDateLocale();
   const time = useSelector(({playback: {position}}) =>
-    position === null ? null : formatWall(zone, position).slice(11),
+    position === null ? null : formatLocalTime(zone, position).slice(11),
   );
   const dateText = format(parseISO(date), t('video.datePattern'), {locale});
 

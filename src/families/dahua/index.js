@@ -114,7 +114,7 @@ export const createDahuaDriver = context => {
 
     segments: search => segments(search),
     playback: PLAYBACK,
-    openPlayback: (wish, sink) => openPlayback(wish, sink),
+    openPlayback: (request, sink) => openPlayback(request, sink),
 
     ptz: ptz.move,
     readAlarms: async () =>

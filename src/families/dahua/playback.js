@@ -1,16 +1,16 @@
 // Plays a Dahua recording over RTSP, or over the web port where that is closed.
 import {unlessAborted} from '../../core/waiting.js';
-import {fromWall, parseWall} from '../../core/zone.js';
+import {fromLocalTime, parseLocalTime} from '../../core/zone.js';
 import {openDownload} from '../shared/download.js';
 import {ifSpeedRefused, openReplay} from '../shared/replay.js';
-import {spacedWall, wallWindow} from '../shared/localSpans.js';
+import {spacedLocalTime, localWindow} from '../shared/localSpans.js';
 import {isDeclined} from '../shared/webApi.js';
 import {createDhavReader} from '../../media/containers/dhav.js';
 import {cgiPath} from './cgiPath.js';
 
 // A download of eight hours is refused.
 const LONGEST_WINDOW_MS = 6 * 3600000;
-const LONGEST_GROUP_MS = 10000;
+const LONGEST_GOP_MS = 10000;
 const SUB_STREAM_PATIENCE_MS = 3000;
 
 // No device has confirmed `Scale`. The client measures what arrives, and steps if it is too slow.
@@ -24,29 +24,30 @@ export const createPlayback = ({web, rtsp, facts, streamPort}) => {
   const {zone} = facts.clock;
   const mainOnlyChannels = new Set();
 
-  const openCopy = async (subtype, wish, sink) => {
-    const {channel, speed, audio, signal} = wish;
-    const fromMs = Math.floor(wish.fromMs / 1000) * 1000;
-    const window = wallWindow(
+  const openCopy = async (subtype, request, sink) => {
+    const {channel, speed, audio, signal} = request;
+    const fromMs = Math.floor(request.fromMs / 1000) * 1000;
+    const window = localWindow(
       zone,
       fromMs,
-      Math.min(wish.untilMs, fromMs + LONGEST_WINDOW_MS),
+      Math.min(request.untilMs, fromMs + LONGEST_WINDOW_MS),
     );
-    const instant = wall => fromWall(zone, wall, fromMs - LONGEST_GROUP_MS);
+    const instant = localTime =>
+      fromLocalTime(zone, localTime, fromMs - LONGEST_GOP_MS);
 
     const download = async () => {
-      const [startTime, endTime] = window.map(spacedWall);
+      const [startTime, endTime] = window.map(spacedLocalTime);
       const query = {action: 'startLoad', channel, startTime, endTime, subtype};
       const reply = await web.stream(cgiPath('loadfile', query), {signal});
       // Frames can carry the camera's clock, which need not be the recorder's.
-      const originOf = ({wall}) =>
-        Math.abs(instant(wall) - fromMs) <= LONGEST_GROUP_MS
-          ? instant(wall)
+      const originOf = ({localTime}) =>
+        Math.abs(instant(localTime) - fromMs) <= LONGEST_GOP_MS
+          ? instant(localTime)
           : fromMs;
       return openDownload(
         reply,
         {createReader: createDhavReader, originOf},
-        wish,
+        request,
         sink,
       );
     };
@@ -65,44 +66,44 @@ export const createPlayback = ({web, rtsp, facts, streamPort}) => {
           Range: 'npt=0.000-',
           Scale: speed > 1 ? `${speed}` : undefined,
         },
-        readTime: text => instant(parseWall(text)),
+        readTime: text => instant(parseLocalTime(text)),
       },
       sink,
     )
-      .catch(ifSpeedRefused(wish))
+      .catch(ifSpeedRefused(request))
       .catch(error =>
         error.code === 'streamPortClosed' ? download() : Promise.reject(error),
       );
   };
 
   /** A recorder that keeps no sub stream may refuse it, or accept and send nothing. */
-  const openSubCopy = async (wish, sink) => {
+  const openSubCopy = async (request, sink) => {
     const openedAt = Date.now();
     let hasFrame = false;
     const frame = each => {
       hasFrame = true;
       sink.frame(each);
     };
-    const source = await openCopy(1, wish, {...sink, frame});
+    const source = await openCopy(1, request, {...sink, frame});
     const close = () => {
       if (!hasFrame && Date.now() - openedAt > SUB_STREAM_PATIENCE_MS) {
-        mainOnlyChannels.add(wish.channel);
+        mainOnlyChannels.add(request.channel);
       }
       return source.close();
     };
     return {...source, close};
   };
 
-  return async (wish, sink) => {
-    if (wish.stream !== 'sub' || mainOnlyChannels.has(wish.channel)) {
-      return openCopy(0, wish, sink);
+  return async (request, sink) => {
+    if (request.stream !== 'sub' || mainOnlyChannels.has(request.channel)) {
+      return openCopy(0, request, sink);
     }
-    return openSubCopy(wish, sink).catch(async error => {
+    return openSubCopy(request, sink).catch(async error => {
       if (!isDeclined(error) && error.code !== 'noRecording') {
         throw error;
       }
-      const source = await openCopy(0, wish, sink);
-      mainOnlyChannels.add(wish.channel);
+      const source = await openCopy(0, request, sink);
+      mainOnlyChannels.add(request.channel);
       return source;
     });
   };

@@ -1,6 +1,10 @@
 // Searches a Dahua disk.
 import {RecorderError} from '../../core/RecorderError.js';
-import {placeWallSpans, spacedWall, wallWindow} from '../shared/localSpans.js';
+import {
+  placeLocalSpans,
+  spacedLocalTime,
+  localWindow,
+} from '../shared/localSpans.js';
 import {readFiles} from './replies.js';
 
 const PAGE_SIZE = 100;
@@ -20,7 +24,7 @@ export const createRecordings = ({cgi, finders, facts, numbering}) => {
 
   const toSegments = files => {
     const hasMain = files.some(({stream}) => stream === 'main');
-    return placeWallSpans(
+    return placeLocalSpans(
       zone,
       files.filter(({stream}) => stream === 'main' || !hasMain),
     );
@@ -32,7 +36,7 @@ export const createRecordings = ({cgi, finders, facts, numbering}) => {
       cgi('mediaFileFind', {action, object, ...query}, {signal}).catch(
         orNothing,
       );
-    const [start, end] = wallWindow(zone, startMs, endMs).map(spacedWall);
+    const [start, end] = localWindow(zone, startMs, endMs).map(spacedLocalTime);
     const started = await ask('findFile', {
       'condition.Channel': channel - 1 + first,
       'condition.StartTime': start,

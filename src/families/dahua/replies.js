@@ -3,9 +3,9 @@ import {RecorderError} from '../../core/RecorderError.js';
 import {measureClock, unknownClock} from '../../core/recorderClock.js';
 import {
   fixedZone,
-  fromWall,
+  fromLocalTime,
   offsetMinutesAt,
-  parseWall,
+  parseLocalTime,
 } from '../../core/zone.js';
 import {isTrue, readRows} from '../shared/keyValues.js';
 
@@ -77,11 +77,11 @@ const readChange = (locales, name) => {
 
 /** The zone's index is the maker's own, so the offset is measured and only the summer rule is read. */
 export const readClock = (time, locales, nowMs) => {
-  const wall = parseWall(time.get('result'));
-  if (!wall) {
+  const localTime = parseLocalTime(time.get('result'));
+  if (!localTime) {
     return unknownClock();
   }
-  const measured = measureClock({wall, nowMs});
+  const measured = measureClock({localTime, nowMs});
   const start = readChange(locales, 'DSTStart');
   const end = readChange(locales, 'DSTEnd');
   if (
@@ -95,7 +95,7 @@ export const readClock = (time, locales, nowMs) => {
     summer: {offsetMinutes: offsetMinutes + SUMMER_SHIFT_MINUTES, start, end},
   });
   const present = measured.zone.offsetMinutes;
-  const instant = fromWall(fixedZone(present), wall);
+  const instant = fromLocalTime(fixedZone(present), localTime);
   const zone = [present, present - SUMMER_SHIFT_MINUTES]
     .map(withRule)
     .find(candidate => offsetMinutesAt(candidate, instant) === present);
@@ -119,8 +119,8 @@ export const readFiles = values => {
     files: items
       .filter(fields => fields.get('Type') !== 'jpg')
       .map(fields => ({
-        start: parseWall(fields.get('StartTime')),
-        end: parseWall(fields.get('EndTime')),
+        start: parseLocalTime(fields.get('StartTime')),
+        end: parseLocalTime(fields.get('EndTime')),
         channel: Number(fields.get('Channel')) + 1,
         kind: readKind(fields),
         stream: /^Extra/.test(fields.get('VideoStream')) ? 'sub' : 'main',

@@ -129,7 +129,7 @@ export const createHanwhaDriver = context => {
   return {
     connect,
     describe,
-    openLive: (wish, sink) => streams.openLive(wish, sink),
+    openLive: (request, sink) => streams.openLive(request, sink),
     still: ({channel, signal}) =>
       web.jpeg(
         sunapiPath('video/snapshot', 'view', {Channel: channel - 1}),
@@ -138,7 +138,7 @@ export const createHanwhaDriver = context => {
     days: search => recordings.days(search),
     segments: search => recordings.segments(search),
     playback,
-    openPlayback: (wish, sink) => streams.openPlayback(wish, sink),
+    openPlayback: (request, sink) => streams.openPlayback(request, sink),
     ptz,
     readAlarms,
     setAlarm,

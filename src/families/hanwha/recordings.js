@@ -1,5 +1,5 @@
 // Searches a Hanwha disk.
-import {spacedWall, wallWindow} from '../shared/localSpans.js';
+import {spacedLocalTime, localWindow} from '../shared/localSpans.js';
 import {orElse} from '../shared/webApi.js';
 import {readDays, readOverlapIds, readSegments} from './replies.js';
 
@@ -21,7 +21,9 @@ export const createRecordings = (view, {isRecorder, clock: {zone}}) => {
   };
 
   const search = async ({channel, startMs, endMs, signal}) => {
-    const [FromDate, ToDate] = wallWindow(zone, startMs, endMs).map(spacedWall);
+    const [FromDate, ToDate] = localWindow(zone, startMs, endMs).map(
+      spacedLocalTime,
+    );
     const range = {ChannelIDList: channel - 1, FromDate, ToDate};
     // Setting the clock back starts another timeline. A recorder's newest is the one that it plays.
     const ids = readOverlapIds(

@@ -5,13 +5,13 @@ import {asList, parseXml} from '../../net/xml.js';
 import {measureClock, unknownClock} from '../../core/recorderClock.js';
 import {
   fixedZone,
-  fromWall,
+  fromLocalTime,
   parsePosixZone,
-  parseWall,
+  parseLocalTime,
 } from '../../core/zone.js';
 import {markedDates} from '../shared/calendar.js';
 import {isTrue, readRows} from '../shared/keyValues.js';
-import {placeWallSpans} from '../shared/localSpans.js';
+import {placeLocalSpans} from '../shared/localSpans.js';
 
 const UTC = fixedZone(0);
 const ACCOUNT_BLOCKED = 490;
@@ -64,9 +64,9 @@ export const readChannels = values =>
     }));
 
 export const readClock = (values, nowMs) => {
-  const wall = parseWall(values.get('LocalTime'));
-  const utc = parseWall(values.get('UTCTime'));
-  if (!wall) {
+  const localTime = parseLocalTime(values.get('LocalTime'));
+  const utc = parseLocalTime(values.get('UTCTime'));
+  if (!localTime) {
     return unknownClock();
   }
   // The zone lists a summer rule even while it is switched off.
@@ -74,9 +74,9 @@ export const readClock = (values, nowMs) => {
     ? parsePosixZone(values.get('POSIXTimeZone'))
     : null;
   return measureClock({
-    wall,
+    localTime,
     zone,
-    utcMs: utc ? fromWall(UTC, utc) : undefined,
+    utcMs: utc ? fromLocalTime(UTC, utc) : undefined,
     nowMs,
   });
 };
@@ -114,7 +114,7 @@ export const readOverlapIds = values =>
     .map(Number)
     .sort((a, b) => a - b);
 
-/** The zone that a time's suffix fixes, or null for a bare wall clock. */
+/** The zone that a time's suffix fixes, or null for a bare local time. */
 const zoneBySuffix = (zone, text) => {
   if (text.endsWith('Z')) {
     return UTC;
@@ -137,20 +137,22 @@ export const readSegments = (values, zone) => {
     texts.some(text => zoneBySuffix(zone, text)),
   );
   if (!hasSuffixes) {
-    return placeWallSpans(
+    return placeLocalSpans(
       zone,
       items.map(({texts: [start, end], kind}) => ({
-        start: parseWall(start),
-        end: parseWall(end),
+        start: parseLocalTime(start),
+        end: parseLocalTime(end),
         kind,
       })),
     );
   }
   // Where summer time is marked, an unmarked time in the repeated hour is the second.
   const instant = text => {
-    const wall = parseWall(text);
+    const localTime = parseLocalTime(text);
     const own = zoneBySuffix(zone, text) ?? zone;
-    return wall ? fromWall(own, wall, fromWall(own, wall) + 1) : NaN;
+    return localTime
+      ? fromLocalTime(own, localTime, fromLocalTime(own, localTime) + 1)
+      : NaN;
   };
   return items
     .map(({texts: [start, end], kind}) => ({

@@ -3,7 +3,7 @@ import {splitUrl} from '../../net/messages.js';
 import {formatClock} from '../../net/rtsp/rtspClient.js';
 import {onceEach} from '../shared/onceEach.js';
 import {ifSpeedRefused} from '../shared/replay.js';
-import {compactWall, wallWindow} from '../shared/localSpans.js';
+import {compactLocalTime, localWindow} from '../shared/localSpans.js';
 import {orElse} from '../shared/webApi.js';
 import {chooseProfiles} from './replies.js';
 
@@ -88,8 +88,8 @@ export const createStreams = ({view, rtsp, facts}) => {
       ? [untilMs, fromMs + 1000]
       : [fromMs, untilMs];
     if (!isRecorder) {
-      const range = wallWindow(clock.zone, startMs, endMs).map(text =>
-        compactWall(text).replace('T', ''),
+      const range = localWindow(clock.zone, startMs, endMs).map(text =>
+        compactLocalTime(text).replace('T', ''),
       );
       return `/recording/${range.join('-')}/OverlappedID=${segment.file ?? 0}/play.smp`;
     }
@@ -105,10 +105,10 @@ export const createStreams = ({view, rtsp, facts}) => {
     return `/PlaybackChannel/${channel - 1}/media.smp/${options.filter(Boolean).join('&')}`;
   };
 
-  const openPlayback = async (wish, sink) => {
-    const {fromMs, speed, reverse, audio, signal} = wish;
+  const openPlayback = async (request, sink) => {
+    const {fromMs, speed, reverse, audio, signal} = request;
     const [path, reportedPort] = await Promise.all([
-      playbackPath(wish),
+      playbackPath(request),
       streamPort(),
     ]);
     const scale = reverse ? -speed : speed;
@@ -124,12 +124,12 @@ export const createStreams = ({view, rtsp, facts}) => {
         {path, reportedPort, audio, signal, playHeaders, replay: {fromMs}},
         sink,
       )
-      .catch(ifSpeedRefused(wish))
+      .catch(ifSpeedRefused(request))
       .catch(error =>
         // Not every recorder keeps the sub stream.
-        wish.stream === 'sub' &&
+        request.stream === 'sub' &&
         ['noRecording', 'badReply'].includes(error.code)
-          ? openPlayback({...wish, stream: 'main'}, sink)
+          ? openPlayback({...request, stream: 'main'}, sink)
           : Promise.reject(error),
       );
   };

@@ -141,7 +141,7 @@ export const createHikvisionDriver = context => {
     get playback() {
       return playback.abilities;
     },
-    openPlayback: (wish, sink) => playback.open(wish, sink),
+    openPlayback: (request, sink) => playback.open(request, sink),
 
     ptz: ({channel, pan, tilt, zoom}) =>
       put(

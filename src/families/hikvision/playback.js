@@ -1,10 +1,10 @@
 // Plays a Hikvision recording over RTSP, or over the web port where that is closed.
 import {RecorderError} from '../../core/RecorderError.js';
 import {escapeXml} from '../../net/xml.js';
-import {fromWall, parseWall} from '../../core/zone.js';
+import {fromLocalTime, parseLocalTime} from '../../core/zone.js';
 import {openDownload} from '../shared/download.js';
 import {ifSpeedRefused, openReplay} from '../shared/replay.js';
-import {compactWall, wallWindow} from '../shared/localSpans.js';
+import {compactLocalTime, localWindow} from '../shared/localSpans.js';
 import {isDeclined, orElse} from '../shared/webApi.js';
 import {createProgramStreamReader} from '../../media/containers/programStream.js';
 import {streamId} from './recordings.js';
@@ -47,21 +47,22 @@ export const createPlayback = ({web, rtsp, recordings, facts, hostName}) => {
     return speed > 1 ? `${speed}` : undefined;
   };
 
-  const stream = ({path, fromMs, zone}, wish, sink) =>
+  const stream = ({path, fromMs, zone}, request, sink) =>
     openReplay(
       rtsp,
       {
         path,
         fromMs,
         reportedPort: facts.streamPort,
-        audio: wish.audio,
-        signal: wish.signal,
-        playHeaders: replies => ({Scale: scaleHeader(wish.speed, replies)}),
-        readTime: text => fromWall(zone, parseWall(text), fromMs - 60000),
+        audio: request.audio,
+        signal: request.signal,
+        playHeaders: replies => ({Scale: scaleHeader(request.speed, replies)}),
+        readTime: text =>
+          fromLocalTime(zone, parseLocalTime(text), fromMs - 60000),
       },
       sink,
     )
-      .catch(ifSpeedRefused(wish))
+      .catch(ifSpeedRefused(request))
       .catch(error => {
         // A camera's one slot is taken.
         const isFull =
@@ -72,7 +73,7 @@ export const createPlayback = ({web, rtsp, recordings, facts, hostName}) => {
       });
 
   // Some models take only POST. Some want the file's own address, and then send all of it.
-  const download = async ({path, fromMs, file}, wish, sink) => {
+  const download = async ({path, fromMs, file}, request, sink) => {
     const forms = [
       {uri: `rtsp://${hostName}${path}`, startMs: fromMs},
       {uri: file.file, startMs: file.startMs},
@@ -84,13 +85,13 @@ export const createPlayback = ({web, rtsp, recordings, facts, hostName}) => {
         const reply = await web.stream(DOWNLOAD_PATH, {
           method,
           body,
-          signal: wish.signal,
+          signal: request.signal,
         });
         const reading = {
           createReader: createProgramStreamReader,
           originOf: () => startMs,
         };
-        const source = await openDownload(reply, reading, wish, sink);
+        const source = await openDownload(reply, reading, request, sink);
         downloadForm = index;
         return source;
       } catch (error) {
@@ -102,20 +103,20 @@ export const createPlayback = ({web, rtsp, recordings, facts, hostName}) => {
     }
   };
 
-  const open = async (wish, sink) => {
+  const open = async (request, sink) => {
     const zone = await recordings.searchZone();
-    const {track, file} = await chooseFile(wish);
-    const fromMs = Math.floor(wish.fromMs / 1000) * 1000;
-    const [start, end] = wallWindow(zone, fromMs, wish.untilMs).map(
-      compactWall,
+    const {track, file} = await chooseFile(request);
+    const fromMs = Math.floor(request.fromMs / 1000) * 1000;
+    const [start, end] = localWindow(zone, fromMs, request.untilMs).map(
+      compactLocalTime,
     );
     const path = `/Streaming/tracks/${track}/?starttime=${start}Z&endtime=${end}Z`;
     const place = {path, fromMs, zone, file};
-    return stream(place, wish, sink).catch(error => {
+    return stream(place, request, sink).catch(error => {
       if (error.code !== 'streamPortClosed') {
         throw error;
       }
-      return download(place, wish, sink);
+      return download(place, request, sink);
     });
   };
 

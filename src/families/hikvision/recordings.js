@@ -3,7 +3,7 @@ import {v4 as uuid} from 'uuid';
 import {RecorderError} from '../../core/RecorderError.js';
 import {fixedZone, offsetMinutesAt} from '../../core/zone.js';
 import {onceEach} from '../shared/onceEach.js';
-import {placeWallSpans, wallWindow} from '../shared/localSpans.js';
+import {placeLocalSpans, localWindow} from '../shared/localSpans.js';
 import {orElse} from '../shared/webApi.js';
 import {readDays, readSearchPage} from './replies.js';
 
@@ -50,7 +50,7 @@ export const createRecordings = (isapi, facts, now) => {
     }
     // Everything from the earlier reading of "now" to the later one.
     const [earlier, later] = offsetMs > 0 ? [UTC, zone] : [zone, UTC];
-    const window = wallWindow(
+    const window = localWindow(
       earlier,
       nowMs - JUST_NOW_MS,
       nowMs + Math.abs(offsetMs) + JUST_NOW_MS,
@@ -62,7 +62,7 @@ export const createRecordings = (isapi, facts, now) => {
       position: 0,
     };
     const {matches = [], hasMore} = await searchPage(search).catch(orElse({}));
-    const spans = placeWallSpans(earlier, matches);
+    const spans = placeLocalSpans(earlier, matches);
     if (hasMore || spans.some(({endMs}) => endMs > nowMs + 4 * JUST_NOW_MS)) {
       return later;
     }
@@ -84,7 +84,7 @@ export const createRecordings = (isapi, facts, now) => {
     onPage,
   }) => {
     const zoneInUse = await searchZone();
-    const window = wallWindow(zoneInUse, startMs, endMs);
+    const window = localWindow(zoneInUse, startMs, endMs);
     const search = {id: uuid(), track: streamId(channel, stream), window};
     const found = [];
     for (let page = 0; page < MAX_PAGES; page++) {
@@ -94,9 +94,9 @@ export const createRecordings = (isapi, facts, now) => {
       );
       found.push(...matches);
       if (!hasMore || matches.length === 0) {
-        return placeWallSpans(zoneInUse, found);
+        return placeLocalSpans(zoneInUse, found);
       }
-      onPage?.(placeWallSpans(zoneInUse, matches));
+      onPage?.(placeLocalSpans(zoneInUse, matches));
     }
     throw new RecorderError('badReply', 'The search never ends.');
   };

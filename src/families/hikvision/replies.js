@@ -2,7 +2,7 @@
 import {RecorderError} from '../../core/RecorderError.js';
 import {asList, textOf} from '../../net/xml.js';
 import {measureClock, unknownClock} from '../../core/recorderClock.js';
-import {parsePosixZone, parseWall} from '../../core/zone.js';
+import {parsePosixZone, parseLocalTime} from '../../core/zone.js';
 import {markedDates} from '../shared/calendar.js';
 
 const LABEL_SERIAL_LENGTH = 9;
@@ -106,9 +106,15 @@ export const readStreamPort = ({AdminAccessProtocolList: list}) => {
 
 /** The digits of `localTime` are right, but its offset stays the winter one. */
 export const readClock = ({Time: time, DeviceStatus: status}, nowMs) => {
-  const wall = parseWall(textOf(time?.localTime ?? status?.currentDeviceTime));
-  return wall
-    ? measureClock({wall, zone: parsePosixZone(textOf(time?.timeZone)), nowMs})
+  const localTime = parseLocalTime(
+    textOf(time?.localTime ?? status?.currentDeviceTime),
+  );
+  return localTime
+    ? measureClock({
+        localTime,
+        zone: parsePosixZone(textOf(time?.timeZone)),
+        nowMs,
+      })
     : unknownClock();
 };
 
@@ -142,8 +148,8 @@ export const readSearchPage = ({CMSearchResult: result}) => {
   return {
     hasMore: state === 'MORE',
     matches: asList(result.matchList?.searchMatchItem).map(item => ({
-      start: parseWall(textOf(item.timeSpan?.startTime)),
-      end: parseWall(textOf(item.timeSpan?.endTime)),
+      start: parseLocalTime(textOf(item.timeSpan?.startTime)),
+      end: parseLocalTime(textOf(item.timeSpan?.endTime)),
       kind: readKind(textOf(item.metadataMatches?.metadataDescriptor)),
       file: textOf(item.mediaSegmentDescriptor?.playbackURI),
     })),

@@ -4,14 +4,14 @@ import {asList, textOf} from '../../net/xml.js';
 import {measureClock, unknownClock} from '../../core/recorderClock.js';
 import {
   fixedZone,
-  fromWall,
+  fromLocalTime,
   offsetMinutesAt,
   parsePosixZone,
 } from '../../core/zone.js';
 import {isTrue} from '../shared/keyValues.js';
 import {SERVICE_NAMESPACES} from './envelope.js';
 
-const readWall = dateTime => {
+const readLocalTime = dateTime => {
   const {Date: date, Time: time} = dateTime ?? {};
   const [year, month, day, hour, minute, second] = [
     date?.Year,
@@ -21,24 +21,26 @@ const readWall = dateTime => {
     time?.Minute,
     time?.Second,
   ].map(Number);
-  const wall = {year, month, day, hour, minute, second};
-  return year >= 1970 && year < 3000 && fromWall(fixedZone(0), wall) >= 0
-    ? wall
+  const localTime = {year, month, day, hour, minute, second};
+  return year >= 1970 &&
+    year < 3000 &&
+    fromLocalTime(fixedZone(0), localTime) >= 0
+    ? localTime
     : null;
 };
 
 /** Searches, replay and tokens all speak the device's UTC, so the skew is that clock's. */
 export const readClock = ({SystemDateAndTime: stated = {}}, nowMs) => {
   const rule = parsePosixZone(textOf(stated.TimeZone?.TZ));
-  const wall = readWall(stated.LocalDateTime);
-  const utc = readWall(stated.UTCDateTime);
-  const utcMs = utc ? fromWall(fixedZone(0), utc) : undefined;
-  const clock = wall
-    ? measureClock({wall, zone: rule, utcMs, nowMs})
+  const localTime = readLocalTime(stated.LocalDateTime);
+  const utc = readLocalTime(stated.UTCDateTime);
+  const utcMs = utc ? fromLocalTime(fixedZone(0), utc) : undefined;
+  const clock = localTime
+    ? measureClock({localTime, zone: rule, utcMs, nowMs})
     : {...unknownClock(), ...(rule && {zone: rule})};
   // False may mean "not now" or "never"; only in summer can the two be told apart.
   const summerIsOff =
-    !wall &&
+    !localTime &&
     rule &&
     stated.DaylightSavings === 'false' &&
     offsetMinutesAt(rule, utcMs ?? nowMs) !== rule.offsetMinutes;

@@ -1,7 +1,7 @@
 // What a Reolink device says about itself, its channels and its clock.
 import {measureClock, unknownClock} from '../../core/recorderClock.js';
 import {fixedZone} from '../../core/zone.js';
-import {isRefusal, readWall, valueOf} from './replies.js';
+import {isRefusal, readLocalTime, valueOf} from './replies.js';
 
 const RECORDER_TYPES = ['NVR', 'WIFI_NVR', 'HOMEHUB'];
 const MOST_CHANNELS = 256;
@@ -73,13 +73,13 @@ const readZone = (secondsWest, dst) => {
 };
 
 export const readClock = (time, nowMs) => {
-  const wall = readWall(time?.Time);
-  if (!wall) {
+  const localTime = readLocalTime(time?.Time);
+  if (!localTime) {
     return unknownClock();
   }
   const {timeZone} = time.Time;
   const zone = Number.isFinite(timeZone) ? readZone(timeZone, time.Dst) : null;
-  return measureClock({wall, zone, nowMs});
+  return measureClock({localTime, zone, nowMs});
 };
 
 /** One entry for each channel, from 0. */

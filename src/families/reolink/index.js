@@ -62,14 +62,15 @@ export const createReolinkDriver = context => {
       };
     },
 
-    openLive: (wish, sink) => openLive(wish, sink),
+    openLive: (request, sink) => openLive(request, sink),
     still: api.still,
     days: search => searchDays(api, facts, search),
     segments: search => searchSegments(api, facts, search),
 
-    async openPlayback(wish, sink) {
-      const prefersSub = wish.stream === 'sub' || (await mainIsH265(wish));
-      return playback.open(facts, wish, prefersSub, sink);
+    async openPlayback(request, sink) {
+      const prefersSub =
+        request.stream === 'sub' || (await mainIsH265(request));
+      return playback.open(facts, request, prefersSub, sink);
     },
 
     async ptz(move) {

@@ -28,13 +28,13 @@ export const createLiveOpener = (api, rtsp, facts) => {
     return url && typeof url === 'string' ? splitUrl(url).path : null;
   };
 
-  return async (wish, sink) => {
-    const {audio, signal} = wish;
-    const reported = await unlessAborted(reportedPath(wish), signal);
+  return async (request, sink) => {
+    const {audio, signal} = request;
+    const reported = await unlessAborted(reportedPath(request), signal);
     const guesses = reported && isReportedRight ? [] : prefixes;
     const paths = new Set([
       reported,
-      ...guesses.map(prefix => namedPath(prefix, wish)),
+      ...guesses.map(prefix => namedPath(prefix, request)),
     ]);
     paths.delete(null);
     let failure;
@@ -43,7 +43,7 @@ export const createLiveOpener = (api, rtsp, facts) => {
         const options = {path, reportedPort: facts.rtspPort, audio, signal};
         const source = await rtsp.openSource(options, sink);
         const worked = prefixes.filter(
-          prefix => namedPath(prefix, wish) === path,
+          prefix => namedPath(prefix, request) === path,
         );
         prefixes = [...new Set([...worked, ...prefixes])];
         isReportedRight ||= path === reported;

@@ -10,7 +10,7 @@ const DOWNLOAD_SPEEDS = [1, 2, 4, 8];
 // The two streams' files are cut a few seconds apart.
 const SAME_CUT_MS = 5000;
 const WORTH_PLAYING_MS = 2000;
-const USUAL_GROUP_SECONDS = 2;
+const USUAL_GOP_SECONDS = 2;
 const ROUTE_FAILURES = [
   'unsupported',
   'unsupportedCodec',
@@ -24,8 +24,8 @@ const STREAM_FAILURES = ['unsupported', 'unsupportedCodec', 'noSignal'];
 // A stream starts at the key frame before the seek without saying where that is.
 // Asking for a time that usually has one keeps the clock on screen right.
 const seekSeconds = intoFileMs =>
-  Math.max(Math.floor(intoFileMs / 1000 / USUAL_GROUP_SECONDS), 0) *
-  USUAL_GROUP_SECONDS;
+  Math.max(Math.floor(intoFileMs / 1000 / USUAL_GOP_SECONDS), 0) *
+  USUAL_GOP_SECONDS;
 
 // A device closes a route that it lacks without a byte.
 const isRouteFailure = error =>
@@ -52,14 +52,14 @@ export const createPlayback = (api, login) => {
   const playing = createSourceCounter();
   let provenRoute = null;
 
-  const openByRoute = async (route, {stream, segment}, wish, sink) => {
-    const seek = seekSeconds(wish.fromMs - segment.startMs);
+  const openByRoute = async (route, {stream, segment}, request, sink) => {
+    const seek = seekSeconds(request.fromMs - segment.startMs);
     const target = {
-      channel: wish.channel - 1,
+      channel: request.channel - 1,
       type: stream === 'sub' ? 1 : 0,
       file: segment.file,
       seek,
-      signal: wish.signal,
+      signal: request.signal,
     };
     const source = await route.fetch(target, reply => {
       if (!reply.read) {
@@ -70,7 +70,7 @@ export const createPlayback = (api, login) => {
         fileStartMs: segment.startMs,
         seekMs: seek * 1000,
       };
-      return openRecordingSource(reply, place, wish, sink);
+      return openRecordingSource(reply, place, request, sink);
     });
     provenRoute = route;
     if (route.container === MP4) {
@@ -79,9 +79,9 @@ export const createPlayback = (api, login) => {
     return source;
   };
 
-  const openCopy = async (copy, wish, sink) => {
+  const openCopy = async (copy, request, sink) => {
     if (provenRoute) {
-      return openByRoute(provenRoute, copy, wish, sink).catch(error => {
+      return openByRoute(provenRoute, copy, request, sink).catch(error => {
         // The route works, so being turned away beside other playbacks means "full".
         throw playing.count() > 0 && isTurnedAway(error)
           ? new RecorderError('busy', 'The recorder has no playback free.')
@@ -93,7 +93,7 @@ export const createPlayback = (api, login) => {
       ({suits}) => suits?.(copy.segment.file) ?? true,
     )) {
       try {
-        return await openByRoute(route, copy, wish, sink);
+        return await openByRoute(route, copy, request, sink);
       } catch (error) {
         if (!isRouteFailure(error)) {
           throw error;
@@ -126,14 +126,16 @@ export const createPlayback = (api, login) => {
   };
 
   /** `prefersSub` also holds where the main stream is H.265, which FLV often cannot carry. */
-  const open = async (facts, wish, prefersSub, sink) => {
+  const open = async (facts, request, prefersSub, sink) => {
     let failure;
     for (const stream of prefersSub ? ['sub', 'main'] : ['main', 'sub']) {
       const segment =
-        stream === 'main' ? wish.segment : await findSubFile(facts, wish);
+        stream === 'main' ? request.segment : await findSubFile(facts, request);
       try {
         if (segment) {
-          return playing.track(await openCopy({stream, segment}, wish, sink));
+          return playing.track(
+            await openCopy({stream, segment}, request, sink),
+          );
         }
       } catch (error) {
         if (!STREAM_FAILURES.includes(error.code)) {

@@ -10,14 +10,14 @@ import {failureOf, parseResults} from './replies.js';
 
 const MARK_BYTES = 8;
 const LONGEST_ERROR_BYTES = 4096;
-const LONGEST_GROUP_MS = 10000;
+const LONGEST_GOP_MS = 10000;
 
 /**
  * Whether FLV times count from the file's start or from the seek is not
  * documented. A first time at about the seek shows the former.
  */
 const intoFlvFile = (firstMs, seekMs) =>
-  firstMs > 0 && Math.abs(firstMs - seekMs) <= LONGEST_GROUP_MS
+  firstMs > 0 && Math.abs(firstMs - seekMs) <= LONGEST_GOP_MS
     ? firstMs
     : seekMs;
 
@@ -74,7 +74,7 @@ const createCheckedReader = (container, frames) => {
 export const openRecordingSource = (
   reply,
   {container, fileStartMs, seekMs},
-  wish,
+  request,
   sink,
 ) =>
   openDownload(
@@ -83,6 +83,6 @@ export const openRecordingSource = (
       createReader: frames => createCheckedReader(container, frames),
       originOf: ({timeMs}) => fileStartMs + container.intoFile(timeMs, seekMs),
     },
-    wish,
+    request,
     sink,
   );

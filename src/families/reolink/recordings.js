@@ -1,8 +1,8 @@
 // Days with recordings, and the files of a time range.
-import {dateAt, dayBounds, monthBounds, toWall} from '../../core/zone.js';
+import {dateAt, dayBounds, monthBounds, toLocalTime} from '../../core/zone.js';
 import {markedDates} from '../shared/calendar.js';
-import {placeWallSpans} from '../shared/localSpans.js';
-import {readWall, valueOf, writeWall} from './replies.js';
+import {placeLocalSpans} from '../shared/localSpans.js';
+import {readLocalTime, valueOf, writeLocalTime} from './replies.js';
 
 const SEARCH_TIMEOUT_MS = 20000;
 // A recorder's hour-long file can begin a little before the hour.
@@ -32,27 +32,27 @@ export const readDays = (month, {SearchResult}) => {
   return markedDates(month, day => marks[day - 1] === '1');
 };
 
-const compact = wall =>
-  wall &&
-  Object.values(wall)
+const compact = localTime =>
+  localTime &&
+  Object.values(localTime)
     .map(part => String(part).padStart(2, '0'))
     .join('');
 
 export const readSegments = ({clock, isHub}, entries) => {
   const spans = new Map();
   for (const entry of entries) {
-    const start = readWall(entry?.StartTime);
+    const start = readLocalTime(entry?.StartTime);
     // UTC on most recorders and local on some, so it goes back as it came.
-    const playbackTime = compact(readWall(entry?.PlaybackTime) ?? start);
+    const playbackTime = compact(readLocalTime(entry?.PlaybackTime) ?? start);
     const name = String(entry?.name || playbackTime);
     spans.set(`${name} ${compact(start)}`, {
       start,
-      end: readWall(entry?.EndTime),
+      end: readLocalTime(entry?.EndTime),
       kind: kindOfFile(name, isHub),
       file: {name, playbackTime, startTime: compact(start)},
     });
   }
-  return placeWallSpans(clock.zone, [...spans.values()]);
+  return placeLocalSpans(clock.zone, [...spans.values()]);
 };
 
 const searchCommand = (
@@ -67,8 +67,8 @@ const searchCommand = (
       channel: channel - 1,
       onlyStatus,
       streamType: stream,
-      StartTime: writeWall(toWall(zone, range.startMs)),
-      EndTime: writeWall(toWall(zone, range.endMs - 1)),
+      StartTime: writeLocalTime(toLocalTime(zone, range.startMs)),
+      EndTime: writeLocalTime(toLocalTime(zone, range.endMs - 1)),
     },
   },
 });

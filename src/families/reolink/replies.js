@@ -61,7 +61,7 @@ export const valueOf = result => {
   return result.value ?? {};
 };
 
-export const readWall = time =>
+export const readLocalTime = time =>
   Number.isInteger(time?.year) &&
   Number.isInteger(time.mon) &&
   Number.isInteger(time.day)
@@ -75,7 +75,7 @@ export const readWall = time =>
       }
     : null;
 
-export const writeWall = ({year, month, day, hour, minute, second}) => ({
+export const writeLocalTime = ({year, month, day, hour, minute, second}) => ({
   year,
   mon: month,
   day,

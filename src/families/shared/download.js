@@ -7,13 +7,18 @@ import {createPushedSource} from './pushedSource.js';
  * `whyEmpty(error)`, the failure of a download that ended with no picture.
  * `originOf(firstKeyFrame)` gives the instant at which that frame was recorded.
  */
-export const openDownload = (reply, {createReader, originOf}, wish, sink) => {
+export const openDownload = (
+  reply,
+  {createReader, originOf},
+  request,
+  sink,
+) => {
   const noFootage = () =>
     new RecorderError('noRecording', 'The recorder sent no footage.');
   if (!reply.read) {
     throw noFootage();
   }
-  const output = createPushedSource(wish, sink, reply);
+  const output = createPushedSource(request, sink, reply);
   let offsetMs = null;
   const timed = frame => ({...frame, recordedAt: offsetMs + frame.timeMs});
   const reader = createReader({

@@ -1,22 +1,22 @@
-// Recordings listed by a wall clock, as instants. When summer time ends an hour
-// of that clock occurs twice, and only the order of the list tells which is meant.
-import {formatWall, fromWall} from '../../core/zone.js';
+// Recordings listed by the local time, as instants. When summer time ends an hour
+// of it occurs twice, and only the order of the list tells which is meant.
+import {formatLocalTime, fromLocalTime} from '../../core/zone.js';
 
 const HOUR_MS = 3600000;
 // A file's end can run over the start of the next.
 const OVERRUN_MS = 5 * 60000;
 
 /**
- * `spans` are `{start, end, kind, ...}` with wall-clock parts, oldest first.
+ * `spans` are `{start, end, kind, ...}` with local-time parts, oldest first.
  * Gives `{startMs, endMs, kind, ...}`, less those with no length or no readable time.
  */
-export const placeWallSpans = (zone, spans) => {
+export const placeLocalSpans = (zone, spans) => {
   const reached = new Map();
   return spans
     .filter(({start, end}) => start && end)
     .map(({start, end, ...rest}) => {
-      const startMs = fromWall(zone, start, reached.get(rest.kind));
-      const endMs = fromWall(zone, end, startMs + 1);
+      const startMs = fromLocalTime(zone, start, reached.get(rest.kind));
+      const endMs = fromLocalTime(zone, end, startMs + 1);
       reached.set(rest.kind, Math.max(startMs, endMs - OVERRUN_MS));
       return {startMs, endMs, ...rest};
     })
@@ -24,18 +24,21 @@ export const placeWallSpans = (zone, spans) => {
 };
 
 /**
- * Whole seconds on the wall clock that cover a range, as `2026-03-01T00:30:00`.
+ * Whole seconds in the local time that cover a range, as `2026-03-01T00:30:00`.
  * The end always reads later than the start, even across the repeated hour.
  */
-export const wallWindow = (zone, startMs, endMs) => {
+export const localWindow = (zone, startMs, endMs) => {
   const wholeEndMs = Math.max(Math.ceil(endMs / 1000) * 1000, startMs + 1000);
-  const start = formatWall(zone, startMs);
-  const end = formatWall(zone, wholeEndMs);
-  return [start, end > start ? end : formatWall(zone, wholeEndMs + HOUR_MS)];
+  const start = formatLocalTime(zone, startMs);
+  const end = formatLocalTime(zone, wholeEndMs);
+  return [
+    start,
+    end > start ? end : formatLocalTime(zone, wholeEndMs + HOUR_MS),
+  ];
 };
 
 /** `20260301T003000` from `2026-03-01T00:30:00`. */
-export const compactWall = text => text.replace(/[-:]/g, '');
+export const compactLocalTime = text => text.replace(/[-:]/g, '');
 
 /** `2026-03-01 00:30:00` from `2026-03-01T00:30:00`. */
-export const spacedWall = text => text.replace('T', ' ');
+export const spacedLocalTime = text => text.replace('T', ' ');

@@ -1,7 +1,7 @@
 // RTSP playback from recorders whose packets may not say when they were recorded.
 import {RecorderError} from '../../core/RecorderError.js';
 
-const LONGEST_GROUP_MS = 10000;
+const LONGEST_GOP_MS = 10000;
 
 /** For `catch`: a speed that PLAY is refused with is one that the client must make itself. */
 export const ifSpeedRefused =
@@ -45,7 +45,7 @@ export const openReplay = async (
   const [, whole, fraction = 0] =
     /clock=(\d{8}T\d{6})(\.\d+)?/.exec(source.replies.play.headers.range) ?? [];
   const statedMs = whole ? readTime(whole) + fraction * 1000 : NaN;
-  if (Math.abs(statedMs - fromMs) <= LONGEST_GROUP_MS) {
+  if (Math.abs(statedMs - fromMs) <= LONGEST_GOP_MS) {
     landedMs = statedMs;
   }
   const waiting = early;

@@ -1,6 +1,6 @@
 // A Xiongmai device's zone and clock, from its time, time zone and location settings.
 import {measureClock, unknownClock} from '../../core/recorderClock.js';
-import {fixedZone, offsetMinutesAt, parseWall} from '../../core/zone.js';
+import {fixedZone, offsetMinutesAt, parseLocalTime} from '../../core/zone.js';
 
 const SUMMER_SHIFT_MINUTES = 60;
 const LAST_WEEK = 5;
@@ -46,19 +46,19 @@ export const readZone = (offsetMinutes, location, thisYear) =>
     : fixedZone(offsetMinutes);
 
 export const readClock = ({time, timeZone, location, nowMs}) => {
-  const wall = parseWall(time);
-  if (!wall) {
+  const localTime = parseLocalTime(time);
+  if (!localTime) {
     return unknownClock();
   }
   const isStated = Number.isFinite(timeZone?.timeMin);
   const offsetMinutes = isStated
     ? 0 - timeZone.timeMin
-    : measureClock({wall, nowMs}).zone.offsetMinutes;
+    : measureClock({localTime, nowMs}).zone.offsetMinutes;
   // The offset may or may not include summer time: the clock tells which.
   const [asWinter, asSummer] = [0, SUMMER_SHIFT_MINUTES].map(shift =>
     measureClock({
-      wall,
-      zone: readZone(offsetMinutes - shift, location, wall.year),
+      localTime,
+      zone: readZone(offsetMinutes - shift, location, localTime.year),
       nowMs,
     }),
   );

@@ -3,7 +3,7 @@
 
 const STAMP_MS = 1000;
 const USUAL_FPS = 25;
-const LONGEST_GROUP_MS = 30000;
+const LONGEST_GOP_MS = 30000;
 const KEYS_REMEMBERED = 30;
 // Of a frame's length, the most that is added or taken to follow the stamps.
 const CATCH_UP_SHARE = 0.1;
@@ -47,7 +47,7 @@ export const createFrameClock = () => {
     key(stampMs, fps) {
       delta();
       const stepMs = stampMs - keys[keys.length - 1]?.stampMs;
-      if (stepMs >= 0 && stepMs <= LONGEST_GROUP_MS) {
+      if (stepMs >= 0 && stepMs <= LONGEST_GOP_MS) {
         const corrected = clamp(recordedAt, stampMs, stampMs + STAMP_MS - 1);
         owedMs = clamp(owedMs + corrected - recordedAt, -STAMP_MS, STAMP_MS);
         recordedAt = corrected;

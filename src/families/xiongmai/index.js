@@ -27,10 +27,11 @@ export const createXiongmaiDriver = context => {
     describe: identity.describe,
 
     openLive: createLiveOpener(recorder),
-    still: wish => takeStill(session, wish),
+    still: request => takeStill(session, request),
     days: search => searchDays(session, search),
     segments: search => searchSegments(session, facts.clock.zone, search),
-    openPlayback: (wish, sink) => openPlayback(facts.clock.zone, wish, sink),
+    openPlayback: (request, sink) =>
+      openPlayback(facts.clock.zone, request, sink),
     ptz: createPtz(session),
     readAlarms: () => alarms.read(facts.alarmOutputCount),
     setAlarm: alarms.set,

@@ -1,5 +1,5 @@
 // Live view.
-import {fixedZone, fromWall} from '../../core/zone.js';
+import {fixedZone, fromLocalTime} from '../../core/zone.js';
 import {MESSAGE} from './packets.js';
 import {ILLEGAL_REQUEST} from './results.js';
 import {openStream} from './stream.js';
@@ -12,7 +12,7 @@ const livePlan = (channel, streamType) => ({
   claimId: MESSAGE.liveClaim,
   controlId: MESSAGE.live,
   isPlayback: false,
-  placeKey: stamp => fromWall(ANY_ZONE, stamp),
+  placeKey: stamp => fromLocalTime(ANY_ZONE, stamp),
   value: action => ({
     Action: action,
     Parameter: {
@@ -28,15 +28,20 @@ export const createLiveOpener = recorder => {
   // Devices call the sub stream Extra1; the vendor's old document says Extra.
   let subStreamName = null;
 
-  return async (wish, sink) => {
+  return async (request, sink) => {
     const open = streamType =>
-      openStream(recorder, livePlan(wish.channel, streamType), wish, sink);
+      openStream(
+        recorder,
+        livePlan(request.channel, streamType),
+        request,
+        sink,
+      );
     const openSub = async name => {
       const source = await open(name);
       subStreamName = name;
       return source;
     };
-    if (wish.stream === 'main') {
+    if (request.stream === 'main') {
       return open('Main');
     }
     try {

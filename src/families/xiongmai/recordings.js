@@ -1,8 +1,12 @@
 // Days with recordings, and the files of a time range.
 import {RecorderError} from '../../core/RecorderError.js';
-import {parseWall} from '../../core/zone.js';
+import {parseLocalTime} from '../../core/zone.js';
 import {markedDates} from '../shared/calendar.js';
-import {placeWallSpans, spacedWall, wallWindow} from '../shared/localSpans.js';
+import {
+  placeLocalSpans,
+  spacedLocalTime,
+  localWindow,
+} from '../shared/localSpans.js';
 import {MESSAGE} from './packets.js';
 import {SEARCH_PARTIAL} from './results.js';
 
@@ -22,11 +26,11 @@ export const readDays = (month, calendar) => {
 };
 
 export const readSegments = (zone, entries) =>
-  placeWallSpans(
+  placeLocalSpans(
     zone,
     entries.map(({BeginTime, EndTime, FileName}) => ({
-      start: parseWall(BeginTime),
-      end: parseWall(EndTime),
+      start: parseLocalTime(BeginTime),
+      end: parseLocalTime(EndTime),
       kind: EVENT_NAME.test(FileName) ? 'event' : 'normal',
       file: {name: FileName, begin: BeginTime, end: EndTime},
     })),
@@ -40,7 +44,7 @@ const unlessEmpty = (error, empty) => {
 };
 
 export const searchDays = async (session, {channel, month, signal}) => {
-  const wall = parseWall(`${month}-01`);
+  const localTime = parseLocalTime(`${month}-01`);
   const calendar = await session
     .ask({
       id: MESSAGE.calendar,
@@ -49,8 +53,8 @@ export const searchDays = async (session, {channel, month, signal}) => {
         Channel: channel - 1,
         Event: '*',
         FileType: 'h264',
-        Year: wall.year,
-        Month: wall.month,
+        Year: localTime.year,
+        Month: localTime.month,
         Rev: '',
       },
       timeoutMs: CALENDAR_TIMEOUT_MS,
@@ -83,7 +87,7 @@ const searchPage = async (session, {channel, signal}, begin, end) => {
   const entries = Array.isArray(reply.OPFileQuery) ? reply.OPFileQuery : [];
   return {
     entries: entries.filter(
-      entry => entry?.FileName && parseWall(entry.BeginTime),
+      entry => entry?.FileName && parseLocalTime(entry.BeginTime),
     ),
     isFull: entries.length >= PAGE_SIZE || reply.Ret === SEARCH_PARTIAL,
   };
@@ -91,8 +95,8 @@ const searchPage = async (session, {channel, signal}, begin, end) => {
 
 export const searchSegments = async (session, zone, search) => {
   const {startMs, endMs, onPage} = search;
-  const [first, end] = wallWindow(zone, startMs - LONGEST_FILE_MS, endMs).map(
-    spacedWall,
+  const [first, end] = localWindow(zone, startMs - LONGEST_FILE_MS, endMs).map(
+    spacedLocalTime,
   );
   const files = new Map();
   // There is no cursor: the next page starts at the last file of this one.

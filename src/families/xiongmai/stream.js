@@ -31,7 +31,7 @@ const endsFile = ({id, endsMedia, length}) =>
  * `plan` is `{name, claimId, controlId, value(action, options), isPlayback,
  * placeKey(stamp, control)}`, where `control(action, options)` steers the stream.
  */
-export const openStream = async ({dial, session}, plan, wish, sink) => {
+export const openStream = async ({dial, session}, plan, request, sink) => {
   const link = await session.current();
   let socket = null;
   let connection = null;
@@ -46,7 +46,7 @@ export const openStream = async ({dial, session}, plan, wish, sink) => {
       patienceMs: CONTROL_PATIENCE_MS,
     });
 
-  const output = createPushedSource(wish, sink, {
+  const output = createPushedSource(request, sink, {
     pause: () => socket.pause(),
     resume: () => socket.resume(),
     close() {
@@ -76,7 +76,7 @@ export const openStream = async ({dial, session}, plan, wish, sink) => {
   };
 
   const start = async () => {
-    socket = await dial('control', {signal: wish.signal});
+    socket = await dial('control', {signal: request.signal});
     if (closed) {
       socket.destroy();
       return;

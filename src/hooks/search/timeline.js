@@ -1,5 +1,5 @@
 // The timeline's geometry. A range, {startMs, endMs}, is the part of a day in view.
-import {formatWall, toWall} from '../../core/zone.js';
+import {formatLocalTime, toLocalTime} from '../../core/zone.js';
 
 const MINUTE_MS = 60000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -40,7 +40,7 @@ export const spanZoomedIn = spanMs =>
 export const spanZoomedOut = spanMs =>
   ZOOM_STEPS_MS.find(step => step > spanMs) ?? Infinity;
 
-/** Labels at round wall-clock times, so a 25-hour day shows its hour twice. */
+/** Labels at round local times, so a 25-hour day shows its hour twice. */
 export const ticksFor = (zone, day, range, width) => {
   const stepMinutes =
     TICK_STEPS_MINUTES.find(
@@ -55,9 +55,9 @@ export const ticksFor = (zone, day, range, width) => {
     time < range.endMs;
     time += strideMs
   ) {
-    const {hour, minute} = toWall(zone, time);
+    const {hour, minute} = toLocalTime(zone, time);
     if ((hour * 60 + minute) % stepMinutes === 0) {
-      const label = formatWall(zone, time).slice(11, 16);
+      const label = formatLocalTime(zone, time).slice(11, 16);
       ticks.push({x: xOf(range, width, time), label});
     }
   }

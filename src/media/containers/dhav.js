@@ -48,21 +48,21 @@ const readFormats = fields => {
   return formats;
 };
 
-/** Video frames also have `wall`, the recorder's clock in whole seconds. */
+/** Video frames also have `localTime`, the recorder's clock in whole seconds. */
 export const createDhavReader = frames => {
   const queue = new ByteQueue();
   const clock = createStampClock(2 ** 16);
   const formats = {};
   let framer = null;
 
-  const readVideo = (payload, stampMs, wall) => {
+  const readVideo = (payload, stampMs, localTime) => {
     if (!VIDEO_CODECS[formats.video]) {
       throw unknownCodec();
     }
     framer ??= createVideoFramer(VIDEO_CODECS[formats.video]);
     const frame = framer.frame(splitAnnexB(payload), clock.video(stampMs));
     if (frame) {
-      frames.video({...frame, wall});
+      frames.video({...frame, localTime});
     }
   };
 

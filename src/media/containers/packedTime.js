@@ -1,4 +1,4 @@
-// The wall clock in 32 bits, as Dahua's and Xiongmai's frame headers carry it.
+// The local time in 32 bits, as Dahua's and Xiongmai's frame headers carry it.
 
 export const readPackedTime = bits => ({
   year: 2000 + (bits >>> 26),

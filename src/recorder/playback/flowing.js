@@ -6,7 +6,7 @@ import {steadyNow} from '../../core/timers.js';
 const NEAR_END_MS = 5000;
 const SILENT_NEAR_END_MS = 1200;
 const SILENT_AT_END_MS = 300;
-// Frame times may be counted from the request, and then run late by a group of pictures.
+// Frame times may be counted from the request, and then run late by a GOP.
 const OVERRUN_MS = 3000;
 const LONGEST_SPACING_MS = 10000;
 const SPEED_TRIAL_MS = 4000;

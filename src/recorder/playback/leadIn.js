@@ -2,8 +2,8 @@
 // there; some send the whole file, with many earlier ones.
 
 // A first key frame that is the file's own may be either, so it must be nearer.
-const USUAL_GROUP_MS = 10000;
-const LONGEST_GROUP_MS = 60000;
+const USUAL_GOP_MS = 10000;
+const LONGEST_GOP_MS = 60000;
 const FILE_START_MS = 1000;
 const MAX_HELD_FRAMES = 2000;
 
@@ -11,12 +11,12 @@ const MAX_HELD_FRAMES = 2000;
 export const skippingLeadIn = ({fromMs, segment, reverse}, onFrame) => {
   let held = [];
 
-  const groupMs = ({recordedAt}) => {
+  const gopMs = ({recordedAt}) => {
     if (held.length > 0) {
       return recordedAt - held[0].recordedAt;
     }
     const startsFile = recordedAt - segment.startMs < FILE_START_MS;
-    return startsFile ? USUAL_GROUP_MS : LONGEST_GROUP_MS;
+    return startsFile ? USUAL_GOP_MS : LONGEST_GOP_MS;
   };
 
   return (frame, feed) => {
@@ -25,7 +25,7 @@ export const skippingLeadIn = ({fromMs, segment, reverse}, onFrame) => {
       return;
     }
     const earlyMs = fromMs - frame.recordedAt;
-    const isThere = earlyMs <= 0 || (frame.key && earlyMs < groupMs(frame));
+    const isThere = earlyMs <= 0 || (frame.key && earlyMs < gopMs(frame));
     if (frame.key) {
       held = [frame];
     } else if (held.length > 0) {

@@ -18,7 +18,7 @@ export const createPresenter = ({tile, clock, tileCount, onFailure}) => {
   const {sign, speed} = clock;
   let keyFramesOnly = sign < 0 || speed > FASTEST_FULL_SPEED;
   let output, retimer, audioTrack, delayMs, seenPosition;
-  let key, newest, newestAt, writtenKey, sliceAt, groupFrames, wasLate;
+  let key, newest, newestAt, writtenKey, sliceAt, gopFrames, wasLate;
 
   /** What comes next starts a new video, from a key frame. */
   const reset = () => {
@@ -43,22 +43,22 @@ export const createPresenter = ({tile, clock, tileCount, onFailure}) => {
     output.write(frame);
   };
 
-  const startGroup = item => {
-    const frameMs = (item.position - key?.position) / groupFrames;
+  const startGop = item => {
+    const frameMs = (item.position - key?.position) / gopFrames;
     keyFramesOnly ||=
       speed > 1 && frameMs > 0 && frameMs / speed < SHORTEST_FRAME_MS;
     key = item;
-    groupFrames = 0;
+    gopFrames = 0;
   };
 
   const takeVideo = item => {
     const {frame, position} = item;
     if (frame.key) {
-      startGroup(item);
+      startGop(item);
     } else if (!key || keyFramesOnly) {
       return;
     }
-    groupFrames += 1;
+    gopFrames += 1;
     // A B-frame is as late as the frame that it was sent behind.
     if (frame.key || position >= newest.position) {
       newest = item;

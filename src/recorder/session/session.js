@@ -42,9 +42,9 @@ export const createSession = ({
 
   const publish = connection => emit({type: 'info', info: connection.info()});
 
-  const findRoute = async wishes => {
+  const findRoute = async request => {
     throwIfAborted(signal);
-    const finding = Promise.resolve(openRoute({...wishes, signal}));
+    const finding = Promise.resolve(openRoute({...request, signal}));
     return unlessAborted(finding, signal).catch(error => {
       finding.then(route => route.close()).catch(ignore);
       throw error;
@@ -66,8 +66,8 @@ export const createSession = ({
         password ??
         (await unlessAborted(readPassword(), signal));
       const userAsked = Boolean(userRequest);
-      const wishes = {...userRequest, password, trust, userAsked};
-      const route = await findRoute(wishes);
+      const request = {...userRequest, password, trust, userAsked};
+      const route = await findRoute(request);
       const login = {device, family, route, password, trust, signal};
       // The user waits for the answer to their own login, whatever else happens.
       return await openConnection({
