@@ -21,6 +21,7 @@ const LAYERS = [
   'core',
 ];
 const FIRST_PORTABLE_LAYER = LAYERS.indexOf('player');
+const USE_TIMERS = 'Use the `timers` that the engine is handed.';
 
 const folders = names => names.map(name => `**/${name}/**`);
 const outsideTheApp = {
@@ -90,6 +91,19 @@ module.exports = {
           'error',
           {property: 'toSorted', message: 'Hermes lacks it.'},
           {object: 'Object', property: 'groupBy', message: 'Hermes lacks it.'},
+        ],
+      },
+    },
+    {
+      files: ['src/{recorder,families,credentials,media,net,core}/**'],
+      excludedFiles: ['src/core/timers.js'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          ...[
+            'CallExpression[callee.name=/^set(Timeout|Interval|Immediate)$/]',
+            'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
+          ].map(selector => ({selector, message: USE_TIMERS})),
         ],
       },
     },

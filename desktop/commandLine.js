@@ -1,8 +1,8 @@
 // The `dvr-viewer` command. Results and failures are JSON on standard output.
 import {readFileSync} from 'node:fs';
 import {Command, CommanderError} from 'commander';
-import {RecorderError} from '../src/core/RecorderError.js';
-import {printJson} from './commands/output.js';
+import {RecorderError, toFailure} from '../src/core/RecorderError.js';
+import {printJson, printProgress} from './commands/output.js';
 import {addViewCommand} from './commands/view.js';
 
 // A command loads only its own file; help loads them all.
@@ -50,8 +50,12 @@ const report = error => {
     process.exitCode = INTERRUPTED;
     return;
   }
-  // Anything without a name is about what was typed: an option, a path, a port in use.
-  const code = error instanceof RecorderError ? error.code : 'badInput';
+  // An option, or a path or port that the system refuses, is about what was typed.
+  const isTyped = error instanceof CommanderError || error.syscall;
+  const {code, cause} = isTyped ? {code: 'badInput'} : toFailure(error);
+  if (cause) {
+    printProgress(cause);
+  }
   const message = messageOf(error);
   const hint = HINTS[error.code];
   printJson({

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import {createServer} from 'node:http';
 import {text} from 'node:stream/consumers';
 import {describe, test} from 'node:test';
+import {systemTimers} from '../../src/core/timers.js';
 import {usernameToken} from '../../src/families/onvif/envelope.js';
 import {offsetMinutesAt} from '../../src/core/zone.js';
 import {openDriver} from '../support/openDriver.js';
@@ -152,7 +153,7 @@ describe('ONVIF driver', {concurrency: 4}, () => {
       const {facts} = await open(t, quirks, {
         timeZone: 'America/New_York',
         now,
-        context: {now: () => now - 720000},
+        context: {timers: {...systemTimers, now: () => now - 720000}},
       });
       const {zone, skewMs} = facts.clock;
       assert.deepEqual(

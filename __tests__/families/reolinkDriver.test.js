@@ -4,6 +4,7 @@ import {createServer} from 'node:http';
 import {text} from 'node:stream/consumers';
 import {describe, test} from 'node:test';
 import {inspect} from 'node:util';
+import {systemTimers} from '../../src/core/timers.js';
 import {ptzParam} from '../../src/families/reolink/ptz.js';
 import {kindOfFile} from '../../src/families/reolink/recordings.js';
 import {skipWithout} from '../support/needs.js';
@@ -148,7 +149,7 @@ describe('Reolink login', {concurrency: true}, () => {
   test('one token serves every call, is renewed early or when forgotten, and is logged out', async t => {
     let nowMs = Date.now();
     const {driver, tokens, names} = await start(t, {
-      context: {now: () => nowMs},
+      context: {timers: {...systemTimers, now: () => nowMs}},
     });
     const searchThrice = () =>
       Promise.all([1, 2, 3].map(() => driver.segments(DAY)));

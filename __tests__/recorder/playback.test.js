@@ -1,6 +1,7 @@
 // One tile's playback, on disks and recorders that are not tidy.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
+import {systemTimers} from '../../src/core/timers.js';
 import {createPresenter} from '../../src/recorder/playback/presenter.js';
 import {
   AN_HOUR,
@@ -229,7 +230,12 @@ describe('playback of one tile', {concurrency: true}, () => {
     const written = [];
     const clock = {sign: 1, speed: 1, lateBefore: () => newest - 400};
     const tile = {openOutput: () => ({write: frame => written.push(frame)})};
-    const presenter = createPresenter({tile, clock, tileCount: 1});
+    const presenter = createPresenter({
+      tile,
+      clock,
+      timers: systemTimers,
+      tileCount: 1,
+    });
     const times = [0, 1000, 500, 2000, 1500, 3000];
     let newest = 0;
     for (const position of times) {

@@ -1,6 +1,7 @@
 // Several tiles on one playback clock, when some are slow, busy or failing.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
+import {systemTimers} from '../../src/core/timers.js';
 import {createFootageBuffer} from '../../src/recorder/playback/footageBuffer.js';
 import {
   AN_HOUR,
@@ -129,7 +130,11 @@ describe('playback in a split', {concurrency: true}, () => {
   test('while the clock is held, a tile takes at most 3 s or 8 MB', () => {
     const takenUntilPause = frameAt => {
       const clock = {sign: 1, speed: 1, position: 0};
-      const buffer = createFootageBuffer({clock, keeps: () => true});
+      const buffer = createFootageBuffer({
+        clock,
+        timers: systemTimers,
+        keeps: () => true,
+      });
       let isPaused = false;
       let count = 0;
       for (; !isPaused && count < 1000; count++) {

@@ -27,11 +27,11 @@ describe('a wrong clock', {concurrency: 6}, () => {
         });
         const {zone} = info;
         const onScreen = ms =>
-          fromLocalTime(zone, parseLocalTime(recorder.localTime.format(ms)));
+          fromLocalTime(zone, parseLocalTime(recorder.localClock.format(ms)));
         const presentMs = Date.now() + info.skewMs;
         assert.ok(Math.abs(presentMs - onScreen(recorder.now())) < 10000);
 
-        const date = recorder.localTime.format(startMs).slice(0, 10);
+        const date = recorder.localClock.format(startMs).slice(0, 10);
         assert.equal(dateAt(zone, onScreen(startMs)), date);
         assert.ok(
           (await client.searchDays(date.slice(0, 7), [1])).includes(date),
@@ -39,7 +39,7 @@ describe('a wrong clock', {concurrency: 6}, () => {
         const [{start}] = await client.segments(date, [1]);
         assert.equal(
           formatLocalTime(zone, start).replace('T', ' '),
-          recorder.localTime.format(startMs),
+          recorder.localClock.format(startMs),
         );
         const [id] = await play(start + 10000);
         const [first] = await watch(id, 1);

@@ -2,11 +2,13 @@
 import {get} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {nodeSockets} from '../../node/sockets.js';
+import {systemTimers} from '../../src/core/timers.js';
 import {createMediaServer} from '../../src/media/mediaServer.js';
 import {until} from './until.js';
 
 export const startServer = (t, options) => {
   const server = createMediaServer({
+    timers: systemTimers,
     sockets: nodeSockets,
     format: 'mp4',
     ...options,

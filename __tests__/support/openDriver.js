@@ -1,6 +1,7 @@
 // One family's driver against a simulator, with no RecorderClient in between.
 import {nodeSockets} from '../../node/sockets.js';
 import {startSimulator} from '../../simulator/index.js';
+import {systemTimers} from '../../src/core/timers.js';
 import {FAMILIES} from '../../src/families/index.js';
 
 export const PASSWORD = 'correct horse';
@@ -18,7 +19,7 @@ export const loopbackContext = (device, changes) => ({
     }),
   login: {userId: 'admin', password: PASSWORD},
   trust: {},
-  now: Date.now,
+  timers: systemTimers,
   ...changes,
 });
 

@@ -1,8 +1,9 @@
 // Checks a login against its recorder, and gives what the link keeps of both.
+import {systemTimers as timers} from '../../src/core/timers.js';
 import {nodeSockets} from '../../node/sockets.js';
 import {parseSerial} from '../../src/devices/address.js';
 import {RecorderError} from '../../src/core/RecorderError.js';
-import {cancelled, ignore, settledWithin} from '../../src/core/waiting.js';
+import {cancelled, ignore} from '../../src/core/waiting.js';
 import {loginSecret} from '../../src/p2p/handshake.js';
 import {isSerialOf} from '../../src/p2p/lanSearch.js';
 import {FAMILIES} from '../../src/families/index.js';
@@ -36,7 +37,7 @@ const tryStream = async ({driver, info}) => {
   const trial = new AbortController();
   const channel = info().channels[0]?.number ?? 1;
   const request = {channel, stream: 'main', audio: false, signal: trial.signal};
-  await settledWithin(
+  await timers.settledWithin(
     driver
       .openLive(request, {frame: ignore, end: ignore})
       .then(source => source.close()),
@@ -73,6 +74,7 @@ export const checkEnrolment = async ({device, password, label}) => {
     route,
     password,
     trust,
+    timers,
   });
   try {
     await connection.described;

@@ -1,5 +1,6 @@
 // Keeps a link registered at its rendezvous, through restarts of either.
-import {ignore, sleep} from '../../src/core/waiting.js';
+import {systemTimers as timers} from '../../src/core/timers.js';
+import {ignore} from '../../src/core/waiting.js';
 import {createLine} from '../../src/p2p/line.js';
 import {
   connectToRendezvous,
@@ -88,7 +89,7 @@ export const keepRegistered = ({
         firstTry.resolve(error);
         report(error.message);
       }
-      await sleep(retryDelayMs(failures), signal).catch(ignore);
+      await timers.sleep(retryDelayMs(timers, failures), signal).catch(ignore);
     }
   };
   const timer = setInterval(renew, RENEW_MS);

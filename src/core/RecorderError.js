@@ -1,35 +1,13 @@
-// The one vocabulary of failures, from driver to tile to command line.
+// An error named from the failure table, and the same as plain data.
 
-export const FAILURE_CODES = [
-  'unreachable',
-  'wrongType',
-  'authFailed',
-  'lockedOut',
-  'forbidden',
-  'busy',
-  'unsupported',
-  'streamPortClosed',
-  'identityChanged',
-  'badReply',
-  'badInput',
-  'noSignal',
-  'noRecording',
-  'noDecoder',
-  'unsupportedCodec',
-  'passwordNeeded',
-  'consentNeeded',
-  'confirmNeeded',
-  'notFoundLocally',
-  'rendezvousUnreachable',
-  'linkOffline',
-  'keystoreLocked',
-  'saveFailed',
-  'listUnreadable',
-  'listDamaged',
-  'listTooNew',
-  'listFull',
-  'cancelled',
-];
+/**
+ * @typedef {object} Failure A `RecorderError`'s `details`, with these:
+ * @property {string} code A row of `failures.js`.
+ * @property {string} message In English, for the command line and reports.
+ * @property {string} [reason] Picks a more exact line, such as `timeout`.
+ * @property {string} [asked] The request that failed, without any secret.
+ * @property {string} [got] What came instead, such as `HTTP 503`.
+ */
 
 export class RecorderError extends Error {
   /** `details` is plain data for the screens, such as `{port}` or `{secondsLeft}`. */
@@ -41,8 +19,15 @@ export class RecorderError extends Error {
   }
 }
 
-/** Any error as plain data. One that has no name yet came from reading a reply. */
+/**
+ * Any error as plain data. One that nothing has named is a bug of ours.
+ * @returns {Failure}
+ */
 export const toFailure = error =>
   error instanceof RecorderError
     ? {...error.details, code: error.code, message: error.message}
-    : {code: 'badReply', message: error.message};
+    : {code: 'internal', message: error.message, cause: error.stack};
+
+/** @param {Failure} failure */
+export const fromFailure = ({code, message, ...details}) =>
+  new RecorderError(code, message, details);

@@ -1,4 +1,4 @@
-// Waits that can be cancelled or run out, on the little that React Native's AbortSignal has.
+// Waits that can be cancelled, on the little that React Native's AbortSignal has.
 import {RecorderError} from './RecorderError.js';
 
 export const cancelled = () => new RecorderError('cancelled', 'Cancelled');
@@ -19,21 +19,6 @@ export const unlessAborted = (promise, signal) =>
     promise.then(resolve, reject).finally(stopListening);
   });
 
-export const sleep = (ms, signal) => {
-  let timer;
-  const elapsed = new Promise(resolve => {
-    timer = setTimeout(resolve, ms);
-  });
-  return unlessAborted(elapsed, signal).finally(() => clearTimeout(timer));
-};
-
-/** Rejects with `makeError()` if `promise` has not settled in `ms`. */
-export const withDeadline = (promise, ms, makeError) =>
-  new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(makeError()), ms);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-
 /** For a promise whose failure changes nothing: `promise.catch(ignore)`. */
 export const ignore = () => {};
 
@@ -42,7 +27,3 @@ export const throwIfAborted = signal => {
     throw cancelled();
   }
 };
-
-/** Resolves once `promise` has settled either way, or after `ms` at the latest. */
-export const settledWithin = (promise, ms) =>
-  withDeadline(promise, ms, cancelled).then(ignore, ignore);

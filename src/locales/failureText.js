@@ -2,7 +2,7 @@
 
 /** `failures.<code>_<reason>` is used where there is one, else `failures.<code>`. */
 export const failureText = (t, {code, reason, secondsLeft, port}) =>
-  t([`failures.${code}`, 'failures.badReply'], {
+  t([`failures.${code}`, 'failures.internal'], {
     context: secondsLeft > 0 ? 'timed' : reason,
     minutes: Math.ceil(secondsLeft / 60),
     port,

@@ -1,7 +1,8 @@
 // Looks for a serial number on the local network and at the rendezvous at the
 // same time. Nothing here uses a password in a way that could be checked.
+import {systemTimers as timers} from '../core/timers.js';
 import {isLoopback} from '../net/hosts.js';
-import {ignore, sleep} from '../core/waiting.js';
+import {ignore} from '../core/waiting.js';
 import {isSerialOf, linkProbe, searchLan} from './lanSearch.js';
 import {lineOverSocket} from './line.js';
 import {dialLink} from './linkCall.js';
@@ -48,7 +49,9 @@ export const findWay = ({
   new Promise(resolve => {
     const searching = new AbortController();
     const {signal} = searching;
-    const headStart = sleep(udp ? HEAD_START_MS : 0, signal).catch(ignore);
+    const headStart = timers
+      .sleep(udp ? HEAD_START_MS : 0, signal)
+      .catch(ignore);
     const seen = {recorders: [], others: [], failure: null};
     const localCalls = new Map();
     const trustedAnswers = [];

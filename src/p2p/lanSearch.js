@@ -3,8 +3,9 @@
 // A probe is `{port, replyPort?, group?, request(), readReply(bytes)}`: it goes
 // to `port` of its multicast `group`, or else by broadcast. `udp.open({port,
 // group, onMessage(bytes, host)})` gives `{send(bytes, host, port), close()}`.
+import {systemTimers as timers} from '../core/timers.js';
 import {toBytes, toText} from '../net/bytes.js';
-import {ignore, sleep} from '../core/waiting.js';
+import {ignore} from '../core/waiting.js';
 
 export const BROADCAST = '255.255.255.255';
 // Devices miss some probes.
@@ -67,7 +68,7 @@ export const searchLan = async ({udp, probe, knownHosts, onFound, signal}) => {
   for (const pauseMs of PAUSES_MS) {
     if (!signal.aborted) {
       hosts.forEach(host => socket.send(probe.request(), host, probe.port));
-      await sleep(pauseMs, signal).catch(ignore);
+      await timers.sleep(pauseMs, signal).catch(ignore);
     }
   }
   socket.close();

@@ -7,8 +7,9 @@
 //                                     the link the same as {type: 'ice'}
 //   both   {type: 'sealed', box}      offers, answers and candidates
 //   any    {type: 'ended', error, secondsLeft?}
+import {systemTimers as timers} from '../core/timers.js';
 import {toBytes, toText} from '../net/bytes.js';
-import {cancelled, withDeadline} from '../core/waiting.js';
+import {cancelled} from '../core/waiting.js';
 
 export const MAX_MESSAGE_BYTES = 16 * 1024;
 const MAX_UNREAD_MESSAGES = 512;
@@ -42,7 +43,8 @@ export const createLine = transport => {
     send: message => isClosed || transport.send(message),
     /** The next message; an `ended` one once the line has closed. */
     next,
-    nextWithin: ms => withDeadline(next(), ms, cancelled).catch(() => ENDED),
+    nextWithin: ms =>
+      timers.withDeadline(next(), ms, cancelled).catch(() => ENDED),
     receive: message => {
       if (
         typeof message?.type !== 'string' ||

@@ -1,8 +1,9 @@
 // From a serial number to a route: decides which secret may be used, and when.
 import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, hexToBytes} from '@noble/hashes/utils.js';
+import {systemTimers as timers} from '../core/timers.js';
 import {RecorderError} from '../core/RecorderError.js';
-import {ignore, sleep} from '../core/waiting.js';
+import {ignore} from '../core/waiting.js';
 import {createBareRecorder} from './bareRecorder.js';
 import {callThroughRendezvous, findWay} from './findWay.js';
 import {loginSecret, randomHex} from './handshake.js';
@@ -102,7 +103,7 @@ export const createSerialRouter = ({
     const {password, userAsked} = request;
     if (!userAsked) {
       const sinceMs = Math.max(Date.now() - lastTriedAt, 0);
-      await sleep(Math.max(RETRY_SPACING_MS - sinceMs, 0));
+      await timers.sleep(Math.max(RETRY_SPACING_MS - sinceMs, 0));
     }
     lastTriedAt = Date.now();
     bare.hear(request);

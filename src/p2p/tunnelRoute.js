@@ -1,13 +1,8 @@
 // The phone's end of a tunnel, as a route: `dial` opens a channel that names a
 // service. The link alone knows which address and port that is.
+import {systemTimers as timers} from '../core/timers.js';
 import {RecorderError} from '../core/RecorderError.js';
-import {
-  ignore,
-  settledWithin,
-  throwIfAborted,
-  unlessAborted,
-  withDeadline,
-} from '../core/waiting.js';
+import {ignore, throwIfAborted, unlessAborted} from '../core/waiting.js';
 import {createPeers, PEER_COUNT} from './peers.js';
 
 const OPEN_TIMEOUT_MS = 10000;
@@ -82,7 +77,7 @@ export const openTunnelRoute = async ({isLocal, ...call}) => {
 
   try {
     peers.offer();
-    await withDeadline(
+    await timers.withDeadline(
       Promise.race([firstOpen, lost]),
       OPEN_TIMEOUT_MS,
       noPath,
@@ -95,10 +90,10 @@ export const openTunnelRoute = async ({isLocal, ...call}) => {
     throw error;
   }
   peers.allowSilence(SILENCE_SECONDS);
-  settledWithin(Promise.race([allOpen, lost]), OPEN_TIMEOUT_MS).then(
-    call.line.close,
-  );
-  const spreadable = settledWithin(
+  timers
+    .settledWithin(Promise.race([allOpen, lost]), OPEN_TIMEOUT_MS)
+    .then(call.line.close);
+  const spreadable = timers.settledWithin(
     Promise.race([allOpen, lost]),
     OTHER_PEERS_WAIT_MS,
   );
@@ -128,7 +123,11 @@ export const openTunnelRoute = async ({isLocal, ...call}) => {
     // messages of a channel that it is still setting up.
     try {
       await unlessAborted(
-        withDeadline(untilConnected(socket), DIAL_TIMEOUT_MS, tunnelLost),
+        timers.withDeadline(
+          untilConnected(socket),
+          DIAL_TIMEOUT_MS,
+          tunnelLost,
+        ),
         signal,
       );
     } catch (error) {

@@ -1,5 +1,6 @@
 // The engine that both hosts run: the phone in its JavaScript thread, the
 // desktop viewer and the command line in Node. Each hands it what differs.
+import {systemTimers} from '../core/timers.js';
 import {createPasswordStore} from '../credentials/passwordStore.js';
 import {createMediaServer} from '../media/mediaServer.js';
 import {FAMILIES} from '../families/index.js';
@@ -13,12 +14,13 @@ import {openAddressRoute} from './session/addressRoute.js';
  */
 export const createEngine = ({
   sockets,
+  timers = systemTimers,
   udp = null,
   loadPeerConnection,
   loadSerialRouter,
   keystore,
   mediaOptions,
-  createMedia = () => createMediaServer({sockets, ...mediaOptions}),
+  createMedia = () => createMediaServer({sockets, timers, ...mediaOptions}),
   demoDevices = [],
   demoAddressBook = null,
 }) => {
@@ -41,7 +43,7 @@ export const createEngine = ({
       save: pairing => passwordStore.savePairing(device, pairing),
       refusedIds,
     };
-    const host = {sockets, udp, loadPeerConnection};
+    const host = {sockets, timers, udp, loadPeerConnection};
     let openRoute = null;
     return async request => {
       const createRouter = await loadSerialRouter();
@@ -55,6 +57,7 @@ export const createEngine = ({
     return createRecorderClient({
       device,
       family,
+      timers,
       media: createMedia(),
       readPassword: () => passwordStore.read(device),
       openRoute: routerFor(device, family),

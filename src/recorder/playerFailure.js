@@ -6,8 +6,6 @@ const MESSAGES = {
   noDecoder: 'No video decoder is left for this tile',
 };
 
-export const isUnplayable = error => error.code in MESSAGES;
-
 export const playerFailure = reason =>
   reason in MESSAGES
     ? new RecorderError(reason, MESSAGES[reason])

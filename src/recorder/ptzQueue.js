@@ -1,7 +1,7 @@
 // Sends PTZ commands one at a time: a stop that overtook its move would leave
 // the camera turning.
+import {isOffline} from '../core/failures.js';
 import {ignore} from '../core/waiting.js';
-import {isOffline} from '../core/retry.js';
 
 const STOP = {pan: 0, tilt: 0, zoom: 0};
 

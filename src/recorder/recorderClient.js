@@ -1,24 +1,22 @@
 // RecorderClient: everything the screens ask of one recorder. Arguments,
 // results and events are plain data, so that the browser can reach it over RPC.
 import {cancelled, ignore} from '../core/waiting.js';
+import {createFootageCalls} from './footageCalls.js';
 import {startLiveStream} from './live/liveStream.js';
-import {startPlayback} from './playback/playback.js';
 import {createPtzQueue} from './ptzQueue.js';
-import {createSearch} from './search/search.js';
 import {createSession} from './session/session.js';
 import {createSources} from './session/sources.js';
 import {createTile} from './tile.js';
 
 export const createRecorderClient = ({media, ...sessionOptions}) => {
+  const {timers} = sessionOptions;
   const listeners = new Set();
   const emit = event => listeners.forEach(listener => listener(event));
   const session = createSession({...sessionOptions, emit});
-  const sources = createSources(session);
-  const search = createSearch(session, emit);
+  const sources = createSources(session, timers);
   const ptz = createPtzQueue(session);
-  const services = {session, sources, search, media};
+  const services = {session, sources, media, timers};
   const streams = new Map();
-  let playback = null;
   let lastStreamId = 0;
   let isSuspended = false;
   let closing = null;
@@ -41,25 +39,27 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
     return stream;
   };
 
+  const footage = createFootageCalls({...services, emit, inUse, addStream});
+
   const closeStream = async id => {
     const stream = streams.get(id);
     if (stream) {
       streams.delete(id);
       stream.live?.stop();
-      playback?.closeTile(stream.tile);
+      footage.closeTile(stream.tile);
       stream.tile.closeOutput();
     }
   };
 
   const restartStreams = () => {
     streams.forEach(stream => stream.live?.restart());
-    playback?.restart();
+    footage.restart();
   };
 
   /** Ends all that is open, and gives cameras and slots back before the logout. */
   const windDown = async () => {
     [...streams.keys()].forEach(closeStream);
-    search.cancel();
+    footage.cancel();
     media.close();
     await Promise.all([ptz.stopAll(), sources.released()]);
   };
@@ -94,41 +94,15 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
     }),
     closeStream,
 
-    prepareSearch: async channels => search.prepare(channels),
-    searchDays: inUse(search.days),
-    segments: inUse(search.segments),
-    cancelSearches: async () => search.cancel(),
-
-    playback: inUse((timeMs, direction, speed, {channels, ...options}) => {
-      const reverse = direction === 'reverse';
-      playback?.stop();
-      const opened = channels.map(addStream);
-      playback = startPlayback(services, {
-        ...options,
-        tiles: opened.map(({tile}) => tile),
-        timeMs,
-        reverse,
-        speed,
-        emit,
-      });
-      return opened.map(({id, tile}) => ({
-        channel: tile.channel,
-        streamId: id,
-      }));
-    }),
-
-    pause: async () => {
-      playback?.pause();
-      return playback?.time() ?? null;
-    },
+    ...footage.calls,
 
     reportPosition: async (id, seconds) =>
-      playback?.onPosition(streams.get(id)?.tile, seconds),
+      footage.onPosition(streams.get(id)?.tile, seconds),
 
     reportPlayerFailure: async (id, reason) => {
       const stream = streams.get(id);
       stream?.live?.onPlayerFailure(reason);
-      playback?.onPlayerFailure(stream?.tile, reason);
+      footage.onPlayerFailure(stream?.tile, reason);
     },
 
     ptz: ptz.send,
@@ -148,7 +122,7 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
     },
 
     reconnect: async () => {
-      search.cancel();
+      footage.cancel();
       session.drop(sources.released());
       ptz.stopAll();
       restartStreams();

@@ -1,13 +1,6 @@
 // What one tile shows: its state, and the URL that its player or image loads.
+import {policyOf} from '../core/failures.js';
 import {toFailure} from '../core/RecorderError.js';
-import {isOffline, needsUser} from '../core/retry.js';
-
-const stateAfter = error => {
-  if (needsUser(error)) {
-    return 'authFailed';
-  }
-  return isOffline(error) ? 'offline' : 'noSignal';
-};
 
 export const createTile = ({id, channel, media, emit}) => {
   let output = null;
@@ -58,7 +51,7 @@ export const createTile = ({id, channel, media, emit}) => {
 
     /** The last picture goes too: a frozen one must never pass for video. */
     showFailure: error => {
-      show(stateAfter(error), {failure: toFailure(error)});
+      show(policyOf(error).tileState, {failure: toFailure(error)});
       closeOutput();
     },
   };

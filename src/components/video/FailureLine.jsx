@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 import {CARD_RADIUS} from '../../../assets/styles/themes';
+import {policyOf} from '../../core/failures';
 import {failureText} from '../../locales/failureText';
-import {remediesFor} from '../../hooks/video/tileStatus';
 import {PillButton} from '../PillButton';
 
 export const RemedyButtons = ({failure, onRemedy}) => {
@@ -12,7 +12,7 @@ export const RemedyButtons = ({failure, onRemedy}) => {
   const labels = {retry: t('common.retry'), edit: t('common.edit')};
   return (
     <View style={styles.buttons}>
-      {remediesFor(failure).map(remedy => (
+      {policyOf(failure).buttons.map(remedy => (
         <PillButton
           key={remedy}
           mode="outlined"

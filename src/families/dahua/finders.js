@@ -8,7 +8,7 @@ const SEARCHES_AT_ONCE = 4;
 // An object that has lapsed would answer as if nothing were recorded.
 const SPARE_LIFE_MS = 2000;
 
-export const createFinders = cgi => {
+export const createFinders = (cgi, timers) => {
   const limit = pLimit(SEARCHES_AT_ONCE);
   const running = new Set();
   let handToSpare = null;
@@ -67,9 +67,11 @@ export const createFinders = cgi => {
     /** Creates an object for a search that is about to come. */
     prepare: () => {
       const wanted = new Promise(resolve => {
-        const timer = setTimeout(() => handToSpare(ignore), SPARE_LIFE_MS);
+        const stopTimer = timers.after(SPARE_LIFE_MS, () =>
+          handToSpare(ignore),
+        );
         handToSpare = use => {
-          clearTimeout(timer);
+          stopTimer();
           handToSpare = null;
           resolve(use);
         };

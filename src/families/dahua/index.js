@@ -21,6 +21,7 @@ const listChannels = (titles, encoders) => {
 };
 
 export const createDahuaDriver = context => {
+  const {timers} = context;
   const web = createWebApi(context, read.readFailure);
   const rtsp = createRtspClient(context);
   const numbering = {first: 1};
@@ -34,7 +35,7 @@ export const createDahuaDriver = context => {
   const config = (name, signal) =>
     ifOffered('configManager', {action: 'getConfig', name}, signal);
   const ptz = createPtz(cgi, numbering);
-  const finders = createFinders(cgi);
+  const finders = createFinders(cgi, timers);
   const titles = onceEach(() => config('ChannelTitle'));
   const streamPort = onceEach(
     async () =>
@@ -62,13 +63,13 @@ export const createDahuaDriver = context => {
       streamPort().catch(ignore);
     }
     const [encoders, time, locales] = await asking;
-    const clock = read.readClock(time, locales, context.now());
+    const clock = read.readClock(time, locales, timers.now());
     // Where the encoders are not shown to this user, the titles list the channels.
     const names =
       searchesFirst && encoders.size > 0 ? new Map() : await titles();
     facts = {system, clock, encoders, channels: listChannels(names, encoders)};
     segments = createRecordings({cgi, finders, facts, numbering});
-    openPlayback = createPlayback({web, rtsp, facts, streamPort});
+    openPlayback = createPlayback({web, rtsp, facts, streamPort, timers});
     return {
       ...read.readIdentity(system),
       channels: facts.channels,

@@ -20,7 +20,7 @@ export const PLAYBACK = {
   crossesFiles: true,
 };
 
-export const createPlayback = ({web, rtsp, facts, streamPort}) => {
+export const createPlayback = ({web, rtsp, facts, streamPort, timers}) => {
   const {zone} = facts.clock;
   const mainOnlyChannels = new Set();
 
@@ -46,7 +46,7 @@ export const createPlayback = ({web, rtsp, facts, streamPort}) => {
           : fromMs;
       return openDownload(
         reply,
-        {createReader: createDhavReader, originOf},
+        {timers, createReader: createDhavReader, originOf},
         request,
         sink,
       );
@@ -78,7 +78,7 @@ export const createPlayback = ({web, rtsp, facts, streamPort}) => {
 
   /** A recorder that keeps no sub stream may refuse it, or accept and send nothing. */
   const openSubCopy = async (request, sink) => {
-    const openedAt = Date.now();
+    const openedAt = timers.steadyNow();
     let hasFrame = false;
     const frame = each => {
       hasFrame = true;
@@ -86,7 +86,7 @@ export const createPlayback = ({web, rtsp, facts, streamPort}) => {
     };
     const source = await openCopy(1, request, {...sink, frame});
     const close = () => {
-      if (!hasFrame && Date.now() - openedAt > SUB_STREAM_PATIENCE_MS) {
+      if (!hasFrame && timers.steadyNow() - openedAt > SUB_STREAM_PATIENCE_MS) {
         mainOnlyChannels.add(request.channel);
       }
       return source.close();

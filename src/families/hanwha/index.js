@@ -42,7 +42,7 @@ export const createHanwhaDriver = context => {
     const [sources, date] = await Promise.all(
       ['media/videosource', 'system/date'].map(call => ifOffered(call, signal)),
     );
-    const clock = read.readClock(date, context.now());
+    const clock = read.readClock(date, context.timers.now());
     const channels = read.readChannels(
       sources.size > 0
         ? sources

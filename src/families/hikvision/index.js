@@ -54,7 +54,7 @@ export const createHikvisionDriver = context => {
     const named = read.readChannels(inputs, cameras);
     const clock = read.readClock(
       time.Time ? time : await ifOffered('System/status', signal),
-      context.now(),
+      context.timers.now(),
     );
     facts = {
       ...identity,
@@ -67,13 +67,14 @@ export const createHikvisionDriver = context => {
               await ifOffered('Streaming/channels', signal),
             ),
     };
-    recordings = createRecordings(isapi, facts, context.now);
+    recordings = createRecordings(isapi, facts, context.timers.now);
     playback = createPlayback({
       web,
       rtsp,
       recordings,
       facts,
       hostName: context.hostName,
+      timers: context.timers,
     });
     return {
       model: facts.model,

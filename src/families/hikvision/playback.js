@@ -12,7 +12,14 @@ import {readScales} from './replies.js';
 
 const DOWNLOAD_PATH = '/ISAPI/ContentMgmt/download';
 
-export const createPlayback = ({web, rtsp, recordings, facts, hostName}) => {
+export const createPlayback = ({
+  web,
+  rtsp,
+  recordings,
+  facts,
+  hostName,
+  timers,
+}) => {
   // 8x corrupts a camera's stream, and reverse ends its connection. A camera
   // also hangs up on a gap, so each file is opened by itself.
   const abilities = {speeds: [1, 2, 4], reverseSpeeds: [], crossesFiles: false};
@@ -88,6 +95,7 @@ export const createPlayback = ({web, rtsp, recordings, facts, hostName}) => {
           signal: request.signal,
         });
         const reading = {
+          timers,
           createReader: createProgramStreamReader,
           originOf: () => startMs,
         };

@@ -102,8 +102,8 @@ export const createRecordings = (context, {soap, search, channels}) => {
   };
 
   const current = () => {
-    if (!loading || context.now() - loadedAt > FRESH_MS) {
-      loadedAt = context.now();
+    if (!loading || context.timers.now() - loadedAt > FRESH_MS) {
+      loadedAt = context.timers.now();
       loading = load();
       loading.catch(() => {
         loading = null;

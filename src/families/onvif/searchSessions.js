@@ -5,7 +5,6 @@ import {RecorderError} from '../../core/RecorderError.js';
 import {
   ignore,
   onAbort,
-  sleep,
   throwIfAborted,
   unlessAborted,
 } from '../../core/waiting.js';
@@ -23,7 +22,7 @@ export const createSearchSessions = (context, soap) => {
 
   const readPages = async (token, {page, read}, signal) => {
     const results = [];
-    let progressAt = context.now();
+    let progressAt = context.timers.now();
     for (;;) {
       const {ResultList: list} = await soap.call(
         page,
@@ -44,11 +43,11 @@ export const createSearchSessions = (context, soap) => {
         return results;
       }
       if (found.length > 0) {
-        progressAt = context.now();
-      } else if (context.now() - progressAt > NO_PROGRESS_MS) {
+        progressAt = context.timers.now();
+      } else if (context.timers.now() - progressAt > NO_PROGRESS_MS) {
         throw noAnswer();
       } else {
-        await sleep(EMPTY_PAGE_PAUSE_MS, signal);
+        await context.timers.sleep(EMPTY_PAGE_PAUSE_MS, signal);
       }
     }
   };

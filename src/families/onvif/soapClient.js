@@ -48,7 +48,7 @@ export const createSoapClient = context => {
   let skewMs = null;
   let clockReading = null;
 
-  const nowMs = () => context.now() + (skewMs ?? 0);
+  const nowMs = () => context.timers.now() + (skewMs ?? 0);
 
   const post = (request, token) => {
     const {operation, content, headerXml = '', action, ...options} = request;
@@ -78,7 +78,7 @@ export const createSoapClient = context => {
   };
 
   const followClock = response => {
-    const clock = readClock(response, context.now());
+    const clock = readClock(response, context.timers.now());
     skewMs = clock.skewMs;
     return clock;
   };
@@ -126,7 +126,7 @@ export const createSoapClient = context => {
       }
       usesToken = true;
       // For a device that wants a login even for its clock.
-      skewMs ??= Date.parse(reply.headers.date) - context.now() || 0;
+      skewMs ??= Date.parse(reply.headers.date) - context.timers.now() || 0;
     }
     const send = () => postWithToken(request);
     return guard.isProven()

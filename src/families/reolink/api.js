@@ -79,7 +79,7 @@ export const createApi = context => {
         const path = commandPath('Snap', {
           channel: channel - 1,
           // The guide asks for a changing value here, against caches.
-          rs: context.now(),
+          rs: context.timers.now(),
           token,
         });
         const reply = await transport.request({path, signal});

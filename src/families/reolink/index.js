@@ -10,7 +10,7 @@ import {searchDays, searchSegments} from './recordings.js';
 export const createReolinkDriver = context => {
   const api = createApi(context);
   const rtsp = createRtspClient(context);
-  const playback = createPlayback(api, context.login);
+  const playback = createPlayback(api, context);
   const mainCodecs = new Map();
   let facts = null;
   let abilities = [];
@@ -31,7 +31,7 @@ export const createReolinkDriver = context => {
     playback: playback.abilities,
 
     async connect({signal} = {}) {
-      facts = await identify(api, context.now, signal);
+      facts = await identify(api, context.timers.now, signal);
       openLive = createLiveOpener(api, rtsp, facts);
       const {model, serialNumber, channels, clock} = facts;
       // The API has no command that switches a relay, whatever outputs a model has.

@@ -44,7 +44,7 @@ const noRoute = failures =>
     'The device would not send this recording. Switch RTMP on in its port settings.',
   );
 
-export const createPlayback = (api, login) => {
+export const createPlayback = (api, {login, timers}) => {
   const routes = createRoutes(api, login);
   // No speed parameter is known, and a recorder sends at about real time.
   const abilities = {speeds: [1], reverseSpeeds: [], crossesFiles: false};
@@ -70,7 +70,7 @@ export const createPlayback = (api, login) => {
         fileStartMs: segment.startMs,
         seekMs: seek * 1000,
       };
-      return openRecordingSource(reply, place, request, sink);
+      return openRecordingSource(reply, {...place, timers}, request, sink);
     });
     provenRoute = route;
     if (route.container === MP4) {

@@ -73,13 +73,14 @@ const createCheckedReader = (container, frames) => {
 /** `container` is FLV or MP4, and `seekMs` is how far into the file the request asked to start. */
 export const openRecordingSource = (
   reply,
-  {container, fileStartMs, seekMs},
+  {container, fileStartMs, seekMs, timers},
   request,
   sink,
 ) =>
   openDownload(
     reply,
     {
+      timers,
       createReader: frames => createCheckedReader(container, frames),
       originOf: ({timeMs}) => fileStartMs + container.intoFile(timeMs, seekMs),
     },

@@ -30,7 +30,7 @@ export const readToken = result => {
   return {name, leaseMs: (Number(leaseTime) || USUAL_LEASE_SECONDS) * 1000};
 };
 
-export const createTokenKeeper = (transport, {login, now}) => {
+export const createTokenKeeper = (transport, {login, timers}) => {
   let token = null;
   let renewing = null;
   let isReolink = false;
@@ -68,7 +68,7 @@ export const createTokenKeeper = (transport, {login, now}) => {
     const reply = await transport.post([{cmd: 'Login', param: {User}}]);
     const {name, leaseMs} = readToken(resultsOf(reply)[0]);
     const usableMs = Math.max(leaseMs - RENEW_EARLY_MS, leaseMs / 2);
-    token = {name, renewAt: now() + usableMs};
+    token = {name, renewAt: timers.now() + usableMs};
     return name;
   };
 
@@ -88,7 +88,7 @@ export const createTokenKeeper = (transport, {login, now}) => {
     if (isClosed) {
       throw cancelled();
     }
-    if (token && now() < token.renewAt) {
+    if (token && timers.now() < token.renewAt) {
       return token.name;
     }
     renewing ??= renew().finally(() => {

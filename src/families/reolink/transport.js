@@ -3,7 +3,6 @@ import {createHttpClient} from '../../net/http/httpClient.js';
 import {httpFailure} from '../../net/http/httpFailures.js';
 import {basicNeedsConsent} from '../../net/login/authenticator.js';
 import {RecorderError} from '../../core/RecorderError.js';
-import {sleep} from '../../core/waiting.js';
 import {parseResults} from './replies.js';
 
 // A recorder under load answers this now and then.
@@ -44,7 +43,7 @@ export const createTransport = context => {
     let reply = await send({...request, anonymous: true});
     for (const pauseMs of RETRY_PAUSES_MS) {
       if (reply.status === BAD_GATEWAY) {
-        await sleep(pauseMs, request.signal);
+        await context.timers.sleep(pauseMs, request.signal);
         reply = await send({...request, anonymous: true});
       }
     }

@@ -9,7 +9,7 @@ import {createPushedSource} from './pushedSource.js';
  */
 export const openDownload = (
   reply,
-  {createReader, originOf},
+  {timers, createReader, originOf},
   request,
   sink,
 ) => {
@@ -18,7 +18,7 @@ export const openDownload = (
   if (!reply.read) {
     throw noFootage();
   }
-  const output = createPushedSource(request, sink, reply);
+  const output = createPushedSource(timers, request, sink, reply);
   let offsetMs = null;
   const timed = frame => ({...frame, recordedAt: offsetMs + frame.timeMs});
   const reader = createReader({

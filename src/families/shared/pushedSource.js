@@ -11,7 +11,12 @@ const FIRST_PICTURE_MS = 8000;
  * `audio` and `end`. `opened` gives the Source once the tracks are known; if
  * it rejects, the transport has been closed.
  */
-export const createPushedSource = ({audio, signal}, sink, transport) => {
+export const createPushedSource = (
+  timers,
+  {audio, signal},
+  sink,
+  transport,
+) => {
   let opening;
   let audioTrack = null;
   let hasPicture = false;
@@ -25,7 +30,7 @@ export const createPushedSource = ({audio, signal}, sink, transport) => {
   const stopWaiting = () => {
     const waiting = opening;
     opening = null;
-    clearTimeout(timer);
+    stopTimer();
     stopWatching?.();
     return waiting;
   };
@@ -58,9 +63,8 @@ export const createPushedSource = ({audio, signal}, sink, transport) => {
     sink.end(error);
   };
 
-  let timer = setTimeout(
-    () => end(new RecorderError('noSignal', 'The recorder sent no picture.')),
-    FIRST_PICTURE_MS,
+  let stopTimer = timers.after(FIRST_PICTURE_MS, () =>
+    end(new RecorderError('noSignal', 'The recorder sent no picture.')),
   );
   stopWatching = onAbort(signal, () => end(cancelled()));
 
@@ -73,8 +77,8 @@ export const createPushedSource = ({audio, signal}, sink, transport) => {
         return;
       }
       if (!hasPicture && audio && !audioTrack) {
-        clearTimeout(timer);
-        timer = setTimeout(open, AUDIO_WAIT_MS);
+        stopTimer();
+        stopTimer = timers.after(AUDIO_WAIT_MS, open);
       } else if (!hasPicture) {
         open();
       }

@@ -11,14 +11,14 @@ import {
   encodePacket,
 } from './packets.js';
 
-export const createConnection = (socket, {onMedia, onClose}) => {
+export const createConnection = (socket, {timers, onMedia, onClose}) => {
   let waiters = [];
   let sequence = 0;
   let failure = null;
   const unansweredIds = new Set();
 
   const forget = waiter => {
-    clearTimeout(waiter.timer);
+    waiter.stopTimer();
     waiters = waiters.filter(other => other !== waiter);
   };
 
@@ -75,7 +75,7 @@ export const createConnection = (socket, {onMedia, onClose}) => {
       }
       const {id} = message;
       const waiter = {id, resolve, reject, isWhole, parts: [], length: 0};
-      waiter.timer = setTimeout(() => onTimeout(waiter), timeoutMs);
+      waiter.stopTimer = timers.after(timeoutMs, () => onTimeout(waiter));
       waiters.push(waiter);
       socket.write(encodePacket({...message, sequence: sequence++}));
     });

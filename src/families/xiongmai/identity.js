@@ -57,7 +57,7 @@ const askClock = async (optional, now) => {
 };
 
 /** A driver's `connect` and `describe`. The socket takes one request at a time, so each costs a round trip. */
-export const createIdentity = (session, {device, now}) => {
+export const createIdentity = (session, {device, timers}) => {
   const lists = new Map();
   let slotCount, wantedLists;
 
@@ -88,7 +88,7 @@ export const createIdentity = (session, {device, now}) => {
     }
     // How a hybrid numbers its statuses is not known, so all its slots are shown.
     wantedLists = digitalCount === slotCount ? [TITLES, STATUSES] : [TITLES];
-    const clock = await askClock(optional, now);
+    const clock = await askClock(optional, timers.now);
     const channels = await askLists(
       optional,
       wantedLists.filter(list => !(isSearchWaiting?.() && canWait(list))),

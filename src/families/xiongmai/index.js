@@ -10,7 +10,7 @@ import {takeStill} from './still.js';
 
 export const createXiongmaiDriver = context => {
   const session = createSession(context);
-  const recorder = {dial: context.dial, session};
+  const recorder = {dial: context.dial, timers: context.timers, session};
   const identity = createIdentity(session, context);
   const alarms = createAlarms(session);
   const openPlayback = createPlaybackOpener(recorder);

@@ -67,6 +67,7 @@ const openLink = (connection, login) => {
 };
 
 export const createSession = context => {
+  const {timers} = context;
   let linking = null;
   let connection = null;
   let link = null;
@@ -87,18 +88,18 @@ export const createSession = context => {
       socket.destroy();
       throw refusal;
     }
-    let timer;
+    let stopKeepAlive;
     connection = createConnection(socket, {
-      onClose: () => clearInterval(timer),
+      timers,
+      onClose: () => stopKeepAlive?.(),
     });
     const isKnownDevice = Boolean(link ?? context.trust.serialNumber);
     const login = await logIn(connection, context.login, isKnownDevice);
     const own = openLink(connection, login);
     if (own.isOpen()) {
       // A failure closes the socket, and the next call logs in again.
-      timer = setInterval(
-        () => keepAlive(own).catch(ignore),
-        login.aliveMs * KEEP_ALIVE_SHARE,
+      stopKeepAlive = timers.every(login.aliveMs * KEEP_ALIVE_SHARE, () =>
+        keepAlive(own).catch(ignore),
       );
     }
     link = own;

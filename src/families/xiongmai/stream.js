@@ -31,7 +31,12 @@ const endsFile = ({id, endsMedia, length}) =>
  * `plan` is `{name, claimId, controlId, value(action, options), isPlayback,
  * placeKey(stamp, control)}`, where `control(action, options)` steers the stream.
  */
-export const openStream = async ({dial, session}, plan, request, sink) => {
+export const openStream = async (
+  {dial, timers, session},
+  plan,
+  request,
+  sink,
+) => {
   const link = await session.current();
   let socket = null;
   let connection = null;
@@ -46,7 +51,7 @@ export const openStream = async ({dial, session}, plan, request, sink) => {
       patienceMs: CONTROL_PATIENCE_MS,
     });
 
-  const output = createPushedSource(request, sink, {
+  const output = createPushedSource(timers, request, sink, {
     pause: () => socket.pause(),
     resume: () => socket.resume(),
     close() {
@@ -82,6 +87,7 @@ export const openStream = async ({dial, session}, plan, request, sink) => {
       return;
     }
     connection = createConnection(socket, {
+      timers,
       onMedia,
       onClose: error => started && output.end(error),
     });

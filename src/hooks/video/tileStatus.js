@@ -1,24 +1,9 @@
-// What a tile says and offers for each cause of failure.
-
-const LOGIN_CODES = ['authFailed', 'lockedOut', 'passwordNeeded'];
-
-// Trying a refused password again would bring a lock-out nearer.
-const REMEDIES = {
-  authFailed: ['edit'],
-  lockedOut: ['retry', 'edit'],
-  wrongType: ['edit'],
-  badInput: ['edit'],
-  streamPortClosed: ['edit'],
-  unsupportedCodec: [],
-  noDecoder: [],
-  noRecording: [],
-};
-
-export const remediesFor = ({code}) => REMEDIES[code] ?? ['retry'];
+// What a tile says for each cause of failure.
+import {needsUser} from '../../core/failures.js';
 
 /** The state of every tile while the recorder itself cannot be used. */
-export const stateForRecorderFailure = ({code}) =>
-  LOGIN_CODES.includes(code) ? 'authFailed' : 'offline';
+export const stateForRecorderFailure = failure =>
+  needsUser(failure) ? 'authFailed' : 'offline';
 
 /** Frames may flow well before the player has anything to show. */
 export const isAwaitingPicture = ({state, hasPicture, stillUrl}) =>

@@ -18,7 +18,7 @@ const sizeOf = frame => {
   return size;
 };
 
-export const createEndlessMp4 = tracks => {
+export const createEndlessMp4 = (tracks, keyFrame, {timers}) => {
   const init = initSegment(tracks);
   let readers = [];
   let newestReader = null;
@@ -43,7 +43,7 @@ export const createEndlessMp4 = tracks => {
   };
 
   const addReader = socket => {
-    const reader = createMp4Reader(socket, tracks, gop);
+    const reader = createMp4Reader(timers, socket, tracks, gop);
     readers = [...readers, reader];
     newestReader = reader;
     socket.once('close', () => {

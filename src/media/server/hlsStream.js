@@ -32,11 +32,15 @@ const IDLE_CHECKS = 5;
  * `keyFrameSegmentSeconds`, the longest GOP expected, they start on key frames
  * as Apple's authoring rules ask, and the delay is three times that.
  */
-export const createHlsStream = (tracks, keyFrame, {keyFrameSegmentSeconds}) => {
+export const createHlsStream = (
+  tracks,
+  keyFrame,
+  {timers, keyFrameSegmentSeconds},
+) => {
   const targetSeconds = keyFrameSegmentSeconds ?? 1;
   const targetMs = targetSeconds * 1000;
   const leadInMs = LEAD_IN_TARGETS * targetMs;
-  const originMs = Date.now() - leadInMs;
+  const originMs = timers.now() - leadInMs;
   const init = initSegment(tracks);
   const segments = [];
   let nextNumber = 0;
@@ -85,17 +89,17 @@ export const createHlsStream = (tracks, keyFrame, {keyFrameSegmentSeconds}) => {
     }
   };
 
-  const idleTimer = setInterval(
+  const stopIdleChecks = timers.every(
+    (IDLE_TARGETS * targetMs) / IDLE_CHECKS,
     () => {
       if (++idleChecks > IDLE_CHECKS) {
-        clearInterval(idleTimer);
+        stopIdleChecks();
         muxer.levelTracks();
         takeWritten();
         cutAt(muxer.endMs());
         isOver = true;
       }
     },
-    (IDLE_TARGETS * targetMs) / IDLE_CHECKS,
   );
 
   for (let count = 0; count < LEAD_IN_SEGMENTS; count++) {
@@ -135,6 +139,6 @@ export const createHlsStream = (tracks, keyFrame, {keyFrameSegmentSeconds}) => {
     // A player's position counts from the start of the first playlist it loaded.
     recordedAt: positionMs =>
       muxer.recordedAt((firstLoadedMs ?? 0) + positionMs),
-    close: () => clearInterval(idleTimer),
+    close: stopIdleChecks,
   };
 };

@@ -10,11 +10,11 @@ const LONE_FRAME_REPEATS = 8;
 const LONE_FRAME_MS = 40;
 
 /** `firstFrames` start with a key frame, or are empty. */
-export const createMp4Reader = (socket, tracks, firstFrames) => {
+export const createMp4Reader = (timers, socket, tracks, firstFrames) => {
   let backlogBytes = 0;
   let needsKeyFrame = true;
   let hasStarted = false;
-  let loneFrameTimer = null;
+  let cancelRepeat = null;
 
   const muxer = createMuxer(tracks, bytes => {
     backlogBytes = socket.write(bytes) ? 0 : backlogBytes + bytes.length;
@@ -27,9 +27,11 @@ export const createMp4Reader = (socket, tracks, firstFrames) => {
   };
 
   const watchForLoneFrame = frame => {
-    clearTimeout(loneFrameTimer);
+    cancelRepeat?.();
     const waitMs = (frame.durationMs ?? 0) + LONE_FRAME_WAIT_MS;
-    loneFrameTimer = hasStarted ? null : setTimeout(repeat, waitMs, frame);
+    cancelRepeat = hasStarted
+      ? null
+      : timers.after(waitMs, () => repeat(frame));
     hasStarted = true;
   };
 
@@ -43,7 +45,7 @@ export const createMp4Reader = (socket, tracks, firstFrames) => {
     if (needsKeyFrame) {
       return;
     }
-    if ((!hasStarted || loneFrameTimer) && frame.kind === 'video') {
+    if ((!hasStarted || cancelRepeat) && frame.kind === 'video') {
       watchForLoneFrame(frame);
     }
     muxer.write(frame);
@@ -52,7 +54,7 @@ export const createMp4Reader = (socket, tracks, firstFrames) => {
   socket.on('drain', () => {
     backlogBytes = 0;
   });
-  socket.once('close', () => clearTimeout(loneFrameTimer));
+  socket.once('close', () => cancelRepeat?.());
 
   // The opening burst says nothing about how fast the player reads.
   for (const frame of firstFrames) {
@@ -65,7 +67,7 @@ export const createMp4Reader = (socket, tracks, firstFrames) => {
     endMs: muxer.endMs,
     recordedAt: muxer.recordedAt,
     close() {
-      clearTimeout(loneFrameTimer);
+      cancelRepeat?.();
       socket.destroy();
     },
   };

@@ -5,14 +5,14 @@ import {HttpConnection} from './HttpConnection.js';
 // Recorders have few connections to give, and streams need them too.
 const IDLE_MS = 5000;
 
-export const createConnectionPool = dial => {
+export const createConnectionPool = ({dial, timers}) => {
   const connections = new Set();
   const idleTimers = new Map();
   const sparesOnTheirWay = new Set();
   let closed = false;
 
   const wake = connection => {
-    clearTimeout(idleTimers.get(connection));
+    idleTimers.get(connection)?.();
     idleTimers.delete(connection);
   };
 
@@ -33,7 +33,7 @@ export const createConnectionPool = dial => {
   const giveBack = connection => {
     if (!connection.closed) {
       const expire = () => connection.destroy();
-      idleTimers.set(connection, setTimeout(expire, IDLE_MS));
+      idleTimers.set(connection, timers.after(IDLE_MS, expire));
     }
   };
 

@@ -34,10 +34,10 @@ export const createHttpClient = (
   context,
   {maxInFlight = 3, openAhead = 0, inspect} = {},
 ) => {
-  const guard = createLoginGuard();
+  const guard = createLoginGuard(context.timers);
   const authenticate = createAuthenticator(context, guard);
   const limit = pLimit(maxInFlight);
-  const pool = createConnectionPool(context.dial);
+  const pool = createConnectionPool(context);
   let speaksHttp = false;
 
   const sendBytes = async (bytes, request, idle) => {
@@ -46,7 +46,12 @@ export const createHttpClient = (
     }
     const connection = idle ?? (await pool.open(request.signal));
     try {
-      const reply = await fetchReply(connection, bytes, request);
+      const reply = await fetchReply(
+        context.timers,
+        connection,
+        bytes,
+        request,
+      );
       if (!reply.read) {
         pool.giveBack(connection);
       }

@@ -64,7 +64,12 @@ const createStreamedReply = (head, connection) => {
   return {body, end, reply: {...head, read, pause, resume, close}};
 };
 
-export const fetchReply = (connection, bytes, {signal, timeoutMs, streamed}) =>
+export const fetchReply = (
+  timers,
+  connection,
+  bytes,
+  {signal, timeoutMs, streamed},
+) =>
   new Promise((resolve, reject) => {
     throwIfAborted(signal);
     const body = new ByteQueue();
@@ -74,19 +79,19 @@ export const fetchReply = (connection, bytes, {signal, timeoutMs, streamed}) =>
     let lengthAtLastTimeout = 0;
 
     const stopWatching = onAbort(signal, () => connection.destroy(cancelled()));
-    const timer = setInterval(() => {
+    const stopTimer = timers.every(timeoutMs, () => {
       const stalled = body.length === lengthAtLastTimeout;
       lengthAtLastTimeout = body.length;
       if (stalled || ++timeouts === SLOW_REPLY_TIMEOUTS) {
         connection.destroy(noAnswer());
       }
-    }, timeoutMs);
+    });
 
     connection.send(bytes, {
       head: received => {
         head = received;
         if (streamed && isSuccess(head)) {
-          clearInterval(timer);
+          stopTimer();
           stream = createStreamedReply(head, connection);
           resolve(stream.reply);
         }
@@ -102,7 +107,7 @@ export const fetchReply = (connection, bytes, {signal, timeoutMs, streamed}) =>
         }
       },
       end: error => {
-        clearInterval(timer);
+        stopTimer();
         stopWatching();
         if (stream) {
           stream.end(error);

@@ -1,6 +1,6 @@
 // Recorders lock an account after a few refusals. So requests that put the
 // password to the test take turns, and after one refusal none is sent.
-import {unlessAborted, settledWithin} from '../../core/waiting.js';
+import {unlessAborted} from '../../core/waiting.js';
 import {RecorderError} from '../../core/RecorderError.js';
 
 // Refusals come quickly, so a dead channel holds the others up no longer than this.
@@ -13,7 +13,7 @@ export const loginRefused = () =>
 export const notPermitted = () =>
   new RecorderError('forbidden', 'This user is not allowed to do that');
 
-export const createLoginGuard = () => {
+export const createLoginGuard = timers => {
   let acceptedCount = 0;
   let refusal = null;
   let turn = null;
@@ -48,7 +48,7 @@ export const createLoginGuard = () => {
     const reply = run(send);
     if (acceptedCount === acceptedBefore) {
       const limitMs = acceptedCount > 0 ? LATER_TURN_MS : FIRST_TURN_MS;
-      turn = settledWithin(reply, limitMs).then(() => {
+      turn = timers.settledWithin(reply, limitMs).then(() => {
         turn = null;
       });
     }

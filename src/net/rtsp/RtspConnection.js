@@ -10,8 +10,8 @@ import {createRtspReader} from './rtspReader.js';
 
 export class RtspConnection {
   /** `listener` is `{packet(channel, bytes), lost(error)}`. */
-  constructor({socket, origin, authenticate, explainHangUp}, listener) {
-    Object.assign(this, {socket, origin, authenticate, listener});
+  constructor({socket, timers, origin, authenticate, explainHangUp}, listener) {
+    Object.assign(this, {socket, timers, origin, authenticate, listener});
     this.waiting = new Map();
     this.sequence = 0;
     this.heard = false;
@@ -46,14 +46,14 @@ export class RtspConnection {
       const sequence = ++this.sequence;
       const bytes = formatMessage(requestLine, {CSeq: sequence, ...headers});
       const settle = outcome => value => {
-        clearTimeout(timer);
+        stopTimer();
         this.waiting.delete(sequence);
         outcome(value);
       };
-      const timer = setTimeout(() => {
+      const stopTimer = this.timers.after(REPLY_TIMEOUT_MS, () => {
         this.gaveUpWaiting = true;
         settle(reject)(noAnswer());
-      }, REPLY_TIMEOUT_MS);
+      });
       this.waiting.set(sequence, {
         resolve: settle(resolve),
         reject: settle(reject),

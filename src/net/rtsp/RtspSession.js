@@ -1,5 +1,5 @@
 // One stream from DESCRIBE to TEARDOWN.
-import {cancelled, ignore, settledWithin} from '../../core/waiting.js';
+import {cancelled, ignore} from '../../core/waiting.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {createRtpReceiver} from '../rtp/rtpReceiver.js';
 import {RtspConnection} from './RtspConnection.js';
@@ -23,8 +23,9 @@ const FAILURE_CODES = {
 };
 
 export class RtspSession {
-  /** `link` is `{socket, origin, authenticate, explainHangUp}`. */
+  /** `link` is `{socket, timers, origin, authenticate, explainHangUp}`. */
   constructor(link, options, sink) {
+    this.timers = link.timers;
     this.options = options;
     this.sink = sink;
     this.replies = {};
@@ -141,7 +142,7 @@ export class RtspSession {
     } else if (!this.closing) {
       // A third, so that the second try, by a better method, is still in time.
       const periodMs = (Math.min(this.session.timeoutSeconds, 90) * 1000) / 3;
-      this.keepAliveTimer = setInterval(() => this.keepAlive(), periodMs);
+      this.stopKeepAlive = this.timers.every(periodMs, () => this.keepAlive());
     }
     return track || null;
   }
@@ -174,20 +175,20 @@ export class RtspSession {
 
   close() {
     if (!this.closing) {
-      clearInterval(this.keepAliveTimer);
+      this.stopKeepAlive?.();
       this.connection.socket.resume();
 
-      this.closing = settledWithin(this.release(), CLOSE_WAIT_MS);
+      this.closing = this.timers.settledWithin(this.release(), CLOSE_WAIT_MS);
     }
     return this.closing;
   }
 
   async release() {
     if (this.description && !this.session) {
-      await settledWithin(this.lastRequest, LINGER_MS);
+      await this.timers.settledWithin(this.lastRequest, LINGER_MS);
     }
     if (this.session) {
-      await settledWithin(
+      await this.timers.settledWithin(
         this.request('TEARDOWN', this.description.path),
         this.connection.unreadable ? CLOSE_WAIT_MS : LINGER_MS,
       );

@@ -14,8 +14,8 @@ export const formatClock = ms =>
 
 /** `service` is 'control' where the saved port is itself the RTSP port. */
 export const createRtspClient = (context, {service = 'stream'} = {}) => {
-  const {device, authority, hostName} = context;
-  const guard = createLoginGuard();
+  const {device, authority, hostName, timers} = context;
+  const guard = createLoginGuard(timers);
   const sessions = new Set();
   let speaksRtsp = false;
   let closed = false;
@@ -45,6 +45,7 @@ export const createRtspClient = (context, {service = 'stream'} = {}) => {
     const authenticate = createAuthenticator(context, guard);
     const link = {
       socket,
+      timers,
       authenticate,
       explainHangUp,
       origin: originFor(reportedPort),

@@ -1,10 +1,7 @@
 // How the browser and the desktop host talk: JSON, with failures kept whole.
-import {RecorderError, toFailure} from '../../core/RecorderError.js';
+import {fromFailure, toFailure} from '../../core/RecorderError.js';
 
 export const ENGINE_PATH = '/engine';
-
-const reviveError = ({code, message, ...details}) =>
-  new RecorderError(code, message, details);
 
 export const rpcOptions = {
   timeout: -1,
@@ -12,6 +9,6 @@ export const rpcOptions = {
     JSON.stringify(message.e ? {...message, e: toFailure(message.e)} : message),
   deserialize: text => {
     const message = JSON.parse(text);
-    return message.e ? {...message, e: reviveError(message.e)} : message;
+    return message.e ? {...message, e: fromFailure(message.e)} : message;
   },
 };

@@ -1,10 +1,10 @@
 // Keeps one tile live: reconnects, and steps down from the main stream to the
 // sub stream to stills when the player or the port allows no better.
+import {isUnplayable, needsUser} from '../../core/failures.js';
 import {RecorderError} from '../../core/RecorderError.js';
-import {ignore, sleep} from '../../core/waiting.js';
-import {isUnplayable, playerFailure} from '../playerFailure.js';
-import {needsUser, retryDelayMs} from '../../core/retry.js';
-import {steadyNow} from '../../core/timers.js';
+import {ignore} from '../../core/waiting.js';
+import {playerFailure} from '../playerFailure.js';
+import {retryDelayMs} from '../../core/retry.js';
 import {createBacklogMeter} from './backlog.js';
 import {showStills} from './stills.js';
 
@@ -15,6 +15,7 @@ export const startLiveStream = ({
   session,
   sources,
   media,
+  timers,
   tile,
   stream: wanted,
   audio,
@@ -35,7 +36,7 @@ export const startLiveStream = ({
       tile.showFailure(cause);
     } else if (!stills) {
       stills = new AbortController();
-      showStills({session, media, tile, cause, signal: stills.signal});
+      showStills({session, media, timers, tile, cause, signal: stills.signal});
     }
   };
 
@@ -55,7 +56,10 @@ export const startLiveStream = ({
           output = tile.openOutput({audio: feed.audio, onFailure: feed.finish});
         }
         output?.write(frame);
-        if (frame.kind === 'video' && isBehind(frame.timeMs, steadyNow())) {
+        if (
+          frame.kind === 'video' &&
+          isBehind(frame.timeMs, timers.steadyNow())
+        ) {
           feed.finish(new RecorderError('noSignal', 'The link is too slow'));
         }
       },
@@ -65,7 +69,7 @@ export const startLiveStream = ({
   const keepPlaying = async signal => {
     let failures = 0;
     for (;;) {
-      const startedAt = steadyNow();
+      const startedAt = timers.steadyNow();
       const error = await play(signal).then(
         () => new RecorderError('noSignal', 'The recorder ended the stream'),
         caught => caught,
@@ -73,7 +77,7 @@ export const startLiveStream = ({
       if (signal.aborted) {
         return;
       }
-      if (activeFeed && steadyNow() - startedAt > STEADY_AFTER_MS) {
+      if (activeFeed && timers.steadyNow() - startedAt > STEADY_AFTER_MS) {
         failures = 0;
       }
       activeFeed = null;
@@ -86,14 +90,14 @@ export const startLiveStream = ({
         return;
       } else if (error.code === 'streamPortClosed') {
         startStills(error);
-        await sleep(STREAM_PORT_RETRY_MS, signal);
+        await timers.sleep(STREAM_PORT_RETRY_MS, signal);
       } else {
         stopStills();
         tile.showFailure(error);
         if (needsUser(error)) {
           return;
         }
-        await sleep(retryDelayMs(failures++), signal);
+        await timers.sleep(retryDelayMs(timers, failures++), signal);
       }
     }
   };

@@ -1,17 +1,24 @@
 // Refreshing stills, for a tile that cannot have video.
-import {ignore, sleep} from '../../core/waiting.js';
-import {needsUser, retryDelayMs} from '../../core/retry.js';
-import {steadyNow} from '../../core/timers.js';
+import {needsUser} from '../../core/failures.js';
+import {ignore} from '../../core/waiting.js';
+import {retryDelayMs} from '../../core/retry.js';
 
 const STILL_INTERVAL_MS = 1000;
 
 /** `cause` is why there is no video. Runs until `signal` aborts or stills prove impossible. */
-export const showStills = async ({session, media, tile, cause, signal}) => {
+export const showStills = async ({
+  session,
+  media,
+  timers,
+  tile,
+  cause,
+  signal,
+}) => {
   const still = media.openStill();
   let failures = 0;
   tile.closeOutput();
   while (!signal.aborted) {
-    const askedAt = steadyNow();
+    const askedAt = timers.steadyNow();
     try {
       const request = {channel: tile.channel, signal};
       const url = await still.write(await session.call('still', request));
@@ -29,11 +36,13 @@ export const showStills = async ({session, media, tile, cause, signal}) => {
       if (isFinal) {
         break;
       }
-      await sleep(retryDelayMs(failures++), signal).catch(ignore);
+      await timers
+        .sleep(retryDelayMs(timers, failures++), signal)
+        .catch(ignore);
     }
-    await sleep(askedAt + STILL_INTERVAL_MS - steadyNow(), signal).catch(
-      ignore,
-    );
+    await timers
+      .sleep(askedAt + STILL_INTERVAL_MS - timers.steadyNow(), signal)
+      .catch(ignore);
   }
   still.close();
 };

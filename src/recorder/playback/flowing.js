@@ -1,6 +1,5 @@
 // Reads a stretch of footage as one stream, at the recorder's own speed.
 import {SILENCE_MS} from '../session/sources.js';
-import {steadyNow} from '../../core/timers.js';
 
 // Listed ends are only roughly right, and many recorders mark one by silence alone.
 const NEAR_END_MS = 5000;
@@ -13,10 +12,10 @@ const SPEED_TRIAL_MS = 4000;
 const SLOWEST_SHARE = 0.6;
 
 /** Gives a function that tells whether positions come too slowly. Null starts it anew. */
-const createSpeedTrial = speed => {
+const createSpeedTrial = (timers, speed) => {
   let first = null;
   return position => {
-    const now = steadyNow();
+    const now = timers.steadyNow();
     first = position === null ? null : (first ?? {now, position});
     const elapsedMs = first ? now - first.now : 0;
     return (
@@ -31,10 +30,10 @@ const createSpeedTrial = speed => {
  * recorder refuses the speed or does not keep it up.
  */
 export const readFlowing = async (reader, stretch, onTooSlow) => {
-  const {read, request, buffer, clock} = reader;
+  const {read, request, buffer, clock, timers} = reader;
   const {sign, speed} = clock;
   const end = sign * stretch.untilMs;
-  const isTooSlow = createSpeedTrial(speed);
+  const isTooSlow = createSpeedTrial(timers, speed);
   let reached = sign * stretch.fromMs;
   let previous = null;
   // Between pictures. Key frames alone may be seconds apart.

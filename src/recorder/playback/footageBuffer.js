@@ -1,6 +1,5 @@
 // One channel's frames between the recorder and the playback clock. Positions
 // are instants times the direction, so that they rise in reverse too.
-import {steadyNow} from '../../core/timers.js';
 
 const AHEAD_MS = 3000;
 const MAX_BYTES = 8 * 1024 * 1024;
@@ -8,7 +7,7 @@ const MAX_BYTES = 8 * 1024 * 1024;
 const sizeOf = frame =>
   frame.nals?.reduce((sum, nal) => sum + nal.length, 0) ?? frame.data.length;
 
-export const createFootageBuffer = ({clock, keeps}) => {
+export const createFootageBuffer = ({clock, timers, keeps}) => {
   const {sign, speed} = clock;
   const items = [];
   let bytes = 0;
@@ -16,13 +15,13 @@ export const createFootageBuffer = ({clock, keeps}) => {
 
   const reach = position => {
     buffer.horizon = position;
-    buffer.heardAt = steadyNow();
+    buffer.heardAt = timers.steadyNow();
   };
 
   const buffer = {
     /** How far the recorder has delivered, and when it last did. */
     horizon: -Infinity,
-    heardAt: steadyNow(),
+    heardAt: timers.steadyNow(),
     audio: null,
     reach,
 

@@ -1,7 +1,7 @@
 // Reads one channel's footage in play order, across files, gaps and midnight:
 // at the recorder's own speed where it has one, else key frame by key frame.
 import {RecorderError} from '../../core/RecorderError.js';
-import {sleep, throwIfAborted, unlessAborted} from '../../core/waiting.js';
+import {throwIfAborted, unlessAborted} from '../../core/waiting.js';
 import {readFlowing} from './flowing.js';
 import {skippingLeadIn} from './leadIn.js';
 import {createStepper} from './stepping.js';
@@ -25,7 +25,8 @@ const checkAbility = ({supportsPlayback, supportsReverse}, reverse) => {
  * footage. `request` is `{channel, stream, speed, reverse, unpaced, keyFramesOnly, audio}`.
  * `onStep()` says that only key frames will come.
  */
-export const readFootage = async ({session, sources, search}, options) => {
+export const readFootage = async (services, options) => {
+  const {session, sources, search, timers} = services;
   const {request, fromMs, buffer, clock, onStep, signal} = options;
   const {channel, speed, reverse} = request;
   const {sign} = clock;
@@ -57,7 +58,7 @@ export const readFootage = async ({session, sources, search}, options) => {
     });
   };
 
-  const reader = {...options, read, find};
+  const reader = {...options, timers, read, find};
   const step = createStepper(reader);
 
   /** The instant to go on from; null if the file gave nothing. */
@@ -87,7 +88,7 @@ export const readFootage = async ({session, sources, search}, options) => {
   /** A file gets a second try before it counts as unreadable. */
   const readTwice = async stretch =>
     (await readStretch(stretch)) ??
-    sleep(SECOND_TRY_MS, signal).then(() => readStretch(stretch));
+    timers.sleep(SECOND_TRY_MS, signal).then(() => readStretch(stretch));
 
   let reachedMs = fromMs;
   let skippedFiles = 0;
@@ -99,7 +100,7 @@ export const readFootage = async ({session, sources, search}, options) => {
     // No slot is held through a gap, or while the buffer has enough. The first
     // seek never waits: it may be aimed ahead of the clock on purpose.
     while (stretch.fromMs !== fromMs && !buffer.wants(stretch.fromMs)) {
-      await sleep(POLL_MS, signal);
+      await timers.sleep(POLL_MS, signal);
     }
     const nextMs = await readTwice(stretch);
     skippedFiles = nextMs === null ? skippedFiles + 1 : 0;

@@ -1,6 +1,5 @@
 // Plays several channels by one clock. The clock waits for the slowest tile,
 // and jumps the gaps that all of them share.
-import {steadyNow} from '../../core/timers.js';
 import {createStepTurns} from './stepping.js';
 import {createTrack} from './track.js';
 
@@ -14,12 +13,13 @@ const defined = values => values.filter(value => value !== undefined);
 
 export const startPlayback = (services, options) => {
   const {tiles, timeMs, reverse, speed, paused, emit} = options;
+  const {timers} = services;
   const sign = reverse ? -1 : 1;
   // Nothing before this position is shown; null to start at the key frame before.
   let exactStart = options.exact ? sign * timeMs : null;
   let isCued = false;
   let firstPictureAt = null;
-  let tickedAt = steadyNow();
+  let tickedAt = timers.steadyNow();
   let movedAt = -Infinity;
   let previousPosition = sign * timeMs;
   let onScreenMs = null;
@@ -32,7 +32,7 @@ export const startPlayback = (services, options) => {
     position: sign * timeMs,
     // With no tile left to move it, the clock stands, however lately it moved.
     isRunning: () =>
-      steadyNow() - movedAt < LONGEST_TICK_MS &&
+      timers.steadyNow() - movedAt < LONGEST_TICK_MS &&
       tracks.some(track => track.hasFootage()),
     lateBefore: () =>
       Math.max(previousPosition - LATE_MS * speed, exactStart ?? -Infinity),
@@ -44,7 +44,7 @@ export const startPlayback = (services, options) => {
 
   const stop = () => {
     isStopped = true;
-    clearInterval(timer);
+    stopTicking();
     tracks.forEach(track => track.stop());
   };
 
@@ -59,8 +59,8 @@ export const startPlayback = (services, options) => {
     if (defined(firsts).length === 0) {
       return;
     }
-    firstPictureAt ??= steadyNow();
-    const isPatient = steadyNow() - firstPictureAt < CUE_PATIENCE_MS;
+    firstPictureAt ??= timers.steadyNow();
+    const isPatient = timers.steadyNow() - firstPictureAt < CUE_PATIENCE_MS;
     const isAwaited = (track, index) =>
       firsts[index] === undefined
         ? isPatient && track.isReading()
@@ -78,7 +78,7 @@ export const startPlayback = (services, options) => {
     const position = Math.min(clock.position + elapsedMs * speed, ...limits);
     if (position > clock.position) {
       clock.position = position;
-      movedAt = steadyNow();
+      movedAt = timers.steadyNow();
     }
   };
 
@@ -159,14 +159,14 @@ export const startPlayback = (services, options) => {
     track.horizon() > clock.position;
 
   const tick = () => {
-    const elapsedMs = Math.min(steadyNow() - tickedAt, LONGEST_TICK_MS);
-    tickedAt = steadyNow();
+    const elapsedMs = Math.min(timers.steadyNow() - tickedAt, LONGEST_TICK_MS);
+    tickedAt = timers.steadyNow();
     step(elapsedMs);
     while (options.unpaced && isCued && !isStopped && tracks.every(isAhead)) {
       step(TICK_MS);
     }
   };
-  const timer = setInterval(tick, TICK_MS);
+  const stopTicking = timers.every(TICK_MS, tick);
 
   const trackOf = tile => tracks.find(track => track.tile === tile);
   const time = () => onScreenMs ?? sign * clock.position;

@@ -1,6 +1,5 @@
 // Writes one tile's due frames to its player, all of them or key frames only,
 // and knows whether the player has got to the last one.
-import {steadyNow} from '../../core/timers.js';
 import {createRetimer} from './retimer.js';
 
 // Players take at most 60 frames a second; beyond that, key frames only.
@@ -14,7 +13,13 @@ const LAST_FRAME_MS = 200;
 const PLAYER_DELAY_MS = 1500;
 const HLS_PLAYER_DELAY_MS = 6000;
 
-export const createPresenter = ({tile, clock, tileCount, onFailure}) => {
+export const createPresenter = ({
+  tile,
+  clock,
+  timers,
+  tileCount,
+  onFailure,
+}) => {
   const {sign, speed} = clock;
   let keyFramesOnly = sign < 0 || speed > FASTEST_FULL_SPEED;
   let output, retimer, audioTrack, delayMs, seenPosition;
@@ -62,7 +67,7 @@ export const createPresenter = ({tile, clock, tileCount, onFailure}) => {
     // A B-frame is as late as the frame that it was sent behind.
     if (frame.key || position >= newest.position) {
       newest = item;
-      newestAt = steadyNow();
+      newestAt = timers.steadyNow();
       wasLate = position < clock.lateBefore();
     }
     if (!keyFramesOnly) {
@@ -98,7 +103,7 @@ export const createPresenter = ({tile, clock, tileCount, onFailure}) => {
      * player starves on less, and an HLS stream ends.
      */
     repeatKeyFrame: isLast => {
-      const now = steadyNow();
+      const now = timers.steadyNow();
       const isWanted = keyFramesOnly && key && !(isLast && writtenKey === key);
       if (isWanted && now >= sliceAt) {
         const isOnTime = now - sliceAt < KEY_FRAME_SLICE_MS;
@@ -115,6 +120,6 @@ export const createPresenter = ({tile, clock, tileCount, onFailure}) => {
     isSeen: () =>
       !newest ||
       seenPosition >= newest.position - LAST_FRAME_MS * speed ||
-      steadyNow() - newestAt > delayMs,
+      timers.steadyNow() - newestAt > delayMs,
   };
 };

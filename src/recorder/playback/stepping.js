@@ -3,7 +3,6 @@
 import pLimit from 'p-limit';
 import {throwIfAborted} from '../../core/waiting.js';
 import {SHORTEST_REST_MS} from '../../core/segments.js';
-import {steadyNow} from '../../core/timers.js';
 
 const SHORTEST_STRIDE_MS = 2000;
 const STRIDE_MARGIN = 1.1;
@@ -34,7 +33,8 @@ export const createStepTurns = () => {
 };
 
 /** Gives `step(stretch)`, which resolves to the instant to go on from. */
-export const createStepper = ({read, find, inTurn, buffer, clock, signal}) => {
+export const createStepper = reader => {
+  const {read, find, inTurn, buffer, clock, timers, signal} = reader;
   const {sign, speed} = clock;
   let lastKey = -Infinity;
   let seekMs = 0;
@@ -65,19 +65,19 @@ export const createStepper = ({read, find, inTurn, buffer, clock, signal}) => {
       fromMs: Math.min(targetMs, lastMs),
       untilMs: segment.endMs,
     };
-    const openedAt = steadyNow();
+    const openedAt = timers.steadyNow();
     await read({...place, speed: 1, reverse: false, audio: false}, {onFrame});
-    seekMs = steadyNow() - openedAt;
+    seekMs = timers.steadyNow() - openedAt;
     return sign * targetMs;
   };
 
   return async stretch => {
-    const askedAt = steadyNow();
+    const askedAt = timers.steadyNow();
     const target = await inTurn(() => takeKeyFrame(stretch));
     // Slow seeks take longer strides, so that the speed is still the one asked for.
     const strideMs = Math.max(
       SHORTEST_STRIDE_MS,
-      Math.round((steadyNow() - askedAt) * speed * STRIDE_MARGIN),
+      Math.round((timers.steadyNow() - askedAt) * speed * STRIDE_MARGIN),
     );
     // No stride leaps over the stretch's last picture.
     const end = sign * stretch.untilMs;

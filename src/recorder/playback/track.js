@@ -1,10 +1,10 @@
 // One tile of a playback: keeps its footage coming, hands it on as the clock
 // reaches it, and comes back after a failure.
+import {isOffline, isUnplayable, policyOf} from '../../core/failures.js';
 import {RecorderError} from '../../core/RecorderError.js';
-import {ignore, sleep} from '../../core/waiting.js';
-import {isUnplayable, playerFailure} from '../playerFailure.js';
-import {isOffline, needsUser, retryDelayMs} from '../../core/retry.js';
-import {steadyNow} from '../../core/timers.js';
+import {ignore} from '../../core/waiting.js';
+import {playerFailure} from '../playerFailure.js';
+import {retryDelayMs} from '../../core/retry.js';
 import {createFootageBuffer} from './footageBuffer.js';
 import {readFootage} from './footageReader.js';
 import {createPresenter} from './presenter.js';
@@ -19,7 +19,6 @@ const FIRST_LEAD_MS = 1500;
 const LONGEST_LEAD_MS = 20000;
 const STEADY_AFTER_MS = 5000;
 const FAILURES_AWAITED = 3;
-const FOR_GOOD = ['unsupported', 'forbidden'];
 
 const NO_RECORDING = new RecorderError(
   'noRecording',
@@ -28,6 +27,7 @@ const NO_RECORDING = new RecorderError(
 
 export const createTrack = (services, options) => {
   const {tile, clock, tileCount, audio, inTurn} = options;
+  const {timers} = services;
   const {sign, speed} = clock;
   let stream = options.stream ?? (tileCount > 1 ? 'sub' : 'main');
   // 'reading', 'done', 'retrying' (soon), 'lost' (not worth waiting for) or 'stopped'.
@@ -41,7 +41,7 @@ export const createTrack = (services, options) => {
     running?.abort();
     running = new AbortController();
     status = nextStatus;
-    buffer = createFootageBuffer({clock, keeps});
+    buffer = createFootageBuffer({clock, timers, keeps});
     trailingSince = null;
     presenter.reset();
     return running.signal;
@@ -49,7 +49,7 @@ export const createTrack = (services, options) => {
 
   const start = position => {
     const signal = begin('reading');
-    startedAt = steadyNow();
+    startedAt = timers.steadyNow();
     const request = {
       channel: tile.channel,
       stream,
@@ -89,26 +89,36 @@ export const createTrack = (services, options) => {
       reconnect(() => (tileCount > 1 ? rejoin() : start(clock.position)));
       return;
     }
-    if (presenter.isShowing() && steadyNow() - startedAt > STEADY_AFTER_MS) {
+    if (
+      presenter.isShowing() &&
+      timers.steadyNow() - startedAt > STEADY_AFTER_MS
+    ) {
       failures = 0;
     }
-    const isFinal =
-      needsUser(error) || isUnplayable(error) || FOR_GOOD.includes(error.code);
+    const isFinal = !policyOf(error).isRetried;
     const isAwaited =
       isOffline(error) || error.code === 'busy' || failures < FAILURES_AWAITED;
     const signal = begin(isAwaited && !isFinal ? 'retrying' : 'lost');
     tile.showFailure(error);
     if (!isFinal) {
-      sleep(retryDelayMs(failures++), signal).then(rejoin, ignore);
+      timers
+        .sleep(retryDelayMs(timers, failures++), signal)
+        .then(rejoin, ignore);
     }
   };
 
-  const presenter = createPresenter({tile, clock, tileCount, onFailure: fail});
+  const presenter = createPresenter({
+    tile,
+    clock,
+    timers,
+    tileCount,
+    onFailure: fail,
+  });
 
   const horizon = () =>
     buffer.horizon + (presenter.keyFramesOnly() ? KEY_FRAME_SLACK_MS : 0);
   const lagMs = () => (clock.position - horizon()) / speed;
-  const isHeard = withinMs => steadyNow() - buffer.heardAt < withinMs;
+  const isHeard = withinMs => timers.steadyNow() - buffer.heardAt < withinMs;
   const isInGap = () =>
     Boolean(buffer.peek()?.isGap) && buffer.peek().position > clock.position;
   const isReading = () => status === 'reading' && !isInGap();
@@ -137,8 +147,8 @@ export const createTrack = (services, options) => {
       Number.isFinite(buffer.horizon) &&
       lagMs() > APART_MS &&
       isHeard(CATCH_UP_MS);
-    trailingSince = isTrailing ? (trailingSince ?? steadyNow()) : null;
-    if (isTrailing && steadyNow() - trailingSince > CATCH_UP_MS) {
+    trailingSince = isTrailing ? (trailingSince ?? timers.steadyNow()) : null;
+    if (isTrailing && timers.steadyNow() - trailingSince > CATCH_UP_MS) {
       leadMs = Math.min(leadMs + lagMs(), LONGEST_LEAD_MS);
       reconnect(rejoin);
     }
@@ -151,7 +161,7 @@ export const createTrack = (services, options) => {
       while (buffer.peek() && isDue(buffer.peek())) {
         const item = buffer.shift();
         if (item.isGap) {
-          buffer.heardAt = steadyNow();
+          buffer.heardAt = timers.steadyNow();
         } else {
           presenter.take(item, buffer.audio);
         }
@@ -181,7 +191,7 @@ export const createTrack = (services, options) => {
     stop: () => {
       status = 'stopped';
       running.abort();
-      buffer = createFootageBuffer({clock, keeps});
+      buffer = createFootageBuffer({clock, timers, keeps});
     },
 
     hasFootage: () =>

@@ -7,12 +7,12 @@ const PAST_FRESH_MS = 600000;
 const MAX_ANSWERS = 256;
 
 /** Gives `remember(key, isPast, signal, ask)`. A failed or cancelled question is asked again. */
-export const createAnswerMemory = () => {
+export const createAnswerMemory = timers => {
   const answers = new Map();
 
   return (key, isPast, signal, ask) => {
     const known = answers.get(key);
-    if (known && !known.signal?.aborted && Date.now() < known.staleAt) {
+    if (known && !known.signal?.aborted && timers.now() < known.staleAt) {
       return known.answer;
     }
     const entry = {signal, staleAt: Infinity};
@@ -20,7 +20,8 @@ export const createAnswerMemory = () => {
     entry.answer.then(
       () => {
         entry.signal = null;
-        entry.staleAt = Date.now() + (isPast ? PAST_FRESH_MS : TODAY_FRESH_MS);
+        entry.staleAt =
+          timers.now() + (isPast ? PAST_FRESH_MS : TODAY_FRESH_MS);
       },
       () => {
         entry.staleAt = 0;

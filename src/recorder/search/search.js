@@ -1,7 +1,6 @@
 // Finds a recorder's footage: for the calendar, the timeline and playback.
 import pLimit from 'p-limit';
 import {ignore, throwIfAborted, unlessAborted} from '../../core/waiting.js';
-import {steadyNow} from '../../core/timers.js';
 import {dateAt, dayBounds, monthBounds} from '../../core/zone.js';
 import {createAnswerMemory} from './answerMemory.js';
 import {findListedDates} from './listedDates.js';
@@ -38,8 +37,8 @@ const toSegments = (channel, files, bounds) =>
     kind,
   }));
 
-export const createSearch = (session, emit) => {
-  const remember = createAnswerMemory();
+export const createSearch = ({session, timers, emit}) => {
+  const remember = createAnswerMemory(timers);
   // One calendar question at a time leaves room for the timeline's.
   const calendarQueue = pLimit(1);
   let searching = new AbortController();
@@ -48,7 +47,7 @@ export const createSearch = (session, emit) => {
     throwIfAborted(signal);
     const connection = await unlessAborted(session.connection(), signal);
     const {zone, skewMs} = connection.info();
-    return {zone, nowMs: Date.now() + skewMs};
+    return {zone, nowMs: timers.now() + skewMs};
   };
 
   /** Gives a driver's `onPage`, which tells the screen what a long search has found so far. */
@@ -57,8 +56,8 @@ export const createSearch = (session, emit) => {
     let reportedAt = -Infinity;
     return page => {
       files.push(...page);
-      if (steadyNow() - reportedAt >= PROGRESS_EVERY_MS) {
-        reportedAt = steadyNow();
+      if (timers.steadyNow() - reportedAt >= PROGRESS_EVERY_MS) {
+        reportedAt = timers.steadyNow();
         const segments = toSegments(channel, files, bounds);
         emit({type: 'searchProgress', channel, date, segments});
       }
@@ -175,7 +174,7 @@ export const createSearch = (session, emit) => {
       const {signal} = searching;
       session.searchOnLogin(async ({info}) => {
         const {zone, skewMs, channels: listed} = info();
-        const today = dateAt(zone, Date.now() + skewMs);
+        const today = dateAt(zone, timers.now() + skewMs);
         const rows = listed
           .filter(({number}) => channels.includes(number))
           .map(({number}) => filesOfDay(number, today, signal).catch(ignore));

@@ -1,12 +1,6 @@
 // One logged-in connection to a recorder: its route, its driver and what it said of itself.
 import {RecorderError} from '../../core/RecorderError.js';
-import {
-  ignore,
-  onAbort,
-  settledWithin,
-  unlessAborted,
-  withDeadline,
-} from '../../core/waiting.js';
+import {ignore, onAbort, unlessAborted} from '../../core/waiting.js';
 import {createDialer} from './dialer.js';
 
 const LOGIN_TIMEOUT_MS = 10000;
@@ -67,12 +61,19 @@ export const openConnection = async ({
   route,
   password,
   trust,
+  timers,
   signal: closing,
   needless,
   waitingSearch = ignore,
 }) => {
   const {streamsOnControlPort} = family;
-  const dialer = createDialer({route, device, trust, streamsOnControlPort});
+  const dialer = createDialer({
+    route,
+    device,
+    trust,
+    timers,
+    streamsOnControlPort,
+  });
   const lifetime = new AbortController();
   const {signal} = lifetime;
   const isSearchWaiting = () => Boolean(waitingSearch());
@@ -80,7 +81,10 @@ export const openConnection = async ({
 
   const close = async () => {
     lifetime.abort();
-    await settledWithin(Promise.resolve(driver?.close()), LOGOUT_TIMEOUT_MS);
+    await timers.settledWithin(
+      Promise.resolve(driver?.close()),
+      LOGOUT_TIMEOUT_MS,
+    );
     dialer.close();
   };
 
@@ -95,9 +99,9 @@ export const openConnection = async ({
       dial: dialer.dial,
       login: {userId: device.userId, password},
       trust,
-      now: Date.now,
+      timers,
     });
-    facts = await withDeadline(
+    facts = await timers.withDeadline(
       unlessAborted(driver.connect({signal, isSearchWaiting}), signal),
       LOGIN_TIMEOUT_MS,
       noAnswer,

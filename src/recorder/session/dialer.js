@@ -1,20 +1,20 @@
 // A driver's `dial`: pins the certificate, tries a closed stream port once for
 // all tiles, and knows every socket so that none outlives the connection.
 import {RecorderError} from '../../core/RecorderError.js';
-import {
-  cancelled,
-  ignore,
-  onAbort,
-  unlessAborted,
-  withDeadline,
-} from '../../core/waiting.js';
+import {cancelled, ignore, onAbort, unlessAborted} from '../../core/waiting.js';
 import {streamPortOf} from './addressRoute.js';
 
 // A port that is not forwarded is often silent, and stills should not wait 10 s.
 const STREAM_PORT_TIMEOUT_MS = 4000;
 const CLOSED_PORT_MEMORY_MS = 30000;
 
-export const createDialer = ({route, device, trust, streamsOnControlPort}) => {
+export const createDialer = ({
+  route,
+  device,
+  trust,
+  timers,
+  streamsOnControlPort,
+}) => {
   const sockets = new Set();
   const closing = new AbortController();
   let streamPortTrial = null;
@@ -61,7 +61,7 @@ export const createDialer = ({route, device, trust, streamsOnControlPort}) => {
       });
     const controller = new AbortController();
     try {
-      const socket = await withDeadline(
+      const socket = await timers.withDeadline(
         open('stream', options, controller),
         STREAM_PORT_TIMEOUT_MS,
         isClosed,
@@ -80,7 +80,7 @@ export const createDialer = ({route, device, trust, streamsOnControlPort}) => {
           'The recorder stopped answering',
         );
       }
-      closedPort = {error: isClosed(), at: Date.now()};
+      closedPort = {error: isClosed(), at: timers.steadyNow()};
       throw closedPort.error;
     }
   };
@@ -89,7 +89,10 @@ export const createDialer = ({route, device, trust, streamsOnControlPort}) => {
     while (streamPortTrial) {
       await unlessAborted(streamPortTrial, options.signal);
     }
-    if (closedPort && Date.now() - closedPort.at < CLOSED_PORT_MEMORY_MS) {
+    if (
+      closedPort &&
+      timers.steadyNow() - closedPort.at < CLOSED_PORT_MEMORY_MS
+    ) {
       throw closedPort.error;
     }
     const opening = openStreamPort(options);

@@ -1,5 +1,6 @@
 // The login gate. Everything that a client asks of its recorder shares one
 // login, and after a refusal only the user can cause another.
+import {needsUser} from '../../core/failures.js';
 import {RecorderError, toFailure} from '../../core/RecorderError.js';
 import {
   cancelled,
@@ -8,7 +9,6 @@ import {
   unlessAborted,
 } from '../../core/waiting.js';
 import {openConnection} from './connection.js';
-import {needsUser} from '../../core/retry.js';
 
 /** What the user agrees to is the thing they were shown, and no later change. */
 const trustAfter = (accepted, trust, refusal) => {
@@ -27,6 +27,7 @@ export const createSession = ({
   family,
   readPassword,
   openRoute,
+  timers,
   emit,
 }) => {
   const closing = new AbortController();
@@ -68,7 +69,7 @@ export const createSession = ({
       const userAsked = Boolean(userRequest);
       const request = {...userRequest, password, trust, userAsked};
       const route = await findRoute(request);
-      const login = {device, family, route, password, trust, signal};
+      const login = {device, family, route, password, trust, timers, signal};
       // The user waits for the answer to their own login, whatever else happens.
       return await openConnection({
         ...login,

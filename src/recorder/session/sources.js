@@ -1,13 +1,7 @@
 // Opens a driver's live or playback source, and watches it until it is over.
+import {isOffline} from '../../core/failures.js';
 import {RecorderError} from '../../core/RecorderError.js';
-import {
-  cancelled,
-  ignore,
-  onAbort,
-  unlessAborted,
-  withDeadline,
-} from '../../core/waiting.js';
-import {isOffline} from '../../core/retry.js';
+import {cancelled, ignore, onAbort, unlessAborted} from '../../core/waiting.js';
 
 const LEAD_STREAM_MS = 2000;
 const FIRST_FRAME_MS = 12000;
@@ -25,7 +19,7 @@ const noKeyFrame = () =>
     {reason: 'keyFrame'},
   );
 
-export const createSources = session => {
+export const createSources = (session, timers) => {
   const closings = new Set();
   let flowingCount = 0;
   let provenOn = null;
@@ -44,7 +38,8 @@ export const createSources = session => {
         const opened = new Promise(resolve => {
           done = resolve;
         });
-        leadStream = withDeadline(opened, LEAD_STREAM_MS, noVideo)
+        leadStream = timers
+          .withDeadline(opened, LEAD_STREAM_MS, noVideo)
           .catch(ignore)
           .then(() => {
             leadStream = null;
@@ -130,13 +125,13 @@ export const createSources = session => {
         ? [FIRST_KEY_FRAME_MS, noKeyFrame]
         : [FIRST_FRAME_MS, noVideo];
     };
-    const watchdog = setInterval(() => {
+    const stopWatchdog = timers.every(WATCH_INTERVAL_MS, () => {
       const [limitMs, makeError] = patience();
       quietMs += isPaused ? 0 : WATCH_INTERVAL_MS;
       if (quietMs > limitMs) {
         finish(makeError());
       }
-    }, WATCH_INTERVAL_MS);
+    });
     const opening = Promise.resolve()
       .then(() => open(connection.driver, sink, controller.signal))
       .then(opened => {
@@ -155,7 +150,7 @@ export const createSources = session => {
       .finally(done);
 
     const error = await over;
-    clearInterval(watchdog);
+    stopWatchdog();
     stopListening();
     flowingCount -= hasVideo ? 1 : 0;
     if (!source) {
