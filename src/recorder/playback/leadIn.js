@@ -1,9 +1,9 @@
 // Finds the key frame at or before the time asked for. Most recorders start
 // there; some send the whole file, with many earlier ones.
+import {LONGEST_GOP_MS} from '../../core/limits.js';
 
 // A first key frame that is the file's own may be either, so it must be nearer.
 const USUAL_GOP_MS = 10000;
-const LONGEST_GOP_MS = 60000;
 const FILE_START_MS = 1000;
 const MAX_HELD_FRAMES = 2000;
 
