@@ -38,14 +38,14 @@ const van = paint =>
 
 const outdoors = (sky, ground) =>
   rect(0, 0, 640, 360, sky) + rect(0, 170, 640, 190, ground);
-const room = (localTime, floor) =>
-  rect(0, 0, 640, 360, localTime) +
+const room = (wall, floor) =>
+  rect(0, 0, 640, 360, wall) +
   shape('0,0 120,0 120,170 0,280', SHADE) +
   shape('640,0 520,0 520,170 640,280', SHADE) +
   shape('120,170 520,170 640,280 640,360 0,360 0,280', floor) +
   repeat(7, i => line(`${140 + i * 60},170 ${i * 160 - 160},360`, SHADE, 1));
-const building = (x, width, localTime, glass = GLASS) =>
-  rect(x, 30, width, 150, localTime) +
+const building = (x, width, wall, glass = GLASS) =>
+  rect(x, 30, width, 150, wall) +
   rect(x - 6, 24, width + 12, 10, DARK) +
   repeat(Math.floor(width / 70), i => rect(x + 16 + i * 70, 52, 40, 34, glass));
 const door = (x, fill) =>

@@ -22,14 +22,14 @@ test('a zone gives its POSIX rule', () => {
 });
 
 test('local time follows daylight saving both ways', () => {
-  const localTime = createLocalClock('America/New_York');
+  const localClock = createLocalClock('America/New_York');
   const hoursIn = (month, day) =>
-    (localTime.fromParts({year: 2026, month, day: day + 1}) -
-      localTime.fromParts({year: 2026, month, day})) /
+    (localClock.fromParts({year: 2026, month, day: day + 1}) -
+      localClock.fromParts({year: 2026, month, day})) /
     HOUR_MS;
   assert.deepEqual([hoursIn(3, 8), hoursIn(11, 1)], [23, 25]);
-  assert.equal(localTime.format(NOW), '2026-03-20 11:30:00');
-  assert.equal(localTime.parse('20260320T113000Z'), NOW);
+  assert.equal(localClock.format(NOW), '2026-03-20 11:30:00');
+  assert.equal(localClock.parse('20260320T113000Z'), NOW);
 });
 
 test('default footage has events, gaps and empty days, and is always the same', () => {
