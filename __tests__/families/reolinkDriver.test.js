@@ -305,7 +305,7 @@ describe(
           Search: listing(stream => `Mp4Record/${stream}.mp4`),
         },
         intercept: ({name}, response) =>
-          ['Playback', 'Download'].includes(name) && response.end(file),
+          name === 'Download' && response.end(file),
       });
       const {frames, firstMs} = await play(driver);
       assert.deepEqual(

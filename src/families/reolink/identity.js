@@ -1,5 +1,5 @@
 // What a Reolink device says about itself, its channels and its clock.
-import {measureClock, unknownClock} from '../../core/recorderClock.js';
+import {measureClock} from '../../core/recorderClock.js';
 import {fixedZone} from '../../core/zone.js';
 import {isRefusal, readLocalTime, valueOf} from './replies.js';
 
@@ -75,7 +75,7 @@ const readZone = (secondsWest, dst) => {
 export const readClock = (time, nowMs) => {
   const localTime = readLocalTime(time?.Time);
   if (!localTime) {
-    return unknownClock();
+    return null;
   }
   const {timeZone} = time.Time;
   const zone = Number.isFinite(timeZone) ? readZone(timeZone, time.Dst) : null;

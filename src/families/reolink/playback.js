@@ -2,7 +2,7 @@
 import {httpFailure} from '../../net/http/httpFailures.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {createSourceCounter} from '../shared/openSources.js';
-import {MP4, openRecordingSource} from './recordingSource.js';
+import {openRecordingSource} from './recordingSource.js';
 import {searchSegments} from './recordings.js';
 import {createRoutes} from './routes.js';
 
@@ -18,6 +18,7 @@ const ROUTE_FAILURES = [
   'badReply',
   'forbidden',
   'noSignal',
+  'noRecording',
 ];
 const STREAM_FAILURES = ['unsupported', 'unsupportedCodec', 'noSignal'];
 
@@ -66,14 +67,13 @@ export const createPlayback = (api, {login, timers}) => {
         throw httpFailure(reply);
       }
       const place = {
-        container: route.container,
         fileStartMs: segment.startMs,
         seekMs: seek * 1000,
       };
       return openRecordingSource(reply, {...place, timers}, request, sink);
     });
     provenRoute = route;
-    if (route.container === MP4) {
+    if (source.container === 'mp4') {
       abilities.speeds = DOWNLOAD_SPEEDS;
     }
     return source;

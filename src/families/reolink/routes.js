@@ -1,7 +1,6 @@
 // The ways to fetch a recording. No one way works on every device, and the model does not tell which.
 import {loginRefused} from '../../net/login/loginGuard.js';
 import {RecorderError} from '../../core/RecorderError.js';
-import {FLV, MP4} from './recordingSource.js';
 import {commandPath} from './transport.js';
 
 // This service does not decode its query, so a login has to stand in it as it is.
@@ -42,7 +41,6 @@ export const createRoutes = ({transport, withToken}, login) => {
 
   return [
     {
-      container: FLV,
       fetch: byCommand('Playback', ({channel, type, file, seek}) => ({
         channel,
         type,
@@ -52,10 +50,9 @@ export const createRoutes = ({transport, withToken}, login) => {
         playbackTime: file.playbackTime,
       })),
     },
-    {container: FLV, fetch: byFlvService},
+    {fetch: byFlvService},
     // A camera's whole file. It comes last because it cannot seek.
     {
-      container: MP4,
       suits: file => /\.mp4$/i.test(file.name),
       fetch: byCommand('Download', ({file}) => ({
         source: file.name,

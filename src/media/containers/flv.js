@@ -20,8 +20,6 @@ const SAMPLE = 1;
 const SAMPLE_WITHOUT_DELAY = 3;
 const SHORTEST_VIDEO_TAG = 8;
 
-export const isFlv = bytes => toText(bytes.subarray(0, 3), 'latin1') === 'FLV';
-
 const readVideoTag = data => {
   const isEnhanced = data[0] >= 0x80;
   const type = isEnhanced ? data[0] & 15 : data[1];

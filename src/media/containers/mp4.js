@@ -10,8 +10,6 @@ const HEADER_BYTES = 8;
 const TO_END_OF_FILE = 0;
 const LONG_SIZE = 1;
 
-export const isMp4 = bytes => typeOf(bytes) === 'ftyp';
-
 // A box that is missing or cut short shows as a read past the end of something.
 const readIndex = (read, ...args) => {
   try {
