@@ -3,6 +3,7 @@ import {nodeSockets} from '../../node/sockets.js';
 import {startSimulator} from '../../simulator/index.js';
 import {systemTimers} from '../../src/core/timers.js';
 import {FAMILIES} from '../../src/families/index.js';
+import {createLoginGuard} from '../../src/net/login/loginGuard.js';
 
 export const PASSWORD = 'correct horse';
 
@@ -18,6 +19,8 @@ export const loopbackContext = (device, changes) => ({
       signal,
     }),
   login: {userId: 'admin', password: PASSWORD},
+  loginGuard: createLoginGuard(changes?.timers ?? systemTimers),
+  memory: {},
   trust: {},
   timers: systemTimers,
   ...changes,

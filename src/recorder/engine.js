@@ -2,6 +2,7 @@
 // desktop viewer and the command line in Node. Each hands it what differs.
 import {systemTimers} from '../core/timers.js';
 import {createPasswordStore} from '../credentials/passwordStore.js';
+import {targetOf} from '../credentials/target.js';
 import {createMediaServer} from '../media/mediaServer.js';
 import {FAMILIES} from '../families/index.js';
 import {createRecorderClient} from './recorderClient.js';
@@ -26,6 +27,14 @@ export const createEngine = ({
 }) => {
   const passwordStore = createPasswordStore(keystore);
   const refusedIds = new Set();
+  const memories = new Map();
+
+  /** What a recorder's drivers keep from one login to the next, such as an output's mode before it was switched. */
+  const memoryOf = device => {
+    const key = targetOf(device);
+    memories.set(key, memories.get(key) ?? {});
+    return memories.get(key);
+  };
 
   const routerFor = (device, family) => {
     const {streamsOnControlPort} = family;
@@ -58,6 +67,7 @@ export const createEngine = ({
       device,
       family,
       timers,
+      memory: memoryOf(device),
       media: createMedia(),
       readPassword: () => passwordStore.read(device),
       openRoute: routerFor(device, family),

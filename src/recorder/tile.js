@@ -4,16 +4,22 @@ import {toFailure} from '../core/RecorderError.js';
 
 export const createTile = ({id, channel, media, emit}) => {
   let output = null;
-  let shown = '';
+  let status = null;
+  let notices = [];
+  let published = '';
 
-  const show = (state, fields) => {
-    const blank = {source: null, stillUrl: null, failure: null};
-    const event = {type: 'stream', id, channel, state, ...blank, ...fields};
+  const publish = () => {
+    const event = {type: 'stream', id, channel, ...status, notices};
     const text = JSON.stringify(event);
-    if (text !== shown) {
-      shown = text;
+    if (text !== published) {
+      published = text;
       emit(event);
     }
+  };
+
+  const show = (state, fields) => {
+    status = {state, source: null, stillUrl: null, failure: null, ...fields};
+    publish();
   };
 
   const closeOutput = () => {
@@ -29,12 +35,17 @@ export const createTile = ({id, channel, media, emit}) => {
     recordedAt: seconds => output?.recordedAt(seconds) ?? null,
     showConnecting: () => show('connecting'),
 
+    /** What the user should know of the picture. They stay until they are set again. */
+    setNotices: names => {
+      notices = names;
+      publish();
+    },
+
     /** Starts a new video; frames go to the result's `write`. */
-    openOutput: ({audio, onReady, onFailure}) => {
+    openOutput: ({onReady, ...options}) => {
       closeOutput();
       const opened = media.openOutput({
-        audio,
-        onFailure,
+        ...options,
         onReady: source => {
           if (output === opened) {
             show('playing', {source});

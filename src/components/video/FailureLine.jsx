@@ -9,7 +9,11 @@ import {PillButton} from '../PillButton';
 
 export const RemedyButtons = ({failure, onRemedy}) => {
   const {t} = useTranslation();
-  const labels = {retry: t('common.retry'), edit: t('common.edit')};
+  const labels = {
+    retry: t('common.retry'),
+    edit: t('common.edit'),
+    skip: t('video.skip'),
+  };
   return (
     <View style={styles.buttons}>
       {policyOf(failure).buttons.map(remedy => (
@@ -18,7 +22,7 @@ export const RemedyButtons = ({failure, onRemedy}) => {
           mode="outlined"
           style={styles.button}
           label={labels[remedy]}
-          onPress={() => onRemedy(remedy)}
+          onPress={() => onRemedy(remedy, failure)}
         />
       ))}
     </View>

@@ -1,15 +1,14 @@
 // A Source for a stream that does not describe itself, so that its audio is
 // known only from the data.
-import {RecorderError} from '../../core/RecorderError.js';
 import {cancelled, onAbort} from '../../core/waiting.js';
 
 const AUDIO_WAIT_MS = 500;
-const FIRST_PICTURE_MS = 8000;
 
 /**
  * `transport` has `pause`, `resume` and `close`. Feed the result with `video`,
- * `audio` and `end`. `opened` gives the Source once the tracks are known; if
- * it rejects, the transport has been closed.
+ * `audio` and `end`, and call `heardVideo` for a picture that is dropped for want
+ * of a key frame. `opened` gives the Source once the tracks are known; if it
+ * rejects, the transport has been closed.
  */
 export const createPushedSource = (
   timers,
@@ -20,6 +19,8 @@ export const createPushedSource = (
   let opening;
   let audioTrack = null;
   let hasPicture = false;
+  let hasHeardVideo = false;
+  let stopTimer = null;
   let ended = false;
   let closing = null;
   let stopWatching = null;
@@ -30,7 +31,7 @@ export const createPushedSource = (
   const stopWaiting = () => {
     const waiting = opening;
     opening = null;
-    stopTimer();
+    stopTimer?.();
     stopWatching?.();
     return waiting;
   };
@@ -44,6 +45,7 @@ export const createPushedSource = (
   const open = () =>
     stopWaiting()?.resolve({
       audio: audioTrack,
+      hasHeardVideo: () => hasHeardVideo,
       pause: () => transport.pause(),
       resume: () => transport.resume(),
       close,
@@ -63,25 +65,30 @@ export const createPushedSource = (
     sink.end(error);
   };
 
-  let stopTimer = timers.after(FIRST_PICTURE_MS, () =>
-    end(new RecorderError('noSignal', 'The recorder sent no picture.')),
-  );
+  const heardVideo = () => {
+    if (hasHeardVideo || ended) {
+      return;
+    }
+    hasHeardVideo = true;
+    if (audio && !audioTrack) {
+      stopTimer = timers.after(AUDIO_WAIT_MS, open);
+    } else {
+      open();
+    }
+  };
+
   stopWatching = onAbort(signal, () => end(cancelled()));
 
   return {
     opened,
     end,
+    heardVideo,
     hasPicture: () => hasPicture,
     video(frame) {
       if (ended) {
         return;
       }
-      if (!hasPicture && audio && !audioTrack) {
-        stopTimer();
-        stopTimer = timers.after(AUDIO_WAIT_MS, open);
-      } else if (!hasPicture) {
-        open();
-      }
+      heardVideo();
       hasPicture = true;
       sink.frame(frame);
     },
@@ -89,8 +96,10 @@ export const createPushedSource = (
       if (audio && opening) {
         audioTrack = track;
       }
-      if (audioTrack && hasPicture && !ended) {
+      if (audioTrack && hasHeardVideo) {
         open();
+      }
+      if (audioTrack && hasPicture && !ended) {
         sink.frame(frame);
       }
     },

@@ -1,10 +1,13 @@
-// Answers HTTP and RTSP challenges. One authenticator is one nonce, reused until
-// the recorder replaces it, so that later requests need no extra round trip.
+// Answers HTTP and RTSP challenges. A nonce is used again, which saves each
+// request a round trip, for as long as the recorder has not refused one.
+import pLimit from 'p-limit';
 import {RecorderError} from '../../core/RecorderError.js';
 import {answerChallenge, chooseChallenge} from './challenges.js';
-import {loginRefused, notPermitted} from './loginGuard.js';
+import {loginRefused} from './loginGuard.js';
 
 const MAX_STALE_NONCES = 2;
+// A nonce that is refused when older than this may merely have expired.
+const SHORT_LIFE_MS = 5000;
 
 export const basicNeedsConsent = trust =>
   new RecorderError(
@@ -18,12 +21,29 @@ export const basicNeedsConsent = trust =>
 export const challengeOf = reply =>
   chooseChallenge(reply.headers['www-authenticate']);
 
-export const createAuthenticator = ({login, trust}, guard) => {
+/**
+ * What one port has shown of its nonces. Some take each once, and some know only
+ * the last that they gave out, so that requests must take `turns`.
+ */
+export const createNonceRules = () => ({lifeMs: Infinity, turns: null});
+
+/**
+ * An RTSP nonce belongs to its connection, so each has an authenticator with
+ * `isPerConnection`, the `nonceRules` of them all, and the guard's `door` and `recheck`.
+ */
+export const createAuthenticator = (
+  {login, trust, timers},
+  guard,
+  {door, recheck, isPerConnection, nonceRules = createNonceRules()} = {},
+) => {
   let current = null;
+  let isLoggedIn = false;
 
   const isAllowed = challenge =>
     challenge?.scheme === 'digest' ||
     (challenge?.scheme === 'basic' && trust.allowBasic);
+
+  const ageOf = challenge => timers.steadyNow() - challenge.receivedAt;
 
   const adopt = challenge => {
     if (!isAllowed(challenge)) {
@@ -37,62 +57,76 @@ export const createAuthenticator = ({login, trust}, guard) => {
     if (!current?.nonce || current.nonce !== challenge.nonce) {
       current = challenge;
     }
+    current.receivedAt = timers.steadyNow();
+    return current;
   };
 
-  const sendSigned = async (request, send) => {
-    const used = current;
-    const reply = await send(answerChallenge(used, login, request));
-    if (reply.status !== 401 && used.scheme === 'digest') {
-      trust.usedDigest = true;
-    }
-    return Object.assign(reply, {signed: true});
-  };
-
-  const refusalOf = request =>
-    request.mayBeForbidden && guard.isProven()
-      ? notPermitted()
-      : loginRefused();
-
-  /** Answers a challenge that is known to be new, so a 401 is the verdict. */
-  const answer = async (request, send) => {
+  const answer = async (challenge, request, send) => {
     for (let stale = 0; stale <= MAX_STALE_NONCES; stale++) {
-      const reply = await sendSigned(request, send);
-      if (reply.status !== 401) {
-        return reply;
+      const reply = await send(answerChallenge(challenge, login, request));
+      if (reply.status !== 401 && !request.isRefusal?.(reply)) {
+        if (challenge.scheme === 'digest') {
+          trust.usedDigest = true;
+        }
+        isLoggedIn = true;
+        return Object.assign(reply, {signed: true});
       }
-      const challenge = challengeOf(reply);
-      if (!challenge?.stale) {
-        throw refusalOf(request);
+      if (!challengeOf(reply)?.stale) {
+        throw loginRefused();
       }
-      adopt(challenge);
+      challenge = adopt(challengeOf(reply));
     }
     throw new RecorderError('badReply', 'Every new nonce is called stale');
   };
 
-  /** Many recorders expire a nonce without saying `stale`; they offer another. */
-  const reuseNonce = async (request, send) => {
-    const {nonce} = current;
-    const reply = await sendSigned(request, send);
-    if (reply.status !== 401) {
+  const answerAfresh = async (request, send) => {
+    const reply = await send();
+    return reply.status === 401
+      ? answer(adopt(challengeOf(reply) ?? current), request, send)
+      : reply;
+  };
+
+  /** One request's first try, and its second, which shows what was wrong with the first. */
+  const triesFor = (request, send, challenge) => {
+    let learn = null;
+    const afresh = () => answerAfresh(request, send);
+    const first = () => {
+      if (current.scheme === 'basic' || (challenge && !isLoggedIn)) {
+        return answer(current, request, send);
+      }
+      if (ageOf(current) < nonceRules.lifeMs) {
+        const lifeMs = ageOf(current) > SHORT_LIFE_MS ? SHORT_LIFE_MS : 0;
+        learn = () => (nonceRules.lifeMs = Math.min(nonceRules.lifeMs, lifeMs));
+        return answer(current, request, send);
+      }
+      if (!isPerConnection) {
+        learn = () => (nonceRules.turns ??= pLimit(1));
+      }
+      return afresh();
+    };
+    const retry = async () => {
+      if (!learn) {
+        throw loginRefused();
+      }
+      const reply = await afresh();
+      learn();
       return reply;
-    }
-    const challenge = challengeOf(reply);
-    if (!challenge || (challenge.nonce === nonce && !challenge.stale)) {
-      throw refusalOf(request);
-    }
-    adopt(challenge);
-    return null;
+    };
+    return {first, retry};
   };
 
   /**
-   * `send(authorization)` makes the request once. With `request.hasOwnLogin`, a
+   * `send(authorization, request)` makes the request once. With `request.hasOwnLogin`, a
    * first 401 that cannot be answered is returned for the caller to deal with.
+   * `request.isRefusal(reply)` knows a refusal that does not come as a 401.
    */
-  return async (request, send) => {
+  return async (request, sendRequest) => {
+    const send = authorization => sendRequest(authorization, request);
     guard.throwIfRefused();
+    let challenge = null;
     if (!current) {
       const reply = await send();
-      const challenge = reply.status === 401 && challengeOf(reply);
+      challenge = reply.status === 401 && challengeOf(reply);
       if (
         reply.status !== 401 ||
         (request.hasOwnLogin && !isAllowed(challenge))
@@ -100,12 +134,21 @@ export const createAuthenticator = ({login, trust}, guard) => {
         return reply;
       }
       adopt(challenge);
-    } else if (guard.isProven()) {
-      const reply = await guard.run(() => reuseNonce(request, send));
-      if (reply) {
-        return reply;
-      }
     }
-    return guard.runInTurn(() => answer(request, send), request.signal);
+    // The first request to be accepted asks who the recorder is, which is harmless to repeat.
+    const repeat = () =>
+      answerAfresh(request, authorization =>
+        sendRequest(authorization, {...request, signal: undefined}),
+      );
+    const {first, retry} = triesFor(request, send, challenge);
+    const run = () =>
+      guard.run(first, {
+        door,
+        retry,
+        recheck: recheck ?? repeat,
+        isInSession: isPerConnection && isLoggedIn,
+        signal: request.signal,
+      });
+    return nonceRules.turns ? nonceRules.turns(run) : run();
   };
 };

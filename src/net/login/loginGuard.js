@@ -1,11 +1,33 @@
-// Recorders lock an account after a few refusals. So requests that put the
-// password to the test take turns, and after one refusal none is sent.
-import {unlessAborted} from '../../core/waiting.js';
+// Recorders lock an account after a few refusals, so whatever carries the
+// password to one recorder passes this guard, on any port.
+//
+// Unless the password was accepted a moment ago, one request leads and the rest
+// wait for its verdict. A refusal after a proven login may be about a nonce, or
+// one camera: one fresh login settles it while all else waits. After a refusal
+// that stands, nothing more is sent.
+import pLimit from 'p-limit';
 import {RecorderError} from '../../core/RecorderError.js';
+import {ignore, throwIfAborted, unlessAborted} from '../../core/waiting.js';
 
+const PROOF_LASTS_MS = 1000;
 // Refusals come quickly, so a dead channel holds the others up no longer than this.
-const FIRST_TURN_MS = 5000;
-const LATER_TURN_MS = 1000;
+const FIRST_LEAD_MS = 5000;
+const LATER_LEAD_MS = 1000;
+// The first may be one forbidden camera; a second suggests a port with a password of its own.
+const REFUSALS_AT_NEW_DOOR = 2;
+
+/**
+ * @typedef {object} GuardOptions
+ * @property {string} [door] What checks the password: 'web', 'stream', or a family's own.
+ *   One door may refuse what another took.
+ * @property {boolean} [isInSession] Sent on a connection that has logged in, where
+ *   the recorder may not check again. Its acceptance speaks only for its like.
+ * @property {boolean} [isLogin] Nothing but the password can be the cause of its refusal.
+ * @property {(guard: object) => Promise} [recheck] If this request is accepted: a harmless
+ *   way to log in afresh later. Whatever it sends passes the guard that it is handed.
+ * @property {() => Promise} [retry] Run alone, if the request was refused though the password holds.
+ * @property {AbortSignal} [signal]
+ */
 
 export const loginRefused = () =>
   new RecorderError('authFailed', 'The user ID or password was refused');
@@ -13,10 +35,31 @@ export const loginRefused = () =>
 export const notPermitted = () =>
   new RecorderError('forbidden', 'This user is not allowed to do that');
 
-export const createLoginGuard = timers => {
-  let acceptedCount = 0;
+const videoLoginRefused = () =>
+  new RecorderError(
+    'authFailed',
+    'The recorder took the login, and refuses it for video',
+    {reason: 'video'},
+  );
+
+const isRefusal = error => error.code === 'authFailed';
+
+const UNGUARDED = {run: send => send(), throwIfRefused: ignore};
+
+/** `onRefused(error)` is told of the refusal that stands. */
+export const createLoginGuard = (timers, onRefused = ignore) => {
+  const openDoors = new Set();
+  const refusalCounts = new Map();
+  const inFlight = new Set();
+  const alone = pLimit(1);
+  let waiting = [];
+  let provenAt = -Infinity;
+  let inSessionAcceptedAt = -Infinity;
+  let freshLogin = null;
+  let lead = null;
+  let settlingCount = 0;
+  let isInQuestion = false;
   let refusal = null;
-  let turn = null;
 
   const throwIfRefused = () => {
     if (refusal) {
@@ -24,36 +67,155 @@ export const createLoginGuard = timers => {
     }
   };
 
-  /** `send` carries the password: it rejects on a refusal, and gives null for no verdict. */
-  const run = async send => {
-    throwIfRefused();
-    try {
-      const reply = await send();
-      acceptedCount += reply ? 1 : 0;
-      return reply;
-    } catch (error) {
-      if (error.code === 'authFailed' || error.code === 'lockedOut') {
-        refusal = error;
+  const isRecent = ms => timers.steadyNow() - ms < PROOF_LASTS_MS;
+
+  const isVouchedFor = ({door, isInSession}) =>
+    !isInQuestion &&
+    (!door || openDoors.has(door)) &&
+    (isRecent(provenAt) || (isInSession && isRecent(inSessionAcceptedAt)));
+
+  const admit = () => {
+    if (settlingCount > 0 && !refusal) {
+      return;
+    }
+    const held = waiting.filter(entry => !refusal && !isVouchedFor(entry));
+    const leaders = held.filter(({door}) => door);
+    lead ??= leaders.find(({isInSession}) => !isInSession) ?? leaders[0];
+    const before = waiting;
+    waiting = held.filter(entry => entry !== lead);
+    before.filter(entry => !waiting.includes(entry)).forEach(({go}) => go());
+  };
+
+  const leave = entry => {
+    waiting = waiting.filter(other => other !== entry);
+    lead = lead === entry ? null : lead;
+    admit();
+  };
+
+  const enter = (entry, signal) =>
+    unlessAborted(
+      new Promise(go => {
+        waiting.push(Object.assign(entry, {go}));
+        admit();
+      }),
+      signal,
+    );
+
+  const refuse = error => {
+    if (!refusal) {
+      refusal = error;
+      onRefused(error);
+    }
+    return refusal;
+  };
+
+  const refuseIfLocked = error =>
+    error.code === 'lockedOut' ? refuse(error) : error;
+
+  /** Settles the question, if it is still open, and then runs `next` alone. */
+  const settle = next => {
+    settlingCount += 1;
+    return alone(async () => {
+      await timers.settledWithin(Promise.all(inFlight), LATER_LEAD_MS);
+      throwIfRefused();
+      if (isInQuestion) {
+        await freshLogin(UNGUARDED).catch(error => {
+          throw isRefusal(error) ? refuse(error) : refuseIfLocked(error);
+        });
+        isInQuestion = false;
+        provenAt = timers.steadyNow();
       }
-      throw error;
+      return next?.();
+    }).finally(() => {
+      settlingCount -= 1;
+      admit();
+    });
+  };
+
+  const onAccepted = ({door, isInSession, recheck}) => {
+    if (isInSession) {
+      inSessionAcceptedAt = timers.steadyNow();
+    } else {
+      provenAt = timers.steadyNow();
+      openDoors.add(door);
+      freshLogin ??= recheck;
     }
   };
 
-  /** As `run`, but alone until the password is accepted once more. */
-  const runInTurn = async (send, signal) => {
-    const acceptedBefore = acceptedCount;
-    while (turn && acceptedCount === acceptedBefore) {
-      await unlessAborted(turn, signal);
+  const onRefusal = (error, {door, isLogin, retry}) => {
+    if (isLogin || !freshLogin) {
+      throw refuse(error);
     }
-    const reply = run(send);
-    if (acceptedCount === acceptedBefore) {
-      const limitMs = acceptedCount > 0 ? LATER_TURN_MS : FIRST_TURN_MS;
-      turn = timers.settledWithin(reply, limitMs).then(() => {
-        turn = null;
-      });
+    if (!openDoors.has(door)) {
+      refusalCounts.set(door, (refusalCounts.get(door) ?? 0) + 1);
+      if (refusalCounts.get(door) >= REFUSALS_AT_NEW_DOOR) {
+        throw refuse(videoLoginRefused());
+      }
     }
-    return reply;
+    isInQuestion = true;
+    return settle(() =>
+      (retry?.() ?? Promise.reject(error)).catch(again => {
+        throw isRefusal(again) ? notPermitted() : refuseIfLocked(again);
+      }),
+    );
   };
 
-  return {run, runInTurn, throwIfRefused, isProven: () => acceptedCount > 0};
+  /**
+   * `send()` carries the password, and rejects with `authFailed` if it is refused.
+   * That becomes `forbidden` where the password proves to be right.
+   * @param {GuardOptions} [options]
+   */
+  const run = async (send, {door = 'web', signal, ...options} = {}) => {
+    const entry = {...options, door};
+    let stopTimer;
+    try {
+      await enter(entry, signal);
+      if (isInQuestion) {
+        await unlessAborted(settle(), signal);
+      }
+      throwIfRefused();
+      throwIfAborted(signal);
+      if (lead === entry) {
+        const limitMs = openDoors.has(door) ? LATER_LEAD_MS : FIRST_LEAD_MS;
+        stopTimer = timers.after(limitMs, () => leave(entry));
+      }
+      const sent = send();
+      const answered = sent.catch(ignore).then(() => inFlight.delete(answered));
+      inFlight.add(answered);
+      return await sent.then(
+        reply => {
+          onAccepted(entry);
+          return reply;
+        },
+        error => {
+          if (isRefusal(error)) {
+            return onRefusal(error, entry);
+          }
+          throw refuseIfLocked(error);
+        },
+      );
+    } finally {
+      stopTimer?.();
+      leave(entry);
+    }
+  };
+
+  return {
+    run,
+    runInTurn: (send, signal) => run(send, {signal}),
+    throwIfRefused,
+    isProven: () => openDoors.size > 0,
+
+    /** A burst of requests is coming: one leads, however recent the last proof. */
+    expectBurst: () => {
+      provenAt = -Infinity;
+      inSessionAcceptedAt = -Infinity;
+    },
+
+    /** Waits until others have proven the password, for a request that must hold nothing up. */
+    whenProven: signal => {
+      const entry = {};
+      return enter(entry, signal).finally(() => leave(entry));
+    },
+  };
 };

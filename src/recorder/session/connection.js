@@ -1,6 +1,7 @@
 // One logged-in connection to a recorder: its route, its driver and what it said of itself.
 import {RecorderError} from '../../core/RecorderError.js';
 import {ignore, onAbort, unlessAborted} from '../../core/waiting.js';
+import {createLoginGuard} from '../../net/login/loginGuard.js';
 import {createDialer} from './dialer.js';
 
 const LOGIN_TIMEOUT_MS = 10000;
@@ -61,6 +62,7 @@ export const openConnection = async ({
   route,
   password,
   trust,
+  memory = {},
   timers,
   signal: closing,
   needless,
@@ -98,6 +100,8 @@ export const openConnection = async ({
       ...addressing(device, family),
       dial: dialer.dial,
       login: {userId: device.userId, password},
+      loginGuard: createLoginGuard(timers),
+      memory,
       trust,
       timers,
     });
@@ -130,8 +134,8 @@ export const openConnection = async ({
     supportsReverse: facts.supportsReverse,
     supportsPlayback:
       Boolean(driver.segments) && facts.supportsPlayback !== false,
-    zone: facts.clock.zone,
-    skewMs: facts.clock.skewMs,
+    zone: facts.clock?.zone ?? null,
+    skewMs: facts.clock?.skewMs ?? null,
     route: route.kind,
     encrypted: dialer.encrypted,
     trust: {...trust},

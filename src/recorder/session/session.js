@@ -27,6 +27,7 @@ export const createSession = ({
   family,
   readPassword,
   openRoute,
+  memory = {},
   timers,
   emit,
 }) => {
@@ -73,6 +74,7 @@ export const createSession = ({
       // The user waits for the answer to their own login, whatever else happens.
       return await openConnection({
         ...login,
+        memory,
         waitingSearch,
         needless: userAsked ? null : dropped,
       });

@@ -1,17 +1,30 @@
 // Opens a driver's live or playback source, and watches it until it is over.
-import {isOffline} from '../../core/failures.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {cancelled, ignore, onAbort, unlessAborted} from '../../core/waiting.js';
+import {isOffline} from '../../core/failures.js';
+import {
+  createPatience,
+  FIRST_FRAME_MS,
+  FIRST_KEY_FRAME_MS,
+} from './patience.js';
 
-const LEAD_STREAM_MS = 2000;
-const FIRST_FRAME_MS = 12000;
-// A "smart" codec, or a low frame rate, puts key frames this far apart.
-const FIRST_KEY_FRAME_MS = 25000;
-export const SILENCE_MS = 4000;
+export {SILENCE_MS} from './patience.js';
+
 const WATCH_INTERVAL_MS = 250;
 
+/**
+ * @typedef {object} Reading A reader's hold on its source.
+ * @property {import('../../core/shapes.js').AudioFormat | null} audio
+ * @property {string[]} notices The source's.
+ * @property {Function} pause
+ * @property {Function} resume
+ * @property {(error?: Error, closeOptions?: object) => void} finish
+ */
+
 const noVideo = () =>
-  new RecorderError('noSignal', 'No video is arriving on this channel');
+  new RecorderError('noSignal', 'No video is arriving on this channel', {
+    isSilence: true,
+  });
 const noKeyFrame = () =>
   new RecorderError(
     'noSignal',
@@ -21,48 +34,30 @@ const noKeyFrame = () =>
 
 export const createSources = (session, timers) => {
   const closings = new Set();
-  let flowingCount = 0;
-  let provenOn = null;
-  let leadStream = null;
-
-  // The stream port may refuse a login that the web port took, so one stream
-  // goes ahead alone: sixteen refusals would lock the account.
-  const waitForTurn = async signal => {
-    for (;;) {
-      const connection = await unlessAborted(session.connection(), signal);
-      if (provenOn === connection) {
-        return {connection, done: ignore};
-      }
-      if (!leadStream) {
-        let done;
-        const opened = new Promise(resolve => {
-          done = resolve;
-        });
-        leadStream = timers
-          .withDeadline(opened, LEAD_STREAM_MS, noVideo)
-          .catch(ignore)
-          .then(() => {
-            leadStream = null;
-          });
-        return {connection, done};
-      }
-      await unlessAborted(leadStream, signal);
-    }
-  };
+  const flowing = new Set();
 
   /**
-   * Resolves when the source ends or `onFrame` calls `feed.finish()`, and
+   * Resolves when the source ends or `onFrame(frame, reading)` finishes it, and
    * rejects when it fails or falls silent; `released` then waits for its slot.
-   * `onFrame(frame, feed)`: `feed` has `audio`, `pause()`, `resume()` and `finish(error?)`.
+   * `silenceMs(usualMs)` may change how long a flowing source can be quiet. With
+   * `onOverdue(error)`, one that sends nothing is reported there, and kept for a whole GOP.
    */
-  const read = async ({open, onOpen, onFrame, silenceMs, signal}) => {
-    const {connection, done} = await waitForTurn(signal);
+  const read = async ({
+    open,
+    onOpen,
+    onFrame,
+    onOverdue,
+    silenceMs = usualMs => usualMs,
+    signal,
+  }) => {
+    const connection = await unlessAborted(session.connection(), signal);
     const controller = new AbortController();
+    const patience = createPatience();
     const earlyFrames = [];
+    /** @type {'opening' | 'awaitingPicture' | 'flowing' | 'over'} */
+    let state = 'opening';
     let source = null;
     let isPaused = false;
-    let hasVideo = false;
-    let isOver = false;
     // Counted in ticks, so that a stalled thread is not taken for a silent recorder.
     let quietMs = 0;
     let onOver;
@@ -70,96 +65,104 @@ export const createSources = (session, timers) => {
       onOver = resolve;
     });
     const closing = over
-      .then(() => opening)
-      .then(() => source?.close())
+      .then(async ({closeOptions}) => {
+        await opening;
+        await source?.close(closeOptions);
+      })
+      // A slot that cannot be given back is freed when its socket goes.
       .catch(ignore)
       .then(() => closings.delete(closing));
 
-    const finish = error => {
-      if (!isOver) {
-        isOver = true;
+    const finish = (error, closeOptions) => {
+      if (state !== 'over') {
+        state = 'over';
+        flowing.delete(reading);
         closings.add(closing);
-        onOver(error);
+        onOver({error, closeOptions});
       }
     };
 
-    const feed = {
-      audio: null,
-      finish,
-      pause: () => {
-        if (!isPaused && !isOver) {
-          isPaused = true;
-          source.pause();
-        }
-      },
-      resume: () => {
-        if (isPaused && !isOver) {
-          isPaused = false;
-          quietMs = 0;
-          source.resume();
-        }
-      },
-    };
-    const deliver = frame => {
-      if (isOver) {
-        return;
-      }
-      if (frame.kind === 'video') {
-        flowingCount += hasVideo ? 0 : 1;
-        hasVideo = true;
+    const setPaused = wanted => {
+      if (wanted !== isPaused && state !== 'over') {
+        isPaused = wanted;
         quietMs = 0;
+        source[wanted ? 'pause' : 'resume']();
       }
-      onFrame(frame, feed);
-    };
-    const sink = {
-      frame: frame => (source ? deliver(frame) : earlyFrames.push(frame)),
-      end: error => opening.then(() => finish(error), ignore),
     };
 
-    const stopListening = onAbort(signal, () => finish(cancelled()));
-    const patience = () => {
-      if (hasVideo) {
-        return [silenceMs?.() ?? SILENCE_MS, noVideo];
-      }
-      return source?.hasHeardVideo?.()
-        ? [FIRST_KEY_FRAME_MS, noKeyFrame]
-        : [FIRST_FRAME_MS, noVideo];
+    /** @type {Reading} */
+    const reading = {
+      audio: null,
+      get notices() {
+        return source.notices ?? [];
+      },
+      finish,
+      pause: () => setPaused(true),
+      resume: () => setPaused(false),
     };
-    const stopWatchdog = timers.every(WATCH_INTERVAL_MS, () => {
-      const [limitMs, makeError] = patience();
-      quietMs += isPaused ? 0 : WATCH_INTERVAL_MS;
-      if (quietMs > limitMs) {
-        finish(makeError());
+
+    const deliver = frame => {
+      if (state === 'opening') {
+        earlyFrames.push(frame);
+      } else if (state !== 'over') {
+        if (frame.kind === 'video') {
+          state = 'flowing';
+          flowing.add(reading);
+          patience.notePicture(frame.timeMs, quietMs);
+          quietMs = 0;
+        }
+        onFrame(frame, reading);
       }
-    });
+    };
+
+    const watch = () => {
+      quietMs += isPaused ? 0 : WATCH_INTERVAL_MS;
+      if (state === 'flowing') {
+        if (quietMs > silenceMs(patience.silenceMs())) {
+          finish(noVideo());
+        }
+      } else if (source?.hasHeardVideo?.()) {
+        if (quietMs > FIRST_KEY_FRAME_MS) {
+          finish(noKeyFrame());
+        }
+      } else if (quietMs > (onOverdue ? FIRST_KEY_FRAME_MS : FIRST_FRAME_MS)) {
+        finish(noVideo());
+      } else if (quietMs === FIRST_FRAME_MS) {
+        onOverdue?.(noVideo());
+      }
+    };
+
+    const sink = {
+      frame: deliver,
+      end: error => opening.then(() => finish(error)),
+    };
+    const stopListening = onAbort(signal, () => finish(cancelled()));
+    const stopWatching = timers.every(WATCH_INTERVAL_MS, watch);
     const opening = Promise.resolve()
       .then(() => open(connection.driver, sink, controller.signal))
       .then(opened => {
         source = opened;
-        provenOn = connection;
-        feed.audio = opened.audio;
+        reading.audio = opened.audio;
+        state = state === 'over' ? state : 'awaitingPicture';
         earlyFrames.splice(0).forEach(deliver);
-        if (!isOver) {
-          onOpen?.(connection.driver, hasVideo);
+        if (state !== 'over') {
+          onOpen?.(connection.driver, state === 'flowing');
         }
       })
       .catch(error => {
         session.refuse(error);
         finish(error);
-      })
-      .finally(done);
+      });
 
-    const error = await over;
-    stopWatchdog();
+    const {error} = await over;
+    stopWatching();
     stopListening();
-    flowingCount -= hasVideo ? 1 : 0;
     if (!source) {
       controller.abort();
     }
     if (error && !signal.aborted) {
-      provenOn = null;
       session.refuse(error);
-      if (isOffline(error) && flowingCount === 0) {
+      if (isOffline(error) && flowing.size === 0) {
         session.dropIfCurrent(connection);
       }
     }

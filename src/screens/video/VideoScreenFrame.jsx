@@ -29,16 +29,17 @@ const StayAwake = () => {
 };
 
 /** A stable function, so that the tiles need not re-render for it. */
-const useRemedy = ({device, failure, retry}, retryStreams) => {
+const useRemedy = ({device, failure, retry}, retryStreams, skip) => {
   const navigation = useNavigation();
   const latest = useRef(null);
   useEffect(() => {
     latest.current = {
       edit: () => navigation.navigate('DeviceForm', {deviceId: device.id}),
-      retry: failure ? retry : retryStreams,
+      retry: () => (failure ? retry() : retryStreams()),
+      skip,
     };
   });
-  return useCallback(remedy => latest.current[remedy](), []);
+  return useCallback((remedy, cause) => latest.current[remedy](cause), []);
 };
 
 /**
@@ -59,6 +60,7 @@ export const VideoScreenFrame = ({
   audibleChannel,
   playback,
   retryStreams,
+  onSkip,
   children,
 }) => {
   const {t} = useTranslation();
@@ -68,7 +70,7 @@ export const VideoScreenFrame = ({
   const [stageHeight, setStageHeight] = useState(Infinity);
   const {streams, channels, failure, offline, active, prompt} = session;
   const {landscape, reveal} = fullScreen;
-  const onRemedy = useRemedy(session, retryStreams);
+  const onRemedy = useRemedy(session, retryStreams, onSkip);
   // The first render of grid and controls is slow, and must not hold up the request for video.
   const drawsBody = useDeferredValue(true, false);
 

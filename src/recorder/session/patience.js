@@ -1,0 +1,35 @@
+// How long a source may be quiet. The waits come from the stream itself, since
+// cameras range from sixty pictures a second to one in sixteen seconds.
+import {LONGEST_GOP_MS} from '../../core/limits.js';
+
+export const SILENCE_MS = 4000;
+// The slowest rate that cameras offer, and a little over.
+export const FIRST_FRAME_MS = 18000;
+export const FIRST_KEY_FRAME_MS = LONGEST_GOP_MS + SILENCE_MS;
+const SPACINGS_KEPT = 8;
+const SPACINGS_MISSED = 2.5;
+
+export const createPatience = () => {
+  const spacings = [];
+  let previousMs = null;
+
+  return {
+    /** A picture came after `quietMs`. That counts too, as some cameras stamp a rate that they do not keep. */
+    notePicture: (timeMs, quietMs) => {
+      if (previousMs !== null) {
+        const stepMs = Math.abs(timeMs - previousMs);
+        // A longer step is a clock that was set.
+        spacings.push(Math.max(stepMs > FIRST_FRAME_MS ? 0 : stepMs, quietMs));
+        if (spacings.length > SPACINGS_KEPT) {
+          spacings.shift();
+        }
+      }
+      previousMs = timeMs;
+    },
+
+    silenceMs: () =>
+      spacings.length === 0
+        ? FIRST_FRAME_MS
+        : Math.max(SILENCE_MS, SPACINGS_MISSED * Math.max(...spacings)),
+  };
+};
