@@ -17,7 +17,7 @@ const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 let calls;
 let sentSeconds;
-const player = props => <Player source={SOURCE} {...calls} {...props} />;
+const player = props => <Player feed={SOURCE} {...calls} {...props} />;
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -35,7 +35,7 @@ test('the picture is reported once for each stream', async () => {
   await showPicture(video());
   await pass(20000);
   expect(calls.onPicture).toHaveBeenCalledTimes(1);
-  rerender(player({source: {...SOURCE, url: 'http://127.0.0.1:1/b/v'}}));
+  rerender(player({feed: {...SOURCE, url: 'http://127.0.0.1:1/b/v'}}));
   await showPicture(video());
   expect(calls.onPicture).toHaveBeenCalledTimes(2);
   expect(calls.onFailure).not.toHaveBeenCalled();

@@ -72,8 +72,8 @@ export const Tile = memo(
       badge = <ActivityIndicator size={12} aria-hidden />;
     } else if (status.stillUrl) {
       badge = <Icon source="image-outline" size={14} color={colors.warning} />;
-    } else if (audible && tile?.source) {
-      const icon = tile.source.hasAudio ? 'volume-high' : 'volume-off';
+    } else if (audible && tile?.feed) {
+      const icon = tile.feed.hasAudio ? 'volume-high' : 'volume-off';
       badge = <Icon source={icon} size={14} color={colors.onVideo} />;
     }
 

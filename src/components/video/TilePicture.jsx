@@ -22,14 +22,14 @@ const Stills = ({url}) => {
 
 /** `playback`, `{paused, onPosition}`, is given for recorded video only. */
 export const TilePicture = ({tile, streams, view, muted, playback}) => {
-  const {channel, id, source, held, hasPicture, attempt, stillUrl} = tile;
+  const {channel, id, feed, held, hasPicture, attempt, stillUrl} = tile;
   const zoomed = useAnimatedStyle(() => {
     const {scale, x, y} = view.get();
     return {transform: [{translateX: x}, {translateY: y}, {scale}]};
   });
 
   const onPosition = seconds => {
-    streams.playedTo(channel, source.url, seconds);
+    streams.playedTo(channel, feed.url, seconds);
     playback?.onPosition(id, seconds);
   };
 
@@ -37,21 +37,21 @@ export const TilePicture = ({tile, streams, view, muted, playback}) => {
   const player = (stream, props) => (
     <Player
       key={`${stream.url} ${attempt}`}
-      source={stream}
+      feed={stream}
       onFailure={reason => streams.playerFailed(channel, stream.url, reason)}
       style={StyleSheet.absoluteFill}
       {...props}
     />
   );
   const players = [
-    source &&
-      player(source, {
+    feed &&
+      player(feed, {
         muted,
         paused: Boolean(playback?.paused) && hasPicture,
-        onPicture: () => streams.pictureShown(channel, source.url),
+        onPicture: facts => streams.pictureShown(channel, feed.url, facts),
         onPosition: playback || tile.inLeadIn ? onPosition : undefined,
       }),
-    held && player(held.source, {muted: true, paused: Boolean(playback)}),
+    held && player(held.feed, {muted: true, paused: Boolean(playback)}),
   ];
 
   return (

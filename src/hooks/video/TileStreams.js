@@ -1,18 +1,24 @@
 // Ties a RecorderClient's streams to tiles. It lives outside Redux so that an
 // event re-renders one tile, and so that stream URLs stay out of the store.
-//
-// tile = {channel, id, request, state, source, stillUrl, failure, hasPicture, inLeadIn, attempt, held}
-// `inLeadIn`: the picture is the first key frame, standing still until the video begins.
-// `held`, {id, source}, is the stream before, on show until this one has a picture.
-import {toFailure} from '../../core/RecorderError.js';
+import {RecorderError, toFailure} from '../../core/RecorderError.js';
+
+/**
+ * @typedef {object} TileView Every field of the latest `stream` event, and:
+ * @property {boolean} hasPicture Whether the player shows `feed`.
+ * @property {boolean} inLeadIn The picture is the first key frame, standing until the video begins.
+ * @property {string | null} firstStillUrl On show while the tile connects.
+ * @property {{id, feed} | null} held The feed before, on show until this one has a
+ *   picture. It has an `id` if it is of another stream, which closes with it.
+ */
 
 const blankTile = channel => ({
   channel,
   id: null,
   request: null,
   state: 'connecting',
-  source: null,
+  feed: null,
   stillUrl: null,
+  firstStillUrl: null,
   failure: null,
   hasPicture: false,
   inLeadIn: false,
@@ -22,13 +28,14 @@ const blankTile = channel => ({
 
 const pictureOf = tile =>
   tile.state === 'playing' && tile.hasPicture
-    ? {id: tile.id, source: tile.source}
+    ? {id: tile.id, feed: tile.feed}
     : tile.held;
 
 export class TileStreams {
   #client;
   #tiles = new Map();
   #listeners = new Set();
+  #players = new Map();
   // A stream's first events can overtake the reply that names it.
   #earlyEvents = new Map();
   #openings = 0;
@@ -109,26 +116,43 @@ export class TileStreams {
     }
   }
 
-  pictureShown(channel, url) {
-    const source = this.#tiles.get(channel)?.source;
-    if (source?.url === url) {
-      const inLeadIn = source.leadInSeconds > 0;
-      this.#settle(channel, {hasPicture: true, inLeadIn});
+  playerUrl = () => this.#client.playerUrl();
+
+  /** `player` is the handle of the Player that is on show, or null. */
+  attachPlayer(channel, player) {
+    this.#players.set(channel, player);
+  }
+
+  /**
+   * The frame on screen, at its full size.
+   * @returns {Promise<import('../../player/screen.js').Picture>}
+   */
+  async takePicture(channel) {
+    const player = this.#players.get(channel);
+    if (!player || !this.#tiles.get(channel)?.hasPicture) {
+      throw new RecorderError('noSignal', 'No video is on screen');
+    }
+    return player.takePicture();
+  }
+
+  pictureShown(channel, url, {inLeadIn = false} = {}) {
+    if (this.#tiles.get(channel)?.feed?.url === url) {
+      this.#settle(channel, {hasPicture: true, inLeadIn, firstStillUrl: null});
     }
   }
 
   playedTo(channel, url, seconds) {
-    const {source, inLeadIn} = this.#tiles.get(channel) ?? {};
-    if (inLeadIn && source?.url === url && seconds >= source.leadInSeconds) {
+    const {feed, inLeadIn} = this.#tiles.get(channel) ?? {};
+    if (inLeadIn && feed?.url === url && seconds >= feed.leadInSeconds) {
       this.#update(channel, {inLeadIn: false});
     }
   }
 
   playerFailed(channel, url, reason) {
     const tile = this.#tiles.get(channel);
-    if (tile?.held?.source.url === url) {
+    if (tile?.held?.feed.url === url) {
       this.#settle(channel, {});
-    } else if (tile?.source?.url === url) {
+    } else if (tile?.feed?.url === url) {
       if (reason === 'noDecoder' && tile.held) {
         // The held picture may have the last decoder: free it and try again.
         this.#settle(channel, {attempt: tile.attempt + 1});
@@ -146,23 +170,41 @@ export class TileStreams {
   }
 
   #receive(event) {
-    const {id, channel, state, source, stillUrl, failure} = event;
+    const {type, source, feed = source, ...fields} = event;
+    const {id, channel, state} = fields;
     const tile = this.#tiles.get(channel);
     if (tile?.id === id) {
-      const hasPicture = tile.hasPicture && source?.url === tile.source.url;
-      const inLeadIn = hasPicture && tile.inLeadIn;
-      const change = {state, source, stillUrl, failure, hasPicture, inLeadIn};
-      if (stillUrl || !['connecting', 'playing'].includes(state)) {
-        this.#settle(channel, change);
-      } else {
-        this.#update(channel, change);
-      }
+      this.#follow(tile, {...fields, feed, source: feed});
     } else if (tile?.held?.id === id) {
-      if (source?.url !== tile.held.source.url || state !== 'playing') {
+      if (feed?.url !== tile.held.feed.url || state !== 'playing') {
         this.#settle(channel, {});
       }
     } else if (this.#openings > 0) {
       this.#earlyEvents.set(id, event);
+    }
+  }
+
+  #follow(tile, fields) {
+    const {channel, state, feed} = fields;
+    const isConnecting = state === 'connecting';
+    const stillUrl = isConnecting ? null : fields.stillUrl;
+    const hasPicture = tile.hasPicture && feed?.url === tile.feed.url;
+    const inLeadIn = hasPicture && tile.inLeadIn;
+    const change = {...fields, stillUrl, hasPicture, inLeadIn};
+    if (isConnecting) {
+      // A picture that froze while it played must not pass for video.
+      const isFrozen = tile.state === 'playing' && tile.held?.id === null;
+      this.#update(channel, {
+        ...change,
+        firstStillUrl: fields.stillUrl,
+        held: isFrozen ? null : tile.held,
+      });
+    } else if (state !== 'playing' || stillUrl) {
+      this.#settle(channel, {...change, firstStillUrl: null});
+    } else if (tile.hasPicture && !hasPicture) {
+      this.#update(channel, {...change, held: {id: null, feed: tile.feed}});
+    } else {
+      this.#update(channel, change);
     }
   }
 

@@ -11,7 +11,7 @@ const usePlatformPlayer = Platform.OS === 'ios' ? useAvPlayer : useExoPlayer;
 const PICTURE_WAIT_MS = 8000;
 
 const StreamPlayer = ({
-  source,
+  feed,
   paused = false,
   muted = true,
   onPicture,
@@ -25,7 +25,7 @@ const StreamPlayer = ({
 
   const {sourceOptions, reasonForBlank, props} = usePlatformPlayer({
     video,
-    source,
+    feed,
     isPlaying: hasPicture && !paused,
     onPosition,
     onPicture: () => setHasPicture(true),
@@ -33,7 +33,9 @@ const StreamPlayer = ({
     onFailure: reason => isHeld || onFailure?.(reason),
   });
 
-  const reportPicture = useEffectEvent(() => onPicture?.());
+  const reportPicture = useEffectEvent(() =>
+    onPicture?.({inLeadIn: feed.leadInSeconds > 0}),
+  );
   const reportBlank = useEffectEvent(() => onFailure?.(reasonForBlank));
   useEffect(() => {
     if (hasPicture) {
@@ -45,8 +47,8 @@ const StreamPlayer = ({
   }, [hasPicture]);
 
   const videoSource = useMemo(
-    () => ({uri: source.url, ...sourceOptions}),
-    [source.url, sourceOptions],
+    () => ({uri: feed.url, ...sourceOptions}),
+    [feed.url, sourceOptions],
   );
 
   return (
@@ -64,6 +66,4 @@ const StreamPlayer = ({
   );
 };
 
-export const Player = props => (
-  <StreamPlayer key={props.source.url} {...props} />
-);
+export const Player = props => <StreamPlayer key={props.feed.url} {...props} />;

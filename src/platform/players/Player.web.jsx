@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {playMediaSource} from './mediaSourcePlayback.web';
 
 export const Player = ({
-  source,
+  feed,
   paused = false,
   muted = true,
   onPicture,
@@ -14,7 +14,7 @@ export const Player = ({
 }) => {
   const video = useRef(null);
   const playback = useRef(null);
-  const {url, codecs} = source;
+  const {url, codecs} = feed;
 
   const reportPicture = useEffectEvent(() => onPicture?.());
   const reportPosition = useEffectEvent(seconds => onPosition?.(seconds));

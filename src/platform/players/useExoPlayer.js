@@ -83,7 +83,7 @@ const useCatchUpRate = (video, progressUrl, isMoving, catchUp) => {
 
 export const useExoPlayer = ({
   video,
-  source,
+  feed,
   isPlaying,
   onPicture,
   onPosition,
@@ -93,7 +93,7 @@ export const useExoPlayer = ({
   const [isBuffering, setIsBuffering] = useState(false);
   const [hasEnded, setHasEnded] = useState(false);
   const isMoving = isPlaying && !isBuffering && !hasEnded;
-  const rate = useCatchUpRate(video, source.progressUrl, isMoving, catchUp);
+  const rate = useCatchUpRate(video, feed.progressUrl, isMoving, catchUp);
   usePosition(video, isPlaying, onPosition);
 
   const reportEnd = useEffectEvent(() => onFailure('stalled'));
