@@ -11,6 +11,10 @@ import {
   parseLocalTime,
   toLocalTime,
 } from '../../src/core/zone.js';
+import {
+  isRepeatedTime,
+  localWindow,
+} from '../../src/families/shared/localSpans.js';
 
 const SEED = {seed: 20260301, numRuns: 500};
 const ZONES = {
@@ -73,6 +77,41 @@ test('a drifting clock is not taken for another zone', () => {
       skewMs: 12 * 60000,
     },
   );
+});
+
+test('a clock 17 minutes fast is no half-hour zone, and a right one is', t => {
+  const nowMs = Date.parse('2026-03-01T12:00Z');
+  const offsetOf = (time, phoneMinutes) => {
+    t.mock.method(Date.prototype, 'getTimezoneOffset', () => -phoneMinutes);
+    const localTime = parseLocalTime(`2026-03-01 ${time}`);
+    return measureClock({localTime, nowMs}).zone.offsetMinutes;
+  };
+  for (const [place, time, phoneMinutes, minutes] of [
+    ['Los Angeles, 17 fast', '04:17', 0, -480],
+    ['Seoul, 17 fast', '21:17', 0, 540],
+    ['Seoul, 24 fast, seen from Seoul', '21:24', 540, 540],
+    ['Delhi, 17 fast, seen from Delhi', '17:47', 330, 330],
+    ['Delhi, 3 slow, seen from Karachi', '17:27', 300, 330],
+    ['Darwin, seen from Seoul', '21:30', 540, 570],
+    ['Kathmandu, seen from Delhi', '17:45', 330, 345],
+  ]) {
+    assert.equal(offsetOf(time, phoneMinutes), minutes, place);
+  }
+});
+
+test('only the hour that occurs twice is repeated, and a window ends after both', () => {
+  const zone = parsePosixZone(ZONES['America/New_York']);
+  const at = time => Date.parse(`2026-11-01T${time}`);
+  assert.deepEqual(
+    ['00:59-04:00', '01:00-04:00', '01:59-05:00', '02:00-05:00'].map(time =>
+      isRepeatedTime(zone, at(time)),
+    ),
+    [false, true, true, false],
+  );
+  assert.deepEqual(localWindow(zone, at('00:50-04:00'), at('01:10-05:00')), [
+    '2026-11-01T00:50:00',
+    '2026-11-01T02:10:00',
+  ]);
 });
 
 test("a summer rule that the recorder's own UTC disproves is dropped", () => {

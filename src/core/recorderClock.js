@@ -3,16 +3,45 @@ import {fixedZone, fromLocalTime} from './zone.js';
 
 const MINUTE_MS = 60000;
 const UTC = fixedZone(0);
-const QUARTER_HOUR_OFFSETS = [345, 525, 765];
 const ZONE_MISMATCH_MS = 29 * MINUTE_MS;
 const LARGEST_OFFSET_MINUTES = 14 * 60;
 
-/** The nearest offset that some place uses, so that drift is not taken for a zone. */
-const nearestOffset = minutes =>
-  QUARTER_HOUR_OFFSETS.find(offset => Math.abs(offset - minutes) < 2) ??
-  (Math.abs(minutes) > LARGEST_OFFSET_MINUTES + 29
-    ? 0
-    : Math.round(minutes / 30) * 30 + 0);
+// A few minutes of drift are likelier than a rare zone, and most recorders are in
+// the phone's own. The distance to each offset is multiplied by its rarity.
+const PHONE_ZONE_RARITY = 0.25;
+const OFFSETS = [
+  [1, Array.from({length: 27}, (_, index) => index - 12)],
+  [2, [3.5, 5.5, 9.5]],
+  [4, [-9.5, -4.5, -3.5, -2.5, 4.5, 6.5, 10.5]],
+  [12, [5.75, 8.75, 12.75, 13.75]],
+].flatMap(([rarity, hours]) =>
+  hours.map(each => ({minutes: each * 60, rarity})),
+);
+
+const guessOffset = (aheadMinutes, nowMs) => {
+  const phone = {
+    minutes: 0 - new Date(nowMs).getTimezoneOffset(),
+    rarity: PHONE_ZONE_RARITY,
+  };
+  const doubt = ({minutes, rarity}) =>
+    Math.abs(minutes - aheadMinutes) * rarity;
+  return OFFSETS.reduce(
+    (best, other) => (doubt(other) < doubt(best) ? other : best),
+    phone,
+  ).minutes;
+};
+
+const measureOffset = ({localTime, utcMs, nowMs}) => {
+  const aheadMinutes =
+    (fromLocalTime(UTC, localTime) - (utcMs ?? nowMs)) / MINUTE_MS;
+  if (Math.abs(aheadMinutes) > LARGEST_OFFSET_MINUTES + 29) {
+    return 0;
+  }
+  // Against the recorder's own UTC there is no drift.
+  return utcMs === undefined
+    ? guessOffset(aheadMinutes, nowMs)
+    : Math.round(aheadMinutes / 15) * 15 + 0;
+};
 
 /**
  * `localTime` is the recorder's local time, read at the phone's `nowMs`. `zone` is
@@ -20,9 +49,7 @@ const nearestOffset = minutes =>
  * The recorder's present instant is the phone's plus `skewMs`.
  */
 export const measureClock = ({localTime, zone, utcMs, nowMs}) => {
-  const aheadMinutes =
-    (fromLocalTime(UTC, localTime) - (utcMs ?? nowMs)) / MINUTE_MS;
-  const measured = fixedZone(nearestOffset(aheadMinutes));
+  const measured = fixedZone(measureOffset({localTime, utcMs, nowMs}));
   // Recorders list summer rules that are switched off. Only their own UTC can
   // disprove a rule: against the phone, a wrong clock would look the same.
   const agrees = stated =>

@@ -1,10 +1,24 @@
 // Recordings listed by the local time, as instants. When summer time ends an hour
 // of it occurs twice, and only the order of the list tells which is meant.
-import {formatLocalTime, fromLocalTime} from '../../core/zone.js';
+import {
+  formatLocalTime,
+  fromLocalTime,
+  offsetMinutesAt,
+} from '../../core/zone.js';
 
-const HOUR_MS = 3600000;
+const MINUTE_MS = 60000;
 // A file's end can run over the start of the next.
-const OVERRUN_MS = 5 * 60000;
+const OVERRUN_MS = 5 * MINUTE_MS;
+
+const summerShiftMs = ({offsetMinutes, summer}) =>
+  summer ? (summer.offsetMinutes - offsetMinutes) * MINUTE_MS : 0;
+
+const goesBackBetween = (zone, earlierMs, laterMs) =>
+  offsetMinutesAt(zone, earlierMs) > offsetMinutesAt(zone, laterMs);
+
+/** Whether another instant has the same local time. */
+export const isRepeatedTime = (zone, ms) =>
+  goesBackBetween(zone, ms - summerShiftMs(zone), ms + summerShiftMs(zone));
 
 /**
  * `spans` are `{start, end, kind, ...}` with local-time parts, oldest first.
@@ -25,16 +39,16 @@ export const placeLocalSpans = (zone, spans) => {
 
 /**
  * Whole seconds in the local time that cover a range, as `2026-03-01T00:30:00`.
- * The end always reads later than the start, even across the repeated hour.
+ * An end that could be read as the first of two is put after both.
  */
 export const localWindow = (zone, startMs, endMs) => {
   const wholeEndMs = Math.max(Math.ceil(endMs / 1000) * 1000, startMs + 1000);
-  const start = formatLocalTime(zone, startMs);
-  const end = formatLocalTime(zone, wholeEndMs);
-  return [
-    start,
-    end > start ? end : formatLocalTime(zone, wholeEndMs + HOUR_MS),
-  ];
+  const isEndRepeated =
+    goesBackBetween(zone, startMs, wholeEndMs) &&
+    isRepeatedTime(zone, wholeEndMs);
+  return [startMs, wholeEndMs + (isEndRepeated ? summerShiftMs(zone) : 0)].map(
+    ms => formatLocalTime(zone, ms),
+  );
 };
 
 /** `20260301T003000` from `2026-03-01T00:30:00`. */

@@ -1,7 +1,8 @@
 // Turns a container's time stamps, which wrap and which jump where two files
 // join, into one continuous time that starts at 0 with the first picture.
 
-const LONGEST_STEP_MS = 10000;
+// Cameras offer one picture in 16 seconds.
+const LONGEST_STEP_MS = 20000;
 // B-frames step back a little.
 const LONGEST_STEP_BACK_MS = 1000;
 const USUAL_STEP_MS = 40;
