@@ -100,7 +100,15 @@ for (const [status, code] of [
 ]) {
   test(`PLAY ${status} is ${code}, and the session is ended`, async t => {
     const {play, methods} = await open(t, {PLAY: () => reply(status)});
-    await assert.rejects(play(), {code, details: {status, method: 'PLAY'}});
+    await assert.rejects(play(), {
+      code,
+      details: {
+        status,
+        method: 'PLAY',
+        asked: 'RTSP PLAY',
+        got: `RTSP ${status}`,
+      },
+    });
     await until(() => methods().includes('TEARDOWN'));
   });
 }

@@ -23,10 +23,20 @@ const readRequest = async (incoming, scheme, {insideAddress}) => {
 
 /**
  * `handle(request, response)` gives `{status, type, headers, body}`, or nothing
- * once it has taken over Node's `response` to stream.
+ * once it has taken over Node's `response` to stream. `tunnels` come from the
+ * RTSP server.
  */
-export const startHttpServer = (recorder, {port, tls}, handle) => {
+export const startHttpServer = (
+  recorder,
+  {port, tls, tunnels = []},
+  handle,
+) => {
+  const openTunnels = () => (recorder.quirks.noTunnel ? [] : tunnels);
+
   const answer = async (incoming, response) => {
+    if (openTunnels().some(tunnel => tunnel.takeRequest?.(incoming))) {
+      return;
+    }
     const release = recorder.hold('requests');
     try {
       const scheme = tls ? 'https' : 'http';
@@ -54,6 +64,17 @@ export const startHttpServer = (recorder, {port, tls}, handle) => {
   const server = tls
     ? createTlsServer(makeCertificate(), answer)
     : createServer(answer);
+  // A tunnel's POST never ends.
+  server.requestTimeout = 0;
+  server.on('upgrade', (incoming, socket, firstBytes) => {
+    const takes = tunnel => tunnel.takeUpgrade?.(incoming, firstBytes);
+    socket.on('error', () => socket.destroy());
+    socket.on('end', () => socket.destroy());
+    if (!openTunnels().some(takes)) {
+      socket.end('HTTP/1.1 404 Not Found\r\nContent-Length: 0\r\n\r\n');
+    }
+    socket.resume();
+  });
   if (tls) {
     recorder.on('replaceCertificate', () =>
       server.setSecureContext(makeCertificate()),

@@ -3,6 +3,7 @@
 import {createHttpLogin} from './httpLogin.js';
 import {formatReply, readRequests} from './rtspMessages.js';
 import {createRtspSession} from './rtspSession.js';
+import {createHttpTunnel, createWebSocketTunnel} from './rtspTunnels.js';
 import {writeSdp} from './sdp.js';
 import {INSIDE_HOST, startTcpServer} from './tcpServer.js';
 
@@ -188,7 +189,10 @@ const serveConnection = (recorder, dialect, login, socket, overLimit) => {
   });
 };
 
-/** Gives `{port, reportedPort, url(request, path)}`, the last two for replies. */
+/**
+ * Gives `port`; `reportedPort` and `url(request, path)`, for replies; and
+ * `overHttp()` and `overWebSocket({path, protocol})`, the web server's `tunnels`.
+ */
 export const startRtspServer = async (recorder, {port, ...habits}) => {
   const dialect = {...DEFAULT_DIALECT, ...habits};
   const login = createHttpLogin(recorder, {
@@ -204,9 +208,14 @@ export const startRtspServer = async (recorder, {port, ...habits}) => {
   const reportedPort = recorder.quirks.insideAddress
     ? INSIDE_PORT
     : server.port;
+  const serveTunnelled = connection =>
+    serveConnection(recorder, dialect, login, connection, false);
   return {
     port: server.port,
     reportedPort,
+    overHttp: () => createHttpTunnel(recorder, serveTunnelled),
+    overWebSocket: address =>
+      createWebSocketTunnel(recorder, serveTunnelled, address),
     url: (request, path) => `rtsp://${request.hostName}:${reportedPort}${path}`,
   };
 };

@@ -3,6 +3,7 @@ import {concatBytes, toBytes, toText} from './bytes.js';
 import {RecorderError} from '../core/RecorderError.js';
 
 const USER_AGENT = 'DVR Remote Viewer';
+const NAMING_PARAMETER = /^(action|channel|cmd|msubmenu|name)=/i;
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTER = /[\x00-\x08\x0a-\x1f\x7f]/;
 
@@ -52,18 +53,38 @@ export const splitUrl = url => {
   };
 };
 
-export const noAnswer = () =>
+/** An HTTP request for an error's `asked`. Other parameters can hold a token or a password. */
+export const nameRequest = (method, uri) => {
+  const [path, ...parameters] = uri.split(/[?&;]/);
+  const query = parameters.filter(pair => NAMING_PARAMETER.test(pair));
+  return `${method} ${path.replace(/=.*/, '=')}${query.length > 0 ? '?' : ''}${query.join('&')}`;
+};
+
+/** A copy of a named error that says what was asked: one error can fail many requests. */
+export const whenAsked = (asked, error) =>
+  error instanceof RecorderError
+    ? new RecorderError(error.code, error.message, {
+        ...error.details,
+        asked: error.details.asked ?? asked,
+      })
+    : error;
+
+export const noAnswer = asked =>
   new RecorderError('unreachable', 'The recorder did not answer in time', {
     reason: 'timeout',
     connected: true,
+    asked,
+    got: 'no answer',
   });
 
 export const connectionLost = () =>
   new RecorderError('unreachable', 'The recorder closed the connection', {
     reason: 'closed',
+    got: 'a closed connection',
   });
 
 export const otherProtocol = protocol =>
   new RecorderError('wrongType', `This port does not speak ${protocol}`, {
     reason: 'otherProtocol',
+    got: `no ${protocol} reply`,
   });

@@ -1,7 +1,7 @@
 // What an MP4 needs to know of an H.264 stream (ITU-T H.264 7.3.2.1.1).
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {box, u16} from '../mp4/boxes.js';
-import {createBitReader, unescapeNal} from './bitReader.js';
+import {createBitReader, unescapeNal} from '../../net/video/bitReader.js';
 import {readCroppedSize} from './cropping.js';
 
 const SPS = 7;

@@ -1,6 +1,6 @@
 // What an MP4 needs to know of an H.265 stream (ITU-T H.265 7.3.2.2).
 import {box, u16} from '../mp4/boxes.js';
-import {createBitReader, unescapeNal} from './bitReader.js';
+import {createBitReader, unescapeNal} from '../../net/video/bitReader.js';
 import {readCroppedSize} from './cropping.js';
 
 const VPS = 32;

@@ -2,7 +2,7 @@
 import {equalBytes} from '../../net/bytes.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {nalType} from '../../net/videoFrames.js';
-import {badHeader} from './bitReader.js';
+import {badHeader} from '../../net/video/bitReader.js';
 import {h264} from './h264.js';
 import {h265} from './h265.js';
 

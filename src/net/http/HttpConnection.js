@@ -13,6 +13,12 @@ const toPairs = flat =>
     index % 2 ? [] : [[name, toText(toBytes(flat[index + 1], 'latin1'))]],
   );
 
+/** What the parser says of a reply's head, as `{status, headers}`. */
+export const readHead = info => ({
+  status: info.statusCode,
+  headers: collectHeaders(toPairs(info.headers)),
+});
+
 export class HttpConnection {
   constructor(socket, onClose) {
     this.socket = socket;
@@ -44,8 +50,7 @@ export class HttpConnection {
       // "100 Continue" and its kin come before the real reply.
       exchange.head = info.statusCode >= 200 ? info : null;
       if (exchange.head) {
-        const headers = collectHeaders(toPairs(info.headers));
-        listener.head({status: info.statusCode, headers});
+        listener.head(readHead(info));
       }
     });
     parser[HTTPParser.kOnBody] = whileCurrent(bytes => {
@@ -94,7 +99,9 @@ export class HttpConnection {
     exchange.framingBytes += bytes.length;
     const result = exchange.parser.execute(asBuffer(bytes));
     if (result instanceof Error || exchange.framingBytes > MAX_FRAMING_BYTES) {
-      throw new RecorderError('badReply', 'The HTTP reply is malformed');
+      throw new RecorderError('badReply', 'The HTTP reply is malformed', {
+        got: 'malformed HTTP',
+      });
     }
   }
 

@@ -5,7 +5,13 @@ import {toBytes} from '../bytes.js';
 import {REPLY_TIMEOUT_MS} from '../../core/limits.js';
 import {createAuthenticator} from '../login/authenticator.js';
 import {createLoginGuard} from '../login/loginGuard.js';
-import {encodePath, formatMessage, otherProtocol} from '../messages.js';
+import {
+  encodePath,
+  formatMessage,
+  nameRequest,
+  otherProtocol,
+  whenAsked,
+} from '../messages.js';
 import {createConnectionPool} from './connectionPool.js';
 import {fetchReply} from './replies.js';
 
@@ -87,14 +93,19 @@ export const createHttpClient = (
     return request.anonymous ? send() : authenticate(request, send);
   };
 
-  const start = ({path, urgent, ...options}) => {
+  const start = ({path, method = 'GET', urgent, ...options}) => {
+    const asked = nameRequest(method, path);
     const request = {
       ...options,
-      method: options.method ?? 'GET',
+      method,
+      asked,
       timeoutMs: options.timeoutMs ?? REPLY_TIMEOUT_MS,
       uri: encodePath(path),
     };
-    const run = async () => perform(request);
+    const run = () =>
+      perform(request).catch(error => {
+        throw whenAsked(asked, error);
+      });
     return unlessAborted(urgent ? run() : limit(run), request.signal);
   };
 

@@ -21,6 +21,9 @@ const WRONG_TYPE_MESSAGES = {
   otherFamily: 'The device on this port is not this type of recorder',
 };
 
+/** The `asked` and `got` of an error about this reply. */
+export const exchangeOf = ({asked, status}) => ({asked, got: `HTTP ${status}`});
+
 const wrongTypeReason = ({status, headers, text}) => {
   if (status >= 300 && status < 400) {
     return /^https:/i.test(headers.location) ? 'httpsOnly' : 'webPage';
@@ -32,14 +35,17 @@ const wrongTypeReason = ({status, headers, text}) => {
 /** For a reply to a family's first request that is not in that family's language. */
 export const wrongType = reply => {
   const reason = wrongTypeReason(reply);
-  return new RecorderError('wrongType', WRONG_TYPE_MESSAGES[reason], {reason});
+  return new RecorderError('wrongType', WRONG_TYPE_MESSAGES[reason], {
+    reason,
+    ...exchangeOf(reply),
+  });
 };
 
-export const httpFailure = ({status}) =>
+export const httpFailure = reply =>
   new RecorderError(
-    CODES[status] ?? 'badReply',
-    `The recorder answered HTTP ${status}`,
-    {status},
+    CODES[reply.status] ?? 'badReply',
+    `The recorder answered HTTP ${reply.status}`,
+    {status: reply.status, ...exchangeOf(reply)},
   );
 
 const expectSuccess = reply => {
@@ -53,7 +59,11 @@ const expectSuccess = reply => {
 export const expectJpeg = reply => {
   const {body} = expectSuccess(reply);
   if (body[0] !== 0xff || body[1] !== 0xd8) {
-    throw new RecorderError('noSignal', 'The recorder sent no picture');
+    throw new RecorderError(
+      'noSignal',
+      'The recorder sent no picture',
+      exchangeOf(reply),
+    );
   }
   return body;
 };

@@ -3,7 +3,7 @@ import {cancelled, onAbort, throwIfAborted} from '../../core/waiting.js';
 import {ByteQueue} from '../ByteQueue.js';
 import {toText} from '../bytes.js';
 import {MAX_REPLY_BYTES} from '../../core/limits.js';
-import {noAnswer} from '../messages.js';
+import {noAnswer, whenAsked} from '../messages.js';
 import {RecorderError} from '../../core/RecorderError.js';
 
 // A reply that keeps coming over a slow line gets this many timeouts in all.
@@ -68,7 +68,7 @@ export const fetchReply = (
   timers,
   connection,
   bytes,
-  {signal, timeoutMs, streamed},
+  {asked, signal, timeoutMs, streamed},
 ) =>
   new Promise((resolve, reject) => {
     throwIfAborted(signal);
@@ -89,7 +89,7 @@ export const fetchReply = (
 
     connection.send(bytes, {
       head: received => {
-        head = received;
+        head = {...received, asked};
         if (streamed && isSuccess(head)) {
           stopTimer();
           stream = createStreamedReply(head, connection);
@@ -110,7 +110,7 @@ export const fetchReply = (
         stopTimer();
         stopWatching();
         if (stream) {
-          stream.end(error);
+          stream.end(whenAsked(asked, error));
         } else if (error) {
           reject(error);
         } else {

@@ -5,6 +5,7 @@ import {
   encodePath,
   formatMessage,
   noAnswer,
+  whenAsked,
 } from '../messages.js';
 import {createRtspReader} from './rtspReader.js';
 
@@ -35,7 +36,10 @@ export class RtspConnection {
         ...headers,
         Authorization: authorization,
       }),
-    );
+    ).catch(error => {
+      // Without the path, which can hold a password or a session key.
+      throw whenAsked(`RTSP ${method}`, error);
+    });
   }
 
   send(requestLine, headers) {

@@ -72,7 +72,7 @@ export class RtspSession {
       throw new RecorderError(
         FAILURE_CODES[status] ?? (status === 404 ? absent : otherwise),
         `The recorder answered ${method} with RTSP ${status}`,
-        {status, method},
+        {status, method, asked: `RTSP ${method}`, got: `RTSP ${status}`},
       );
     }
     this.replies[method.toLowerCase()] ??= reply;

@@ -2,18 +2,35 @@
 import {unlessAborted, cancelled, onAbort} from '../../core/waiting.js';
 import {createAuthenticator} from '../login/authenticator.js';
 import {createLoginGuard} from '../login/loginGuard.js';
-import {connectionLost, otherProtocol} from '../messages.js';
+import {connectionLost, encodePath, otherProtocol} from '../messages.js';
 import {RecorderError} from '../../core/RecorderError.js';
+import {noTunnel} from '../tunnel/handshake.js';
+import {openHttpTunnel} from '../tunnel/httpTunnel.js';
+import {openWebSocketTunnel} from '../tunnel/webSocketTunnel.js';
 import {RtspSession} from './RtspSession.js';
 
 const DEFAULT_PORT = 554;
+const TUNNELS = {http: openHttpTunnel, webSocket: openWebSocketTunnel};
+
+/**
+ * @typedef {object} Tunnel How the web port carries RTSP.
+ * @property {keyof TUNNELS} kind
+ * @property {string} [path] Without it, the stream's own.
+ * @property {string} [protocol] The WebSocket subprotocol.
+ */
 
 /** `20260301T003000Z`, as `Range: clock=` and replay addresses write UTC. */
 export const formatClock = ms =>
   new Date(ms).toISOString().replace(/[-:]|\.000/g, '');
 
-/** `service` is 'control' where the saved port is itself the RTSP port. */
-export const createRtspClient = (context, {service = 'stream'} = {}) => {
+/**
+ * `service` is 'control' where the saved port is itself the RTSP port. A
+ * `tunnel` may be given here, or for one stream.
+ */
+export const createRtspClient = (
+  context,
+  {service = 'stream', tunnel: usualTunnel} = {},
+) => {
   const {device, authority, hostName, timers} = context;
   const guard = createLoginGuard(timers);
   const sessions = new Set();
@@ -21,11 +38,14 @@ export const createRtspClient = (context, {service = 'stream'} = {}) => {
   let closed = false;
 
   /** A recorder with no connection left to give may hang up without a word. */
-  const explainHangUp = () => {
+  const explainHangUp = tunnel => {
     if ([...sessions].some(({connection}) => connection.heard)) {
       return new RecorderError('busy', 'The recorder takes no more streams');
     }
-    return speaksRtsp ? connectionLost() : otherProtocol('RTSP');
+    if (speaksRtsp) {
+      return connectionLost();
+    }
+    return tunnel ? noTunnel() : otherProtocol('RTSP');
   };
 
   const originFor = reportedPort =>
@@ -33,10 +53,25 @@ export const createRtspClient = (context, {service = 'stream'} = {}) => {
       ? `${device.tls ? 'rtsps' : 'rtsp'}://${authority}`
       : `rtsp://${hostName}:${device.streamPort ?? reportedPort ?? DEFAULT_PORT}`;
 
+  const openTunnel = (tunnel, {path, signal}) =>
+    TUNNELS[tunnel.kind](
+      {
+        dial: context.dial,
+        authority,
+        timers,
+        authenticate: createAuthenticator(context, guard),
+        uri: encodePath(tunnel.path ?? path),
+        signal,
+      },
+      tunnel,
+    );
+
   const connect = async (options, sink) => {
-    const {reportedPort, signal} = options;
+    const {reportedPort, signal, tunnel = usualTunnel} = options;
     guard.throwIfRefused();
-    const socket = await context.dial(service, {reportedPort, signal});
+    const socket = await (tunnel
+      ? openTunnel(tunnel, options)
+      : context.dial(service, {reportedPort, signal}));
     if (closed || signal?.aborted) {
       socket.destroy();
       throw cancelled();
@@ -47,8 +82,8 @@ export const createRtspClient = (context, {service = 'stream'} = {}) => {
       socket,
       timers,
       authenticate,
-      explainHangUp,
-      origin: originFor(reportedPort),
+      explainHangUp: () => explainHangUp(tunnel),
+      origin: tunnel ? `rtsp://${authority}` : originFor(reportedPort),
     };
     const session = new RtspSession(link, options, sink);
     const stopWatching = onAbort(signal, () => session.close());
