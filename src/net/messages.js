@@ -57,7 +57,7 @@ export const splitUrl = url => {
 export const nameRequest = (method, uri) => {
   const [path, ...parameters] = uri.split(/[?&;]/);
   const query = parameters.filter(pair => NAMING_PARAMETER.test(pair));
-  return `${method} ${path.replace(/=.*/, '=')}${query.length > 0 ? '?' : ''}${query.join('&')}`;
+  return `${method} ${path.replace(/[=].*/, '=')}${query.length > 0 ? '?' : ''}${query.join('&')}`;
 };
 
 /** A copy of a named error that says what was asked: one error can fail many requests. */

@@ -4,7 +4,6 @@ import {cancelled, throwIfAborted, unlessAborted} from '../../core/waiting.js';
 import {toBytes} from '../bytes.js';
 import {REPLY_TIMEOUT_MS} from '../../core/limits.js';
 import {createAuthenticator} from '../login/authenticator.js';
-import {createLoginGuard} from '../login/loginGuard.js';
 import {
   encodePath,
   formatMessage,
@@ -22,8 +21,8 @@ const formatRequest = (authority, request, authorization) => {
     `${method} ${uri} HTTP/1.1`,
     {
       Host: authority,
-      ...headers,
       Authorization: authorization,
+      ...headers,
       'Content-Length': bytes?.length ?? (method === 'GET' ? undefined : 0),
     },
     bytes,
@@ -40,7 +39,7 @@ export const createHttpClient = (
   context,
   {maxInFlight = 3, openAhead = 0, inspect} = {},
 ) => {
-  const guard = createLoginGuard(context.timers);
+  const guard = context.loginGuard;
   const authenticate = createAuthenticator(context, guard);
   const limit = pLimit(maxInFlight);
   const pool = createConnectionPool(context);
@@ -77,21 +76,21 @@ export const createHttpClient = (
     }
   };
 
-  const perform = request => {
-    const send = async authorization => {
-      throwIfAborted(request.signal);
-      const reply = await sendBytes(
-        formatRequest(context.authority, request, authorization),
-        request,
-        await pool.takeIdle(request.signal),
-      );
-      if (!reply.read) {
-        inspect?.(reply);
-      }
-      return reply;
-    };
-    return request.anonymous ? send() : authenticate(request, send);
+  const send = async (authorization, request) => {
+    throwIfAborted(request.signal);
+    const reply = await sendBytes(
+      formatRequest(context.authority, request, authorization),
+      request,
+      await pool.takeIdle(request.signal),
+    );
+    if (!reply.read) {
+      inspect?.(reply);
+    }
+    return reply;
   };
+
+  const perform = async request =>
+    request.anonymous ? send(undefined, request) : authenticate(request, send);
 
   const start = ({path, method = 'GET', urgent, ...options}) => {
     const asked = nameRequest(method, path);

@@ -8,6 +8,7 @@ import {readDescription, readSetup} from './sdp.js';
 const CLOSE_WAIT_MS = 1000;
 // The reply to TEARDOWN can be behind unread video, and a reset could lose the request.
 const LINGER_MS = 5000;
+const URGENT_LINGER_MS = 200;
 const FAILURE_CODES = {
   403: 'forbidden',
   405: 'unsupported',
@@ -173,24 +174,29 @@ export class RtspSession {
     }
   }
 
-  close() {
+  /** With `isUrgent`, unread video is dropped, since draining it keeps a slow link full. */
+  close({isUrgent} = {}) {
     if (!this.closing) {
       this.stopKeepAlive?.();
-      this.connection.socket.resume();
-
-      this.closing = this.timers.settledWithin(this.release(), CLOSE_WAIT_MS);
+      if (!isUrgent) {
+        this.connection.socket.resume();
+      }
+      this.closing = this.timers.settledWithin(
+        this.release(isUrgent ? URGENT_LINGER_MS : LINGER_MS),
+        CLOSE_WAIT_MS,
+      );
     }
     return this.closing;
   }
 
-  async release() {
+  async release(lingerMs) {
     if (this.description && !this.session) {
       await this.timers.settledWithin(this.lastRequest, LINGER_MS);
     }
     if (this.session) {
       await this.timers.settledWithin(
         this.request('TEARDOWN', this.description.path),
-        this.connection.unreadable ? CLOSE_WAIT_MS : LINGER_MS,
+        this.connection.unreadable ? CLOSE_WAIT_MS : lingerMs,
       );
     }
     // Not in this turn: `closing` must be set before the loss is reported.

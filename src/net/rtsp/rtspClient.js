@@ -1,7 +1,6 @@
 // RTSP to one recorder: a connection for each stream, and one login guard for all.
 import {unlessAborted, cancelled, onAbort} from '../../core/waiting.js';
-import {createAuthenticator} from '../login/authenticator.js';
-import {createLoginGuard} from '../login/loginGuard.js';
+import {createAuthenticator, createNonceRules} from '../login/authenticator.js';
 import {connectionLost, encodePath, otherProtocol} from '../messages.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {noTunnel} from '../tunnel/handshake.js';
@@ -27,12 +26,10 @@ export const formatClock = ms =>
  * `service` is 'control' where the saved port is itself the RTSP port. A
  * `tunnel` may be given here, or for one stream.
  */
-export const createRtspClient = (
-  context,
-  {service = 'stream', tunnel: usualTunnel} = {},
-) => {
-  const {device, authority, hostName, timers} = context;
-  const guard = createLoginGuard(timers);
+export const createRtspClient = (context, clientOptions = {}) => {
+  const {service = 'stream', tunnel: usualTunnel} = clientOptions;
+  const {device, authority, hostName, timers, loginGuard: guard} = context;
+  const nonceRules = createNonceRules();
   const sessions = new Set();
   let speaksRtsp = false;
   let closed = false;
@@ -53,15 +50,27 @@ export const createRtspClient = (
       ? `${device.tls ? 'rtsps' : 'rtsp'}://${authority}`
       : `rtsp://${hostName}:${device.streamPort ?? reportedPort ?? DEFAULT_PORT}`;
 
-  const openTunnel = (tunnel, {path, signal}) =>
+  const authenticatorFor = ({path, reportedPort, tunnel}, habits) =>
+    createAuthenticator(context, guard, {
+      ...habits,
+      door: 'stream',
+      recheck: loginGuard =>
+        createRtspClient({...context, loginGuard}, clientOptions).describe({
+          path,
+          reportedPort,
+          tunnel,
+        }),
+    });
+
+  const openTunnel = (tunnel, options) =>
     TUNNELS[tunnel.kind](
       {
         dial: context.dial,
         authority,
         timers,
-        authenticate: createAuthenticator(context, guard),
-        uri: encodePath(tunnel.path ?? path),
-        signal,
+        authenticate: authenticatorFor(options),
+        uri: encodePath(tunnel.path ?? options.path),
+        signal: options.signal,
       },
       tunnel,
     );
@@ -77,7 +86,10 @@ export const createRtspClient = (
       throw cancelled();
     }
     // An RTSP nonce belongs to its connection; on another it counts as a refusal.
-    const authenticate = createAuthenticator(context, guard);
+    const authenticate = authenticatorFor(options, {
+      isPerConnection: true,
+      nonceRules,
+    });
     const link = {
       socket,
       timers,
@@ -125,7 +137,7 @@ export const createRtspClient = (
         hasHeardVideo: session.receiver.hasHeardVideo,
         pause: () => session.closing || socket.pause(),
         resume: () => socket.resume(),
-        close: () => session.close(),
+        close: manner => session.close(manner),
       };
     } catch (error) {
       await session.close();

@@ -74,7 +74,7 @@ export const shakeHands = async (link, headers, isOpen) => {
   };
 
   const reply = await authenticate(
-    {method: 'GET', uri, signal, hasOwnLogin: true, mayBeForbidden: true},
+    {method: 'GET', uri, signal, hasOwnLogin: true},
     send,
   );
   if (!isOpen(reply)) {
