@@ -6,11 +6,43 @@ const SAMPLE_RATES = [
   8000, 7350,
 ];
 
-/** The audio track that an AudioSpecificConfig describes, or null. */
-export const aacTrack = config => {
+const LOW_COMPLEXITY = 2;
+// With spectral band replication, and parametric stereo: all that phones decode.
+const PLAYABLE_TYPES = [LOW_COMPLEXITY, 5, 29];
+
+const writeConfig = (objectType, rateIndex, channels) => {
+  const bits = (objectType << 11) | (rateIndex << 7) | (channels << 3);
+  return Uint8Array.of(bits >> 8, bits & 0xff);
+};
+
+/** For a camera that states its rate and channels, and no usable config. */
+export const plainAacConfig = (sampleRate, channels) =>
+  writeConfig(
+    LOW_COMPLEXITY,
+    SAMPLE_RATES.indexOf(sampleRate) & 15,
+    channels & 15,
+  );
+
+/**
+ * Cameras that count profiles as ADTS does, from 0, call their AAC-LC "Main",
+ * which none encodes and phones refuse.
+ */
+const withTrueType = config =>
+  config[0] >> 3 < LOW_COMPLEXITY
+    ? Uint8Array.from(config).fill(
+        (LOW_COMPLEXITY << 3) | (config[0] & 7),
+        0,
+        1,
+      )
+    : config;
+
+/** The audio track that an AudioSpecificConfig describes, or null if no phone plays it. */
+export const aacTrack = stated => {
+  const config = withTrueType(stated);
   const sampleRate = SAMPLE_RATES[((config[0] & 7) << 1) | (config[1] >> 7)];
   const channels = (config[1] >> 3) & 15;
-  return sampleRate && channels >= 1 && channels <= 6
+  const isPlayable = PLAYABLE_TYPES.includes(config[0] >> 3);
+  return isPlayable && sampleRate && channels >= 1 && channels <= 6
     ? {codec: 'aac', sampleRate, channels, config}
     : null;
 };
@@ -19,8 +51,7 @@ const adtsConfig = header => {
   const objectType = (header[2] >> 6) + 1;
   const rateIndex = (header[2] >> 2) & 15;
   const channels = ((header[2] & 1) << 2) | (header[3] >> 6);
-  const bits = (objectType << 11) | (rateIndex << 7) | (channels << 3);
-  return Uint8Array.of(bits >> 8, bits & 0xff);
+  return writeConfig(objectType, rateIndex, channels);
 };
 
 /** `{track, frames}` with the headers removed, or null if the bytes are not ADTS. */

@@ -1,8 +1,7 @@
 // Describes a recorder's audio as an MP4 track.
 import {describeAac} from './aac.js';
-import {describeG711} from './flac.js';
-
-const DESCRIBERS = {aac: describeAac, pcmu: describeG711, pcma: describeG711};
+import {describeAsFlac} from './flac.js';
 
 /** Null where there is no audio, or none that plays: the video goes on. */
-export const describeAudio = audio => DESCRIBERS[audio?.codec]?.(audio) ?? null;
+export const describeAudio = audio =>
+  audio ? (audio.codec === 'aac' ? describeAac : describeAsFlac)(audio) : null;

@@ -1,7 +1,7 @@
-// A G.711 track as uncompressed FLAC (RFC 9639). No player takes G.711 in an
-// MP4, all take FLAC, and the samples stay exactly as they were.
+// G.711, G.726 or PCM as uncompressed FLAC (RFC 9639). No player takes those in
+// an MP4, all take FLAC, and the samples stay exactly as they were.
 import {fullBox, u16, u32, zeros} from '../mp4/boxes.js';
-import {G711_SAMPLES} from './g711.js';
+import {createPcmDecoder} from './pcm.js';
 
 // 20 ms at 8 kHz, which divides the packets of nearly every recorder.
 const BLOCK_SIZE = 160;
@@ -72,7 +72,7 @@ const writeFrame = (number, samples, channels) => {
   return frame;
 };
 
-const createFramer = (expanded, channels) => {
+const createFramer = (decode, channels) => {
   const block = new Int16Array(BLOCK_SIZE * channels);
   let filled = 0;
   let frameCount = 0;
@@ -83,8 +83,9 @@ const createFramer = (expanded, channels) => {
   return {
     frames(data) {
       const frames = [];
-      for (let at = 0; at < data.length; at++) {
-        block[filled++] = expanded[data[at]];
+      const samples = decode(data);
+      for (let at = 0; at < samples.length; at++) {
+        block[filled++] = samples[at];
         if (filled === block.length) {
           frames.push(takeBlock());
         }
@@ -107,8 +108,10 @@ const streamInfo = (sampleRate, channels) => [
   ...zeros(20), // length and checksum: unknown
 ];
 
-export const describeG711 = ({codec, sampleRate, channels}) => {
+export const describeAsFlac = format => {
+  const {sampleRate, channels} = format;
   const isUsable =
+    createPcmDecoder(format) &&
     sampleRate > 0 &&
     sampleRate <= MAX_SAMPLE_RATE &&
     [1, 2].includes(channels);
@@ -128,6 +131,6 @@ export const describeG711 = ({codec, sampleRate, channels}) => {
     sampleRate,
     channels,
     samplesPerFrame: BLOCK_SIZE,
-    createFramer: () => createFramer(G711_SAMPLES[codec], channels),
+    createFramer: () => createFramer(createPcmDecoder(format), channels),
   };
 };

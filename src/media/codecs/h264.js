@@ -1,42 +1,12 @@
 // What an MP4 needs to know of an H.264 stream (ITU-T H.264 7.3.2.1.1).
 import {bytesToHex} from '@noble/hashes/utils.js';
 import {box, u16} from '../mp4/boxes.js';
-import {createBitReader, unescapeNal} from '../../net/video/bitReader.js';
+import {readSpsStart} from '../../net/video/h264Units.js';
 import {readCroppedSize} from './cropping.js';
 
 const SPS = 7;
 const PPS = 8;
-const CHROMA_444 = 3;
 const MACROBLOCK = 16;
-const PROFILES_WITH_CHROMA = [
-  44, 83, 86, 100, 110, 118, 122, 128, 134, 135, 138, 139, 244,
-];
-
-const skipScalingList = (reader, size) => {
-  let scale = 8;
-  for (let index = 0; index < size && scale !== 0; index++) {
-    scale = (scale + reader.signed() + 256) % 256;
-  }
-};
-
-const readSampleFormat = reader => {
-  const chromaFormat = reader.unsigned();
-  if (chromaFormat === CHROMA_444) {
-    reader.skip(1);
-  }
-  const lumaExtraBits = reader.unsigned();
-  const chromaExtraBits = reader.unsigned();
-  reader.skip(1);
-  if (reader.flag()) {
-    const listCount = chromaFormat === CHROMA_444 ? 12 : 8;
-    for (let list = 0; list < listCount; list++) {
-      if (reader.flag()) {
-        skipScalingList(reader, list < 6 ? 16 : 64);
-      }
-    }
-  }
-  return {chromaFormat, lumaExtraBits, chromaExtraBits};
-};
 
 const skipPictureOrder = reader => {
   const orderType = reader.unsigned();
@@ -52,18 +22,11 @@ const skipPictureOrder = reader => {
   }
 };
 
-const readSps = sps => {
-  const reader = createBitReader(unescapeNal(sps));
-  reader.skip(8); // NAL header
-  const profile = reader.bits(8);
-  reader.skip(16); // constraints, level
-  reader.unsigned(); // id
-  const format = PROFILES_WITH_CHROMA.includes(profile)
-    ? readSampleFormat(reader)
-    : null;
-  reader.unsigned(); // frame number length
+/** Leaves `reader` at the flag that says whether a VUI follows. */
+export const readSps = sps => {
+  const {reader, format} = readSpsStart(sps);
   skipPictureOrder(reader);
-  reader.unsigned(); // reference frame count
+  const referenceFrames = reader.unsigned();
   reader.skip(1);
   const columns = reader.unsigned() + 1;
   const rows = reader.unsigned() + 1;
@@ -74,7 +37,12 @@ const readSps = sps => {
     height: rows * fields * MACROBLOCK,
   };
   const chromaFormat = format?.chromaFormat ?? 1;
-  return {format, ...readCroppedSize(reader, coded, chromaFormat, fields)};
+  return {
+    reader,
+    format,
+    referenceFrames,
+    ...readCroppedSize(reader, coded, chromaFormat, fields),
+  };
 };
 
 const withLengths = nals => nals.flatMap(nal => [u16(nal.length), nal]);

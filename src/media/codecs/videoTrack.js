@@ -5,13 +5,11 @@ import {nalType} from '../../net/videoFrames.js';
 import {badHeader} from '../../net/video/bitReader.js';
 import {h264} from './h264.js';
 import {h265} from './h265.js';
+import {pixelWidthOf} from './pixelShape.js';
 
 const CODECS = {h264, h265};
 const MAX_SIDE = 16384;
 const MAX_PARAMETER_SET_BYTES = 4096;
-// The "N" or "Lite" modes of analogue recorders keep every other column, and their
-// headers do not say so. 1280x1440 and 1920x2160 could be two pictures stacked.
-const HALF_WIDTH_SIZES = ['944x1080', '960x1080', '1296x1944', '1440x1620'];
 
 const isUsable = nals =>
   nals.length > 0 && nals.every(nal => nal.length <= MAX_PARAMETER_SET_BYTES);
@@ -40,7 +38,7 @@ export const describeVideo = keyFrame => {
 
   return {
     ...description,
-    pixelWidth: HALF_WIDTH_SIZES.includes(sides.join('x')) ? 2 : 1,
+    pixelWidth: pixelWidthOf(description),
     sampleEntry,
     isDeclared,
     isParameterSet: nal => parameterSetTypes.includes(nalType(codec, nal)),
