@@ -33,6 +33,7 @@ export const FAILURES = {
   authFailed_pairing: row('needsUser', 'retry'),
   lockedOut: row('needsUser', 'retry', 'edit'),
   passwordNeeded: row('needsUser', 'retry'),
+  passwordNeeded_refused: row('needsUser', 'retry', 'edit'),
   consentNeeded: row('needsUser', 'retry'),
   confirmNeeded: row('needsUser', 'retry'),
   identityChanged: row('needsUser', 'retry'),
@@ -58,6 +59,7 @@ export const FAILURES = {
 
   badInput: row('local', 'edit'),
   keystoreLocked: row('local', 'retry'),
+  unlockFailed: row('local', 'retry'),
   saveFailed: row('local', 'retry'),
   listUnreadable: row('local', 'retry'),
   listDamaged: row('local', 'retry'),
