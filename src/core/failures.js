@@ -56,6 +56,7 @@ export const FAILURES = {
 
   unsupportedCodec: row('unplayable'),
   noDecoder: row('unplayable'),
+  scrambled: row('unplayable', 'retry'),
 
   badInput: row('local', 'edit'),
   keystoreLocked: row('local', 'retry'),

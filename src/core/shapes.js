@@ -19,9 +19,11 @@
  * @typedef {VideoFrame | AudioFrame} Frame
  *
  * @typedef {object} AudioFormat
- * @property {string} codec
+ * @property {string} codec `aac`, or one that `media/codecs/pcm.js` decodes.
  * @property {number} sampleRate
  * @property {number} channels
+ * @property {Uint8Array} [config] AAC's AudioSpecificConfig.
+ * @property {number} [bitsPerCode] G.726's, from 2 to 5.
  */
 
 /**
