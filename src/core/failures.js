@@ -85,3 +85,7 @@ export const needsUser = isKind('needsUser');
 export const isOffline = isKind('offline');
 export const isDeclined = isKind('declined');
 export const isUnplayable = isKind('unplayable');
+
+/** The recorder turned the login down, and each repeat counts towards a lock-out. */
+export const isRefusal = failure =>
+  [FAILURES.authFailed, FAILURES.lockedOut].includes(policyOf(failure));
