@@ -7,8 +7,12 @@ const LONGEST_DELAY_MS = 8000;
 const STEADY_AFTER_MS = 5000;
 
 /** Spread out, so that sixteen tiles do not hit a restarting recorder together. */
-export const retryDelayMs = (timers, failuresInARow) =>
-  Math.min(FIRST_DELAY_MS * 2 ** failuresInARow, LONGEST_DELAY_MS) *
+export const retryDelayMs = (
+  timers,
+  failuresInARow,
+  longestMs = LONGEST_DELAY_MS,
+) =>
+  Math.min(FIRST_DELAY_MS * 2 ** failuresInARow, longestMs) *
   (0.5 + timers.random() / 2);
 
 /**
@@ -18,7 +22,10 @@ export const retryDelayMs = (timers, failuresInARow) =>
  * failure but the abort. The back-off starts anew after an attempt that lasted
  * five seconds from its `markWorking()`.
  */
-export const keepTrying = async ({timers, signal, onFailure}, attempt) => {
+export const keepTrying = async (
+  {timers, signal, onFailure, longestDelayMs},
+  attempt,
+) => {
   for (let failuresInARow = 0; ; failuresInARow++) {
     let workingSince = Infinity;
     const markWorking = () => {
@@ -37,6 +44,9 @@ export const keepTrying = async ({timers, signal, onFailure}, attempt) => {
         throw error;
       }
     }
-    await timers.sleep(retryDelayMs(timers, failuresInARow), signal);
+    await timers.sleep(
+      retryDelayMs(timers, failuresInARow, longestDelayMs),
+      signal,
+    );
   }
 };

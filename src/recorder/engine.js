@@ -11,6 +11,7 @@ import {openAddressRoute} from './session/addressRoute.js';
 /**
  * `createMedia()` stands in for the loopback server where frames go elsewhere,
  * such as a file. Without `udp`, no serial number is looked for on the local network.
+ * `openFile` is the host's way to write a saved clip.
  * `loadSerialRouter()` gives `createSerialRouter`, which a host may load late.
  */
 export const createEngine = ({
@@ -20,6 +21,7 @@ export const createEngine = ({
   loadPeerConnection,
   loadSerialRouter,
   keystore,
+  openFile,
   mediaOptions,
   createMedia = () => createMediaServer({sockets, timers, ...mediaOptions}),
   demoDevices = [],
@@ -69,6 +71,7 @@ export const createEngine = ({
       timers,
       memory: memoryOf(device),
       media: createMedia(),
+      openFile,
       readPassword: () => passwordStore.read(device),
       openRoute: routerFor(device, family),
     });

@@ -1,52 +1,133 @@
-// Sends PTZ commands one at a time: a stop that overtook its move would leave
-// the camera turning.
+// Sends each camera the latest of its PTZ commands, and sees that every move is
+// followed by a stop that the recorder has confirmed.
 import {isOffline} from '../core/failures.js';
-import {ignore} from '../core/waiting.js';
+import {keepTrying} from '../core/retry.js';
+import {cancelled, ignore, unlessAborted} from '../core/waiting.js';
+import {noAnswer} from '../net/messages.js';
 
 const STOP = {pan: 0, tilt: 0, zoom: 0};
+// The briefest tap still moves the camera, unless it had to wait for a login.
+const TAP_MS = 200;
+// A move whose answer is lost is still turning the camera.
+const MOVE_ANSWER_MS = 1000;
+const STOP_ANSWER_MS = 3000;
+const STOP_RETRY_MS = 400;
+const STOPS_TURNED_DOWN = 20;
 
-export const createPtzQueue = session => {
-  // Channels whose last move has not been followed by a stop that got through.
-  const moving = new Set();
-  let last = Promise.resolve();
-  let outage = null;
+const createCamera = ({session, timers}, channel) => {
+  const unanswered = new Set();
+  let newest = new AbortController();
+  let lastMove = null;
+  let stopped = Promise.resolve();
+  let moveCount = 0;
+  let stoppedCount = 0;
 
-  const command = (channel, move) =>
-    session.call('ptz', {channel, ...STOP, ...move}).catch(error => {
-      outage = isOffline(error) ? error : outage;
-      throw error;
-    });
-
-  const stop = async channel => {
-    await command(channel).catch(() => command(channel));
-    moving.delete(channel);
+  const send = async (direction, isOutOfDate) => {
+    await session.connection();
+    if (isOutOfDate()) {
+      throw cancelled();
+    }
+    await session.call('ptz', {channel, ...STOP, ...direction});
   };
 
-  const inTurn = action => {
-    const sent = last.then(action);
-    last = sent.catch(ignore);
-    return sent;
+  /** The sender hears of a failure; this is only for those who wait their turn. */
+  const awaitAnswer = sent => {
+    const answer = sent.catch(ignore).then(() => unanswered.delete(answer));
+    unanswered.add(answer);
+    return answer;
   };
 
-  const send = (channel, move) => {
-    const outageBefore = outage;
-    return inTurn(() => {
-      // What queued up behind a dead link would turn the camera long after the press.
-      const isStale = outage !== outageBefore;
-      if (move === 'stop') {
-        return isStale && !moving.has(channel) ? undefined : stop(channel);
+  const sendMove = async (signal, direction) => {
+    if (unanswered.size > 0) {
+      await unlessAborted(Promise.all(unanswered), signal);
+    }
+    const dueBy = timers.steadyNow() + TAP_MS;
+    const isOutOfDate = () => signal.aborted && timers.steadyNow() > dueBy;
+    const sent = send(direction, isOutOfDate);
+    moveCount += 1;
+    lastMove = awaitAnswer(sent);
+    await sent;
+  };
+
+  const sendStop = async signal => {
+    while (stoppedCount < moveCount) {
+      const count = moveCount;
+      const isOvertaking = unanswered.has(lastMove);
+      const sent = send(STOP, () => signal.aborted).then(() => {
+        stoppedCount = Math.max(stoppedCount, isOvertaking ? 0 : count);
+      });
+      const answered = timers.withDeadline(sent, STOP_ANSWER_MS, noAnswer);
+      awaitAnswer(answered);
+      await answered;
+      // A stop that may have arrived before its move is sent again after it.
+      await unlessAborted(lastMove, signal);
+    }
+  };
+
+  const keepStopping = async (signal, tell) => {
+    let turnedDown = 0;
+    const onFailure = error => {
+      tell(error);
+      if (!isOffline(error) && ++turnedDown >= STOPS_TURNED_DOWN) {
+        throw error;
       }
-      if (isStale) {
-        throw outage;
+    };
+    await timers.settledWithin(Promise.all(unanswered), MOVE_ANSWER_MS);
+    await keepTrying(
+      {timers, signal, onFailure, longestDelayMs: STOP_RETRY_MS},
+      () => sendStop(signal),
+    );
+  };
+
+  /** A command that a newer one replaces has not failed. */
+  const replaceWith = async command => {
+    newest.abort();
+    newest = new AbortController();
+    const {signal} = newest;
+    await command(signal).catch(error => {
+      if (!signal.aborted || error.code !== 'cancelled') {
+        throw error;
       }
-      moving.add(channel);
-      return command(channel, move);
     });
   };
 
-  /** Stops whatever still moves once the commands before it are through. */
-  const stopAll = () =>
-    inTurn(() => Promise.all([...moving].map(stop))).catch(ignore);
+  return {
+    move: direction => replaceWith(signal => sendMove(signal, direction)),
 
-  return {send, stopAll};
+    /** Rejects at its first failure, and goes on trying. */
+    stop: () =>
+      new Promise((resolve, reject) => {
+        const stopping = replaceWith(signal => keepStopping(signal, reject));
+        stopped = stopping.then(resolve, reject);
+      }),
+
+    whenStopped: () => stopped,
+    close: () => newest.abort(),
+  };
+};
+
+export const createPtzQueue = services => {
+  const cameras = new Map();
+
+  const cameraOf = channel => {
+    if (!cameras.has(channel)) {
+      cameras.set(channel, createCamera(services, channel));
+    }
+    return cameras.get(channel);
+  };
+
+  return {
+    send: (channel, move) =>
+      move === 'stop' ? cameraOf(channel).stop() : cameraOf(channel).move(move),
+
+    /** Resolves once every camera is still, or cannot be stopped. */
+    stopAll: () =>
+      Promise.all(
+        [...cameras.values()].map(({stop, whenStopped}) =>
+          stop().catch(whenStopped),
+        ),
+      ),
+
+    close: () => cameras.forEach(camera => camera.close()),
+  };
 };

@@ -1,21 +1,32 @@
 // RecorderClient: everything the screens ask of one recorder. Arguments,
 // results and events are plain data, so that the browser can reach it over RPC.
 import {cancelled, ignore} from '../core/waiting.js';
+import {createControlCalls} from './controlCalls.js';
 import {createFootageCalls} from './footageCalls.js';
-import {startLiveStream} from './live/liveStream.js';
+import {createLive} from './live/index.js';
 import {createPtzQueue} from './ptzQueue.js';
+import {forgetStreamPort} from './session/outage.js';
 import {createSession} from './session/session.js';
 import {createSources} from './session/sources.js';
 import {createTile} from './tile.js';
 
-export const createRecorderClient = ({media, ...sessionOptions}) => {
+// How long a closed screen's client goes on trying to stop a camera.
+const LAST_STOP_MS = 15000;
+
+export const createRecorderClient = ({
+  media,
+  openFile,
+  memory = {},
+  ...sessionOptions
+}) => {
   const {timers} = sessionOptions;
   const listeners = new Set();
   const emit = event => listeners.forEach(listener => listener(event));
-  const session = createSession({...sessionOptions, emit});
+  const session = createSession({...sessionOptions, memory, emit});
   const sources = createSources(session, timers);
-  const ptz = createPtzQueue(session);
+  const ptz = createPtzQueue({session, timers});
   const services = {session, sources, media, timers};
+  const startLive = createLive(services);
   const streams = new Map();
   let lastStreamId = 0;
   let isSuspended = false;
@@ -39,12 +50,19 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
     return stream;
   };
 
-  const footage = createFootageCalls({...services, emit, inUse, addStream});
+  const footage = createFootageCalls({
+    ...services,
+    emit,
+    inUse,
+    addStream,
+    openFile,
+  });
 
   const closeStream = async id => {
     const stream = streams.get(id);
     if (stream) {
       streams.delete(id);
+      session.expectBurst();
       stream.live?.stop();
       footage.closeTile(stream.tile);
       stream.tile.closeOutput();
@@ -57,16 +75,12 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
   };
 
   /** Ends all that is open, and gives cameras and slots back before the logout. */
-  const windDown = async () => {
+  const windDown = async stopping => {
     [...streams.keys()].forEach(closeStream);
     footage.cancel();
     media.close();
-    await Promise.all([ptz.stopAll(), sources.released()]);
-  };
-
-  const readAlarms = async () => {
-    const {alarmOutputCount} = (await session.connection()).info();
-    return alarmOutputCount > 0 ? session.call('readAlarms') : [];
+    await footage.endSaves?.();
+    await Promise.all([stopping, sources.released()]);
   };
 
   return {
@@ -77,27 +91,26 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
 
     connect: inUse((userRequest = {}) => {
       const connecting = session.connect(userRequest);
+      ptz.stopAll();
       restartStreams();
       return connecting;
     }),
 
-    liveStream: inUse((channel, streamKind, {audio = false} = {}) => {
+    liveStream: inUse((channel, kind, {audio = false, adapts = false} = {}) => {
+      if ([...streams.values()].some(({tile}) => tile.status().feed)) {
+        session.expectBurst();
+      }
       const stream = addStream(channel);
-      const {tile} = stream;
-      stream.live = startLiveStream({
-        ...services,
-        tile,
-        stream: streamKind,
-        audio,
-      });
+      stream.live = startLive({tile: stream.tile, stream: kind, audio, adapts});
       return stream.id;
     }),
     closeStream,
+    playerUrl: inUse(() => media.playerUrl()),
 
     ...footage.calls,
 
-    reportPosition: async (id, seconds) =>
-      footage.onPosition(streams.get(id)?.tile, seconds),
+    reportPosition: async (id, position) =>
+      footage.onPosition(streams.get(id)?.tile, position),
 
     reportPlayerFailure: async (id, reason) => {
       const stream = streams.get(id);
@@ -105,16 +118,11 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
       footage.onPlayerFailure(stream?.tile, reason);
     },
 
-    ptz: ptz.send,
-    readAlarms: inUse(readAlarms),
-    setAlarm: inUse(async (index, on) => {
-      await session.call('setAlarm', index, on);
-      return readAlarms();
-    }),
+    ...createControlCalls({session, ptz, inUse}),
 
     suspend: async () => {
       isSuspended = true;
-      await windDown();
+      await windDown(ptz.stopAll());
       // The app may be back already, with new work on this connection.
       if (isSuspended) {
         await session.rest();
@@ -123,18 +131,22 @@ export const createRecorderClient = ({media, ...sessionOptions}) => {
 
     reconnect: async () => {
       footage.cancel();
+      forgetStreamPort(memory);
       session.drop(sources.released());
       ptz.stopAll();
       restartStreams();
       // In the background, the next call logs in.
       if (!isSuspended) {
+        // The tiles tell of a failure.
         await session.connection().catch(ignore);
       }
     },
 
     close: () => {
       listeners.clear();
-      closing ??= windDown().then(session.close);
+      closing ??= windDown(timers.settledWithin(ptz.stopAll(), LAST_STOP_MS))
+        .then(ptz.close)
+        .then(session.close);
       return closing;
     },
   };

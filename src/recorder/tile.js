@@ -9,7 +9,14 @@ export const createTile = ({id, channel, media, emit}) => {
   let published = '';
 
   const publish = () => {
-    const event = {type: 'stream', id, channel, ...status, notices};
+    const event = {
+      type: 'stream',
+      id,
+      channel,
+      ...status,
+      source: status.feed,
+      notices,
+    };
     const text = JSON.stringify(event);
     if (text !== published) {
       published = text;
@@ -18,7 +25,7 @@ export const createTile = ({id, channel, media, emit}) => {
   };
 
   const show = (state, fields) => {
-    status = {state, source: null, stillUrl: null, failure: null, ...fields};
+    status = {state, feed: null, stillUrl: null, failure: null, ...fields};
     publish();
   };
 
@@ -33,7 +40,10 @@ export const createTile = ({id, channel, media, emit}) => {
     channel,
     closeOutput,
     recordedAt: seconds => output?.recordedAt(seconds) ?? null,
-    showConnecting: () => show('connecting'),
+    status: () => status,
+
+    /** With a still, if there is one to show meanwhile. */
+    showConnecting: (stillUrl = null) => show('connecting', {stillUrl}),
 
     /** What the user should know of the picture. They stay until they are set again. */
     setNotices: names => {
@@ -46,10 +56,10 @@ export const createTile = ({id, channel, media, emit}) => {
       closeOutput();
       const opened = media.openOutput({
         ...options,
-        onReady: source => {
+        onReady: feed => {
           if (output === opened) {
-            show('playing', {source});
-            onReady?.(source);
+            show('playing', {feed});
+            onReady?.(feed);
           }
         },
       });
@@ -57,8 +67,11 @@ export const createTile = ({id, channel, media, emit}) => {
       return opened;
     },
 
-    showStill: (stillUrl, cause) =>
-      show('playing', {stillUrl, failure: toFailure(cause)}),
+    /** Without a `cause`, a notice says why there is no video. */
+    showStill: (stillUrl, cause) => {
+      show('playing', {stillUrl, failure: cause ? toFailure(cause) : null});
+      closeOutput();
+    },
 
     /** The last picture goes too: a frozen one must never pass for video. */
     showFailure: error => {

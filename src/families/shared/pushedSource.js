@@ -6,7 +6,7 @@ const AUDIO_WAIT_MS = 500;
 
 /**
  * `transport` has `pause`, `resume` and `close`. Feed the result with `video`,
- * `audio` and `end`, and call `heardVideo` for a picture that is dropped for want
+ * `audio` and `end`, and call `heardVideo(picture?)` for one that is dropped for want
  * of a key frame. `opened` gives the Source once the tracks are known; if it
  * rejects, the transport has been closed.
  */
@@ -65,7 +65,10 @@ export const createPushedSource = (
     sink.end(error);
   };
 
-  const heardVideo = () => {
+  const heardVideo = skipped => {
+    if (skipped && !ended) {
+      sink.skipped?.(skipped);
+    }
     if (hasHeardVideo || ended) {
       return;
     }

@@ -51,6 +51,7 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
   const openDoors = new Set();
   const refusalCounts = new Map();
   const inFlight = new Set();
+  const justSent = new Set();
   const alone = pLimit(1);
   let waiting = [];
   let provenAt = -Infinity;
@@ -80,15 +81,22 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
     }
     const held = waiting.filter(entry => !refusal && !isVouchedFor(entry));
     const leaders = held.filter(({door}) => door);
-    lead ??= leaders.find(({isInSession}) => !isInSession) ?? leaders[0];
+    // Without a proof, a request that has just set out does as well as a lead.
+    if (justSent.size === 0 || isRecent(provenAt)) {
+      lead ??= leaders.find(({isInSession}) => !isInSession) ?? leaders[0];
+    }
     const before = waiting;
     waiting = held.filter(entry => entry !== lead);
-    before.filter(entry => !waiting.includes(entry)).forEach(({go}) => go());
+    for (const entry of before.filter(each => !waiting.includes(each))) {
+      justSent.add(entry);
+      entry.go();
+    }
   };
 
   const leave = entry => {
     waiting = waiting.filter(other => other !== entry);
     lead = lead === entry ? null : lead;
+    justSent.delete(entry);
     admit();
   };
 
@@ -175,10 +183,8 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
       }
       throwIfRefused();
       throwIfAborted(signal);
-      if (lead === entry) {
-        const limitMs = openDoors.has(door) ? LATER_LEAD_MS : FIRST_LEAD_MS;
-        stopTimer = timers.after(limitMs, () => leave(entry));
-      }
+      const limitMs = openDoors.has(door) ? LATER_LEAD_MS : FIRST_LEAD_MS;
+      stopTimer = timers.after(limitMs, () => leave(entry));
       const sent = send();
       const answered = sent.catch(ignore).then(() => inFlight.delete(answered));
       inFlight.add(answered);

@@ -1,124 +1,219 @@
-// Keeps one tile live: reconnects, and steps down from the main stream to the
-// sub stream to stills when the player or the port allows no better.
-import {isUnplayable, needsUser} from '../../core/failures.js';
-import {RecorderError} from '../../core/RecorderError.js';
-import {ignore} from '../../core/waiting.js';
+// Keeps one tile live, with the best picture that the recorder, the player and
+// the link allow: the main stream, the sub stream, or stills.
+import {isOffline, needsUser} from '../../core/failures.js';
+import {keepTrying} from '../../core/retry.js';
+import {ignore, onAbort, throwIfAborted} from '../../core/waiting.js';
 import {playerFailure} from '../playerFailure.js';
-import {retryDelayMs} from '../../core/retry.js';
-import {createBacklogMeter} from './backlog.js';
-import {showStills} from './stills.js';
+import {SILENCE_MS} from '../session/patience.js';
+import {createLadder} from './ladder.js';
+import {startLiveVideo} from './liveVideo.js';
+import {isSlowLink, linkTooSlow} from './slowLink.js';
+import {createStills} from './stills.js';
 
-const STREAM_PORT_RETRY_MS = 31000;
-const STEADY_AFTER_MS = 5000;
+const LAG_NOTICE_MS = 20000;
+const STILL_FAILURES_BORNE = 2;
 
-export const startLiveStream = ({
-  session,
-  sources,
-  media,
-  timers,
-  tile,
-  stream: wanted,
-  audio,
-}) => {
-  const {channel} = tile;
-  let stream = wanted;
-  let running = null;
-  let stills = null;
-  let activeFeed = null;
+const concernsRecorder = error => needsUser(error) || isOffline(error);
+
+/** With `adapts`, a slow link makes it step down; without, it only says so. */
+export const startLiveStream = (
+  services,
+  {tile, stream: wanted, audio, adapts},
+) => {
+  const {session, timers, link} = services;
+  const ladder = createLadder(wanted);
+  const stills = createStills(services, tile);
+  let running = new AbortController();
+  let video = null;
+  let trialVideo = null;
+  let stillsCause = null;
+  let hasStills = Boolean(services.media.openStill);
+  let endLagNotice = null;
+
+  const announce = () => {
+    const notice = ladder.notice();
+    const lag = endLagNotice && !ladder.tooHeavy() && 'slowLink';
+    tile.setNotices([notice, lag].filter(Boolean));
+  };
+
+  const noteLag = () => {
+    endLagNotice?.();
+    endLagNotice = timers.after(LAG_NOTICE_MS, () => {
+      endLagNotice = null;
+      announce();
+    });
+    announce();
+  };
+
+  const canStepDown = () =>
+    adapts && (hasStills || ladder.hasVideoBelow(video.stream));
 
   const stopStills = () => {
-    stills?.abort();
-    stills = null;
+    stillsCause = null;
+    stills.stop();
   };
 
-  const startStills = cause => {
-    if (!media.openStill) {
-      tile.showFailure(cause);
-    } else if (!stills) {
-      stills = new AbortController();
-      showStills({session, media, timers, tile, cause, signal: stills.signal});
+  const showFailure = error => {
+    stopStills();
+    tile.showFailure(error);
+  };
+
+  /** A failed still leaves the reason for stills on show, unless it tells more. */
+  const showStillsFor = async cause => {
+    if (!hasStills) {
+      return tile.showFailure(cause);
     }
-  };
-
-  const play = signal => {
-    const isBehind = createBacklogMeter();
-    let output = null;
-    return sources.read({
-      signal,
-      open: (driver, sink, openSignal) =>
-        driver.openLive({channel, stream, audio, signal: openSignal}, sink),
-      onOpen: (driver, hasVideo) =>
-        hasVideo || driver.requestKeyFrame?.({channel, stream}).catch(ignore),
-      onFrame: (frame, feed) => {
-        if (!output && frame.key) {
-          stopStills();
-          activeFeed = feed;
-          output = tile.openOutput({audio: feed.audio, onFailure: feed.finish});
-        }
-        output?.write(frame);
-        if (
-          frame.kind === 'video' &&
-          isBehind(frame.timeMs, timers.steadyNow())
-        ) {
-          feed.finish(new RecorderError('noSignal', 'The link is too slow'));
-        }
-      },
+    stillsCause = cause;
+    return stills.showInstead({
+      small: wanted === 'sub',
+      onStill: url => tile.showStill(url, cause),
+      onFailure: error =>
+        tile.showFailure(concernsRecorder(error) ? error : cause),
     });
   };
 
-  const keepPlaying = async signal => {
-    let failures = 0;
-    for (;;) {
-      const startedAt = timers.steadyNow();
-      const error = await play(signal).then(
-        () => new RecorderError('noSignal', 'The recorder ended the stream'),
-        caught => caught,
-      );
-      if (signal.aborted) {
-        return;
-      }
-      if (activeFeed && timers.steadyNow() - startedAt > STEADY_AFTER_MS) {
-        failures = 0;
-      }
-      activeFeed = null;
-      if (isUnplayable(error) && stream === 'main') {
-        stream = 'sub';
-        tile.showConnecting();
-      } else if (isUnplayable(error)) {
-        tile.showConnecting();
-        startStills(error);
-        return;
-      } else if (error.code === 'streamPortClosed') {
-        startStills(error);
-        await timers.sleep(STREAM_PORT_RETRY_MS, signal);
-      } else {
-        stopStills();
-        tile.showFailure(error);
-        if (needsUser(error)) {
-          return;
+  /** Resolves if there are none to be had: late video is then the best there is. */
+  const showStillsForLink = () =>
+    stills
+      .showInstead({
+        small: true,
+        onStill: tile.showStill,
+        onFailure: (error, failuresBefore) => {
+          if (concernsRecorder(error)) {
+            tile.showFailure(error);
+          } else if (failuresBefore >= STILL_FAILURES_BORNE) {
+            throw error;
+          }
+        },
+      })
+      .catch(error => {
+        if (needsUser(error) || error.code === 'cancelled') {
+          throw error;
         }
-        await timers.sleep(retryDelayMs(timers, failures++), signal);
-      }
+        hasStills = false;
+        ladder.allow(ladder.tooHeavy());
+        noteLag();
+      });
+
+  const startVideo = (stream, isTrial) =>
+    startLiveVideo(services, {
+      tile,
+      stream,
+      audio,
+      isTrial,
+      onLag: () => (canStepDown() ? video.end(linkTooSlow()) : noteLag()),
+      onOverdue: showFailure,
+    });
+
+  /** The last picture bridges the change, for no longer than a silence would. */
+  const coverUnlessReplaced = signal => {
+    const status = tile.status();
+    timers
+      .sleep(SILENCE_MS, signal)
+      .then(() => tile.status() === status && tile.showConnecting(), ignore);
+  };
+
+  const stepDownFor = (error, signal) => {
+    if (isSlowLink(error) && !canStepDown()) {
+      noteLag();
+    } else if (!ladder.ruleOut(video.stream, error)) {
+      throw error;
+    }
+    if (isSlowLink(error)) {
+      announce();
+      link.noteStepDown();
+      coverUnlessReplaced(signal);
+    } else if (tile.status().feed) {
+      tile.showConnecting();
     }
   };
 
-  const stop = () => {
-    running?.abort();
-    stopStills();
+  const play = async (signal, markWorking) => {
+    video = trialVideo ?? startVideo(ladder.stream(), false);
+    const {opened, shown, ended, end} = video;
+    if (hasStills && !trialVideo && !stillsCause && !tile.status().failure) {
+      stills.showWhileWaiting(opened);
+    }
+    trialVideo = null;
+    shown.then(() => {
+      stopStills();
+      markWorking();
+      announce();
+    });
+    const stopListening = onAbort(signal, () => end());
+    const error = await ended.finally(stopListening);
+    throwIfAborted(signal);
+    stepDownFor(error, signal);
   };
 
-  const restart = () => {
-    stop();
-    tile.showConnecting();
+  const showBest = async (signal, markWorking) => {
+    hasStills &&= Boolean((await session.connection()).driver.still);
+    throwIfAborted(signal);
+    while (ladder.stream() || ladder.tooHeavy()) {
+      await (ladder.stream() ? play(signal, markWorking) : showStillsForLink());
+    }
+    announce();
+    // The tile shows why there is no video, with stills or without.
+    await showStillsFor(ladder.failure()).catch(ignore);
+  };
+
+  const onFailure = error => {
+    ladder.forgetAbsence();
+    if (error.code === 'streamPortClosed') {
+      stillsCause || showStillsFor(error).catch(ignore);
+    } else {
+      showFailure(error);
+    }
+  };
+
+  const run = () => {
+    running.abort();
     running = new AbortController();
-    keepPlaying(running.signal).catch(ignore);
+    const {signal} = running;
+    stopStills();
+    keepTrying({timers, signal, onFailure}, ({markWorking}) =>
+      showBest(signal, markWorking),
+    ).catch(ignore); // The tile shows the failure that ended it.
   };
 
-  restart();
+  const tryStepUp = async signal => {
+    const trial = startVideo(ladder.tooHeavy(), true);
+    const listening = [signal, running.signal].map(each =>
+      onAbort(each, () => trial.end()),
+    );
+    const error = await Promise.race([trial.shown, trial.ended]);
+    listening.forEach(stopListening => stopListening());
+    // A stream that fails for a reason of its own is not the link's to hold back.
+    const isFreed =
+      !error || !(isSlowLink(error) || error.code === 'cancelled');
+    if (isFreed) {
+      ladder.allow(trial.stream);
+      trialVideo = trial;
+      run();
+    }
+    return isFreed;
+  };
+
+  const stepDown = () => video && canStepDown() && video.end(linkTooSlow());
+  const leaveLink = link.join({tooHeavy: ladder.tooHeavy, stepDown, tryStepUp});
+  if (adapts && wanted === 'main' && link.isTooSlowForMain()) {
+    ladder.ruleOut('main', linkTooSlow());
+    link.noteStepDown();
+  }
+  run();
 
   return {
-    stop,
-    restart,
-    onPlayerFailure: reason => activeFeed?.finish(playerFailure(reason)),
+    restart: () => {
+      tile.showConnecting();
+      run();
+    },
+    stop: () => {
+      running.abort();
+      trialVideo?.end();
+      stills.close();
+      endLagNotice?.();
+      leaveLink();
+    },
+    onPlayerFailure: reason => video?.onPlayerFailure(playerFailure(reason)),
   };
 };

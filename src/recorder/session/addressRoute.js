@@ -6,11 +6,14 @@ const DEFAULT_STREAM_PORT = 554;
 export const openAddressRoute = ({sockets, device, streamsOnControlPort}) => ({
   kind: 'ip',
   dial: (service, {reportedPort, signal}) => {
-    const onControlPort = service === 'control' || streamsOnControlPort;
+    const onControlPort =
+      service === 'control' || (service === 'stream' && streamsOnControlPort);
+    const otherPort =
+      service === 'media' ? reportedPort : streamPortOf(device, reportedPort);
     return sockets.connect({
       host: device.host,
-      port: onControlPort ? device.port : streamPortOf(device, reportedPort),
-      tls: onControlPort && Boolean(device.tls),
+      port: onControlPort ? device.port : otherPort,
+      tls: Boolean(onControlPort && device.tls),
       timeoutMs: CONNECT_TIMEOUT_MS,
       signal,
     });

@@ -3,6 +3,8 @@ import {RecorderError} from '../../core/RecorderError.js';
 import {ignore, onAbort, unlessAborted} from '../../core/waiting.js';
 import {createLoginGuard} from '../../net/login/loginGuard.js';
 import {createDialer} from './dialer.js';
+import {followFacts} from './facts.js';
+import {createSightings} from './outage.js';
 
 const LOGIN_TIMEOUT_MS = 10000;
 const LOGOUT_TIMEOUT_MS = 1500;
@@ -25,7 +27,7 @@ const addressing = ({connectionMethod, host, port, serialNumber}, family) => {
 };
 
 /** A maker's SDK port takes the connection, then hangs up or says nothing. */
-const explain = (error, device, dialer) =>
+const explainSdkPort = (error, device, dialer) =>
   dialer.reached &&
   device.connectionMethod !== 'p2p' &&
   SDK_PORTS.includes(device.port) &&
@@ -69,17 +71,21 @@ export const openConnection = async ({
   waitingSearch = ignore,
 }) => {
   const {streamsOnControlPort} = family;
+  const sightings = createSightings(memory, timers);
   const dialer = createDialer({
     route,
     device,
     trust,
     timers,
+    sightings,
     streamsOnControlPort,
   });
   const lifetime = new AbortController();
   const {signal} = lifetime;
   const isSearchWaiting = () => Boolean(waitingSearch());
-  let driver, facts;
+  let driver, first, onRefused;
+  const refused = new Promise(resolve => (onRefused = resolve));
+  const loginGuard = createLoginGuard(timers, onRefused);
 
   const close = async () => {
     lifetime.abort();
@@ -100,46 +106,48 @@ export const openConnection = async ({
       ...addressing(device, family),
       dial: dialer.dial,
       login: {userId: device.userId, password},
-      loginGuard: createLoginGuard(timers),
+      loginGuard,
       memory,
       trust,
       timers,
     });
-    facts = await timers.withDeadline(
+    first = await timers.withDeadline(
       unlessAborted(driver.connect({signal, isSearchWaiting}), signal),
       LOGIN_TIMEOUT_MS,
       noAnswer,
     );
-    route.checkSerial?.(facts.longSerial ?? facts.serialNumber);
-    checkSerial(trust, facts.serialNumber);
+    route.checkSerial?.(first.longSerial ?? first.serialNumber);
+    checkSerial(trust, first.serialNumber);
   } catch (error) {
     close();
-    throw explain(error, device, dialer);
+    throw sightings.explainLogin(explainSdkPort(error, device, dialer));
   } finally {
     listening.forEach(stop => stop());
   }
 
-  const describe = async () => {
-    await waitingSearch();
-    const more = await driver.describe?.({signal}).catch(ignore);
-    facts = {...facts, ...more};
-  };
+  sightings.noteLogin();
+  const facts = followFacts({driver, timers, signal}, first, waitingSearch());
 
-  const info = () => ({
-    model: facts.model,
-    serialNumber: facts.serialNumber,
-    channels: facts.channels.slice(0, MAX_CHANNELS),
-    hiddenChannelCount: Math.max(0, facts.channels.length - MAX_CHANNELS),
-    alarmOutputCount: facts.alarmOutputCount,
-    supportsReverse: facts.supportsReverse,
-    supportsPlayback:
-      Boolean(driver.segments) && facts.supportsPlayback !== false,
-    zone: facts.clock?.zone ?? null,
-    skewMs: facts.clock?.skewMs ?? null,
-    route: route.kind,
-    encrypted: dialer.encrypted,
-    trust: {...trust},
-  });
+  const info = () => {
+    const known = facts.known();
+    return {
+      model: known.model,
+      serialNumber: known.serialNumber,
+      channels: known.channels.slice(0, MAX_CHANNELS),
+      hiddenChannelCount: Math.max(0, known.channels.length - MAX_CHANNELS),
+      alarmOutputCount: known.alarmOutputCount,
+      alarmOutputChannels: known.alarmOutputChannels,
+      supportsReverse: known.supportsReverse,
+      supportsPlayback:
+        Boolean(driver.segments) && known.supportsPlayback !== false,
+      zone: known.clock?.zone ?? null,
+      skewMs: known.clock?.skewMs ?? null,
+      isDescribed: facts.isDescribed(),
+      route: route.kind,
+      encrypted: dialer.encrypted,
+      trust: {...trust},
+    };
+  };
 
   // Playback speeds, negative in reverse, that the recorder refused or did not keep up.
   const failedSpeeds = new Set();
@@ -148,7 +156,12 @@ export const openConnection = async ({
     driver,
     info,
     failedSpeeds,
-    described: describe(),
+    facts,
+    described: facts.described,
+    loginGuard,
+    refused,
+    explain: sightings.explain,
+    noteWorking: () => sightings.noteWorking('control'),
     lost: route.lost,
     close,
   };

@@ -1,25 +1,20 @@
-// A driver's `dial`: pins the certificate, tries a closed stream port once for
-// all tiles, and knows every socket so that none outlives the connection.
+// A driver's `dial`: pins the certificate, and knows every socket so that none
+// outlives the connection.
 import {RecorderError} from '../../core/RecorderError.js';
-import {cancelled, ignore, onAbort, unlessAborted} from '../../core/waiting.js';
-import {streamPortOf} from './addressRoute.js';
-
-// A port that is not forwarded is often silent, and stills should not wait 10 s.
-const STREAM_PORT_TIMEOUT_MS = 4000;
-const CLOSED_PORT_MEMORY_MS = 30000;
+import {cancelled, onAbort} from '../../core/waiting.js';
+import {createStreamPort} from './streamPort.js';
 
 export const createDialer = ({
   route,
   device,
   trust,
   timers,
+  sightings,
   streamsOnControlPort,
 }) => {
   const sockets = new Set();
   const closing = new AbortController();
-  let streamPortTrial = null;
-  let closedPort = null;
-  const dialer = {reached: false, encrypted: false, streamPortWorked: false};
+  const dialer = {reached: false, encrypted: false};
 
   const pin = socket => {
     const {peerKey} = socket;
@@ -53,56 +48,9 @@ export const createDialer = ({
     return socket;
   };
 
-  const openStreamPort = async options => {
-    const port = streamPortOf(device, options.reportedPort);
-    const isClosed = () =>
-      new RecorderError('streamPortClosed', `Stream port ${port} is closed`, {
-        port,
-      });
-    const controller = new AbortController();
-    try {
-      const socket = await timers.withDeadline(
-        open('stream', options, controller),
-        STREAM_PORT_TIMEOUT_MS,
-        isClosed,
-      );
-      dialer.streamPortWorked = true;
-      return socket;
-    } catch (error) {
-      controller.abort();
-      if (!['unreachable', 'streamPortClosed'].includes(error.code)) {
-        throw error;
-      }
-      // A port that has worked is forwarded: the recorder or the network is down.
-      if (dialer.streamPortWorked) {
-        throw new RecorderError(
-          'unreachable',
-          'The recorder stopped answering',
-        );
-      }
-      closedPort = {error: isClosed(), at: timers.steadyNow()};
-      throw closedPort.error;
-    }
-  };
-
-  const dialStream = async options => {
-    while (streamPortTrial) {
-      await unlessAborted(streamPortTrial, options.signal);
-    }
-    if (
-      closedPort &&
-      timers.steadyNow() - closedPort.at < CLOSED_PORT_MEMORY_MS
-    ) {
-      throw closedPort.error;
-    }
-    const opening = openStreamPort(options);
-    if (!dialer.streamPortWorked) {
-      streamPortTrial = opening.catch(ignore).then(() => {
-        streamPortTrial = null;
-      });
-    }
-    return opening;
-  };
+  const dialStream = createStreamPort({device, timers, sightings}, (...args) =>
+    open('stream', ...args),
+  );
 
   dialer.dial = async (service, options = {}) => {
     if (service === 'stream' && !streamsOnControlPort) {
@@ -110,7 +58,9 @@ export const createDialer = ({
     }
     const socket = await open(service, options);
     dialer.reached = true;
-    dialer.encrypted = Boolean(socket.encrypted);
+    if (service !== 'media') {
+      dialer.encrypted = Boolean(socket.encrypted);
+    }
     return socket;
   };
 

@@ -8,131 +8,121 @@ import {
   throwIfAborted,
   unlessAborted,
 } from '../../core/waiting.js';
-import {openConnection} from './connection.js';
+import {createLogins} from './logins.js';
+import {waitOutOutage} from './outage.js';
 
-/** What the user agrees to is the thing they were shown, and no later change. */
-const trustAfter = (accepted, trust, refusal) => {
-  if (accepted === 'consentNeeded') {
-    return {...trust, allowBasic: true, usedDigest: false};
-  }
-  if (accepted === 'identityChanged') {
-    const {serialNumber, peerKey = trust.peerKey} = refusal?.details ?? {};
-    return {...trust, serialNumber, peerKey: refusal ? peerKey : undefined};
-  }
-  return trust;
-};
+/**
+ * @typedef {object} Login
+ * @property {Promise} opened Gives the connection.
+ * @property {AbortController} dropping
+ * @property {boolean} isUsers The user asked for it.
+ * @property {Promise} [search] A search that waits for it.
+ *
+ * @typedef {object} SessionState
+ * @property {'unused' | 'loggedOut' | 'loggingIn' | 'connected' | 'refused' | 'closed'} name
+ * @property {Login} [login] Under way, or still to be logged out.
+ * @property {object} [connection] While 'connected'.
+ * @property {RecorderError} [refusal] While 'refused'.
+ */
 
-export const createSession = ({
-  device,
-  family,
-  readPassword,
-  openRoute,
-  memory = {},
-  timers,
-  emit,
-}) => {
+export const createSession = ({emit, ...settings}) => {
+  const {timers} = settings;
   const closing = new AbortController();
-  const {signal} = closing;
+  const logins = createLogins({...settings, signal: closing.signal});
+  /** @type {SessionState} */
+  let state = {name: 'unused'};
   let awake = new AbortController();
-  let trust = {...device.trust};
-  let password;
-  let refusal = null;
-  let isWanted = false;
-  let attempt = null;
-  let current = null;
+  let outage = null;
   let lastClosed = Promise.resolve();
 
-  const publish = connection => emit({type: 'info', info: connection.info()});
+  const report = error => emit({type: 'failure', failure: toFailure(error)});
 
-  const findRoute = async request => {
-    throwIfAborted(signal);
-    const finding = Promise.resolve(openRoute({...request, signal}));
-    return unlessAborted(finding, signal).catch(error => {
-      finding.then(route => route.close()).catch(ignore);
-      throw error;
-    });
-  };
-
-  const logIn = async (userRequest, dropped, waitingSearch) => {
-    // A login still in flight must end first: it may be about to be refused.
-    await lastClosed;
-    throwIfAborted(signal);
-    if (refusal && !userRequest) {
-      throw refusal;
-    }
-    trust = trustAfter(userRequest?.accept, trust, refusal);
-    refusal = null;
-    try {
-      password =
-        userRequest?.password ??
-        password ??
-        (await unlessAborted(readPassword(), signal));
-      const userAsked = Boolean(userRequest);
-      const request = {...userRequest, password, trust, userAsked};
-      const route = await findRoute(request);
-      const login = {device, family, route, password, trust, timers, signal};
-      // The user waits for the answer to their own login, whatever else happens.
-      return await openConnection({
-        ...login,
-        memory,
-        waitingSearch,
-        needless: userAsked ? null : dropped,
-      });
-    } catch (error) {
-      if (needsUser(error)) {
-        refusal = error;
-        if (!userRequest) {
-          emit({type: 'failure', failure: toFailure(error)});
-        }
+  /** A login of the user's that is on its way outranks whatever came before it. */
+  const refuse = (error, login) => {
+    const isOutranked =
+      state.name === 'loggingIn' &&
+      state.login.isUsers &&
+      state.login !== login;
+    const isOver = ['refused', 'closed'].includes(state.name);
+    if (needsUser(error) && !isOutranked && !isOver) {
+      state = {name: 'refused', refusal: error, login: state.login};
+      // The user's own login answers with its refusal.
+      if (!login?.isUsers) {
+        report(error);
       }
-      throw error;
     }
-  };
-
-  const adopt = connection => {
-    current = connection;
-    publish(connection);
-    connection.lost?.then(() => dropIfCurrent(connection));
-    connection.described.then(
-      () => current === connection && publish(connection),
-    );
-  };
-
-  const begin = userRequest => {
-    const dropping = new AbortController();
-    const begun = {dropping, search: null};
-    begun.opened = logIn(userRequest, dropping.signal, () => begun.search);
-    attempt = begun;
-    begun.opened.then(
-      connection => attempt === begun && adopt(connection),
-      () => {
-        attempt = attempt === begun ? null : attempt;
-      },
-    );
-    return begun;
   };
 
   /** Logs out once `lastWords` are said. The next call logs in again, if the gate lets it. */
   const drop = lastWords => {
-    const dropped = attempt;
-    attempt = null;
-    current = null;
-    dropped?.dropping.abort();
+    const {name, login, refusal} = state;
+    state.connection?.loginGuard.expectBurst();
+    const isIn = name === 'loggingIn' || name === 'connected';
+    state = isIn ? {name: 'loggedOut'} : {name, refusal};
+    login?.dropping.abort();
     lastClosed = Promise.all([lastClosed, lastWords])
-      .then(() => dropped?.opened)
+      .then(() => login?.opened)
       .then(connection => connection?.close())
+      // A login that failed has nothing to log out of.
       .catch(ignore);
     return lastClosed;
   };
 
-  const connection = async () => {
-    const wanted = awake.signal;
-    while (isWanted && !wanted.aborted) {
-      // A login on its way may be the user's, which lifts the refusal.
-      if (refusal && (current || !attempt)) {
-        throw refusal;
+  const dropIfCurrent = used => used === state.connection && drop();
+
+  const adopt = (login, connection) => {
+    const publish = () =>
+      connection === state.connection &&
+      emit({type: 'info', info: connection.info()});
+    state = {name: 'connected', login, connection};
+    connection.lost?.then(() => dropIfCurrent(connection));
+    connection.refused.then(refuse);
+    connection.facts.onChange(publish);
+    publish();
+  };
+
+  const logIn = async (login, userRequest) => {
+    // A login still in flight must end first: it may be about to be refused.
+    await lastClosed;
+    throwIfAborted(closing.signal);
+    if (state.name === 'refused') {
+      if (!userRequest) {
+        throw state.refusal;
       }
-      const {opened, dropping} = attempt ?? begin(null);
+      state = {name: 'loggedOut'};
+    }
+    if (!userRequest) {
+      throwIfAborted(login.dropping.signal);
+    }
+    return logins.open(userRequest, {
+      waitingSearch: () => login.search,
+      // The user waits for the answer to their own login, whatever else happens.
+      needless: userRequest ? null : login.dropping.signal,
+    });
+  };
+
+  const begin = userRequest => {
+    const login = {dropping: new AbortController(), isUsers: !!userRequest};
+    state = {name: 'loggingIn', login};
+    login.opened = logIn(login, userRequest);
+    const isAwaited = () => state.name === 'loggingIn' && state.login === login;
+    login.opened.then(
+      connection => isAwaited() && adopt(login, connection),
+      error => {
+        refuse(error, login);
+        state = isAwaited() ? {name: 'loggedOut'} : state;
+      },
+    );
+    return login;
+  };
+
+  const connection = async () => {
+    const {signal} = awake;
+    while (!['unused', 'closed'].includes(state.name) && !signal.aborted) {
+      if (state.name === 'refused') {
+        throw state.refusal;
+      }
+      const {opened, dropping} = state.login ?? begin(null);
       await opened.catch(ignore);
       if (!dropping.signal.aborted) {
         return opened;
@@ -141,47 +131,50 @@ export const createSession = ({
     throw cancelled();
   };
 
-  /** Logs out, and cancels the calls that wait for a login, which would cause another. */
-  const rest = () => {
-    awake.abort();
-    awake = new AbortController();
-    return drop();
-  };
-
-  const refuse = error => {
-    if (needsUser(error) && !refusal) {
-      refusal = error;
-      emit({type: 'failure', failure: toFailure(error)});
-    }
-  };
-
-  const dropIfCurrent = used => used === current && drop();
-
   return {
     connection,
     drop,
     dropIfCurrent,
     refuse,
-    rest,
 
+    /** If the recorder is away, this rejects, and an `info` event tells of its return. */
     connect: async userRequest => {
-      isWanted = true;
+      const {refusal} = state;
+      outage?.abort();
+      outage = new AbortController();
+      const {signal} = outage;
       drop();
-      const opened = await begin(userRequest).opened;
-      await unlessAborted(opened.described, signal);
+      const opened = await begin({...userRequest, refusal}).opened.catch(
+        error => {
+          waitOutOutage({timers, signal, report}, error, connection);
+          throw error;
+        },
+      );
+      await unlessAborted(opened.described, closing.signal);
       return opened.info();
     },
 
     /** Has `search(connection)` follow the login under way, if any, ahead of the recorder's slower facts. */
     searchOnLogin: search => {
-      const begun = attempt;
-      if (begun && !current) {
+      const {name, login} = state;
+      if (name === 'loggingIn') {
         // After a login that was dropped, a search would cause another.
-        begun.search = begun.opened
-          .then(opened => attempt === begun && search(opened))
+        login.search = login.opened
+          .then(opened => state.login === login && search(opened))
+          // The screen's own search follows, and reports any failure.
           .catch(ignore);
       }
     },
+
+    /** Many requests are about to set out, and the password may have changed. */
+    expectBurst: () => state.connection?.loginGuard.expectBurst(),
+
+    /** `{zone, skewMs}`. An unknown clock is asked for again, and rejects if it stays so. */
+    clock: signal =>
+      unlessAborted(
+        connection().then(({facts}) => facts.require('clock')),
+        signal,
+      ),
 
     /** Runs one of the driver's optional calls. */
     call: async (method, ...args) => {
@@ -193,17 +186,29 @@ export const createSession = ({
         );
       }
       try {
-        return await used.driver[method](...args);
+        const answer = await used.driver[method](...args);
+        used.noteWorking();
+        return answer;
       } catch (error) {
         refuse(error);
-        throw error;
+        throw used.explain(error);
       }
     },
 
-    close: () => {
-      isWanted = false;
-      closing.abort();
+    /** Logs out, and cancels the calls that wait for a login, which would cause another. */
+    rest: () => {
+      outage?.abort();
+      awake.abort();
+      awake = new AbortController();
       return drop();
+    },
+
+    close: () => {
+      const closed = drop();
+      state = {name: 'closed'};
+      outage?.abort();
+      closing.abort();
+      return closed;
     },
   };
 };

@@ -18,7 +18,7 @@ const WATCH_INTERVAL_MS = 250;
  * @property {string[]} notices The source's.
  * @property {Function} pause
  * @property {Function} resume
- * @property {(error?: Error, closeOptions?: object) => void} finish
+ * @property {(error?: Error) => void} finish
  */
 
 const noVideo = () =>
@@ -41,12 +41,15 @@ export const createSources = (session, timers) => {
    * rejects when it fails or falls silent; `released` then waits for its slot.
    * `silenceMs(usualMs)` may change how long a flowing source can be quiet. With
    * `onOverdue(error)`, one that sends nothing is reported there, and kept for a whole GOP.
+   * `onSkipped(picture)` hears of those that come before the first key frame.
    */
   const read = async ({
     open,
     onOpen,
     onFrame,
+    onSkipped,
     onOverdue,
+    closesUrgently,
     silenceMs = usualMs => usualMs,
     signal,
   }) => {
@@ -65,20 +68,22 @@ export const createSources = (session, timers) => {
       onOver = resolve;
     });
     const closing = over
-      .then(async ({closeOptions}) => {
+      .then(async () => {
         await opening;
-        await source?.close(closeOptions);
+        await source?.close({isUrgent: closesUrgently?.()});
       })
       // A slot that cannot be given back is freed when its socket goes.
       .catch(ignore)
       .then(() => closings.delete(closing));
 
-    const finish = (error, closeOptions) => {
+    const finish = error => {
       if (state !== 'over') {
         state = 'over';
-        flowing.delete(reading);
+        if (flowing.delete(reading)) {
+          connection.noteWorking();
+        }
         closings.add(closing);
-        onOver({error, closeOptions});
+        onOver(error);
       }
     };
 
@@ -134,6 +139,7 @@ export const createSources = (session, timers) => {
 
     const sink = {
       frame: deliver,
+      skipped: picture => state === 'awaitingPicture' && onSkipped?.(picture),
       end: error => opening.then(() => finish(error)),
     };
     const stopListening = onAbort(signal, () => finish(cancelled()));
@@ -154,7 +160,7 @@ export const createSources = (session, timers) => {
         finish(error);
       });
 
-    const {error} = await over;
+    const error = await over;
     stopWatching();
     stopListening();
     if (!source) {
@@ -167,7 +173,7 @@ export const createSources = (session, timers) => {
       }
     }
     if (error) {
-      throw error;
+      throw connection.explain(error);
     }
     await closing;
   };

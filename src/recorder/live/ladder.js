@@ -1,0 +1,72 @@
+// Which picture a live tile shows: the stream that is wanted, else the other one,
+// else stills. Each stream that is ruled out keeps the error that ruled it out.
+import {isUnplayable} from '../../core/failures.js';
+import {isSlowLink} from './slowLink.js';
+
+/** Switched off at the recorder, or of a kind that it will not send. */
+const isAbsent = ({code, details}) =>
+  code === 'unsupported' ||
+  (code === 'noSignal' &&
+    (details.reason === 'path' || details.status === 404));
+
+/** The main stream is no answer to a lack of decoders, or of bandwidth. */
+const mainMayDoBetter = subError =>
+  isAbsent(subError) || subError.code === 'unsupportedCodec';
+
+export const createLadder = wanted => {
+  let ruledOut = {};
+
+  const choose = ({main, sub}) => {
+    const suitsMain = wanted === 'main' || (sub && mainMayDoBetter(sub));
+    if (suitsMain && !main) {
+      return 'main';
+    }
+    return sub ? null : 'sub';
+  };
+
+  const tooHeavy = () =>
+    ['sub', 'main'].find(name => ruledOut[name] && isSlowLink(ruledOut[name]));
+
+  const allow = stream => {
+    ruledOut = {...ruledOut, [stream]: null};
+  };
+
+  return {
+    /** 'main', 'sub', or null for stills. */
+    stream: () => choose(ruledOut),
+    /** The lightest stream that only the link keeps from playing. */
+    tooHeavy,
+    allow,
+
+    /** Why there is no video, unless it is the link. */
+    failure: () =>
+      tooHeavy()
+        ? null
+        : [ruledOut.sub, ruledOut.main].filter(Boolean).find(isUnplayable),
+
+    /** False if another stream, or stills, would be no answer to `error`. */
+    ruleOut: (stream, error) => {
+      const isOwnFault =
+        isSlowLink(error) ||
+        isUnplayable(error) ||
+        (stream === 'sub' && isAbsent(error));
+      ruledOut = isOwnFault ? {...ruledOut, [stream]: error} : ruledOut;
+      return isOwnFault;
+    },
+
+    hasVideoBelow: stream => stream === 'main' && !ruledOut.sub,
+
+    /** A dead camera has no sub stream either, and has one again when it returns. */
+    forgetAbsence: () => ruledOut.sub && isAbsent(ruledOut.sub) && allow('sub'),
+
+    /** What to tell the user of the choice, if anything. */
+    notice: () => {
+      const stream = choose(ruledOut);
+      if (tooHeavy()) {
+        return stream ? 'slowLinkSub' : 'slowLinkStills';
+      }
+      const names = {main: 'subUnusable', sub: 'mainUnplayable'};
+      return stream === wanted ? undefined : names[stream];
+    },
+  };
+};
