@@ -325,3 +325,9 @@ test('anything else is not a recorder code', () => {
     assert.equal(readQrPayload(text), null, text);
   }
 });
+
+test('a name or a channel count that is not valid does not spoil a code', () => {
+  const camera = {...SHOP, type: 'rtsp'};
+  const text = JSON.stringify({...camera, name: 7, channelCount: 'many'});
+  assert.deepEqual(readQrPayload(text), camera);
+});

@@ -1,6 +1,9 @@
 // Runs `dvr-viewer` as a user's shell would.
 import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {createInterface} from 'node:readline';
 import {fileURLToPath} from 'node:url';
 
@@ -8,8 +11,7 @@ export const BIN = fileURLToPath(
   new URL('../../bin/dvr-viewer.js', import.meta.url),
 );
 
-/** Gives `{status, json, stdout, stderr}`. */
-export const dvrViewer = (args, env) =>
+const runCommand = (args, env) =>
   new Promise(resolve =>
     execFile(
       process.execPath,
@@ -26,6 +28,14 @@ export const dvrViewer = (args, env) =>
         }),
     ),
   );
+
+/** Gives `{status, json, stdout, stderr}`. It pins no certificate for the user. */
+export const dvrViewer = (args, env) => {
+  const settings = mkdtempSync(join(tmpdir(), 'dvr-settings-'));
+  return runCommand(args, {XDG_CONFIG_HOME: settings, ...env}).finally(() =>
+    rmSync(settings, {recursive: true}),
+  );
+};
 
 /** Starts a server command, and gives the line that says it is up, and `stop()`. */
 export const startDvrViewer = async (args, {env, bin = BIN, cwd} = {}) => {

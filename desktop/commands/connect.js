@@ -3,6 +3,7 @@ import {constants} from 'node:os';
 import {createInterface} from 'node:readline/promises';
 import {parseAddress} from '../../src/devices/address.js';
 import {RecorderError} from '../../src/core/RecorderError.js';
+import {pinningSockets} from '../knownRecorders.js';
 import {createNodeEngine} from '../nodeEngine.js';
 import {nodeUdp} from '../../node/udp.js';
 import {readDevice} from './deviceOptions.js';
@@ -45,6 +46,7 @@ export const withRecorder = async (options, work, engineOptions) => {
   const device = readDevice(options);
   const password = await readPassword();
   const client = createNodeEngine({
+    sockets: pinningSockets(device, options.acceptCertificate),
     udp: options.lan ? nodeUdp : null,
     ...engineOptions,
   }).createClient(device);

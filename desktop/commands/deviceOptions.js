@@ -34,6 +34,10 @@ export const withDeviceOptions = command =>
       '--allow-basic',
       'agree to send the password readable on the network',
     )
+    .option(
+      '--accept-certificate <fingerprint>',
+      'trust this certificate in place of the one seen before',
+    )
     .option('--main-path <path>', 'RTSP path of the main stream')
     .option('--sub-path <path>', 'RTSP path of the sub stream')
     .option('--serial <serial>', 'connect peer-to-peer, by serial number')

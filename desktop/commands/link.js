@@ -6,11 +6,12 @@ import {FAMILIES} from '../../src/families/index.js';
 import {openLinkStore} from '../../services/link/store.js';
 import {nodeSockets} from '../../node/sockets.js';
 import {nodeUdp} from '../../node/udp.js';
+import {pinningSockets} from '../knownRecorders.js';
 import {connectAsking} from './connect.js';
 import {readDevice, withDeviceOptions} from './deviceOptions.js';
 import {hostAndPort, serialNumber} from './optionValues.js';
 import {printJson, printProgress, serveUntilStopped} from './output.js';
-import {printQrCode} from './qr.js';
+import {NAME_OPTION, printQrCode} from './qr.js';
 import {readPassword, readSecret} from './secrets.js';
 
 /** The confirmed local address of a recorder that was named by its serial number. */
@@ -60,6 +61,7 @@ const add = async options => {
     },
     password,
     label: options.label ?? device.serialNumber,
+    sockets: pinningSockets(device, options.acceptCertificate),
   });
   const store = openLinkStore(options.dataDir);
   store.enrol(recorder, login);
@@ -79,6 +81,7 @@ const add = async options => {
     port,
     serialNumber: recorder.serial,
     userId: device.userId,
+    name: options.name,
   });
 };
 
@@ -129,6 +132,7 @@ export const addLinkCommands = program => {
     command('add', 'check a login, enrol it, and print its QR code'),
   )
     .option('--label <serial>', 'the serial number on its label', serialNumber)
+    .option(...NAME_OPTION)
     .action(add);
   command('list', 'list the enrolled recorders').action(list);
   command('remove', 'drop a recorder, and disconnect its phones')

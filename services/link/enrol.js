@@ -47,11 +47,16 @@ const tryStream = async ({driver, info}) => {
 };
 
 /** `device` has a host and port. Gives `{recorder, login}` for the store. */
-export const checkEnrolment = async ({device, password, label}) => {
+export const checkEnrolment = async ({
+  device,
+  password,
+  label,
+  sockets = nodeSockets,
+}) => {
   const {type, host, port, userId} = device;
   const family = FAMILIES[type];
   const trust = {...device.trust};
-  const direct = openAddressRoute({sockets: nodeSockets, device});
+  const direct = openAddressRoute({sockets, device});
   let streamPort = device.streamPort ?? null;
   let reported = null;
   const route = {

@@ -5,7 +5,7 @@
 // only, in their stored spelling, or else `errors` as `{field: rule}`, where a
 // rule is a key of RULES.
 import {FAMILIES} from '../families/index.js';
-import {parseHost, parsePort, parseSerial} from './address.js';
+import {parseCount, parseHost, parsePort, parseSerial} from './address.js';
 import {hasControlCharacter, parseName} from './names.js';
 
 export const MAX_DEVICES = 2000;
@@ -13,23 +13,6 @@ export const MAX_CHANNELS = 64;
 export const STREAM_TYPES = ['main', 'network', 'auto'];
 const MAX_USER_ID_LENGTH = 64;
 const MAX_PATH_LENGTH = 256;
-
-const ADVANCED_FIELDS = ['streamPort', 'tls', 'mainPath', 'subPath'];
-export const CONNECTION_FIELDS = [
-  'type',
-  'connectionMethod',
-  'host',
-  'port',
-  'serialNumber',
-  'userId',
-  ...ADVANCED_FIELDS,
-];
-export const ENTRY_FIELDS = [
-  'name',
-  'groupName',
-  ...CONNECTION_FIELDS,
-  'streamType',
-];
 
 /** For the command line and the server. The app has `devices.errors.<rule>`. */
 export const RULES = {
@@ -41,6 +24,7 @@ export const RULES = {
   serialNumber: 'must be 8 to 32 letters and digits',
   userId: 'must be up to 64 characters on one line',
   streamType: `must be one of ${STREAM_TYPES.join(', ')}`,
+  channelCount: `must be from 1 to ${MAX_CHANNELS}`,
   tls: 'must be true or false',
   path: 'must be a URL path of up to 256 characters, with no spaces or host',
   pathPassword: 'must hold {password} in place of the password',
@@ -80,6 +64,47 @@ const parsePath = text => {
   const isPath = /^[!-~]+$/.test(path) && !/^\/(\/|\w+:\/\/)|#/.test(path);
   return isPath && path.length <= MAX_PATH_LENGTH ? path : null;
 };
+
+const isRtsp = ({type}) => type === 'rtsp';
+
+/**
+ * The connection fields that a device has only when they are set. One row here
+ * carries a field through the list, the form's values, QR codes, the address
+ * book and its merge. `rule` is the field's name unless given. `isLate` marks one
+ * that the first release lacks: its server refuses it, and its app drops it.
+ */
+export const OPTIONAL_FIELDS = {
+  streamPort: {parse: parsePort, rule: 'port'},
+  tls: {parse: tls => (typeof tls === 'boolean' ? tls : null)},
+  mainPath: {parse: parsePath, rule: 'path', appliesTo: isRtsp},
+  subPath: {parse: parsePath, rule: 'path', appliesTo: isRtsp},
+};
+const OPTIONAL_NAMES = Object.keys(OPTIONAL_FIELDS);
+
+export const CONNECTION_FIELDS = [
+  'type',
+  'connectionMethod',
+  'host',
+  'port',
+  'serialNumber',
+  'userId',
+  ...OPTIONAL_NAMES,
+];
+export const ENTRY_FIELDS = [
+  'name',
+  'groupName',
+  ...CONNECTION_FIELDS,
+  'streamType',
+  'channelCount',
+];
+export const LATE_FIELDS = [
+  'channelCount',
+  ...OPTIONAL_NAMES.filter(field => OPTIONAL_FIELDS[field].isLate),
+];
+
+/** The count of a device that cannot be asked for it, as RTSP cannot; else null. */
+export const typedChannelCount = device =>
+  isRtsp(device) ? parseCount(device.channelCount, MAX_CHANNELS) : null;
 
 const createReader = raw => {
   const value = {};
@@ -125,20 +150,21 @@ const readConnectionFields = ({value, errors, required, optional}) => {
   (isP2p ? required : optional)('serialNumber', parseSerial);
   optional('userId', parseUserId);
 
-  optional('streamPort', parsePort, 'port');
-  optional('tls', tls => (typeof tls === 'boolean' ? tls : null));
-  if (!value.tls) {
-    delete value.tls;
-  }
-  for (const field of value.type === 'rtsp' ? ['mainPath', 'subPath'] : []) {
-    optional(field, parsePath, 'path');
-    if (PASSWORD_IN_PATH.test(value[field] ?? '')) {
+  OPTIONAL_NAMES.forEach(field => {
+    const {parse, rule, appliesTo} = OPTIONAL_FIELDS[field];
+    if (!appliesTo || appliesTo(value)) {
+      optional(field, parse, rule);
+    }
+    if (value[field] === false) {
+      delete value[field];
+    }
+    if (rule === 'path' && PASSWORD_IN_PATH.test(value[field] ?? '')) {
       errors[field] = 'pathPassword';
     }
-  }
+  });
 };
 
-/** Reads CONNECTION_FIELDS. Unused ones are null; advanced ones, left out. */
+/** Reads CONNECTION_FIELDS. Unused ones are null; optional ones, left out. */
 export const readConnection = raw => {
   const reader = createReader(raw);
   readConnectionFields(reader);
@@ -153,6 +179,9 @@ export const readEntry = raw => {
   readConnectionFields(reader);
   reader.value.streamType = 'auto';
   reader.optional('streamType', oneOf(STREAM_TYPES));
+  if (isRtsp(reader.value)) {
+    reader.optional('channelCount', count => parseCount(count, MAX_CHANNELS));
+  }
   return reader.result();
 };
 

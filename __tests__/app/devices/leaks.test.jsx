@@ -2,6 +2,7 @@
 // nowhere but in the keychain and on the way to the recorder.
 import {execFile, fork, spawn} from 'node:child_process';
 import {once} from 'node:events';
+import {devNull} from 'node:os';
 import {cleanup, render, screen, waitFor} from '@testing-library/react-native';
 import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 import {App} from '../../../App.jsx';
@@ -194,7 +195,8 @@ const probe = (connection, password) => {
     execFile(
       process.execPath,
       [BIN, 'probe', ...args],
-      {env: {DVR_PASSWORD: password}},
+      // No folder can be made there, so no certificate is pinned.
+      {env: {DVR_PASSWORD: password, XDG_CONFIG_HOME: devNull}},
       (error, stdout, stderr) => {
         note('command output', stdout + stderr);
         resolve(JSON.parse(stdout).error);
