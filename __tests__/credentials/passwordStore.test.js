@@ -70,6 +70,7 @@ test('the screens can copy a password but not read one, even as a token', async 
   assert.deepEqual(Object.keys(forScreens), [
     'save',
     'copy',
+    'checkPaths',
     'sweep',
     'saveToken',
     'readToken',

@@ -5,6 +5,7 @@ import {
   createEmptyList,
   putDevice,
 } from '../../src/devices/listEdits.js';
+import {readQrPayload, writeQrPayload} from '../../src/devices/qrPayload.js';
 import {connectionOf} from '../../src/devices/rules.js';
 import {
   afterAddress,
@@ -96,11 +97,47 @@ test('a scan clears the password and every advanced field that it does not set',
   };
   const {password, keepsPassword, streamPort, tls} = {
     ...before,
-    ...afterScan(SHOP),
+    ...afterScan(SHOP, before),
   };
   assert.deepEqual(
     [password, keepsPassword, streamPort, tls],
     ['', false, '', false],
   );
-  assert.equal(afterScan({...SHOP, port: 443}).tls, true);
+  assert.equal(afterScan({...SHOP, port: 443}, before).tls, true);
+});
+
+const scan = (device, values, saved) => ({
+  ...values,
+  ...afterScan(readQrPayload(writeQrPayload(device)), values, saved),
+});
+
+test("a device's own code changes nothing, and keeps its password", () => {
+  for (const [connection, code = connection] of [
+    [SHOP],
+    [BY_SERIAL],
+    [{...SHOP, port: 443}],
+    [
+      {...SHOP, streamPort: 10554, tls: true},
+      {...SHOP, userId: ''},
+    ],
+    [BY_SERIAL, {...BY_SERIAL, host: null, port: null}],
+  ]) {
+    const saved = createDevice({...connection, name: 'A', passwordRef: 'ref'});
+    const values = valuesOf(saved);
+    assert.deepEqual(scan({...code, name: 'B'}, values, saved), values);
+    for (const moved of [
+      {userId: 'guest'},
+      {host: 'other.example', port: 80},
+    ]) {
+      assert.ok(!scan({...code, ...moved}, values, saved).keepsPassword);
+    }
+  }
+});
+
+test('a code brings its channels, and its name unless one was typed', () => {
+  const encoder = {...SHOP, type: 'rtsp', name: '창고', channelCount: 4};
+  const first = scan(encoder, valuesOf());
+  assert.deepEqual([first.name, first.channelCount], ['창고', '4']);
+  assert.equal(scan({...SHOP, name: 'Shop'}, first).name, 'Shop');
+  assert.equal(scan(encoder, {...first, name: 'Mine'}).name, 'Mine');
 });

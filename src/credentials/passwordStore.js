@@ -6,6 +6,7 @@
 // and `<profile>.<id>` is a device's `passwordRef`.
 import {bytesToHex, randomBytes} from '@noble/hashes/utils.js';
 import {RecorderError} from '../core/RecorderError.js';
+import {hasPaths, refusePasswordInPath} from './pathPassword.js';
 import {targetOf} from './target.js';
 import {createVault} from './vault.js';
 
@@ -45,6 +46,7 @@ export const createPasswordStore = keystore => {
     if (!profile) {
       throw new RecorderError('badInput', 'A password needs a profile.');
     }
+    refusePasswordInPath(device, password);
     const ref = `${profile}.${bytesToHex(randomBytes(REF_BYTES))}`;
     const target = targetOf(device);
     await vault.write(entryName('password', ref), target, password);
@@ -54,6 +56,12 @@ export const createPasswordStore = keystore => {
       pairingsAwaitingRef.delete(target);
     }
     return ref;
+  };
+
+  const checkPaths = async (saved, edited) => {
+    if (hasPaths(edited)) {
+      refusePasswordInPath(edited, await readBound('password', saved));
+    }
   };
 
   const sweep = (profile, refsInUse) => {
@@ -80,6 +88,8 @@ export const createPasswordStore = keystore => {
       save,
       /** Saves the password of `from` for `to` as well. Ask the user first. */
       copy: async (profile, from, to) => save(profile, to, await read(from)),
+      /** Rejects if a stream path of `edited` holds the password of `saved`. */
+      checkPaths,
       /** Removes the profile's entries that no device uses. */
       sweep,
       saveToken: (profile, server, token) =>

@@ -28,13 +28,24 @@ export const changeValues = (form, changes) =>
     ),
   );
 
-/** `inputs` collects the TextInputs by name, for moving the focus to an error. */
-const Input = ({name, inputs, as: Field = TextField, onBlur, ...props}) => {
+/**
+ * `inputs` collects the TextInputs by name, for moving the focus to an error.
+ * `fault` is an error that the form's own rules cannot know of.
+ */
+const Input = ({
+  name,
+  inputs,
+  fault,
+  as: Field = TextField,
+  onBlur,
+  ...props
+}) => {
   const {t} = useTranslation();
   const form = useForm();
   const {input, meta} = useField(name);
   const showsError =
     meta.error && (meta.submitFailed || (meta.touched && input.value));
+  const error = showsError ? meta.error : fault;
   return (
     <Field
       ref={node => {
@@ -42,7 +53,7 @@ const Input = ({name, inputs, as: Field = TextField, onBlur, ...props}) => {
       }}
       label={t(`devices.form.${name}`)}
       value={input.value}
-      error={showsError && t(`devices.errors.${meta.error}`)}
+      error={error && t(`devices.errors.${error}`)}
       onChangeText={typed => form.change(name, typed)}
       onBlur={() => {
         onBlur?.();
@@ -82,13 +93,14 @@ const AddressInputs = ({host, port, values, inputs, placeholder}) => {
   );
 };
 
-const AdvancedFields = ({values, errors, inputs}) => {
+const AdvancedFields = ({values, errors, inputs, subPathFault}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const form = useForm();
   const [toggled, setToggled] = useState(null);
   const isRtsp = values.type === 'rtsp';
   const open =
+    Boolean(subPathFault) ||
     ADVANCED_FIELDS.some(name => errors[name]) ||
     (toggled ?? ADVANCED_FIELDS.some(name => values[name]));
   const keepOpen = () => setToggled(true);
@@ -131,6 +143,7 @@ const AdvancedFields = ({values, errors, inputs}) => {
           {isRtsp ? (
             <Input
               name="subPath"
+              fault={subPathFault}
               inputs={inputs}
               inputMode="url"
               onFocus={keepOpen}
@@ -151,11 +164,23 @@ const AdvancedFields = ({values, errors, inputs}) => {
   );
 };
 
-export const DeviceFields = ({values, errors, groups, inputs}) => {
+/**
+ * `refusal` is how the recorder last refused the saved password, and
+ * `refusedPath` a stream path that was found to hold it.
+ */
+export const DeviceFields = ({
+  values,
+  errors,
+  groups,
+  inputs,
+  refusal,
+  refusedPath,
+}) => {
   const {t} = useTranslation();
   const form = useForm();
   const allowsP2p = Boolean(FAMILIES[values.type].p2p);
   const showsSavedPassword = values.keepsPassword && values.password === '';
+  const faultIn = path => path === refusedPath && 'pathPassword';
 
   return (
     <>
@@ -218,6 +243,7 @@ export const DeviceFields = ({values, errors, groups, inputs}) => {
       {values.type === 'rtsp' && (
         <Input
           name="mainPath"
+          fault={faultIn(values.mainPath)}
           inputs={inputs}
           inputMode="url"
           hint={t('devices.form.pathHint')}
@@ -228,6 +254,7 @@ export const DeviceFields = ({values, errors, groups, inputs}) => {
         <Input
           name="password"
           as={PasswordField}
+          fault={showsSavedPassword && refusal}
           inputs={inputs}
           placeholder={
             showsSavedPassword ? t('devices.form.passwordSaved') : ''
@@ -263,7 +290,12 @@ export const DeviceFields = ({values, errors, groups, inputs}) => {
         inputMode="numeric"
         hint={!FAMILIES[values.type].liveOnly && t('devices.form.channelHint')}
       />
-      <AdvancedFields values={values} errors={errors} inputs={inputs} />
+      <AdvancedFields
+        values={values}
+        errors={errors}
+        inputs={inputs}
+        subPathFault={faultIn(values.subPath)}
+      />
     </>
   );
 };

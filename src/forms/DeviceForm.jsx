@@ -1,6 +1,6 @@
 // The Device Form inside react-final-form: its fields, buttons and questions.
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useForm} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
@@ -9,6 +9,7 @@ import {FormScreen} from '../components/FormScreen';
 import {PillButton} from '../components/PillButton';
 import {sameTarget} from '../credentials/target';
 import {formatAddress} from '../devices/address';
+import {refusalOf} from '../devices/refusal';
 import {ConfirmModal} from '../modals/ConfirmModal';
 import {ConnectionPromptModal} from '../modals/ConnectionPromptModal';
 import {TestResultModal} from '../modals/TestResultModal';
@@ -17,16 +18,7 @@ import {ignore} from '../core/waiting';
 import {changeValues, DeviceFields} from './DeviceFields';
 import {afterAddress, afterScan} from './deviceValues';
 import {useDeviceActions} from './useDeviceActions';
-
-const LABEL_ROOM = 40;
-
-// At the top, its error shows even over a keyboard; focus alone shows just the field.
-const showField = (input, scrollView) => {
-  input?.focus();
-  input?.measureLayout(scrollView.getInnerViewRef(), (x, y) =>
-    scrollView.scrollTo({y: y - LABEL_ROOM}),
-  );
-};
+import {useFieldFinder} from './useFieldFinder';
 
 const ReusePasswordModal = ({question, saved}) => {
   const {t} = useTranslation();
@@ -79,13 +71,18 @@ export const DeviceForm = ({
   const navigation = useNavigation();
   // Not the render prop's `form`, which is a new object at every render.
   const form = useForm();
-  const [inputs] = useState({});
-  const scrollRef = useRef(null);
+  const refusal = saved && refusalOf(saved);
+  const {inputs, scrollRef, showField} = useFieldFinder(refusal && 'password');
+  const [refusedPath, setRefusedPath] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
 
   const {run, question, test, saving} = useDeviceActions({
     saved,
     onSaved: () => setIsSaved(true),
+    onPathRefused: field => {
+      setRefusedPath(form.getState().values[field]);
+      showField(field);
+    },
     onTested: ({device, info, password}) => {
       const current = form.getState().values;
       const {fields} = read(current);
@@ -109,11 +106,16 @@ export const DeviceForm = ({
     return () => stops.forEach(stop => stop());
   }, [form, initialValues]);
 
+  const fillFrom = useEffectEvent(code => {
+    changeValues(form, afterScan(code, form.getState().values, saved));
+    const {password, keepsPassword} = form.getState().values;
+    showField('password', {takesFocus: password === '' && !keepsPassword});
+  });
   useEffect(() => {
     if (scanned) {
-      changeValues(form, afterScan(scanned));
+      fillFrom(scanned);
     }
-  }, [form, scanned]);
+  }, [scanned]);
 
   useEffect(() => {
     if (isSaved) {
@@ -132,10 +134,7 @@ export const DeviceForm = ({
       Keyboard.dismiss();
       run(action, fields, current);
     } else {
-      showField(
-        inputs[Object.keys(current).find(name => errors[name])],
-        scrollRef.current,
-      );
+      showField(Object.keys(current).find(name => errors[name]));
     }
   };
 
@@ -178,6 +177,8 @@ export const DeviceForm = ({
         errors={form.getState().errors}
         groups={groups}
         inputs={inputs}
+        refusal={refusal}
+        refusedPath={refusedPath}
       />
       <ReusePasswordModal question={question} saved={saved} />
       <ConnectionPromptModal prompt={test.prompt} />

@@ -1,5 +1,8 @@
 // Between a device and the text in its form.
+import {maskedPaths} from '../credentials/pathPassword.js';
+import {sameTarget} from '../credentials/target.js';
 import {
+  formatAddress,
   parseCount,
   parsePort,
   parseSerial,
@@ -7,13 +10,15 @@ import {
 } from '../devices/address.js';
 import {GENERAL_GROUP_ID, namesInGroup} from '../devices/listEdits.js';
 import {createNamer, nameKey, parseName} from '../devices/names.js';
-import {MAX_CHANNELS, readConnection} from '../devices/rules.js';
+import {
+  MAX_CHANNELS,
+  OPTIONAL_FIELDS,
+  readConnection,
+} from '../devices/rules.js';
 import {FAMILIES} from '../families/index.js';
 
 const FIRST_TYPE = Object.keys(FAMILIES)[0];
 const HTTPS_PORT = 443;
-// Shorter passwords turn up in innocent paths, as "1" does in /stream1.
-const TELLING_PASSWORD_LENGTH = 5;
 
 const text = value => String(value ?? '');
 
@@ -35,10 +40,10 @@ const connectionValues = device => {
     rendezvousPort: bySerial ? address.port : '',
     serialNumber: text(device.serialNumber),
     userId: device.userId,
-    streamPort: text(device.streamPort),
+    ...Object.fromEntries(
+      Object.keys(OPTIONAL_FIELDS).map(field => [field, text(device[field])]),
+    ),
     tls: Boolean(device.tls),
-    mainPath: text(device.mainPath),
-    subPath: text(device.subPath),
   };
 };
 
@@ -56,6 +61,7 @@ const NEW_DEVICE = {
 /** `password` is only ever what was typed; `keepsPassword` stands for a saved one. */
 export const valuesOf = (device = NEW_DEVICE) => ({
   name: device.name,
+  scannedName: '',
   groupId: device.groupId,
   ...connectionValues(device),
   password: '',
@@ -64,16 +70,41 @@ export const valuesOf = (device = NEW_DEVICE) => ({
   channelCount: text(device.channelCount),
 });
 
+const isSameRecorder = (one, other) =>
+  one.type === other.type && formatAddress(one) === formatAddress(other);
+
+/** A code of a recorder among `known` leaves alone the fields that it does not set. */
+const connectionIn = (code, known) => {
+  const same = known.find(one => one && isSameRecorder(one, code));
+  if (same) {
+    const given = Object.entries(code).filter(([, value]) => value);
+    return {...same, ...Object.fromEntries(given)};
+  }
+  // A code with only the basic fields cannot say that its port speaks TLS.
+  const isHttps =
+    code.connectionMethod === 'ipPort' && code.port === HTTPS_PORT;
+  return {...code, tls: code.tls || isHttps};
+};
+
 // The three functions below give the values that change.
 
-export const afterScan = connection => ({
-  ...connectionValues(connection),
-  // A code with only the basic fields cannot say that its port speaks TLS.
-  ...(connection.connectionMethod === 'ipPort' &&
-    connection.port === HTTPS_PORT && {tls: true}),
-  password: '',
-  keepsPassword: false,
-});
+/** A password, typed or `saved`, stays only if the code leads where it did. */
+export const afterScan = (code, values, saved) => {
+  const shown = readConnectionValues(values).value;
+  const connection = connectionIn(code, [shown, saved]);
+  const leadsTo = device => Boolean(device) && sameTarget(device, connection);
+  const name = text(code.name);
+  const isNameTyped = !['', values.scannedName].includes(values.name.trim());
+  return {
+    ...connectionValues(connection),
+    ...(!isNameTyped && {name, scannedName: name}),
+    ...(code.channelCount && {channelCount: text(code.channelCount)}),
+    ...(!leadsTo(shown) && {
+      password: '',
+      keepsPassword: leadsTo(saved) && Boolean(saved.passwordRef),
+    }),
+  };
+};
 
 export const afterTypeChange = (values, type) => ({
   type,
@@ -142,15 +173,8 @@ export const readValues = (values, list, id) => {
   if (!channelCount) {
     errors.channelCount = 'channelCount';
   }
-  for (const field of ['mainPath', 'subPath']) {
-    if (
-      values.password.length >= TELLING_PASSWORD_LENGTH &&
-      connection.value?.[field]
-        ?.replace(/\{\w+\}/g, '')
-        .includes(values.password)
-    ) {
-      errors[field] = 'pathPassword';
-    }
+  for (const field in maskedPaths(connection.value ?? {}, values.password)) {
+    errors[field] = 'pathPassword';
   }
 
   if (Object.values(errors).some(Boolean)) {

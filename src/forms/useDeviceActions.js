@@ -3,28 +3,37 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {showError} from '../components/ToastHost';
+import {isRefusal} from '../core/failures';
+import {toFailure} from '../core/RecorderError';
 import {sameTarget} from '../credentials/target';
 import {createDevice} from '../devices/listEdits';
 import {failureText} from '../locales/failureText';
-import {factsOf, saveDevice} from '../store/devicesSlice';
+import {factsOf, recordStatus, saveDevice} from '../store/devicesSlice';
 import {useConnectionTest} from '../hooks/useConnectionTest';
 
 /**
  * `saved` is the device being edited, if any. Gives `run('test' | 'save',
  * fields, values)`, and `question` while the user is asked whether the saved
- * password may go to a changed target.
+ * password may go to a changed target. `onPathRefused(field)` hears of a stream
+ * path that holds the saved password.
  */
-export const useDeviceActions = ({saved, onTested, onSaved}) => {
+export const useDeviceActions = ({saved, onTested, onSaved, onPathRefused}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const [question, setQuestion] = useState(null);
   const [saving, setSaving] = useState(false);
   const agreedTarget = useRef(null);
   const lastPass = useRef(null);
+  const lastRefusal = useRef(null);
 
-  const test = useConnectionTest(pass => {
-    lastPass.current = pass;
-    onTested(pass);
+  const test = useConnectionTest(outcome => {
+    if (outcome.info) {
+      lastPass.current = outcome;
+      lastRefusal.current = null;
+      onTested(outcome);
+    } else if (isRefusal(outcome.failure)) {
+      lastRefusal.current = outcome;
+    }
   });
 
   const isAt = (device, fields) =>
@@ -36,32 +45,49 @@ export const useDeviceActions = ({saved, onTested, onSaved}) => {
     const unmoved = isAt(saved, fields) ? saved : null;
     const device = createDevice({
       ...fields,
-      passwordRef: unmoved?.passwordRef ?? null,
+      passwordRef: login.forget ? null : (unmoved?.passwordRef ?? null),
       trust: passAt(fields)?.info.trust ?? unmoved?.trust ?? {},
     });
-    test.start(device, login.forget ? {password: ''} : login);
+    test.start(device, login);
+  };
+
+  const report = failure => {
+    if (failure.reason === 'pathPassword') {
+      onPathRefused(failure.field);
+    } else if (failure.code === 'passwordNeeded') {
+      showError(t('devices.reuse.unreadable'));
+    } else {
+      showError(failureText(t, failure));
+    }
   };
 
   const save = async (fields, login) => {
     const pass = passAt(fields);
+    const tested = pass && {
+      ...factsOf(pass.info),
+      testedAt: new Date().toISOString(),
+    };
     // A blank field is an empty password only where that is known to be right.
     const isEmptyPassword = login.forget && pass?.password === '';
+    const refusal = lastRefusal.current;
+    const wasRefused =
+      isAt(refusal?.device, fields) && refusal.password === login.password;
     setSaving(true);
     try {
-      await dispatch(
+      const device = await dispatch(
         saveDevice(
-          {...(pass && factsOf(pass.info)), ...fields},
+          {...tested, ...fields},
           isEmptyPassword ? {password: ''} : login,
+          wasRefused && refusal.failure,
         ),
       );
+      if (pass) {
+        await dispatch(recordStatus(device));
+      }
       onSaved();
     } catch (error) {
       setSaving(false);
-      showError(
-        error.code === 'passwordNeeded'
-          ? t('devices.reuse.unreadable')
-          : failureText(t, error),
-      );
+      report(toFailure(error));
     }
   };
 

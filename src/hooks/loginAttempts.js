@@ -1,16 +1,24 @@
 // The user's tries at logging in with one client, and the questions between
 // them. A typed password waits here, outside React and Redux, until the
 // recorder accepts it.
+import {isOffline, isRefusal} from '../core/failures';
 import {toFailure} from '../core/RecorderError';
-import {NOT_REACHED} from '../store/devicesSlice';
+import {refusalOf} from '../devices/refusal';
 
-const REFUSALS = ['authFailed', 'badInput'];
-const QUESTIONS = [
-  'consentNeeded',
-  'identityChanged',
-  'confirmNeeded',
-  'notFoundLocally',
-];
+const WAS_REFUSED = {code: 'passwordNeeded', reason: 'refused'};
+
+// What to ask, by a failure's `code_reason` or else its code.
+const QUESTIONS = {
+  passwordNeeded: 'password',
+  passwordNeeded_refused: 'refused',
+  consentNeeded: 'basic',
+  consentNeeded_downgrade: 'downgrade',
+  consentNeeded_replay: 'replay',
+  identityChanged: 'serial',
+  identityChanged_certificate: 'certificate',
+  confirmNeeded: 'found',
+  notFoundLocally: 'notFound',
+};
 
 export const IDLE = {
   connecting: false,
@@ -20,10 +28,19 @@ export const IDLE = {
 };
 
 /**
- * `onChange` gets the changed fields of IDLE. `onOutcome` gets `{info,
- * password?}` or `{failure}` after each try. A prompt is `{device, failure,
- * asksPassword, answer(typed?), cancel()}`; what is typed is a password, or
- * `{host, port?}` for a serial number that was not found.
+ * @typedef {object} Prompt
+ * @property {object} device
+ * @property {import('../core/RecorderError').Failure} failure
+ * @property {string} question Its text is `devices.prompt.<question>`.
+ * @property {boolean} asksPassword
+ * @property {Function} answer Takes a password, or `{host, port?}` for a serial
+ *   number that was not found. With no password, the saved one is sent.
+ * @property {Function} cancel
+ */
+
+/**
+ * `onChange` gets the changed fields of IDLE. `onOutcome` gets `{info?, failure?,
+ * password?}` after each try; `password` is there if it was typed.
  */
 export const createLoginAttempts = ({
   client,
@@ -36,48 +53,52 @@ export const createLoginAttempts = ({
   let wasPrompted = false;
   let lastFailure = null;
   let latestTry = 0;
+  let isHeldBack = Boolean(device.passwordRef && refusalOf(device));
 
-  const promptFor = (failure, asksPassword) => ({
-    device,
-    failure,
-    asksPassword,
-    answer: typed => {
+  const promptFor = failure => {
+    const {code, reason} = failure;
+    const question =
+      wasPrompted && (isRefusal(failure) || code === 'badInput')
+        ? 'password'
+        : (QUESTIONS[`${code}_${reason}`] ?? QUESTIONS[code]);
+    const asksPassword = ['password', 'refused'].includes(question);
+    const answer = typed => {
+      isHeldBack = false;
       wasPrompted ||= asksPassword;
-      if (failure.code === 'notFoundLocally') {
+      if (question === 'notFound') {
         return connect({localAddress: typed});
       }
-      return connect(asksPassword ? {password: typed} : {accept: failure.code});
-    },
-    cancel: onCancel,
-  });
+      return connect(asksPassword ? {password: typed} : {accept: code});
+    };
+    return question
+      ? {device, failure, question, asksPassword, answer, cancel: onCancel}
+      : null;
+  };
 
   const succeed = info => {
     const password = typedPassword;
     typedPassword = undefined;
     wasPrompted = false;
     // After a change of network the client may find a lost recorder by itself.
-    if (NOT_REACHED.includes(lastFailure?.code)) {
+    if (lastFailure && isOffline(lastFailure)) {
       lastFailure = null;
       onChange({prompt: null});
     }
     onChange({connecting: false, info, failure: lastFailure});
-    onOutcome({info, password});
+    onOutcome({info, failure: lastFailure, password});
   };
 
   const fail = failure => {
     lastFailure = failure;
-    const asksPassword =
-      failure.code === 'passwordNeeded' ||
-      (wasPrompted && REFUSALS.includes(failure.code));
-    const prompt =
-      asksPassword || QUESTIONS.includes(failure.code)
-        ? promptFor(failure, asksPassword)
-        : null;
-    onChange({connecting: false, failure, prompt});
-    onOutcome({failure});
+    onChange({connecting: false, failure, prompt: promptFor(failure)});
+    onOutcome({failure, password: typedPassword});
   };
 
   const connect = async ({password, ...answer} = {}) => {
+    if (isHeldBack) {
+      fail(WAS_REFUSED);
+      return;
+    }
     const thisTry = ++latestTry;
     typedPassword = password ?? typedPassword;
     onChange({connecting: true, failure: null, prompt: null});

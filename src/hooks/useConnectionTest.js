@@ -2,9 +2,10 @@
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
 import {toFailure} from '../core/RecorderError';
+import {ignore} from '../core/waiting';
 import {
   borrowPassword,
-  recordStatus,
+  recordLogin,
   sweepPasswords,
 } from '../store/devicesSlice';
 import {engine} from '../platform/engine';
@@ -12,9 +13,9 @@ import {createLoginAttempts, IDLE} from './loginAttempts';
 
 /**
  * Gives the fields of IDLE, `start(device, login)` with `login` as for
- * saveDevice, and `stop()`. `onPassed({device, info, password?})` hears of a success.
+ * saveDevice, and `stop()`. `onOutcome` hears how each login went, and its `device`.
  */
-export const useConnectionTest = onPassed => {
+export const useConnectionTest = onOutcome => {
   const dispatch = useDispatch();
   const [state, setState] = useState(IDLE);
   const running = useRef(null);
@@ -37,12 +38,13 @@ export const useConnectionTest = onPassed => {
       device,
       onChange: changes => setState(now => ({...now, ...changes})),
       onCancel: stop,
-      onOutcome: ({info, password, failure}) => {
-        dispatch(recordStatus(device, failure));
-        if (info) {
+      onOutcome: outcome => {
+        // The result is on screen either way, and Save reports a list that fails.
+        dispatch(recordLogin(device, outcome)).catch(ignore);
+        if (outcome.info) {
           release();
-          onPassed({device, info, password});
         }
+        onOutcome({...outcome, device});
       },
     });
     run.release = () => {

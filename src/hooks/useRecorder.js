@@ -7,19 +7,21 @@ import {targetOf} from '../credentials/target';
 import {FAMILIES} from '../families';
 import {
   recordFacts,
+  recordLogin,
   recordPassword,
-  recordStatus,
   selectDevice,
 } from '../store/devicesSlice';
 import {engine} from '../platform/engine';
 import {createLoginAttempts, IDLE} from './loginAttempts';
 
 // Changes only with what a client is made from: not with a rename or new facts.
+// A Test that passed counts too, since what stopped this client may be mended.
 const settingsKey = (device, passwordRef) =>
   JSON.stringify([
     device.id,
     targetOf(device),
     passwordRef,
+    device.testedAt,
     device.mainPath,
     device.subPath,
     FAMILIES[device.type].liveOnly && device.channelCount,
@@ -60,15 +62,22 @@ export const useRecorder = deviceId => {
           text1: latest.current.t('failures.saveFailed'),
         }),
       );
-    const onOutcome = ({info, password, failure}) => {
-      if (password !== undefined) {
-        const onRef = ref => ownRefs.set(ref, loginRef);
-        save(recordPassword(target, password, onRef));
+    let {passwordRef} = target;
+    const onRef = ref => {
+      passwordRef = ref;
+      ownRefs.set(ref, loginRef);
+    };
+    // A refusal that follows at once, from the stream port, is of the new password.
+    let saving = Promise.resolve();
+    const onOutcome = outcome => {
+      const {info, password} = outcome;
+      if (info && password !== undefined) {
+        saving = save(recordPassword(target, password, onRef));
       }
       if (info) {
         save(recordFacts(target, info));
       }
-      save(recordStatus(target, failure));
+      saving.then(() => save(recordLogin({...target, passwordRef}, outcome)));
     };
     const attempts = createLoginAttempts({
       client,

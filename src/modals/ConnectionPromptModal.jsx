@@ -1,27 +1,15 @@
-// The questions that can stop a login: a missing password, a weaker login than
-// before, a changed identity, or a serial number that was found or not.
+// The questions that can stop a login: a missing or refused password, a weak
+// login, a changed identity, or a serial number that was found or not.
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FactList, TargetSummary} from '../components/devices/TargetSummary';
 import {PasswordField} from '../components/PasswordField';
+import {PillButton} from '../components/PillButton';
 import {TextField} from '../components/TextField';
 import {formatHostPort, parseAddress} from '../devices/address';
 import {failureText} from '../locales/failureText';
 import {ConfirmModal} from './ConfirmModal';
 import {useLastShown} from './useLastShown';
-
-const questionOf = ({asksPassword, failure: {code, reason}}) => {
-  if (asksPassword) {
-    return 'password';
-  }
-  if (code === 'consentNeeded') {
-    return reason === 'downgrade' ? 'downgrade' : 'basic';
-  }
-  if (code === 'identityChanged') {
-    return reason === 'certificate' ? 'certificate' : 'serial';
-  }
-  return code === 'notFoundLocally' ? 'notFound' : 'found';
-};
 
 const WARNINGS = ['downgrade', 'certificate', 'serial'];
 
@@ -35,8 +23,7 @@ export const ConnectionPromptModal = ({prompt}) => {
     return null;
   }
 
-  const {device, failure} = shown;
-  const question = questionOf(shown);
+  const {device, failure, question, asksPassword} = shown;
   const {text = '', isRefused} =
     typed?.device === device && typed.question === question ? typed : {};
   const type = next => setTyped({device, question, text: next});
@@ -53,6 +40,10 @@ export const ConnectionPromptModal = ({prompt}) => {
       prompt?.answer(address);
     }
   };
+  const sendSaved = () => {
+    setTyped(null);
+    prompt?.answer();
+  };
   const cancel = () => {
     setTyped(null);
     prompt?.cancel();
@@ -65,6 +56,7 @@ export const ConnectionPromptModal = ({prompt}) => {
       message={t(`devices.prompt.${question}.message`)}
       confirmLabel={t('devices.prompt.connect')}
       danger={WARNINGS.includes(question)}
+      confirmDisabled={question === 'refused' && text === ''}
       onConfirm={answer}
       onCancel={cancel}>
       {question === 'notFound' && (
@@ -94,15 +86,22 @@ export const ConnectionPromptModal = ({prompt}) => {
           ]}
         />
       )}
-      {question === 'password' && (
+      {asksPassword && (
         <PasswordField
           label={t('devices.form.password')}
           value={text}
           error={failure.code !== 'passwordNeeded' && failureText(t, failure)}
-          autoFocus
+          autoFocus={question === 'password'}
           returnKeyType="go"
           onChangeText={type}
           onSubmitEditing={answer}
+        />
+      )}
+      {question === 'refused' && (
+        <PillButton
+          mode="text"
+          label={t('devices.prompt.sendSaved')}
+          onPress={sendSaved}
         />
       )}
     </ConfirmModal>

@@ -3,6 +3,8 @@
 // The thunks are plain functions: createAsyncThunk would copy its argument, and
 // with it a password, into every action.
 import {createSlice} from '@reduxjs/toolkit';
+import {isDeclined, isOffline, isRefusal} from '../core/failures';
+import {maskedPaths} from '../credentials/pathPassword';
 import {sameTarget} from '../credentials/target';
 import {
   createDevice,
@@ -11,6 +13,7 @@ import {
   updateDevice,
   withoutConnection,
 } from '../devices/listEdits';
+import {refusalBy} from '../devices/refusal';
 import {createSavedList} from '../devices/savedList';
 import {toFailure} from '../core/RecorderError';
 import {ignore} from '../core/waiting';
@@ -55,8 +58,8 @@ export const selectStatus = (state, id) =>
 
 // A demo's ports and passwords are new at each run; where the user put it stays.
 const putDemoDevice = (list, demo) => {
-  const {name, groupId} = findDevice(list, demo.id) ?? demo;
-  return putDevice(list, createDevice({...demo, name, groupId}));
+  const {name, groupId, refusal} = findDevice(list, demo.id) ?? demo;
+  return putDevice(list, createDevice({...demo, name, groupId, refusal}));
 };
 
 /** With `{previousCopy: true}`, gives up a damaged list for the one before. */
@@ -80,19 +83,26 @@ export const editList = edit => async dispatch => {
   dispatch(listSaved(await savedList.commit(edit)));
 };
 
+/** Takes in what another browser tab has saved. */
+export const refreshList = () => editList(list => list);
+
 /**
- * Adds a device, or with `fields.id` edits one. `login` is `{password}` as
- * typed, `{copyFrom: device}` once the user has agreed to use that device's
- * password here, or `{forget: true}`. Otherwise the saved password stays for as
- * long as the target does.
+ * Adds a device, or with `fields.id` edits one, and gives it. `login` is
+ * `{password}` as typed, `{copyFrom: device}` once the user has agreed to use
+ * that device's password here, or `{forget: true}`. Otherwise the saved password
+ * stays for as long as the target does. `refusedWith` is a test's failure.
  */
-export const saveDevice = (fields, login) =>
-  editList(async (list, passwords) => {
+export const saveDevice = (fields, login, refusedWith) => async dispatch => {
+  let device;
+  const put = async (list, passwords) => {
     const before = findDevice(list, fields.id);
-    const device = createDevice({
+    device = createDevice({
       ...(before && withoutConnection(before)),
       ...fields,
     });
+    if (before) {
+      await engine.passwords.checkPaths(before, device);
+    }
     if (login.password !== undefined) {
       device.passwordRef = await passwords.save(device, login.password);
     } else if (login.copyFrom) {
@@ -100,17 +110,27 @@ export const saveDevice = (fields, login) =>
     } else if (login.forget) {
       device.passwordRef = null;
     }
+    if (refusedWith) {
+      device.refusal = refusalBy(refusedWith, device);
+    }
     return putDevice(list, device);
-  });
+  };
+  await dispatch(editList(put));
+  return device;
+};
 
-/** What a recorder says of itself, as the fields of a device. */
-export const factsOf = info => ({
-  channelCount: Math.max(info.channels.length, 1),
-  supportsPtz: info.channels.some(channel => channel.ptz),
-  supportsReverse: info.supportsReverse,
-  alarmOutputCount: info.alarmOutputCount,
-  trust: info.trust,
-});
+/** What a recorder has said of itself, as the fields of a device. */
+export const factsOf = ({channels, alarmOutputCount, ...info}) => {
+  const supportsPtz = channels.some(({ptz}) => ptz);
+  const isPtzKnown = supportsPtz || channels.every(({ptz}) => ptz !== null);
+  return {
+    channelCount: Math.max(channels.length, 1),
+    ...(isPtzKnown && {supportsPtz}),
+    supportsReverse: info.supportsReverse,
+    ...(alarmOutputCount !== null && {alarmOutputCount}),
+    trust: info.trust,
+  };
+};
 
 // An answer belongs to the target that asked, which may since have been edited.
 const isStillListed = (list, device) => {
@@ -131,31 +151,50 @@ export const recordPassword = (device, password, onRef) =>
     if (!isStillListed(list, device)) {
       return list;
     }
-    const passwordRef = await passwords.save(device, password);
+    // A path saved before its password was known may turn out to hold it.
+    const paths = maskedPaths(device, password);
+    const passwordRef = await passwords.save({...device, ...paths}, password);
     onRef(passwordRef);
-    return updateDevice(list, device.id, {passwordRef});
+    return updateDevice(list, device.id, {...paths, passwordRef});
   });
 
-const NEVER_DIALLED = ['passwordNeeded', 'keystoreLocked', 'cancelled'];
-export const NOT_REACHED = [
-  'unreachable',
-  'wrongType',
-  'notFoundLocally',
-  'rendezvousUnreachable',
-  'linkOffline',
-];
+/** Notes whether the recorder took the password that `device` refers to. */
+const recordVerdict = (device, failure) =>
+  editList(list =>
+    isStillListed(list, device) &&
+    findDevice(list, device.id).passwordRef === device.passwordRef
+      ? updateDevice(list, device.id, {
+          refusal: failure ? refusalBy(failure, device) : undefined,
+        })
+      : list,
+  );
 
-/** Sets the status dot after a connect. A refused login is still an answer. */
+// Null where the recorder may never have been dialled.
+const statusAfter = failure => {
+  if (!failure || isRefusal(failure) || isDeclined(failure)) {
+    return 'reachable';
+  }
+  return isOffline(failure) ? 'unreachable' : null;
+};
+
+/** Sets the status dot after a connect. */
 export const recordStatus = (device, failure) => async (dispatch, getState) => {
-  const code = failure?.code;
-  if (
-    !NEVER_DIALLED.includes(code) &&
-    isStillListed(selectList(getState()), device)
-  ) {
-    const status = NOT_REACHED.includes(code) ? 'unreachable' : 'reachable';
+  const status = statusAfter(failure);
+  if (status && isStillListed(selectList(getState()), device)) {
     dispatch(listSaved(await savedList.setStatus(device.id, status)));
   }
 };
+
+/** Keeps how a login went. One with a typed password says nothing of a saved one. */
+export const recordLogin =
+  (device, {failure, password}) =>
+  async dispatch => {
+    await dispatch(recordStatus(device, failure));
+    const isOwnPassword = password === undefined || !device.passwordRef;
+    if (isOwnPassword && (!failure || isRefusal(failure))) {
+      await dispatch(recordVerdict(device, failure));
+    }
+  };
 
 /** A reference to the password of `from` for a test of `to`, until the next sweep. */
 export const borrowPassword = (from, to) => (dispatch, getState) =>
@@ -167,4 +206,5 @@ export const borrowPassword = (from, to) => (dispatch, getState) =>
     return null;
   });
 
+// What a failed sweep leaves is found by the next.
 export const sweepPasswords = () => () => savedList.sweep().catch(ignore);

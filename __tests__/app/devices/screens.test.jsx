@@ -8,16 +8,21 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import {AccessibilityInfo, Linking, Platform} from 'react-native';
-import {camera} from 'react-native-vision-camera';
 import {App} from '../../../App.jsx';
 import {addGroup} from '../../../src/devices/listEdits';
 import {storage} from '../../../src/platform/storage';
 import {editList} from '../../../src/store/devicesSlice';
 import {keychain} from '../../support/keychain';
 import {passwordStore, recorders} from '../../support/listEngine';
+import {camera, showCode} from '../../support/nativeCamera';
 import {setAppState} from '../../support/renderScreen';
 import {BY_SERIAL, SHOP} from '../../support/sampleDevices';
-import {keychainSettled, startApp, wipePhone} from '../../support/savedPhone';
+import {
+  keychainSettled,
+  startApp,
+  storedValues,
+  wipePhone,
+} from '../../support/savedPhone';
 import {
   gone,
   labelled,
@@ -38,22 +43,9 @@ jest.mock(
     ({isVisible, children}) =>
       isVisible ? children : null,
 );
-jest.mock('react-native-vision-camera', () => {
-  const {useState} = require('react');
-  const state = {allowed: true};
-  const requestPermission = async () => state.allowed;
-  return {
-    camera: state,
-    Camera: 'Camera',
-    useCameraDevice: () => 'back',
-    useCodeScanner: scanner => scanner,
-    useCameraPermission: () => {
-      const [hasPermission, allow] = useState(state.allowed);
-      state.allowInSettings = () => allow(true);
-      return {hasPermission, requestPermission};
-    },
-  };
-});
+jest.mock('react-native-vision-camera', () =>
+  require('../../support/nativeCamera').loadCameraLibrary(),
+);
 
 const {getMany, setMany} = storage;
 const hold = async name => fireEvent(await labelled(name), 'longPress');
@@ -65,12 +57,6 @@ const back = () =>
       'nativeDismissCancelled',
       {nativeEvent: {dismissCount: 1}},
     ),
-  );
-const scan = text =>
-  act(async () =>
-    screen
-      .UNSAFE_getByType('Camera')
-      .props.codeScanner.onCodeScanned([{value: text}]),
   );
 const saved = async name => (await startApp()).device(name);
 const savedPassword = async name =>
@@ -90,7 +76,7 @@ beforeEach(async () => {
   Object.assign(storage, {getMany, setMany});
   await wipePhone();
   recorders.reset();
-  camera.allowed = true;
+  camera.permission = 'granted';
 });
 
 describe('Devices', () => {
@@ -208,6 +194,7 @@ describe('Device Form', () => {
       supportsPtz: true,
     });
     expect(await savedPassword('shop.example')).toBe('right');
+    await labelled(/^shop.example,.*, Reachable$/);
     expect(recorders.clients.map(client => client.calls.at(-1))).toEqual([
       ['close'],
       ['close'],
@@ -254,7 +241,7 @@ describe('Device Form', () => {
     await open();
     for (const [host, steps, password] of [
       ['a.example', [], null],
-      ['b.example', ['Test', 'Done'], ''],
+      ['b.example', ['Test', 'Connect', 'Done'], ''],
     ]) {
       await press('Add', 'Add device');
       await type('Host', host);
@@ -306,6 +293,23 @@ describe('Device Form', () => {
     ]);
   });
 
+  test('the saved password is refused in a stream path, and one that a path already held is taken out', async () => {
+    recorders.password = 'r@ght';
+    await openShop('Live', null, {type: 'rtsp', mainPath: '/r%40ght/main'});
+    await type('Password', 'r@ght');
+    await press('Connect');
+    await waitFor(() => expect(recorders.logins.length).toBeGreaterThan(1));
+    expect((await saved('Shop')).mainPath).toBe('/{password}/main');
+
+    screen.unmount();
+    await open();
+    await press(/^Shop,/, 'Edit', 'Advanced');
+    await type('Sub stream path', '/r%40ght/sub');
+    await press('Save');
+    await see('Write {password} in place of the password');
+    expect(JSON.stringify(await storedValues())).not.toContain('ght');
+  });
+
   test('a failed save keeps the form and says so, and leaving asks first', async () => {
     await openShop('Edit');
     await type('Password', 'new');
@@ -328,12 +332,12 @@ describe('QR Scanner', () => {
     await press('Scan QR');
     AccessibilityInfo.announceForAccessibility.mockClear();
     for (let frame = 0; frame < 5; frame++) {
-      await scan('https://shop.example');
+      await showCode('https://shop.example');
     }
     await see('Not a recorder code');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
 
-    await scan(
+    await showCode(
       JSON.stringify({
         ...SHOP,
         host: 'other.example',
@@ -348,9 +352,11 @@ describe('QR Scanner', () => {
       '',
     ]);
     expect(recorders.logins).toEqual([]);
-    await press('Test', 'Done');
+    await press('Test');
+    await see('Enter the password');
+    await press('Cancel');
     await saveForm();
-    expect(recorders.logins).toEqual(['admin:@other.example:80']);
+    expect(recorders.logins).toEqual([]);
     expect(await saved('Shop')).toMatchObject({
       host: 'other.example',
       passwordRef: null,
@@ -361,7 +367,7 @@ describe('QR Scanner', () => {
     const code = {...BY_SERIAL, streamPort: 10554};
     await open();
     await press('Add device', 'Scan QR');
-    await scan(JSON.stringify(code));
+    await showCode(JSON.stringify(code));
     await press('IP and port', 'Advanced', 'Peer-to-peer', 'Advanced');
     expect(
       ['Serial number', 'Rendezvous server', 'Stream port'].map(valueOf),
@@ -377,12 +383,16 @@ describe('QR Scanner', () => {
   });
 
   test('without permission it offers Settings, and scans once that is given', async () => {
-    camera.allowed = false;
+    camera.permission = 'denied';
     await open();
     await press('Add device', 'Scan QR', 'Open Settings');
     expect(Linking.openSettings).toHaveBeenCalled();
-    await act(async () => camera.allowInSettings());
+    await setAppState('background');
+    camera.permission = 'granted';
+    await setAppState('active');
     await see('Hold the code in the frame');
+    await showCode(JSON.stringify(SHOP));
+    expect(valueOf('Host')).toBe('shop.example');
   });
 });
 
@@ -422,7 +432,49 @@ describe('connecting', () => {
     );
   });
 
+  test('a refusal is remembered and shown, and the password goes again only when told to', async () => {
+    await openShop('Live', 'stale');
+    await see(/^Wrong user ID or password/);
+    for (const action of ['Search', 'Live']) {
+      await act(keychainSettled);
+      screen.unmount();
+      await open();
+      await press(/^Shop,.*, Password refused$/, action);
+      await see('The saved password was refused');
+    }
+    await press('Cancel', 'Retry');
+    expect(recorders.logins).toHaveLength(1);
+    recorders.password = 'stale';
+    await press('Send the saved one again');
+    await waitFor(() => expect(recorders.logins).toHaveLength(2));
+    await act(keychainSettled);
+    expect((await saved('Shop')).refusal).toBeUndefined();
+  });
+
+  test('after a refusal, a passing Test and Save start Live with the same password', async () => {
+    await openShop('Live', 'stale');
+    await see(/^Wrong user ID or password/);
+    await press('Edit');
+    await see('The recorder refused the saved password');
+    recorders.password = 'stale';
+    await press('Test', 'Done');
+    await saveForm();
+    await waitFor(() =>
+      expect(recorders.clients.at(-1).streams.size).toBeGreaterThan(0),
+    );
+  });
+
+  test('a password that Test found wrong is saved as refused', async () => {
+    await openShop('Edit');
+    await type('Password', 'wrong');
+    await press('Test', 'Done');
+    expect((await saved('Shop')).refusal).toBeUndefined();
+    await saveForm();
+    await see('Password refused');
+  });
+
   test.each([
+    ['Log in across the internet?', {code: 'consentNeeded', reason: 'replay'}],
     [
       'Send the password unprotected?',
       {code: 'consentNeeded', reason: 'basic'},

@@ -5,6 +5,7 @@ import {Pressable, StyleSheet, View} from 'react-native';
 import {Icon, Text, useTheme} from 'react-native-paper';
 import {useSelector} from 'react-redux';
 import {TOUCH_SIZE} from '../../../assets/styles/themes';
+import {refusalOf} from '../../devices/refusal';
 import {addressLabel, typeLabel} from '../../locales/deviceText';
 import {selectStatus} from '../../store/devicesSlice';
 import {Card} from '../Card';
@@ -17,6 +18,7 @@ const STATUS_DOTS = {
   reachable: {icon: 'check-circle', color: 'success'},
   unreachable: {icon: 'close-circle', color: 'error'},
 };
+const REFUSED_DOT = {icon: 'lock-alert', color: 'warning'};
 
 const DragHandle = ({device, drag, actions}) => {
   const {t} = useTranslation();
@@ -73,9 +75,13 @@ export const DeviceRow = memo(({device, selected, lifted, drag, actions}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const status = useSelector(state => selectStatus(state, device.id));
-  const dot = STATUS_DOTS[status];
+  const refusal = refusalOf(device);
+  const dot =
+    refusal && status !== 'unreachable' ? REFUSED_DOT : STATUS_DOTS[status];
   const details = `${typeLabel(device.type)} · ${addressLabel(t, device)}`;
-  const warning = !device.passwordRef && t('devices.needsPassword');
+  const warning = device.passwordRef
+    ? refusal && t(`devices.refused.${refusal}`)
+    : t('devices.needsPassword');
   const longPress = useLongPress(() =>
     actions.ask({kind: 'deviceMenu', device}),
   );
