@@ -16,6 +16,7 @@ export const fakeInfo = ({channelCount = 16, ...facts} = {}) => ({
   supportsPlayback: true,
   zone: fixedZone(0),
   skewMs: 0,
+  isDescribed: true,
   route: 'ip',
   encrypted: false,
   trust: {},
@@ -26,6 +27,7 @@ export const fakeInfo = ({channelCount = 16, ...facts} = {}) => ({
  * The script may be changed at any time through `client.script`:
  *   info        what connect reports
  *   recordings  [{channel, start, end, kind}], sorted
+ *   presets     [{id, name}], of every camera
  *   states      {channel: {state, failure, stillUrl}} for streams that do not simply play
  *   failures    {method: {code, ...details}} for calls that reject
  *   silent      methods that give no answer until `client.answer()`
@@ -35,6 +37,7 @@ export const createFakeClient = (overrides = {}) => {
   const script = {
     info: fakeInfo(),
     recordings: [],
+    presets: [],
     states: {},
     failures: {},
     silent: [],
@@ -57,13 +60,14 @@ export const createFakeClient = (overrides = {}) => {
     const {channel, audio} = streams.get(id);
     const plays =
       !change?.failure && (change?.state ?? 'playing') === 'playing';
-    const source = {url: `fake://${id}`, format: 'mp4', hasAudio: audio};
+    const feed = {url: `fake://${id}`, format: 'mp4', hasAudio: audio};
     emit({
       type: 'stream',
       id,
       channel,
       state: 'playing',
-      source: plays ? source : null,
+      feed: plays ? feed : null,
+      notices: [],
       stillUrl: null,
       failure: null,
       ...change,
@@ -120,6 +124,8 @@ export const createFakeClient = (overrides = {}) => {
     reportPosition: () => {},
     reportPlayerFailure: () => {},
     ptz: () => {},
+    presets: () => script.presets,
+    goToPreset: () => {},
     readAlarms: () => [...alarms],
     setAlarm: (index, on) => {
       alarms[index] = on;
@@ -153,6 +159,7 @@ export const createFakeClient = (overrides = {}) => {
       return () => listeners.delete(listener);
     },
     script,
+    alarms,
     calls,
     streams,
     emit,

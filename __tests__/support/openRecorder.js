@@ -111,10 +111,14 @@ export const openRecorder = async (t, settings) => {
     await simulator.close();
   });
 
-  const history = id => events.filter(e => e.type === 'stream' && e.id === id);
+  // Whether a still comes before the first key frame is a matter of timing.
+  const isFirstStill = ({state, stillUrl}) =>
+    state === 'connecting' && stillUrl;
+  const history = id =>
+    events.filter(e => e.type === 'stream' && e.id === id && !isFirstStill(e));
   const tile = id => history(id).at(-1);
   const outputsOf = id => {
-    const urls = history(id).map(event => event.source?.url);
+    const urls = history(id).map(event => event.feed?.url);
     return outputs.filter(({url}) => urls.includes(url));
   };
   const pictures = id => outputsOf(id).flatMap(output => output.pictures);

@@ -13,6 +13,8 @@
 const KINDS = {
   // Trying again could lock the account, or send the password to a stranger.
   needsUser: {isRetried: false, tileState: 'authFailed'},
+  // The same, before any login was sent: none has failed.
+  question: {kind: 'needsUser', isRetried: false, tileState: 'offline'},
   // The way to the recorder is down, which says nothing of any one channel.
   offline: {isRetried: true, tileState: 'offline'},
   // The recorder answered, and will answer this one call the same way again.
@@ -31,14 +33,16 @@ const row = (kind, ...buttons) => ({kind, ...KINDS[kind], buttons});
 export const FAILURES = {
   authFailed: row('needsUser', 'edit'),
   authFailed_pairing: row('needsUser', 'retry'),
+  authFailed_video: row('needsUser', 'retry', 'edit'),
   lockedOut: row('needsUser', 'retry', 'edit'),
-  passwordNeeded: row('needsUser', 'retry'),
+  passwordNeeded: row('question', 'retry'),
   passwordNeeded_refused: row('needsUser', 'retry', 'edit'),
-  consentNeeded: row('needsUser', 'retry'),
-  confirmNeeded: row('needsUser', 'retry'),
-  identityChanged: row('needsUser', 'retry'),
+  consentNeeded: row('question', 'retry'),
+  confirmNeeded: row('question', 'retry'),
+  identityChanged: row('question', 'retry'),
 
   unreachable: row('offline', 'retry'),
+  unreachable_viewerStopped: row('local'),
   wrongType: row('offline', 'edit'),
   notFoundLocally: row('offline', 'retry'),
   rendezvousUnreachable: row('offline', 'retry'),

@@ -31,11 +31,13 @@
  * @property {AudioFormat | null} audio
  * @property {Function} pause Stops reading, so that the recorder holds the rest back.
  * @property {Function} resume
- * @property {() => Promise} close Resolves once the recorder's slot is free.
+ * @property {(options?: {isUrgent}) => Promise} close Resolves once the recorder's slot is
+ *   free. `isUrgent`: the link is full, so what is still on its way must not be read.
  * @property {() => boolean} [hasHeardVideo] True also before the first key frame.
  *
  * @typedef {object} Sink Where a source delivers.
  * @property {(frame: Frame) => void} frame
+ * @property {(picture: {timeMs, nals}) => void} [skipped] A picture dropped for want of a key frame.
  * @property {(error?: Error) => void} end At most once. Without an error, the recorder marked the end.
  */
 
@@ -89,6 +91,7 @@
  *
  * @typedef {object} Info The facts as the screens get them, with `clock` spread out, and:
  * @property {number} hiddenChannelCount Those past the first 64.
+ * @property {boolean} isDescribed False until the slower facts have been asked for once.
  * @property {string} route The route's kind.
  * @property {boolean} encrypted
  * @property {Trust} trust
@@ -101,6 +104,8 @@
  * @property {string} authority
  * @property {Route['dial']} dial
  * @property {{userId: string, password: string}} login
+ * @property {object} loginGuard Whatever carries the password passes it; see `loginGuard.js`.
+ * @property {object} memory Kept for this recorder from one login to the next.
  * @property {Trust} trust
  * @property {import('./timers.js').Timers} timers
  *
