@@ -8,6 +8,7 @@ import {PtzPanel} from '../components/live/PtzPanel';
 import {showError} from '../components/ToastHost';
 import {ControlBar} from '../components/video/ControlBar';
 import {ControlButton} from '../components/video/ControlButton';
+import {InfoLine} from '../components/video/FailureLine';
 import {GridControls} from '../components/video/GridControls';
 import {useFullScreen} from '../components/video/useFullScreen';
 import {VideoHeader} from '../components/video/VideoHeader';
@@ -26,11 +27,6 @@ export const LiveScreen = ({route}) => {
   const session = useRecorderSession(route.params.deviceId);
   const grid = useGrid('live', liveActions, session);
   const retryStreams = useLiveStreams(session, grid);
-  const alarms = useAlarms(session, error =>
-    showError(
-      error ? failureText(t, toFailure(error)) : t('video.alarmNoAnswer'),
-    ),
-  );
 
   const [panel, setPanel] = useState(null);
   const single = grid.layout === 1 ? grid.visible[0] : undefined;
@@ -39,6 +35,15 @@ export const LiveScreen = ({route}) => {
   }
   const showsPtz = panel === 'ptz' && Boolean(single?.ptz) && session.active;
   const showsAlarms = panel === 'alarm' && session.active;
+  const alarms = useAlarms(session, {
+    isWatched: showsAlarms,
+    onFailure: error =>
+      showError(
+        error ? failureText(t, toFailure(error)) : t('video.alarmNoAnswer'),
+      ),
+  });
+  const isAlarmOn = Boolean(alarms.outputs?.some(({on}) => on));
+  const isPtzUnknown = single?.ptz === null && session.info.isDescribed;
   const fullScreen = useFullScreen(showsPtz || showsAlarms);
   const {landscape} = fullScreen;
 
@@ -67,15 +72,18 @@ export const LiveScreen = ({route}) => {
               style={[styles.notices, landscape && styles.noticesBeside]}
               contentContainerStyle={styles.stack}>
               {notices}
+              {isPtzUnknown && <InfoLine text={t('video.ptzUnknown')} />}
             </ScrollView>
             {showsPtz && (
               // Turning the phone or the page replaces the panel, which stops the camera.
-              <Card key={`${single.number} ${landscape}`} style={styles.panel}>
+              <Card
+                key={`${single.number} ${landscape}`}
+                style={[styles.panel, landscape && styles.ptzBeside]}>
                 <PtzPanel client={session.client} channel={single.number} />
               </Card>
             )}
             {showsAlarms && (
-              <Card style={styles.panel}>
+              <Card style={[styles.panel, landscape && styles.alarmsBeside]}>
                 <AlarmPanel alarms={alarms} />
               </Card>
             )}
@@ -101,11 +109,8 @@ export const LiveScreen = ({route}) => {
               )}
               <ControlButton
                 {...panelTool('alarm', showsAlarms)}
-                icon={
-                  alarms.outputs.some(({on}) => on)
-                    ? 'alarm-light'
-                    : 'alarm-light-off-outline'
-                }
+                icon={isAlarmOn ? 'alarm-light' : 'alarm-light-off-outline'}
+                alerting={isAlarmOn}
                 caption={t('video.alarm')}
               />
             </View>
@@ -133,6 +138,9 @@ const styles = StyleSheet.create({
   noticesBeside: {flexGrow: 1, flexBasis: 0, maxWidth: 480},
   stack: {gap: 8},
   panel: {padding: 12},
+  // Only the keys cover the picture that they steer.
+  ptzBeside: {width: 204, padding: 0, backgroundColor: 'transparent'},
+  alarmsBeside: {width: 340},
   tools: {flexDirection: 'row', gap: 8},
   toolRow: {width: '100%'},
   tool: {flex: 1, paddingHorizontal: 8},

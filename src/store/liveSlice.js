@@ -11,11 +11,11 @@ const liveSlice = createSlice({
     ...gridReducers,
     opened: (state, {payload: deviceId}) => ({...initialState, deviceId}),
     closed: () => initialState,
-    /** Where the recorder does not say, an output keeps the state last known. */
+    /** An unchanged reading redraws nothing. */
     alarmsReported: (state, {payload: states}) => {
-      state.alarmStates = states.map(
-        (on, index) => on ?? state.alarmStates[index] ?? null,
-      );
+      if (states.join() !== state.alarmStates.join()) {
+        state.alarmStates = states;
+      }
     },
   },
 });

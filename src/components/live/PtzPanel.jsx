@@ -1,14 +1,16 @@
-// Eight directions and zoom. The camera moves while a button is held.
-import {useEffect, useMemo, useRef, useState} from 'react';
+// Eight directions, zoom and presets. The camera moves while a button is held.
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {Icon, Text, useTheme} from 'react-native-paper';
+import {TOUCH_SIZE} from '../../../assets/styles/themes';
 import {failureText} from '../../locales/failureText';
 import {toFailure} from '../../core/RecorderError';
 import {showError} from '../ToastHost';
+import {PresetRow} from './PresetRow';
 
-const KEY_SIZE = 48;
+const KEY_SIZE = TOUCH_SIZE;
 const NUDGE_MS = 400;
 const ACTIONS = [{name: 'activate'}];
 
@@ -95,42 +97,47 @@ export const PtzPanel = ({client, channel}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {directions, zoomIn, zoomOut} = useMemo(() => keysFor(t), [t]);
-  const send = useMemo(
-    () => move =>
-      client.ptz(channel, move).catch(error => {
-        if (error.code !== 'cancelled') {
-          showError(failureText(t, toFailure(error)));
-        }
-      }),
-    [client, channel, t],
+  const onFailure = useCallback(
+    error =>
+      error.code !== 'cancelled' && showError(failureText(t, toFailure(error))),
+    [t],
+  );
+  const send = useCallback(
+    move => client.ptz(channel, move).catch(onFailure),
+    [client, channel, onFailure],
   );
 
   return (
     <View style={styles.panel}>
-      <View style={styles.pad}>
-        {directions.map(direction =>
-          direction ? (
-            <PtzKey key={direction.icon} {...direction} send={send} />
-          ) : (
-            <View key="centre" style={styles.key}>
-              <Icon source="cctv" size={22} color={colors.secondaryText} />
-            </View>
-          ),
-        )}
-      </View>
-      <View style={styles.lens}>
-        <PtzKey {...zoomIn} send={send} />
-        <Text variant="bodySmall" style={{color: colors.secondaryText}}>
-          {t('video.lens')}
-        </Text>
-        <PtzKey {...zoomOut} send={send} />
+      {/* Above the keys, so that they do not move from under a finger when the presets come. */}
+      <PresetRow client={client} channel={channel} onFailure={onFailure} />
+      <View style={styles.keys}>
+        <View style={styles.pad}>
+          {directions.map(direction =>
+            direction ? (
+              <PtzKey key={direction.icon} {...direction} send={send} />
+            ) : (
+              <View key="centre" style={styles.key}>
+                <Icon source="cctv" size={22} color={colors.secondaryText} />
+              </View>
+            ),
+          )}
+        </View>
+        <View style={styles.lens}>
+          <PtzKey {...zoomIn} send={send} />
+          <Text variant="bodySmall" style={{color: colors.secondaryText}}>
+            {t('video.lens')}
+          </Text>
+          <PtzKey {...zoomOut} send={send} />
+        </View>
       </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: {flexDirection: 'row', justifyContent: 'center', gap: 28},
+  panel: {gap: 8},
+  keys: {flexDirection: 'row', justifyContent: 'center', gap: 16},
   pad: {
     width: KEY_SIZE * 3 + 12,
     flexDirection: 'row',

@@ -3,18 +3,23 @@ import {Pressable, StyleSheet} from 'react-native';
 import {Icon, Text, useTheme} from 'react-native-paper';
 import {TOUCH_SIZE} from '../../../assets/styles/themes';
 
-/** `icon` is a name, or a function of `{size, color}`. `selected` makes it a toggle. */
+/**
+ * `icon` is a name, or a function of `{size, color}`. `selected` makes it a toggle,
+ * and `alerting` fills it with the colour of danger.
+ */
 export const ControlButton = ({
   icon,
   label,
   caption,
   selected,
+  alerting,
   disabled = false,
   style,
   onPress,
 }) => {
   const {colors} = useTheme();
-  const color = selected ? colors.accent : colors.text;
+  const calmColor = selected ? colors.accent : colors.text;
+  const color = alerting ? colors.onButton : calmColor;
 
   return (
     <Pressable
@@ -28,6 +33,7 @@ export const ControlButton = ({
         styles.button,
         caption && [styles.pill, {backgroundColor: colors.card}],
         selected && {backgroundColor: colors.accentTint},
+        alerting && {backgroundColor: colors.dangerButton},
         pressed && {backgroundColor: colors.divider},
         disabled && styles.disabled,
         style,

@@ -1,11 +1,9 @@
-// What the tiles have no room to say: each cause of failure, once, with its remedy.
-import {useSyncExternalStore} from 'react';
+// What the tiles have no room to say: each cause of failure with its remedy, and each notice, once.
+import {useEffect, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
+import {policyOf} from '../../core/failures';
 import {failureText} from '../../locales/failureText';
-import {
-  groupFailures,
-  stateForRecorderFailure,
-} from '../../hooks/video/tileStatus';
+import {groupTiles, hasFault, noticesOf} from '../../hooks/video/tileStatus';
 import {FailureLine, InfoLine} from './FailureLine';
 import {stateText} from './tileText';
 
@@ -22,7 +20,7 @@ export const GridNotices = ({
   const tiles = useSyncExternalStore(streams.subscribe, streams.getTiles);
 
   if (failure) {
-    const title = stateText(t, {state: stateForRecorderFailure(failure)});
+    const title = stateText(t, {state: policyOf(failure).tileState, failure});
     return (
       !tilesSayWhy && (
         <FailureLine title={title} failure={failure} onRemedy={onRemedy} />
@@ -30,29 +28,44 @@ export const GridNotices = ({
     );
   }
 
-  const untold = grid.numbers
-    .map(number => tiles.get(number))
-    .filter(tile => tile && (tile.stillUrl || !tilesSayWhy));
-  const titleFor = numbers => {
-    const state = stateText(t, tiles.get(numbers[0]));
-    return numbers.length === grid.numbers.length
+  const onPage = grid.numbers.flatMap(number => tiles.get(number) ?? []);
+  const untold = onPage.filter(
+    tile => hasFault(tile) && (tile.stillUrl || !tilesSayWhy),
+  );
+  const isWholePage = group => group.length === grid.numbers.length;
+  const numbersOf = group => group.map(({channel}) => channel).join(', ');
+  const titleFor = group => {
+    const state = stateText(t, group[0]);
+    return isWholePage(group)
       ? state
-      : t('video.stateOfChannels', {state, numbers: numbers.join(', ')});
+      : t('video.stateOfChannels', {state, numbers: numbersOf(group)});
   };
   const heard = tiles.get(audibleChannel);
   const hiddenCount = info?.hiddenChannelCount ?? 0;
 
   return (
     <>
-      {groupFailures(untold, each => failureText(t, each)).map(group => (
-        <FailureLine
-          key={group.cause}
-          title={titleFor(group.channels)}
-          failure={group.failure}
-          onRemedy={onRemedy}
+      {groupTiles(untold, tile => [failureText(t, tile.failure)]).map(
+        ([cause, group]) => (
+          <FailureLine
+            key={cause}
+            title={titleFor(group)}
+            failure={group[0].failure}
+            onRemedy={onRemedy}
+          />
+        ),
+      )}
+      {groupTiles(onPage, noticesOf).map(([name, group]) => (
+        <InfoLine
+          key={name}
+          title={
+            !isWholePage(group) &&
+            t('video.channelShort', {number: numbersOf(group)})
+          }
+          text={t(`video.notices.${name}`)}
         />
       ))}
-      {heard?.hasPicture && !heard.source.hasAudio && (
+      {heard?.hasPicture && !heard.feed.hasAudio && (
         <InfoLine text={t('video.noSound', {number: audibleChannel})} />
       )}
       {hiddenCount > 0 && (
@@ -65,4 +78,22 @@ export const GridNotices = ({
       )}
     </>
   );
+};
+
+/** Calls `onNews` when a tile has something new to tell, for a screen that hides its notices. */
+export const NoticeWatch = ({streams, onNews}) => {
+  const news = useSyncExternalStore(streams.subscribe, () =>
+    groupTiles([...streams.getTiles().values()], tile =>
+      hasFault(tile) ? [tile.failure.code] : noticesOf(tile),
+    )
+      .map(([name]) => name)
+      .sort()
+      .join(),
+  );
+  useEffect(() => {
+    if (news) {
+      onNews();
+    }
+  }, [news, onNews]);
+  return null;
 };

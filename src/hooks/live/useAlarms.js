@@ -1,17 +1,41 @@
-// The recorder's alarm outputs: read on entry, switched, and shown as read back.
+// The recorder's alarm outputs, as it last reported them. They change at the
+// recorder too, so they are read again and again; a failed reading makes them unknown.
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {systemTimers} from '../../core/timers';
+import {ignore, throwIfAborted} from '../../core/waiting';
 import {liveActions} from '../../store/liveSlice';
 
 const ANSWER_WAIT_MS = 5000;
+const WATCHED_INTERVAL_MS = 1000;
+const INTERVAL_MS = 5000;
+const NO_ANSWER = null;
+const UNKNOWN = [];
 
-/** `onFailure` gets the recorder's error, or null when it gave no answer in time. */
-export const useAlarms = ({client, info, active}, onFailure) => {
+const inTime = answer =>
+  systemTimers.withDeadline(answer, ANSWER_WAIT_MS, () => NO_ANSWER);
+
+const keepReading = async (client, report, intervalMs, signal) => {
+  for (;;) {
+    const reading = client.readAlarms().catch(() => UNKNOWN);
+    const states = await inTime(reading).catch(() => UNKNOWN);
+    throwIfAborted(signal);
+    report(states);
+    await reading;
+    await systemTimers.sleep(intervalMs, signal);
+  }
+};
+
+/**
+ * `outputs` is null while their number is unknown. `onFailure` gets the recorder's
+ * error, or null when it gave no answer in time.
+ */
+export const useAlarms = ({client, info, active}, {isWatched, onFailure}) => {
   const dispatch = useDispatch();
   const reported = useSelector(state => state.live.alarmStates);
   const [asked, setAsked] = useState({});
-  const waits = useRef(new Set());
-  const count = info?.alarmOutputCount ?? 0;
+  const count = info?.alarmOutputCount ?? null;
+  const isSwitching = Object.values(asked).some(on => on !== undefined);
 
   const report = useCallback(
     states => dispatch(liveActions.alarmsReported(states)),
@@ -19,64 +43,47 @@ export const useAlarms = ({client, info, active}, onFailure) => {
   );
 
   useEffect(() => {
-    let wanted = active && count > 0;
-    if (wanted) {
-      client.readAlarms().then(
-        states => wanted && report(states),
-        () => {}, // The switches then say that their state is unknown.
-      );
+    const reading = new AbortController();
+    const intervalMs = isWatched ? WATCHED_INTERVAL_MS : INTERVAL_MS;
+    if (!active) {
+      report(UNKNOWN);
+    } else if (count > 0 && !isSwitching) {
+      // Only the abort ends it.
+      keepReading(client, report, intervalMs, reading.signal).catch(ignore);
     }
-    return () => {
-      wanted = false;
-    };
-  }, [client, active, count, report]);
+    return () => reading.abort();
+    // `info` is new after each login, when the recorder may have restarted.
+  }, [client, info, active, count, isWatched, isSwitching, report]);
 
   // A late answer must not reach the switches of the next recorder opened.
   const currentClient = useRef(client);
   useEffect(() => {
-    const timers = waits.current;
     currentClient.current = client;
     return () => {
       currentClient.current = null;
-      timers.forEach(clearTimeout);
-      timers.clear();
       setAsked({});
     };
   }, [client]);
 
   const switchAlarm = async (index, on) => {
-    const stopWaiting = () => {
-      clearTimeout(timer);
-      const wasWaiting = waits.current.delete(timer);
-      if (wasWaiting) {
-        setAsked(others => ({...others, [index]: undefined}));
-      }
-      return wasWaiting;
-    };
-    const timer = setTimeout(
-      () => stopWaiting() && onFailure(null),
-      ANSWER_WAIT_MS,
-    );
-    waits.current.add(timer);
-    setAsked(others => ({...others, [index]: on}));
-    try {
-      const states = await client.setAlarm(index, on);
-      if (currentClient.current === client) {
-        report(
-          states.map((state, at) => (at === index ? (state ?? on) : state)),
-        );
-      }
-      stopWaiting();
-    } catch (error) {
-      if (stopWaiting()) {
-        onFailure(error);
-      }
-    }
+    const ifCurrent = action => result =>
+      currentClient.current === client && action(result);
+    const ask = ifCurrent(to => setAsked(others => ({...others, [index]: to})));
+    ask(on);
+    const answer = client.setAlarm(index, on).then(ifCurrent(report));
+    await inTime(answer).catch(ifCurrent(onFailure));
+    ask(undefined);
   };
 
-  const outputs = Array.from({length: count}, (_, index) => ({
-    on: asked[index] ?? reported[index] ?? null,
-    waiting: asked[index] !== undefined,
-  }));
+  const outputs =
+    count === null
+      ? null
+      : Array.from({length: count}, (_, index) => ({
+          on: asked[index] ?? reported[index] ?? null,
+          waiting: asked[index] !== undefined,
+          channel: info.channels.find(
+            ({number}) => number === info.alarmOutputChannels?.[index],
+          ),
+        }));
   return {outputs, switchAlarm};
 };

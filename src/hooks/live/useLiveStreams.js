@@ -9,7 +9,8 @@ export const useLiveStreams = (
 ) => {
   const kind = streamKindFor(device?.streamType, layout);
   const audio = audioOn && layout === 1;
-  const key = `${kind} ${audio}`;
+  const adapts = device?.streamType === 'auto';
+  const key = `${kind} ${audio} ${adapts}`;
 
   const openWhere = useCallback(
     needsStream => {
@@ -18,13 +19,13 @@ export const useLiveStreams = (
           streams.replace([channel], {key, hold: true}, async () => [
             {
               channel,
-              streamId: await client.liveStream(channel, kind, {audio}),
+              streamId: await client.liveStream(channel, kind, {audio, adapts}),
             },
           ]);
         }
       }
     },
-    [client, streams, numbers, key, kind, audio],
+    [client, streams, numbers, key, kind, audio, adapts],
   );
 
   useEffect(() => {

@@ -1,24 +1,19 @@
-// What a tile says for each cause of failure.
-import {needsUser} from '../../core/failures.js';
-
-/** The state of every tile while the recorder itself cannot be used. */
-export const stateForRecorderFailure = failure =>
-  needsUser(failure) ? 'authFailed' : 'offline';
+// What the tiles of a page have to tell, each thing once.
 
 /** Frames may flow well before the player has anything to show. */
 export const isAwaitingPicture = ({state, hasPicture, stillUrl}) =>
   state === 'connecting' || (state === 'playing' && !hasPicture && !stillUrl);
 
-/** One entry a cause, with the channels that share it. A gap in the footage is no fault. */
-export const groupFailures = (tiles, textOf) => {
-  const groups = new Map();
-  for (const {channel, failure} of tiles) {
-    if (failure && failure.code !== 'noRecording') {
-      const cause = textOf(failure);
-      const group = groups.get(cause) ?? {cause, failure, channels: []};
-      group.channels.push(channel);
-      groups.set(cause, group);
-    }
-  }
-  return [...groups.values()];
-};
+/** `[[name, tiles]]`, for each name that `namesOf(tile)` lists. */
+export const groupTiles = (tiles, namesOf) =>
+  [...new Set(tiles.flatMap(namesOf))].map(name => [
+    name,
+    tiles.filter(tile => namesOf(tile).includes(name)),
+  ]);
+
+/** A gap in the footage is no fault. */
+export const hasFault = ({failure}) =>
+  Boolean(failure) && failure.code !== 'noRecording';
+
+/** Notices are about the picture, so a tile that has failed has none. */
+export const noticesOf = ({failure, notices}) => (!failure && notices) || [];

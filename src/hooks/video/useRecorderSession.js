@@ -2,6 +2,7 @@
 import {useNetInfo} from '@react-native-community/netinfo';
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo, useRef} from 'react';
+import {policyOf} from '../../core/failures';
 import {useForeground} from '../useForeground';
 import {useOffline} from '../useOffline';
 import {useRecorder} from '../useRecorder';
@@ -22,6 +23,18 @@ const useReconnectOnNetworkChange = client => {
   }, [client, network]);
 };
 
+/** In the background the client stops waiting for a recorder that is away. */
+const useRetryOnReturn = ({failure, retry}, inFront) => {
+  const wasInFront = useRef(inFront);
+  useEffect(() => {
+    const hasReturned = inFront && !wasInFront.current;
+    wasInFront.current = inFront;
+    if (hasReturned && failure && policyOf(failure).isRetried) {
+      retry();
+    }
+  }, [failure, retry, inFront]);
+};
+
 /** Until the recorder answers, the saved count stands in for its channel list. */
 const presumedChannels = count =>
   Array.from({length: count}, (_, index) => ({
@@ -37,6 +50,7 @@ export const useRecorderSession = deviceId => {
   const focused = useIsFocused();
   const offline = useOffline();
   useReconnectOnNetworkChange(client);
+  useRetryOnReturn(recorder, inFront);
 
   const streams = useMemo(() => client && new TileStreams(client), [client]);
   useEffect(() => streams?.start(), [streams]);

@@ -1,7 +1,18 @@
 // A browser has no sockets: its engine runs in the desktop host, behind a WebSocket.
 import {createBirpc} from 'birpc';
-import {RecorderError} from '../../core/RecorderError';
+import {RecorderError, toFailure} from '../../core/RecorderError';
 import {ENGINE_PATH, rpcOptions} from './rpc';
+
+// Nobody waits for these, and a host that has gone has nothing left to do for them.
+const UNAWAITED = [
+  'closeStream',
+  'reportPosition',
+  'reportPlayerFailure',
+  'cancelSearches',
+  'prepareSearch',
+  'suspend',
+  'reconnect',
+];
 
 const hostIsGone = () =>
   new RecorderError('unreachable', 'The viewer is not running', {
@@ -30,11 +41,11 @@ const connectToHost = () => {
   const listenersByClient = new Map();
   let lastClientId = 0;
 
+  const onEvent = (clientId, event) =>
+    listenersByClient.get(clientId)?.forEach(listener => listener(event));
+
   const rpc = createBirpc(
-    {
-      onEvent: (clientId, event) =>
-        listenersByClient.get(clientId)?.forEach(listener => listener(event)),
-    },
+    {onEvent},
     {
       ...rpcOptions,
       post: text => {
@@ -43,18 +54,31 @@ const connectToHost = () => {
       on: receive => socket.addEventListener('message', e => receive(e.data)),
     },
   );
-  socket.addEventListener('close', () => rpc.$close(hostIsGone()));
+  socket.addEventListener('close', () => {
+    rpc.$close(hostIsGone());
+    const event = {type: 'failure', failure: toFailure(hostIsGone())};
+    listenersByClient.forEach((_, clientId) => onEvent(clientId, event));
+  });
   // A link to a new launch differs only in its token, which reloads nothing.
   window.addEventListener('hashchange', () => location.reload());
 
   const ask = (method, ...args) =>
     rpc.$closed ? Promise.reject(hostIsGone()) : rpc[method](...args);
 
+  const unlessGone = error => {
+    if (!rpc.$closed) {
+      throw error;
+    }
+  };
+
   const createClient = device => {
     const clientId = ++lastClientId;
     const listeners = new Set();
     listenersByClient.set(clientId, listeners);
-    const call = (method, args) => ask('callClient', clientId, method, args);
+    const call = (method, args) => {
+      const answer = ask('callClient', clientId, method, args);
+      return UNAWAITED.includes(method) ? answer.catch(unlessGone) : answer;
+    };
     ask('createClient', clientId, device).catch(() => listeners.clear());
     return remote(call, {
       subscribe: listener => {
@@ -63,7 +87,7 @@ const connectToHost = () => {
       },
       close: () => {
         listenersByClient.delete(clientId);
-        return ask('closeClient', clientId);
+        return ask('closeClient', clientId).catch(unlessGone);
       },
     });
   };

@@ -3,11 +3,13 @@
 import {isUnplayable} from '../../core/failures.js';
 import {isSlowLink} from './slowLink.js';
 
+const isClientError = status => status >= 400 && status < 500;
+
 /** Switched off at the recorder, or of a kind that it will not send. */
 const isAbsent = ({code, details}) =>
   code === 'unsupported' ||
   (code === 'noSignal' &&
-    (details.reason === 'path' || details.status === 404));
+    (details.reason === 'path' || isClientError(details.status)));
 
 /** The main stream is no answer to a lack of decoders, or of bandwidth. */
 const mainMayDoBetter = subError =>

@@ -17,9 +17,9 @@ import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ConnectionPromptModal} from '../../modals/ConnectionPromptModal';
 import {slotFrame} from '../../store/paging';
-import {stateForRecorderFailure} from '../../hooks/video/tileStatus';
+import {policyOf} from '../../core/failures';
 import {Notice} from '../../components/Notice';
-import {GridNotices} from '../../components/video/GridNotices';
+import {GridNotices, NoticeWatch} from '../../components/video/GridNotices';
 import {fitsCause} from '../../components/video/TileCover';
 import {VideoGrid} from '../../components/video/VideoGrid';
 
@@ -84,7 +84,7 @@ export const VideoScreenFrame = ({
 
   const streamlessStatus = useMemo(() => {
     if (failure) {
-      return {state: stateForRecorderFailure(failure), failure};
+      return {state: policyOf(failure).tileState, failure};
     }
     return {state: idle ? 'idle' : 'connecting'};
   }, [failure, idle]);
@@ -128,6 +128,7 @@ export const VideoScreenFrame = ({
       ]}>
       {active && playing && <StayAwake />}
       {floats && <SystemBars hidden />}
+      {floats && streams && <NoticeWatch streams={streams} onNews={reveal} />}
       {controlsShown && (
         <View
           onStartShouldSetResponderCapture={keepShown}
