@@ -13,7 +13,8 @@ export const createDialer = ({
   streamsOnControlPort,
 }) => {
   const sockets = new Set();
-  const closing = new AbortController();
+  const dialling = new Set();
+  let isClosed = false;
   const dialer = {reached: false, encrypted: false};
 
   const pin = socket => {
@@ -30,12 +31,17 @@ export const createDialer = ({
   };
 
   const open = async (service, options, controller = new AbortController()) => {
-    const stops = [closing.signal, options.signal].map(signal =>
-      onAbort(signal, () => controller.abort()),
-    );
+    if (isClosed) {
+      throw cancelled();
+    }
+    const stopListening = onAbort(options.signal, () => controller.abort());
+    dialling.add(controller);
     const socket = await route
       .dial(service, {...options, signal: controller.signal})
-      .finally(() => stops.forEach(stop => stop()));
+      .finally(() => {
+        stopListening();
+        dialling.delete(controller);
+      });
     if (controller.signal.aborted) {
       socket.destroy();
       throw cancelled();
@@ -65,7 +71,8 @@ export const createDialer = ({
   };
 
   dialer.close = () => {
-    closing.abort();
+    isClosed = true;
+    dialling.forEach(controller => controller.abort());
     sockets.forEach(socket => socket.destroy());
     route.close();
   };
