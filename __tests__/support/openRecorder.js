@@ -24,19 +24,20 @@ const createWatchedMedia = (outputs, reportedSize) => ({
       sounds: 0,
     };
     outputs.push(output);
-    return {
+    const player = {
       write: frame => {
         if (frame.kind === 'audio') {
           output.sounds += 1;
           return;
         }
-        const {timeMs: outputMs, durationMs, recordedAt} = frame;
+        const {timeMs: outputMs, durationMs, recordedAt, isHidden} = frame;
         const writtenAt = Date.now();
         output.pictures.push({
           ...stampOf(frame),
           outputMs,
           durationMs,
           recordedAt,
+          isHidden,
           writtenAt,
         });
         if (output.pictures.length === 1) {
@@ -44,10 +45,15 @@ const createWatchedMedia = (outputs, reportedSize) => ({
           queueMicrotask(() => onReady({url: output.url, width, height}));
         }
       },
+      show: frames =>
+        frames.forEach(frame =>
+          player.write({...frame, isHidden: frame !== frames.at(-1)}),
+        ),
       // The position of a player that is as far as it can be.
       recordedAt: () => output.pictures.at(-1).recordedAt,
       close: () => {},
     };
+    return player;
   },
   openStill: () => {
     let count = 0;

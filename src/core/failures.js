@@ -56,6 +56,7 @@ export const FAILURES = {
   noSignal: row('passing', 'retry'),
   noSignal_path: row('passing', 'retry', 'edit'),
   noRecording: row('passing'),
+  unreadable: row('passing', 'retry', 'skip'),
   streamPortClosed: row('passing', 'edit'),
 
   unsupportedCodec: row('unplayable'),
@@ -89,6 +90,10 @@ export const needsUser = isKind('needsUser');
 export const isOffline = isKind('offline');
 export const isDeclined = isKind('declined');
 export const isUnplayable = isKind('unplayable');
+
+/** The recorder was reached and had a slot free, but the video asked for did not come. */
+export const gaveNoVideo = ({code}) =>
+  ['noSignal', 'noRecording', 'badReply'].includes(code);
 
 /** The recorder turned the login down, and each repeat counts towards a lock-out. */
 export const isRefusal = failure =>
