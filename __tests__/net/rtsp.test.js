@@ -1,56 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {createRtspClient} from '../../src/net/rtsp/rtspClient.js';
 import {createRtspDriver} from '../../src/families/rtsp/index.js';
-import {KEY, interleaved, rtpPacket} from '../support/rtpPackets.js';
-import {startScriptedServer} from '../support/scriptedServer.js';
+import {CAMERA, open, reply, setupReply} from '../support/scriptedCamera.js';
 import {until} from '../support/until.js';
-
-const SDP =
-  'm=video 0 RTP/AVP 96\na=rtpmap:96 H264/90000\na=fmtp:96 sprop-parameter-sets=Z0IAHg==,aM44gA==\na=control:v\nm=audio 0 RTP/AVP 8\na=control:a\n';
-const FRAME = interleaved(
-  10,
-  rtpPacket({sequence: 1, payload: KEY, marker: true}),
-);
-
-const reply = (status, headers = '', body = '') =>
-  `RTSP/1.0 ${status} X\r\n${headers}Content-Length: ${body.length}\r\n\r\n${body}`;
-const setupReply = (session = 'first') =>
-  reply(200, `Session: ${session}\r\nTransport: RTP/AVP;interleaved=10\r\n`);
-const CAMERA = {
-  DESCRIBE: () =>
-    reply(200, 'Content-Base: rtsp://rtsp://192.168.1.64/s?x=1\r\n', SDP),
-  SETUP: head =>
-    head.includes('/v ') ? setupReply() : reply(200, 'Session: second\r\n'),
-  PLAY: () => Buffer.concat([FRAME, Buffer.from(reply(200))]),
-};
-
-const open = async (t, answers, changes) => {
-  const camera = {...CAMERA, ...answers};
-  const server = await startScriptedServer(
-    t,
-    (head, socket) =>
-      (camera[head.split(' ')[0]] ?? (() => reply(200)))(head, socket),
-    changes,
-  );
-  const rtsp = createRtspClient(server.context);
-  const events = [];
-  const sink = {
-    frame: ({kind}) => events.push(kind),
-    end: error => events.push(error?.code ?? 'end'),
-  };
-  t.after(rtsp.close);
-  return {
-    ...server,
-    events,
-    methods: () => server.requests.map(head => head.split(' ')[0]),
-    play: options => rtsp.openSource({path: '/s', ...options}, sink),
-  };
-};
 
 test('the handshake keeps the saved host, the first session and the channels of the reply', async t => {
   const {play, requests, events} = await open(t);
   const source = await play({audio: true, reportedPort: 8554});
+  await until(() => events.length > 0);
   await source.close();
   const base = 'rtsp://127.0.0.1:8554/s';
   assert.deepEqual(
@@ -137,10 +94,11 @@ test('a hang-up without a word is another protocol, or busy if other streams pla
   await source.close();
 });
 
-test('garbage ends the stream once, by name, with a TEARDOWN', async t => {
+test('garbage without end ends the stream once, by name, with a TEARDOWN', async t => {
   const {play, sockets, events, methods} = await open(t);
   await play();
-  sockets[0].write(Buffer.of(0xff, 0xfe));
+  await until(() => events.length > 0);
+  sockets[0].write(Buffer.alloc(1100000, 0xfe));
   await until(() => sockets[0].destroyed);
   assert.deepEqual(
     [events, methods().at(-1)],

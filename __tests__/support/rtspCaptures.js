@@ -8,6 +8,9 @@ export const rtspRepliesIn = name => {
     return [{headers: {}, text: String(bytes)}];
   }
   const replies = [];
-  createRtspReader({onMessage: reply => replies.push(reply)})(bytes);
+  createRtspReader({
+    onMessage: reply => replies.push(reply),
+    hasChannel: () => false,
+  })(bytes);
   return replies;
 };

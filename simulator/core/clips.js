@@ -1,4 +1,5 @@
 // Loads the looping video, tones and stills that every simulated recorder plays.
+import {createCipheriv} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {fileURLToPath} from 'node:url';
@@ -86,7 +87,7 @@ const sceneFile = (channel, ending) => {
   return join(CLIPS_DIR, String(scene).padStart(2, '0') + ending);
 };
 
-export const videoClip = ({clip, h265}, channel, stream) => {
+const plainClip = ({clip, h265}, channel, stream) => {
   if (clip?.[stream]) {
     return loadVideo(clip[stream]);
   }
@@ -96,6 +97,40 @@ export const videoClip = ({clip, h265}, channel, stream) => {
   }
   const file = sceneFile(channel, `-${stream}.h264`);
   return loadVideo({file, ...PICTURES[stream]});
+};
+
+const ENCRYPTED_BYTES = 4096;
+const AES_BLOCK_BYTES = 16;
+
+/** As Hik-Connect is reported to: whole blocks at a unit's start, past its header. */
+const encrypt = (codec, nal) => {
+  const start = NAL_RULES[codec].headerBytes;
+  const length = Math.min(nal.length - start, ENCRYPTED_BYTES);
+  const end = start + length - (length % AES_BLOCK_BYTES);
+  const cipher = createCipheriv(
+    'aes-128-ecb',
+    'ABCDEF'.padEnd(AES_BLOCK_BYTES, '\0'),
+    null,
+  );
+  const body = cipher.update(nal.subarray(start, end));
+  return Buffer.concat([nal.subarray(0, start), body, nal.subarray(end)]);
+};
+
+const scrambledClips = new Map();
+const scramble = clip => {
+  if (!scrambledClips.has(clip)) {
+    const pictures = clip.pictures.map(({key, slices}) => ({
+      key,
+      slices: slices.map(slice => encrypt(clip.codec, slice)),
+    }));
+    scrambledClips.set(clip, {...clip, pictures});
+  }
+  return scrambledClips.get(clip);
+};
+
+export const videoClip = (quirks, channel, stream) => {
+  const clip = plainClip(quirks, channel, stream);
+  return quirks.scrambled ? scramble(clip) : clip;
 };
 
 export const stillPicture = channel =>

@@ -1,6 +1,7 @@
 // The stream port of a recorder: RTSP with media interleaved on TCP. A family
 // supplies its URLs and habits as a dialect.
 import {createHttpLogin} from './httpLogin.js';
+import {replayExtension} from './rtp.js';
 import {formatReply, readRequests} from './rtspMessages.js';
 import {createRtspSession} from './rtspSession.js';
 import {createHttpTunnel, createWebSocketTunnel} from './rtspTunnels.js';
@@ -26,6 +27,8 @@ const DEFAULT_DIALECT = {
   requires: [],
   alwaysExtends: false,
   extensionId: 0xabac,
+  /** Writes the RTP header extension in which a frame carries its time. */
+  extension: replayExtension,
   /** `Range: clock=` is local time with a Z stuck on. */
   localClock: false,
   /** Paced RTP timestamps follow play time rather than recorded time. */

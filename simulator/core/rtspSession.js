@@ -1,6 +1,6 @@
 // One RTSP session: its tracks, and the live or recorded feed that fills them.
 import {randomInt} from 'node:crypto';
-import {createRtpTrack, replayExtension} from './rtp.js';
+import {createRtpTrack} from './rtp.js';
 import {formatUtc, parseUtc} from './localClock.js';
 
 const REPORT_EVERY_MS = 5000;
@@ -93,7 +93,7 @@ export const createRtspSession = (recorder, socket, source, dialect) => {
         const rtp = tracks[frame.kind]?.rtp;
         lastMediaMs = mediaMsOf(frame);
         if (rtp) {
-          const extension = isExtended && replayExtension(frame, marks);
+          const extension = isExtended && dialect.extension(frame, marks);
           socket.write(rtp.packets(frame, lastMediaMs, extension));
         }
       },

@@ -1,33 +1,13 @@
 // H.264 and H.265 units to frames, for every kind of source.
+import {asEntryPicture, startsIntra} from './video/h264Entry.js';
+import {createScrambleCheck} from './video/scrambleCheck.js';
+import {readSeiTypes} from './video/sei.js';
+import {UNIT_RULES} from './video/units.js';
 
-const CODECS = {
-  h264: {
-    headerLength: 1,
-    parameterSets: [7, 8],
-    // Delimiters and filler mean nothing in MP4; 24 and up are makers' own data.
-    isNoise: type => type === 0 || type === 9 || type === 12 || type >= 24,
-    isSlice: type => type >= 1 && type <= 5,
-    isKey: type => type === 5,
-  },
-  h265: {
-    headerLength: 2,
-    parameterSets: [32, 33, 34],
-    isNoise: type => type === 35 || type === 38 || type >= 48,
-    isSlice: type => type <= 21,
-    isKey: type => type >= 16 && type <= 21,
-  },
-};
 const MAX_PARAMETER_SET_BYTES = 4096;
+const FORBIDDEN_BIT = 0x80;
 
-export const nalType = (codec, nal) =>
-  codec === 'h264' ? nal[0] & 0x1f : (nal[0] >> 1) & 0x3f;
-
-export const isSlice = (codec, nal) =>
-  CODECS[codec].isSlice(nalType(codec, nal));
-
-/** True for the slice that holds a picture's top left corner. */
-export const startsPicture = (codec, nal) =>
-  isSlice(codec, nal) && nal[CODECS[codec].headerLength] >= 0x80;
+export const nalType = (codec, nal) => UNIT_RULES[codec].typeOf(nal);
 
 const withoutTrailingZeros = (bytes, start, end) => {
   let last = end;
@@ -59,56 +39,120 @@ const pictureSetId = (nal, at) => {
   return ((bits >>> (31 - 2 * Math.clz32(bits))) - 1) & 0xff;
 };
 
-export const createVideoFramer = (codec, initialParameterSets = []) => {
-  const {headerLength, parameterSets, isNoise, isKey} = CODECS[codec];
-  const isSliceType = CODECS[codec].isSlice;
-  const pictureSetType = parameterSets[parameterSets.length - 1];
-  // Type to id to unit. One stream can use several picture parameter sets.
+/** The newest parameter sets. One stream can use several picture parameter sets. */
+const createSetStore = ({headerLength, typeOf, parameterSets}) => {
   const known = new Map(parameterSets.map(type => [type, new Map()]));
-  const isParameterSet = nal => known.has(nalType(codec, nal));
-
-  const remember = nal => {
-    if (nal.length > headerLength && nal.length <= MAX_PARAMETER_SET_BYTES) {
-      const type = nalType(codec, nal);
-      const id = type === pictureSetType ? pictureSetId(nal, headerLength) : 0;
-      // A copy, so that a few bytes do not keep a whole socket read alive.
-      const copy = new Uint8Array(withoutTrailingZeros(nal, 0, nal.length));
-      known.get(type).set(id, copy);
-    }
+  const pictureSets = known.get(parameterSets[parameterSets.length - 1]);
+  const isSet = nal => known.has(typeOf(nal));
+  return {
+    pictureSets,
+    isSet,
+    remember(nal) {
+      const {length} = nal;
+      if (
+        isSet(nal) &&
+        length > headerLength &&
+        length <= MAX_PARAMETER_SET_BYTES
+      ) {
+        const byId = known.get(typeOf(nal));
+        const id = byId === pictureSets ? pictureSetId(nal, headerLength) : 0;
+        // A copy, so that a few bytes do not keep a whole socket read alive.
+        byId.set(id, new Uint8Array(withoutTrailingZeros(nal, 0, length)));
+      }
+    },
+    /** Null while a kind is missing. */
+    all() {
+      const sets = [...known.values()].map(byId => [...byId.values()]);
+      return sets.every(ofType => ofType.length > 0) ? sets.flat() : null;
+    },
   };
-  initialParameterSets.filter(isParameterSet).forEach(remember);
+};
 
-  /** Null when the units hold no picture, or a key frame that nothing could decode. */
+export const createVideoFramer = (codec, initialParameterSets = []) => {
+  const rules = UNIT_RULES[codec];
+  const {headerLength, typeOf, isSlice, isKey, isClosedKey, isEnding} = rules;
+  const sets = createSetStore(rules);
+  const check = createScrambleCheck(rules);
+  let hasClosedKeys = false;
+  let hasEntered = false;
+  // In an open GOP, frames shown before its key frame need the GOP before it.
+  let enteredAtMs = null;
+  initialParameterSets.forEach(sets.remember);
+
+  /** Makers' own units, and SEI that is malformed or misplaced, stop strict decoders. */
+  const isWanted = (nal, type, isAfterSlice) =>
+    type === (isAfterSlice ? rules.trailingSei : rules.leadingSei)
+      ? nal[0] < FORBIDDEN_BIT && readSeiTypes(nal, headerLength) !== null
+      : isAfterSlice && isEnding(type);
+
+  const keyFrame = (units, slice, timeMs) => {
+    const known = sets.all();
+    if (!known || !check.admitsKey(slice, known, sets.pictureSets)) {
+      return null;
+    }
+    const isClosed = isClosedKey(typeOf(slice));
+    hasClosedKeys ||= isClosed;
+    enteredAtMs = hasEntered || isClosed ? null : timeMs;
+    hasEntered = true;
+    const nals = [...known, ...units.filter(nal => !sets.isSet(nal))];
+    return {kind: 'video', codec, nals, key: true, timeMs};
+  };
+
+  const otherFrame = (nals, slice, timeMs) => {
+    if (
+      !check.admits(slice) ||
+      (enteredAtMs !== null && timeMs < enteredAtMs)
+    ) {
+      return null;
+    }
+    enteredAtMs = null;
+    return {kind: 'video', codec, nals, key: false, timeMs};
+  };
+
+  /**
+   * Null when the units hold no picture, or one that nothing could decode.
+   * Throws `scrambled` once the stream is seen to be encrypted.
+   */
   const frame = (units, timeMs) => {
-    let nals = [];
-    let hasSlice = false;
+    const nals = [];
+    let slice = null;
     let key = false;
+    let hasSets = false;
     // One pass, since this runs for every frame of every tile.
     for (let index = 0; index < units.length; index++) {
       const nal = units[index];
-      const type = nalType(codec, nal);
-      if (nal.length >= headerLength && !isNoise(type)) {
+      const type = typeOf(nal);
+      if (nal.length < headerLength) {
+        continue;
+      }
+      if (isSlice(type)) {
+        slice ??= nal;
+        key ||= isKey(type);
         nals.push(nal);
-        if (isSliceType(type)) {
-          hasSlice = true;
-          key ||= isKey(type);
-        } else if (known.has(type)) {
-          remember(nal);
-        }
+      } else if (isWanted(nal, type, slice !== null)) {
+        nals.push(nal);
+      } else if (sets.isSet(nal)) {
+        hasSets = true;
+        sets.remember(nal);
+        nals.push(nal);
       }
     }
-    if (!hasSlice) {
+    if (!slice) {
       return null;
     }
-    if (key) {
-      const sets = [...known.values()].map(byId => [...byId.values()]);
-      if (sets.some(ofType => ofType.length === 0)) {
-        return null;
-      }
-      nals = [...sets.flat(), ...nals.filter(nal => !isParameterSet(nal))];
-    }
-    return {kind: 'video', codec, nals, key, timeMs};
+    const mayBeEntry =
+      !key && codec === 'h264' && (hasSets || startsIntra(slice));
+    const entry = mayBeEntry ? asEntryPicture(nals, hasClosedKeys) : null;
+    return key || entry
+      ? keyFrame(entry ?? nals, slice, timeMs)
+      : otherFrame(nals, slice, timeMs);
   };
 
-  return {frame};
+  /** For a picture that did not come whole. Its parameter sets are still good. */
+  const lose = units => {
+    units.forEach(sets.remember);
+    hasEntered = false;
+  };
+
+  return {frame, lose};
 };

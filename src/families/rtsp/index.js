@@ -1,10 +1,8 @@
 // Any RTSP camera or encoder, live only. The device's own paths say where the video is.
 import {sendsPasswordInPath} from '../../credentials/target.js';
+import {isDeclined, needsUser} from '../../core/failures.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {createRtspClient} from '../../net/rtsp/rtspClient.js';
-import {unknownClock} from '../../core/recorderClock.js';
-
-const CHANNEL_FAILURES = ['noSignal', 'forbidden', 'busy'];
 
 export const createRtspDriver = context => {
   const {device, login, trust} = context;
@@ -38,7 +36,8 @@ export const createRtspDriver = context => {
     try {
       await rtsp.describe({path: pathOf(1, 'main'), signal});
     } catch (error) {
-      if (!CHANNEL_FAILURES.includes(error.code)) {
+      const wasAnswered = error.details?.status || isDeclined(error);
+      if (!wasAnswered || needsUser(error)) {
         throw error;
       }
       // One dead channel does not fail the others, nor a dead main stream the sub.
@@ -48,9 +47,11 @@ export const createRtspDriver = context => {
     }
   };
 
+  /** Cameras answer an unknown path with 400, 451 or 454 as well as 404. */
   const explain = error => {
-    throw error.details?.status === 404
+    throw error.code === 'noSignal' && error.details.status < 500
       ? new RecorderError('noSignal', 'The device has no stream at this path', {
+          ...error.details,
           reason: 'path',
         })
       : error;
@@ -68,7 +69,7 @@ export const createRtspDriver = context => {
           name: null,
           ptz: false,
         })),
-        clock: unknownClock(),
+        clock: null,
         alarmOutputCount: 0,
         supportsReverse: false,
       };

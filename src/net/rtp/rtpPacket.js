@@ -1,51 +1,66 @@
-// The RTP header (RFC 3550), with ONVIF's replay extension.
-import {partOf, viewOf} from '../bytes.js';
+// RTP and RTCP packets (RFC 3550), with ONVIF's replay extension.
+import {partOf} from '../bytes.js';
 
-const NTP_TO_UNIX_SECONDS = 2208988800;
 const REPLAY_EXTENSIONS = [0xabac, 0xabad];
 const LAST_FRAME = 0x10;
-const RTCP_BYE = 203;
+const SENDER_REPORT = 200;
+const RECEIVER_REPORT = 201;
+const SOURCE_DESCRIPTION = 202;
+const GOODBYE = 203;
+const LAST_RTCP_TYPE = 204;
+const OUR_SOURCE = [0x44, 0x56, 0x52, 0x56];
 
-const readReplayExtension = (bytes, at) => {
-  const view = viewOf(bytes);
-  // Unsigned, so that the count's wrap in 2036 reads as 2036.
-  const seconds = (view.getUint32(at) - NTP_TO_UNIX_SECONDS) >>> 0;
-  const fraction = view.getUint32(at + 4) / 2 ** 32;
-  return {
-    recordedAt: Math.round((seconds + fraction) * 1000),
-    last: (bytes[at + 8] & LAST_FRAME) !== 0,
-  };
-};
+/** Says only that the receiver is still there, under the name "-". */
+export const EMPTY_RECEIVER_REPORT = Uint8Array.from([
+  ...[0x80, RECEIVER_REPORT, 0, 1, ...OUR_SOURCE],
+  ...[0x81, SOURCE_DESCRIPTION, 0, 2, ...OUR_SOURCE, 1, 1, 0x2d, 0],
+]);
 
 const uint16 = (bytes, at) => (bytes[at] << 8) | bytes[at + 1];
+const uint32 = (bytes, at) =>
+  ((uint16(bytes, at) << 16) | uint16(bytes, at + 2)) >>> 0;
+
+const readStamp = extension => {
+  const seconds = uint32(extension, 0);
+  const fraction = uint32(extension, 4) / 2 ** 32;
+  const isLast = (extension[8] & LAST_FRAME) !== 0;
+  return seconds > 0 ? {seconds, fraction, isLast} : null;
+};
+
+/** Some cameras send RTCP on the RTP channel. */
+export const isRtcp = bytes =>
+  bytes[1] >= SENDER_REPORT && bytes[1] <= LAST_RTCP_TYPE;
 
 /** Null for bytes that are not a whole RTP packet. */
 export const parseRtp = bytes => {
-  let start = 12 + (bytes[0] & 0x0f) * 4;
-  let replay = null;
-  if (bytes[0] & 0x10) {
-    const id = uint16(bytes, start);
-    const length = uint16(bytes, start + 2) * 4;
-    start += 4 + length;
-    const hasTime =
-      REPLAY_EXTENSIONS.includes(id) &&
-      length >= 12 &&
-      start <= bytes.length &&
-      (uint16(bytes, start - length) || uint16(bytes, start - length + 2));
-    replay = hasTime ? readReplayExtension(bytes, start - length) : null;
+  const {length} = bytes;
+  const flags = bytes[0];
+  let start = 12 + (flags & 0x0f) * 4;
+  let stamp = null;
+  if (flags & 0x10) {
+    const end = start + 4 + uint16(bytes, start + 2) * 4;
+    if (REPLAY_EXTENSIONS.includes(uint16(bytes, start))) {
+      stamp = readStamp(bytes.subarray(start + 4, end));
+    }
+    start = end;
   }
-  const {length: size} = bytes;
-  const end = size - (bytes[0] & 0x20 ? bytes[size - 1] : 0);
-  if (bytes[0] >> 6 !== 2 || start > end) {
+  if (flags >> 6 !== 2 || start > length) {
     return null;
   }
+  const padding = flags & 0x20 ? bytes[length - 1] : 0;
   return {
     marker: bytes[1] >= 0x80,
     payloadType: bytes[1] & 0x7f,
     sequence: uint16(bytes, 2),
-    timestamp: ((uint16(bytes, 4) << 16) | uint16(bytes, 6)) >>> 0,
-    replay,
-    payload: partOf(bytes, start, end),
+    // Signed, which engines keep as a small integer. Only differences matter.
+    timestamp: (uint16(bytes, 4) << 16) | uint16(bytes, 6),
+    stamp,
+    // A count that cannot be right means that the padding bit is wrong.
+    payload: partOf(
+      bytes,
+      start,
+      start + padding <= length ? length - padding : length,
+    ),
   };
 };
 
@@ -56,7 +71,7 @@ export const holdsGoodbye = bytes => {
     at + 4 <= bytes.length;
     at += 4 + uint16(bytes, at + 2) * 4
   ) {
-    if (bytes[at + 1] === RTCP_BYE) {
+    if (bytes[at + 1] === GOODBYE) {
       return true;
     }
   }

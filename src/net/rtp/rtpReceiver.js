@@ -1,102 +1,156 @@
 // Turns a session's interleaved packets into frames on one time line.
 // RTP-Info and `ssrc=` are often false, so only the packets themselves are trusted.
 import {createAudioDepacketiser} from './audioDepacketiser.js';
-import {holdsGoodbye, parseRtp} from './rtpPacket.js';
+import {holdsGoodbye, isRtcp, parseRtp} from './rtpPacket.js';
+import {createLiveClock, createReplayClock} from './trackClock.js';
 import {createVideoDepacketiser} from './videoDepacketiser.js';
 
-const following = sequence => (sequence + 1) & 0xffff;
+const FIRST_DYNAMIC_TYPE = 96;
+
+/** TCP repeats nothing, so a number that stands still is the camera's laziness. */
+const follows = (sequence, last) => ((sequence - last) & 0xffff) <= 1;
 
 /**
- * `replay` is absent for live video. Otherwise a frame's `recordedAt` comes from
- * the replay extension, or is `fromMs` plus the RTP time elapsed, times `rtpScale`.
+ * `replay` is `{fromMs, rtpScale}`, or absent for live video. `sink` is
+ * `{frame, skipped, end}`; `skipped` takes the pictures that precede a key frame.
  */
-export const createRtpReceiver = (replay, sink) => {
-  const {fromMs, rtpScale = 1} = replay ?? {};
-  const tracks = new Map();
+export const createRtpReceiver = ({replay, timers}, sink) => {
+  const tracks = [];
+  // Of several that were set up, the one that flows.
   let video = null;
-  // The newest packet's time. A track's timestamps start anywhere, so it joins here.
-  let latest = {timeMs: 0, recordedAt: fromMs};
+  let latest = {timeMs: 0, recordedAt: replay?.fromMs};
+  let hasOwnTimes = false;
 
-  const addTrack = (channel, {payloadType, clockRate}, depacketiser) => {
-    const ticksPerMs = clockRate / 1000;
-    const track = {channel, payloadType, ticksPerMs, depacketiser, ticks: 0};
-    tracks.set(channel, track);
+  const addTrack = (channel, format, isVideo, depacketiser) =>
+    tracks.push({
+      channel,
+      format,
+      isVideo,
+      depacketiser,
+      payloadType: format.payloadType,
+      timeOf: null,
+      sequence: 0,
+      sharedSequence: 0,
+    });
+
+  /** Packets come on another track's channel, or under a type that the SDP does not have. */
+  const trackOf = (channel, payloadType) => {
+    const onChannel = tracks.filter(track => track.channel === channel);
+    const hasType = ({format}) => format.payloadType === payloadType;
+    const [first] = onChannel;
+    const stated = onChannel.find(hasType) ?? (first && tracks.find(hasType));
+    const isMisnumbered =
+      first?.isVideo &&
+      !video &&
+      payloadType >= FIRST_DYNAMIC_TYPE &&
+      !first.format.otherTypes.includes(payloadType);
+    const track = stated ?? (isMisnumbered ? first : null);
+    if (track) {
+      track.payloadType = payloadType;
+    }
     return track;
   };
 
-  const timeOf = (track, packet) => {
-    // A track keeps numbers, not `latest` itself: V8 recompiles this function without
-    // end while it reads an object that was made before times had fractions.
-    track.originMs ??= latest.timeMs;
-    // A signed difference survives the wrap at 32 bits, B-frames and reverse play.
-    track.ticks +=
-      (packet.timestamp - (track.timestamp ?? packet.timestamp)) | 0;
-    track.timestamp = packet.timestamp;
-    const timeMs = track.originMs + track.ticks / track.ticksPerMs;
-    if (!replay) {
-      return {timeMs};
-    }
-    if (packet.replay || track.anchorMs === undefined) {
-      track.anchorMs = timeMs;
-      track.anchoredAt = (packet.replay ?? latest).recordedAt;
-    }
-    const recordedAt = track.anchoredAt + (timeMs - track.anchorMs) * rtpScale;
-    return {timeMs, recordedAt};
+  const startClock = ({clockRate}, {timestamp}) => {
+    const {timeMs, recordedAt} = latest;
+    const start = {timestamp, timeMs, recordedAt};
+    return replay
+      ? createReplayClock(clockRate, start, replay.rtpScale)
+      : createLiveClock(clockRate, start, timers);
   };
 
+  const isNext = (track, sequence) =>
+    follows(sequence, track.sequence) ||
+    follows(sequence, track.sharedSequence);
+
   const finish = () => {
-    video.depacketiser.flush();
+    video?.depacketiser.flush();
     sink.end();
   };
 
   const pushRtp = (track, packet) => {
-    const {sequence} = packet;
-    const inOrder =
-      sequence === track.next || sequence === track.nextAfterStray;
-    if (packet.payloadType !== track.payloadType) {
-      // GeoVision mixes in packets of its own, which may use up a number or not.
-      track.nextAfterStray = inOrder ? following(sequence) : undefined;
-      return;
+    if (!track.timeOf || (track.isVideo && track !== video)) {
+      track.timeOf = startClock(track.format, packet);
+      video = track.isVideo ? track : video;
+    } else if (!isNext(track, packet.sequence)) {
+      track.depacketiser.gap();
     }
-    if (!inOrder) {
-      track.depacketiser.lose();
-    }
-    track.next = following(sequence);
-    track.nextAfterStray = undefined;
-    latest = timeOf(track, packet);
+    track.sequence = track.sharedSequence = packet.sequence;
+    hasOwnTimes ||= packet.stamp !== null;
+    latest = track.timeOf(packet);
     track.depacketiser.push(packet, latest);
-    // The flag can be on the last frame's first packet alone.
-    track.ending ||= packet.replay?.last;
-    if (replay && track === video && track.ending && packet.marker) {
+    if (packet.marker && latest.isLast && track === video) {
       finish();
     }
   };
 
+  /** A track that was set up in vain may say goodbye at once. */
+  const endsRecording = (channel, bytes) => {
+    const videos = video ? [video] : tracks.filter(({isVideo}) => isVideo);
+    const isOfVideo =
+      videos.length === 1 && follows(channel, videos[0].channel);
+    return replay && isOfVideo && holdsGoodbye(bytes);
+  };
+
   const push = (channel, bytes) => {
-    const track = tracks.get(channel);
-    const packet = track && parseRtp(bytes);
-    if (packet) {
-      pushRtp(track, packet);
-    } else if (
-      replay &&
-      channel - 1 === video?.channel &&
-      holdsGoodbye(bytes)
+    if (isRtcp(bytes)) {
+      if (endsRecording(channel, bytes)) {
+        finish();
+      }
+      return;
+    }
+    const packet = parseRtp(bytes);
+    if (!packet) {
+      return;
+    }
+    if (
+      channel === video?.channel &&
+      packet.payloadType === video.payloadType
     ) {
-      finish();
+      pushRtp(video, packet);
+      return;
+    }
+    // GeoVision's own packets, and some cameras' audio, use up the video's numbers.
+    const track = trackOf(channel, packet.payloadType);
+    if (video && track !== video && isNext(video, packet.sequence)) {
+      video.sharedSequence = packet.sequence;
+    }
+    if (track) {
+      pushRtp(track, packet);
     }
   };
 
   return {
     push,
-    hasHeardVideo: () => video.next !== undefined,
-    addVideo: (channel, description) => {
-      const depacketiser = createVideoDepacketiser(description, sink.frame);
-      video = addTrack(channel, description, depacketiser);
+    hasChannel: number => tracks.some(({channel}) => follows(number, channel)),
+    hasHeardVideo: () => video !== null,
+    /** Whether `recordedAt` comes from the recorder, and not from counting. */
+    hasOwnTimes: () => hasOwnTimes,
+    addVideo(channel, format) {
+      const outlet = {frame: sink.frame, skipped: sink.skipped, fail: sink.end};
+      addTrack(
+        channel,
+        format,
+        true,
+        createVideoDepacketiser(format, timers, outlet),
+      );
     },
-    addAudio: (channel, description) => {
-      const depacketiser = createAudioDepacketiser(description, sink.frame);
-      addTrack(channel, description, depacketiser);
-      return description.track;
+    /** False if its packets could not be told from the video's. */
+    addAudio(channel, format) {
+      const isDistinct = !tracks.some(
+        track =>
+          track.channel === channel && track.payloadType === format.payloadType,
+      );
+      if (isDistinct) {
+        addTrack(
+          channel,
+          format,
+          false,
+          createAudioDepacketiser(format, sink.frame),
+        );
+      }
+      return isDistinct;
     },
+    stop: () => video?.depacketiser.stop(),
   };
 };

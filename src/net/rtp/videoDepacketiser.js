@@ -1,149 +1,177 @@
-// H.264 (RFC 6184) and H.265 (RFC 7798) packets to frames.
+// H.264 (RFC 6184) and H.265 (RFC 7798) packets to units, and so to frames.
 import {concatBytes, partOf} from '../bytes.js';
 import {frameTooLarge, MAX_FRAME_BYTES} from '../../core/limits.js';
-import {
-  createVideoFramer,
-  isSlice,
-  nalType,
-  splitAnnexB,
-  startsPicture,
-} from '../videoFrames.js';
+import {UNIT_RULES} from '../video/units.js';
+import {splitAnnexB} from '../videoFrames.js';
+import {MIN_PIECE_BYTES, createPictureAssembler} from './pictureAssembler.js';
 
 const FORMATS = {
   h264: {
-    headerLength: 1,
     listType: 24,
     fragmentType: 28,
-    rebuildHeader: bytes =>
-      Uint8Array.of((bytes[0] & 0xe0) | (bytes[1] & 0x1f)),
+    rebuildHeader: bytes => [(bytes[0] & 0xe0) | (bytes[1] & 0x1f)],
+    opensWithSets: bytes =>
+      (bytes[(bytes[0] & 0x9f) === 24 ? 3 : 0] & 0x9f) === 7,
   },
   h265: {
-    headerLength: 2,
     listType: 48,
     fragmentType: 49,
-    rebuildHeader: bytes =>
-      Uint8Array.of((bytes[0] & 0x81) | ((bytes[2] & 0x3f) << 1), bytes[1]),
+    rebuildHeader: bytes => [
+      (bytes[0] & 0x81) | ((bytes[2] & 0x3f) << 1),
+      bytes[1],
+    ],
+    opensWithSets: bytes =>
+      bytes[1] === 1 && bytes[bytes[0] === 0x60 ? 4 : 0] === 0x40,
   },
 };
 const FRAGMENT_START = 0x80;
 const FRAGMENT_END = 0x40;
-// Tiny pieces cost memory too, so each counts as at least this much.
-const MIN_PIECE_BYTES = 128;
+const ORDER_NUMBER_BYTES = 2;
+// Slices are searched for start codes in this many frames, and for good if one is found.
+const SEARCHED_FRAMES = 4;
 
-/** `push(packet, time)` takes `time` as `{timeMs, recordedAt?}`; `lose()` reports a gap. */
-export const createVideoDepacketiser = ({codec, parameterSets}, onFrame) => {
-  const {headerLength, listType, fragmentType, rebuildHeader} = FORMATS[codec];
-  const framer = createVideoFramer(codec, parameterSets);
-  let nals = [];
+const createDepacketiser = (format, timers, sink) => {
+  const {headerLength, typeOf, isSlice} = UNIT_RULES[format.codec];
+  const {listType, fragmentType, rebuildHeader} = FORMATS[format.codec];
+  const orderBytes = format.hasOrderNumbers ? ORDER_NUMBER_BYTES : 0;
+  let framesToSearch = SEARCHED_FRAMES;
   let fragments = null;
-  let size = 0;
-  // Taken from the first slice: parameter sets can carry another frame's timestamp.
-  let picture = null;
-  let needsKey = true;
+  let fragmentsTime = null;
+  let fragmentsSize = 0;
+  const pictures = createPictureAssembler(format, timers, {
+    ...sink,
+    frame: frame => {
+      framesToSearch--;
+      sink.frame(frame);
+    },
+  });
 
-  const reset = () => {
-    nals = [];
-    fragments = null;
-    size = 0;
-    picture = null;
-  };
-
-  const lose = () => {
-    // Parameter sets that did arrive are still good.
-    framer.frame(nals, 0);
-    reset();
-    needsKey = true;
-  };
-
-  const flush = () => {
-    if (!picture) {
+  /** Some cameras send several units as one, start codes and all. */
+  const addUnit = (unit, time) => {
+    if (framesToSearch <= 0 && unit[0] !== 0 && isSlice(typeOf(unit))) {
+      pictures.add(unit, time);
       return;
     }
-    const {time, whole} = picture;
-    const frame = framer.frame(nals, time.timeMs);
-    reset();
-    if (frame && (!needsKey || (frame.key && whole))) {
-      needsKey = false;
-      if (time.recordedAt !== undefined) {
-        frame.recordedAt = time.recordedAt;
-      }
-      onFrame(frame);
+    const nals = splitAnnexB(unit);
+    if (nals.length > 1) {
+      framesToSearch = Infinity;
+    }
+    for (let index = 0; index < nals.length; index++) {
+      pictures.add(nals[index], time);
     }
   };
 
-  const addUnit = (unit, timestamp, time) => {
-    // Some cameras send parameter sets and a key frame as one unit, start codes and all.
-    const isJoined = !isSlice(codec, unit) || (unit[0] === 0 && unit[1] === 0);
-    for (const nal of isJoined ? splitAnnexB(unit) : [unit]) {
-      nals.push(nal);
-      if (!picture && isSlice(codec, nal)) {
-        picture = {timestamp, time, whole: startsPicture(codec, nal)};
-      }
-      size += MIN_PIECE_BYTES;
-    }
-  };
-
-  const addList = ({payload, timestamp}, time) => {
-    let at = headerLength;
+  const addList = (payload, time) => {
+    let at = headerLength + orderBytes;
     while (at + 2 < payload.length) {
       const end = at + 2 + ((payload[at] << 8) | payload[at + 1]);
       if (end > payload.length) {
-        lose();
+        pictures.lose();
         return;
       }
       if (end > at + 2) {
-        addUnit(payload.subarray(at + 2, end), timestamp, time);
+        addUnit(partOf(payload, at + 2, end), time);
       }
-      at = end;
+      // Later units have a one-byte difference in place of the number.
+      at = end + orderBytes / 2;
     }
   };
 
-  const addFragment = ({payload, timestamp}, time) => {
+  const endFragments = () => {
+    const unit = concatBytes(fragments);
+    fragments = null;
+    addUnit(unit, fragmentsTime);
+  };
+
+  const addFragment = (payload, time) => {
     const flags = payload[headerLength];
+    let start = headerLength + 1;
     if (flags & FRAGMENT_START) {
+      // More of the picture may be on its way, so its marker is not timed.
+      pictures.stop();
       fragments = [rebuildHeader(payload)];
+      fragmentsTime = time;
+      fragmentsSize = 0;
+      start = Math.min(start + orderBytes, payload.length);
     }
     if (!fragments) {
-      lose();
+      pictures.lose();
       return;
     }
-    fragments.push(partOf(payload, headerLength + 1, payload.length));
+    fragments.push(partOf(payload, start, payload.length));
+    fragmentsSize += Math.max(payload.length, MIN_PIECE_BYTES);
+    if (fragmentsSize > MAX_FRAME_BYTES) {
+      throw frameTooLarge();
+    }
     if (flags & FRAGMENT_END) {
-      addUnit(concatBytes(fragments), timestamp, time);
-      fragments = null;
+      endFragments();
     }
   };
 
-  const push = (packet, time) => {
-    const {payload, timestamp, marker} = packet;
-    const {length} = payload;
-    if (length > headerLength) {
-      const type = nalType(codec, payload);
+  const withoutOrderNumber = payload =>
+    concatBytes([
+      payload.subarray(0, headerLength),
+      payload.subarray(headerLength + orderBytes),
+    ]);
+
+  const push = ({payload, marker}, time) => {
+    if (payload.length > headerLength) {
+      const type = typeOf(payload);
       const continues =
         type === fragmentType && !(payload[headerLength] & FRAGMENT_START);
       if (fragments && !continues) {
-        lose();
-      }
-      if (!continues && timestamp !== picture?.timestamp) {
-        flush();
-      }
-      size += length > MIN_PIECE_BYTES ? length : MIN_PIECE_BYTES;
-      if (size > MAX_FRAME_BYTES) {
-        reset();
-        throw frameTooLarge();
+        // No packet was lost, so the camera left the end bit out.
+        endFragments();
       }
       if (type === fragmentType) {
-        addFragment(packet, time);
+        addFragment(payload, time);
       } else if (type === listType) {
-        addList(packet, time);
+        addList(payload, time);
       } else {
-        addUnit(payload, timestamp, time);
+        addUnit(orderBytes ? withoutOrderNumber(payload) : payload, time);
       }
     }
     if (marker && !fragments) {
-      flush();
+      pictures.mark();
     }
   };
 
-  return {push, lose, flush};
+  const gap = () => {
+    (fragments ? pictures.lose : pictures.gap)();
+    fragments = null;
+  };
+
+  return {push, gap, flush: pictures.flush, stop: pictures.stop};
+};
+
+/**
+ * `sink` is `{frame, skipped, fail}`. Gives `push(packet, time)`; `gap()`, for lost
+ * packets; `flush()`, at the stream's end; and `stop()`.
+ */
+export const createVideoDepacketiser = (format, timers, sink) => {
+  const otherCodec = format.codec === 'h264' ? 'h265' : 'h264';
+  const depacketiser = {};
+  const stated = createDepacketiser(format, timers, {
+    ...sink,
+    frame: frame => {
+      depacketiser.push = stated.push;
+      sink.frame(frame);
+    },
+  });
+
+  /** A recorder can go on describing the codec that a camera was first set to. */
+  const pushUnproven = (packet, time) => {
+    if (FORMATS[otherCodec].opensWithSets(packet.payload)) {
+      stated.stop();
+      Object.assign(
+        depacketiser,
+        createDepacketiser({codec: otherCodec}, timers, sink),
+      );
+      depacketiser.push(packet, time);
+    } else {
+      stated.push(packet, time);
+    }
+  };
+
+  return Object.assign(depacketiser, stated, {push: pushUnproven});
 };

@@ -5,23 +5,26 @@ import {
   encodePath,
   formatMessage,
   noAnswer,
+  otherProtocol,
   whenAsked,
 } from '../messages.js';
-import {createRtspReader} from './rtspReader.js';
+import {createRtspReader, writePacket} from './rtspReader.js';
 
 export class RtspConnection {
-  /** `listener` is `{packet(channel, bytes), lost(error)}`. */
+  /** `listener` is `{packet(channel, bytes), hasChannel(number), lost(error)}`. */
   constructor({socket, timers, origin, authenticate, explainHangUp}, listener) {
     Object.assign(this, {socket, timers, origin, authenticate, listener});
     this.waiting = new Map();
     this.sequence = 0;
     this.heard = false;
+    this.hasRead = false;
     this.gaveUpWaiting = false;
     this.unreadable = false;
     this.failure = null;
     this.push = createRtspReader({
       onMessage: message => this.receive(message),
       onPacket: listener.packet,
+      hasChannel: listener.hasChannel,
     });
     socket.on('data', bytes => this.read(bytes));
     socket.on('close', () =>
@@ -29,8 +32,17 @@ export class RtspConnection {
     );
   }
 
+  /** A whole address is as the camera wrote it, and goes to this socket like any other. */
+  uriOf(path) {
+    return (/^rtsps?:/i.test(path) ? '' : this.origin) + encodePath(path);
+  }
+
+  sendPacket(channel, packet) {
+    this.socket.write(writePacket(channel, packet));
+  }
+
   request(method, path, headers) {
-    const uri = this.origin + encodePath(path);
+    const uri = this.uriOf(path);
     return this.authenticate({method, uri}, authorization =>
       this.send(`${method} ${uri} RTSP/1.0`, {
         ...headers,
@@ -56,7 +68,8 @@ export class RtspConnection {
       };
       const stopTimer = this.timers.after(REPLY_TIMEOUT_MS, () => {
         this.gaveUpWaiting = true;
-        settle(reject)(noAnswer());
+        const isForeign = this.hasRead && !this.heard;
+        settle(reject)(isForeign ? otherProtocol('RTSP') : noAnswer());
       });
       this.waiting.set(sequence, {
         resolve: settle(resolve),
@@ -70,6 +83,7 @@ export class RtspConnection {
     if (this.unreadable) {
       return;
     }
+    this.hasRead = true;
     try {
       this.push(bytes);
     } catch (error) {
@@ -86,8 +100,14 @@ export class RtspConnection {
       const isPing = /^(OPTIONS|[GS]ET_PARAMETER)$/.test(message.method);
       const status = isPing ? '200 OK' : '501 Not Implemented';
       this.socket.write(
-        formatMessage(`RTSP/1.0 ${status}`, {CSeq: sequence || 0}),
+        formatMessage(`RTSP/1.0 ${status}`, {
+          CSeq: sequence || 0,
+          Session: /^[\w$.+-]+/.exec(message.headers.session ?? '')?.[0],
+        }),
       );
+      return;
+    }
+    if (message.status < 200) {
       return;
     }
     // A wrong CSeq is forgiven, unless this could be a reply that came too late.

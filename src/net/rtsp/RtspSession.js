@@ -1,26 +1,30 @@
 // One stream from DESCRIBE to TEARDOWN.
-import {cancelled, ignore} from '../../core/waiting.js';
-import {RecorderError} from '../../core/RecorderError.js';
+import {cancelled} from '../../core/waiting.js';
+import {isSuccess} from '../http/replies.js';
+import {EMPTY_RECEIVER_REPORT} from '../rtp/rtpPacket.js';
 import {createRtpReceiver} from '../rtp/rtpReceiver.js';
+import {keepAlive} from './keepAlive.js';
+import {redirected} from './redirects.js';
 import {RtspConnection} from './RtspConnection.js';
+import {rtspFailure} from './rtspFailures.js';
 import {readDescription, readSetup} from './sdp.js';
+import {setUpTracks} from './setUpTracks.js';
 
 const CLOSE_WAIT_MS = 1000;
 // The reply to TEARDOWN can be behind unread video, and a reset could lose the request.
 const LINGER_MS = 5000;
 const URGENT_LINGER_MS = 200;
-const FAILURE_CODES = {
-  403: 'forbidden',
-  405: 'unsupported',
-  453: 'busy',
-  457: 'noRecording',
-  461: 'unsupported',
-  490: 'lockedOut',
-  501: 'unsupported',
-  503: 'busy',
-  551: 'unsupported',
-  560: 'busy',
-  702: 'noRecording',
+// What cameras answer to an address that they do not know.
+const WRONG_ADDRESS = [400, 404, 451, 454, 459, 460];
+const WRONG_STATE = 455;
+const BAD_RANGE = 457;
+
+/** For `catch`. */
+const ifStatus = (status, retry) => error => {
+  if (error.details?.status !== status) {
+    throw error;
+  }
+  return retry();
 };
 
 export class RtspSession {
@@ -32,16 +36,21 @@ export class RtspSession {
     this.replies = {};
     this.session = null;
     this.lastRequest = Promise.resolve();
-    this.keepAliveMethod = 'OPTIONS';
+    this.channels = new Map();
     this.playing = false;
     this.closing = null;
-    this.receiver = createRtpReceiver(options.replay, {
-      frame: frame => this.closing || sink.frame(frame),
-      end: () => this.end(),
-    });
+    this.receiver = createRtpReceiver(
+      {replay: options.replay, timers: link.timers},
+      {
+        frame: frame => this.closing || sink.frame(frame),
+        skipped: frame => this.closing || sink.skipped?.(frame),
+        end: error => this.end(error),
+      },
+    );
     this.connection = new RtspConnection(link, {
       packet: (channel, bytes) =>
         this.closing || this.receiver.push(channel, bytes),
+      hasChannel: this.receiver.hasChannel,
       lost: error => this.end(error),
     });
   }
@@ -59,107 +68,102 @@ export class RtspSession {
       throw this.failure ?? cancelled();
     }
     this.lastRequest = this.request(method, path, headers).then(reply => {
-      if (method === 'SETUP' && reply.status === 200) {
+      if (method === 'SETUP' && isSuccess(reply)) {
         // Some recorders name a new session for each track, and play the first.
         this.session ??= readSetup(reply);
       }
       return reply;
     });
     const reply = await this.lastRequest;
-    const {status} = reply;
-    if (status !== 200) {
-      const absent = this.options.replay ? 'noRecording' : 'noSignal';
-      const otherwise = this.options.replay ? 'badReply' : 'noSignal';
-      throw new RecorderError(
-        FAILURE_CODES[status] ?? (status === 404 ? absent : otherwise),
-        `The recorder answered ${method} with RTSP ${status}`,
-        {status, method, asked: `RTSP ${method}`, got: `RTSP ${status}`},
-      );
+    if (!isSuccess(reply)) {
+      throw reply.status < 400 && reply.headers.location
+        ? redirected(method, reply)
+        : rtspFailure(method, reply.status, Boolean(this.options.replay));
     }
     this.replies[method.toLowerCase()] ??= reply;
     return reply;
   }
 
+  /** Tries an address's other spellings if the camera does not know the first. */
+  async stepAt(method, {path, otherPaths}, headers) {
+    const tried = new Set();
+    let refusal = null;
+    // A refused playback is about the recording, and asking again can cost a slot.
+    for (const spelling of this.options.replay
+      ? [path]
+      : [path, ...otherPaths]) {
+      const uri = this.connection.uriOf(spelling);
+      if (!tried.has(uri)) {
+        tried.add(uri);
+        try {
+          return {reply: await this.step(method, spelling, headers), spelling};
+        } catch (error) {
+          refusal ??= error;
+          if (!WRONG_ADDRESS.includes(error.details?.status)) {
+            break;
+          }
+        }
+      }
+    }
+    throw refusal;
+  }
+
   async describe() {
     const {path} = this.options;
-    const reply = await this.step('DESCRIBE', path, {
-      Accept: 'application/sdp',
-    });
+    const ask = () => this.step('DESCRIBE', path, {Accept: 'application/sdp'});
+    // OPTIONS costs a round trip, so it goes first only to a camera that insists.
+    const reply = await ask().catch(
+      ifStatus(WRONG_STATE, () => this.step('OPTIONS', path).then(ask)),
+    );
     this.description = readDescription(reply, path);
+    this.sessionPath = this.description.path;
     return this.description;
   }
 
-  async setUp(track, wanted) {
-    const reply = await this.step('SETUP', track.path, {
-      Transport: `RTP/AVP/TCP;unicast;interleaved=${wanted}-${wanted + 1}`,
-      ...this.options.setupHeaders,
-    });
-    const {channel = wanted} = readSetup(reply);
-    if (channel === null) {
-      throw new RecorderError('unsupported', 'The stream is UDP only');
-    }
-    return channel;
-  }
-
-  /** The picture is worth having even if the sound is refused. */
-  async setUpAudio(audio, videoChannel) {
-    try {
-      const channel = await this.setUp(audio, videoChannel === 2 ? 0 : 2);
-      return channel !== videoChannel && this.receiver.addAudio(channel, audio);
-    } catch (error) {
-      if (error.details?.method !== 'SETUP' && error.code !== 'unsupported') {
-        throw error;
-      }
-      return null;
-    }
+  async sendPlay() {
+    const {playHeaders} = this.options;
+    const send = headers => this.stepAt('PLAY', this.description, headers);
+    const {spelling} = await (playHeaders
+      ? send(
+          typeof playHeaders === 'function'
+            ? playHeaders(this.replies)
+            : playHeaders,
+        )
+      : send({Range: 'npt=0.000-'}).catch(
+          ifStatus(this.options.replay ? null : BAD_RANGE, send),
+        ));
+    this.sessionPath = spelling;
   }
 
   /** Resolves with the audio track, or null. */
   async play() {
-    const {path, video, audio, videoEncoding} = await this.describe();
-    if (!video) {
-      throw videoEncoding
-        ? new RecorderError(
-            'unsupportedCodec',
-            'The video is not H.264 or H.265',
-          )
-        : new RecorderError('noSignal', 'The stream has no video');
-    }
-    const channel = await this.setUp(video, 0);
-    this.receiver.addVideo(channel, video);
-    const track =
-      this.options.audio && audio && (await this.setUpAudio(audio, channel));
-    const {playHeaders = {Range: 'npt=0.000-'}} = this.options;
-    await this.step(
-      'PLAY',
-      path,
-      typeof playHeaders === 'function'
-        ? playHeaders(this.replies)
-        : playHeaders,
+    const {channels, audio} = await setUpTracks(
+      await this.describe(),
+      this.options,
+      this.receiver,
+      async (format, headers) =>
+        (await this.stepAt('SETUP', format, headers)).reply,
     );
+    await this.sendPlay();
     this.playing = true;
     if (this.ended) {
       this.sink.end(this.failure);
     } else if (!this.closing) {
-      // A third, so that the second try, by a better method, is still in time.
-      const periodMs = (Math.min(this.session.timeoutSeconds, 90) * 1000) / 3;
-      this.stopKeepAlive = this.timers.every(periodMs, () => this.keepAlive());
+      this.startKeepAlive(channels);
     }
-    return track || null;
+    return audio;
   }
 
-  /** A method that the server has not listed can make it hang up. */
-  keepAlive() {
-    this.request(this.keepAliveMethod, this.description.path).then(
-      ({headers}) => {
-        this.keepAliveMethod =
-          ['GET_PARAMETER', 'SET_PARAMETER'].find(method =>
-            headers.public?.includes(method),
-          ) ?? this.keepAliveMethod;
-      },
-      // Replies wait behind video while the socket is paused.
-      ignore,
-    );
+  startKeepAlive(channels) {
+    const report = () =>
+      channels.forEach(channel =>
+        this.connection.sendPacket(channel + 1, EMPTY_RECEIVER_REPORT),
+      );
+    this.stopKeepAlive = keepAlive(this.timers, this.session.timeoutSeconds, {
+      request: method => this.request(method, this.sessionPath),
+      // A tunnel's server may take nothing but requests.
+      report: this.options.tunnel ? undefined : report,
+    });
   }
 
   end(error) {
@@ -178,6 +182,7 @@ export class RtspSession {
   close({isUrgent} = {}) {
     if (!this.closing) {
       this.stopKeepAlive?.();
+      this.receiver.stop();
       if (!isUrgent) {
         this.connection.socket.resume();
       }
@@ -195,7 +200,7 @@ export class RtspSession {
     }
     if (this.session) {
       await this.timers.settledWithin(
-        this.request('TEARDOWN', this.description.path),
+        this.request('TEARDOWN', this.sessionPath),
         this.connection.unreadable ? CLOSE_WAIT_MS : lingerMs,
       );
     }

@@ -6,6 +6,7 @@ import {RecorderError} from '../../core/RecorderError.js';
 import {noTunnel} from '../tunnel/handshake.js';
 import {openHttpTunnel} from '../tunnel/httpTunnel.js';
 import {openWebSocketTunnel} from '../tunnel/webSocketTunnel.js';
+import {followRedirects} from './redirects.js';
 import {RtspSession} from './RtspSession.js';
 
 const DEFAULT_PORT = 554;
@@ -27,7 +28,6 @@ export const formatClock = ms =>
  * `tunnel` may be given here, or for one stream.
  */
 export const createRtspClient = (context, clientOptions = {}) => {
-  const {service = 'stream', tunnel: usualTunnel} = clientOptions;
   const {device, authority, hostName, timers, loginGuard: guard} = context;
   const nonceRules = createNonceRules();
   const sessions = new Set();
@@ -45,17 +45,22 @@ export const createRtspClient = (context, clientOptions = {}) => {
     return tunnel ? noTunnel() : otherProtocol('RTSP');
   };
 
-  const originFor = reportedPort =>
-    service === 'control'
+  const originOf = ({service, tunnel, reportedPort}) => {
+    if (tunnel) {
+      return `rtsp://${authority}`;
+    }
+    return service === 'control'
       ? `${device.tls ? 'rtsps' : 'rtsp'}://${authority}`
       : `rtsp://${hostName}:${device.streamPort ?? reportedPort ?? DEFAULT_PORT}`;
+  };
 
-  const authenticatorFor = ({path, reportedPort, tunnel}, habits) =>
+  const authenticatorFor = ({service, path, reportedPort, tunnel}, habits) =>
     createAuthenticator(context, guard, {
       ...habits,
       door: 'stream',
       recheck: loginGuard =>
         createRtspClient({...context, loginGuard}, clientOptions).describe({
+          service,
           path,
           reportedPort,
           tunnel,
@@ -76,7 +81,7 @@ export const createRtspClient = (context, clientOptions = {}) => {
     );
 
   const connect = async (options, sink) => {
-    const {reportedPort, signal, tunnel = usualTunnel} = options;
+    const {service, reportedPort, signal, tunnel} = options;
     guard.throwIfRefused();
     const socket = await (tunnel
       ? openTunnel(tunnel, options)
@@ -95,7 +100,7 @@ export const createRtspClient = (context, clientOptions = {}) => {
       timers,
       authenticate,
       explainHangUp: () => explainHangUp(tunnel),
-      origin: tunnel ? `rtsp://${authority}` : originFor(reportedPort),
+      origin: originOf(options),
     };
     const session = new RtspSession(link, options, sink);
     const stopWatching = onAbort(signal, () => session.close());
@@ -123,7 +128,8 @@ export const createRtspClient = (context, clientOptions = {}) => {
   };
 
   /**
-   * options: `{path, reportedPort, audio, signal, setupHeaders, playHeaders, replay}`.
+   * options: `{path, reportedPort, audio, signal, setupHeaders, playHeaders, replay,
+   * tunnel, everyVideoTrack}`. The last sets up a track of each codec, and plays the one that flows.
    * `playHeaders` may be a function of the replies so far. With `replay`, which is
    * `{fromMs, rtpScale}`, frames carry `recordedAt`.
    */
@@ -135,6 +141,7 @@ export const createRtspClient = (context, clientOptions = {}) => {
         audio: await unlessAborted(session.play(), options.signal),
         replies: session.replies,
         hasHeardVideo: session.receiver.hasHeardVideo,
+        hasOwnTimes: session.receiver.hasOwnTimes,
         pause: () => session.closing || socket.pause(),
         resume: () => socket.resume(),
         close: manner => session.close(manner),
@@ -155,5 +162,20 @@ export const createRtspClient = (context, clientOptions = {}) => {
     );
   };
 
-  return {describe, openSource, close};
+  const redirectable = attempt => (options, sink) =>
+    followRedirects(
+      {
+        ...options,
+        service: options.service ?? clientOptions.service ?? 'stream',
+        tunnel: options.tunnel ?? clientOptions.tunnel,
+      },
+      originOf,
+      address => attempt(address, sink),
+    );
+
+  return {
+    describe: redirectable(describe),
+    openSource: redirectable(openSource),
+    close,
+  };
 };
