@@ -8,6 +8,9 @@ import {createTries} from './tries.js';
 
 export const TOKEN_LIFETIME_MS = 90 * 24 * 3600_000;
 
+// Guesses count against one password, so a reset starts the account afresh.
+const guessedAt = (email, account) => `${email} ${account?.password_hash}`;
+
 export const createAccounts = (db, now = Date.now) => {
   const tries = createTries(db, now);
 
@@ -59,7 +62,7 @@ export const createAccounts = (db, now = Date.now) => {
     const email = parseEmail(login.email) ?? '';
     const account = await find('email', email);
     const check = () => matchesHash(login.password, account?.password_hash);
-    if (!(await tries.countLogin(ip, email, check))) {
+    if (!(await tries.countLogin(ip, guessedAt(email, account), check))) {
       throw new AddressBookError('wrongLogin');
     }
     const admitted = await admit(account.uid);
@@ -89,13 +92,15 @@ export const createAccounts = (db, now = Date.now) => {
   const remove = async (uid, password, ip) => {
     const account = await find('uid', uid);
     const check = () => matchesHash(password, account?.password_hash);
-    if (!(await tries.countLogin(ip, account?.email, check))) {
+    if (
+      !(await tries.countLogin(ip, guessedAt(account?.email, account), check))
+    ) {
       throw new AddressBookError('wrongPassword');
     }
     await db.deleteFrom('accounts').where('uid', '=', uid).execute();
   };
 
-  /** Also signs the account out everywhere. Gives its address as stored. */
+  /** Also lifts the account's lock, and signs it out everywhere. Gives its address as stored. */
   const resetPassword = async login => {
     const email = checkNewLogin(login);
     const passwordHash = await hashPassword(login.password);

@@ -6,9 +6,31 @@ import {MIGRATIONS} from './migrations.js';
 
 const WAIT_MS = 5000;
 
+// The library has the calls of node:sqlite, and Kysely expects better-sqlite3's.
+const forKysely = database => ({
+  prepare: text => {
+    const statement = database.prepare(text);
+    return {
+      reader: statement.columns().length > 0,
+      all: values => statement.all(...values),
+      run: values => statement.run(...values),
+    };
+  },
+  get inTransaction() {
+    return database.isTransaction;
+  },
+  close: () => {
+    // SQLite leaves its log beside the file while any statement is uncollected.
+    if (!database.isTransaction) {
+      database.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+    }
+    database.close();
+  },
+});
+
 const sqlite = async file => {
-  const {default: Database} = await import('libsql');
-  // libsql would take a URL for a hosted database.
+  const {DatabaseSync} = await import('@photostructure/sqlite');
+  // A mistyped URL may hold a password, which an error would repeat.
   if (file.includes('://')) {
     throw new Error('it must be a file or a postgres:// URL');
   }
@@ -16,7 +38,7 @@ const sqlite = async file => {
     // Made here, so that only its owner can read it.
     closeSync(openSync(file, 'a', 0o600));
   }
-  const database = new Database(file);
+  const database = new DatabaseSync(file);
   database.exec(`
     PRAGMA busy_timeout = ${WAIT_MS};
     PRAGMA journal_mode = WAL;
@@ -24,7 +46,7 @@ const sqlite = async file => {
     PRAGMA foreign_keys = ON;
     PRAGMA secure_delete = ON;
   `);
-  return new SqliteDialect({database});
+  return new SqliteDialect({database: forKysely(database)});
 };
 
 const postgres = async connectionString => {

@@ -62,12 +62,12 @@ export const createTries = (db, now) => {
     countSignUp: ip => spend('signUpsFromNetwork', networkOf(ip)),
 
     /** Runs `check`, unless a limit is reached, and gives its verdict. */
-    countLogin: async (ip, email, check) => {
+    countLogin: async (ip, account, check) => {
       const network = networkOf(ip);
       const keys = [
         await spend('loginsFromNetwork', network),
-        await spend('loginsToAccountFromNetwork', email, network),
-        await spend('loginsToAccount', email),
+        await spend('loginsToAccountFromNetwork', account, network),
+        await spend('loginsToAccount', account),
       ];
       const isRight = await check();
       if (isRight) {
