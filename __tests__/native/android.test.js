@@ -71,7 +71,7 @@ test('it has the name, icon and fonts of the app, and may rotate', () => {
   assert.match(read('android/gradle.properties'), /^edgeToEdgeEnabled=true$/m);
 });
 
-test("with the libraries' manifests merged, it asks for four permissions", () => {
+test("with the libraries' manifests merged, it asks for these permissions alone", () => {
   const fromLibraries = Object.keys({
     ...project.dependencies,
     ...project.devDependencies,
@@ -90,9 +90,12 @@ test("with the libraries' manifests merged, it asks for four permissions", () =>
       .sort(),
     [
       'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
       'CAMERA',
       'CHANGE_WIFI_MULTICAST_STATE',
       'INTERNET',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
     ],
   );
 });
