@@ -9,6 +9,11 @@ export const createNativeUdpSockets = emit => {
   const sockets = new Map();
   const network = {hosts: [], mayMulticast: true, busyPorts: [], joined: []};
 
+  const close = id => {
+    sockets.get(id)?.close();
+    sockets.delete(id);
+  };
+
   const nativeModule = {
     createSocket: () => {},
     bind: async (id, port, address, options, done) => {
@@ -29,7 +34,10 @@ export const createNativeUdpSockets = emit => {
     addMembership: (id, group) => network.joined.push(group),
     send: (id, base64, port, host, done) => {
       if (isForMany(host) && !network.mayMulticast) {
-        done('No route to host');
+        // GCDAsyncUdpSocket closes after any failed send, and says nothing more.
+        close(id);
+      }
+      if (!sockets.has(id)) {
         return;
       }
       const to = isForMany(host) ? '255.255.255.255' : host;
@@ -37,8 +45,7 @@ export const createNativeUdpSockets = emit => {
       done(null);
     },
     close: (id, done) => {
-      sockets.get(id).close();
-      sockets.delete(id);
+      close(id);
       done(null);
     },
   };

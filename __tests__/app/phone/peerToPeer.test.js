@@ -27,6 +27,8 @@ Object.assign(NativeModules, {
   UdpSockets: udp.nativeModule,
 });
 const {engine} = require('../../../src/platform/engine');
+const {phoneUdp} = require('../../../src/platform/engine/udp');
+const {FAMILIES} = require('../../../src/families');
 
 let child;
 let outside;
@@ -106,4 +108,20 @@ test('without the multicast entitlement, a typed address works', async () => {
   expect((await client.connect({localAddress: outside.bare})).route).toBe(
     'local',
   );
+});
+
+test('a broadcast that the phone may not send does not silence a host asked directly', async () => {
+  Object.assign(udp.network, {hosts: [outside.answersAt], mayMulticast: false});
+  openClient(homeOnly());
+  const {probe} = FAMILIES.dahua;
+  const replies = [];
+  const socket = await phoneUdp.open({
+    port: probe.replyPort,
+    group: probe.group,
+    onMessage: bytes => replies.push(probe.readReply(bytes)),
+  });
+  socket.send(probe.request(), probe.group, probe.port);
+  socket.send(probe.request(), outside.answersAt, probe.port);
+  await until(() => replies.length > 0).finally(socket.close);
+  expect(replies).toMatchObject([{port: outside.bare.port}]);
 });

@@ -1,30 +1,46 @@
 // The engine's UDP on a phone, for finding recorders and site links.
+import ipaddr from 'ipaddr.js';
 import dgram from 'react-native-udp';
 import {ignore} from '../../core/waiting';
 
 // Android drops broadcast replies too, unless the app has joined some group.
 const ALL_HOSTS = '224.0.0.1';
 
-const open = ({port, group, onMessage}) =>
-  new Promise((resolve, reject) => {
-    const socket = dgram.createSocket({type: 'udp4', reusePort: true});
-    // An iPhone without the multicast entitlement fails those sends, and goes on.
-    socket.on('error', ignore);
-    socket.on('message', (bytes, from) => onMessage(bytes, from.address));
-    socket.bind(port, error => {
-      if (error) {
-        socket.close();
-        reject(error);
-        return;
-      }
-      socket.setBroadcast(true);
-      socket.addMembership(group ?? ALL_HOSTS);
-      resolve({
-        send: (bytes, host, toPort) =>
-          socket.send(bytes, undefined, undefined, toPort, host, ignore),
-        close: () => socket.close(),
-      });
-    });
-  });
+const isForMany = host =>
+  ipaddr.isValid(host) &&
+  ['broadcast', 'multicast'].includes(ipaddr.parse(host).range());
+
+const bind = (socket, port) =>
+  new Promise((resolve, reject) =>
+    socket.bind(port, error => (error ? reject(error) : resolve())),
+  );
+
+const open = async ({port, group, onMessage}) => {
+  const createSocket = () =>
+    dgram
+      .createSocket({type: 'udp4', reusePort: true})
+      // A probe that cannot be sent is like one that nobody answers.
+      .on('error', ignore)
+      .on('message', (bytes, from) => onMessage(bytes, from.address));
+  // An iPhone without the multicast entitlement closes a socket that sends to many.
+  const toOne = createSocket();
+  const toMany = createSocket();
+  const close = () => [toOne, toMany].forEach(socket => socket.close());
+  try {
+    await bind(toOne, port);
+    await bind(toMany, port);
+  } catch (error) {
+    close();
+    throw error;
+  }
+  toMany.setBroadcast(true);
+  toMany.addMembership(group ?? ALL_HOSTS);
+
+  const send = (bytes, host, toPort) => {
+    const socket = isForMany(host) ? toMany : toOne;
+    socket.send(bytes, undefined, undefined, toPort, host, ignore);
+  };
+  return {send, close};
+};
 
 export const phoneUdp = {open};
