@@ -25,6 +25,12 @@ const DEBIAN_PACKAGES = [
   'procps',
   'vde-switch',
   'vde-wirefilter',
+  'default-jdk-headless',
+  'sqlite3',
+  'webkit2gtk-driver',
+  'gstreamer1.0-libav',
+  'xvfb',
+  'xauth',
 ];
 const CONDA_PACKAGES = {mediamtx: 'mediamtx=1.17.1'};
 

@@ -52,7 +52,7 @@ const openPhone = async (t, type, platform) => {
     vm.stop();
     native.closeAll();
     await simulator.close();
-    assert.deepEqual([...vm.uncaught, ...native.crashes], []);
+    assert.deepEqual([...vm.uncaught, ...native.lostCalls], []);
   });
 
   const format = platform === 'ios' ? 'hls' : 'mp4';

@@ -20,3 +20,10 @@ export const bundle = async (entryUrl, resolve) => {
   });
   return output[0].code;
 };
+
+/** The bundle's exports. It is a fresh copy each time, with its own module state. */
+export const importBundled = async (entryUrl, resolve) => {
+  const script = `${await bundle(entryUrl, resolve)}; export default entry;`;
+  const url = `data:text/javascript;base64,${Buffer.from(script).toString('base64')}`;
+  return (await import(`${url}#${Math.random()}`)).default;
+};

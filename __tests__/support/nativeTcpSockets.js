@@ -1,21 +1,13 @@
 // Stands in for react-native-tcp-socket's native module, on Node sockets, under
 // the library's own JavaScript. It follows TcpSocketModule.java and TcpSockets.m,
 // their faults included, and dials nothing but 127.0.0.1.
-import {readFileSync} from 'node:fs';
 import net from 'node:net';
+import {setTimeout as sleep} from 'node:timers/promises';
 import tls from 'node:tls';
-import pLimit from 'p-limit';
 
-const ANDROID_READ_BYTES = 16384;
-const IOS_FIRST_ACCEPTED_ID = 5000;
-const ANDROID_MODULE =
-  'node_modules/react-native-tcp-socket/android/src/main/java/com/asterinet/react/tcpsocket/TcpSocketModule.java';
-
-// From the installed source, so that a patch that was not applied shows.
-const androidThreadCount = () =>
-  readFileSync(ANDROID_MODULE, 'utf8').includes('newCachedThreadPool')
-    ? Infinity
-    : 2;
+const ANDROID_READ_BYTES = 65536;
+const FIRST_ACCEPTED_ID = 5000;
+const BATCH_SPACING_MS = 8;
 
 const ERROR_TEXTS = {
   android: {
@@ -40,14 +32,27 @@ const addressesOf = ({localAddress, localPort, remoteAddress, remotePort}) => ({
   remotePort,
 });
 
-export const createNativeTcpSockets = (platform, emit) => {
+const inBatches = emitToJavaScript => {
+  const events = [];
+  let spacing = Promise.resolve();
+  return (name, event) => {
+    if (events.push({...event, name}) === 1) {
+      spacing.then(() => {
+        spacing = sleep(BATCH_SPACING_MS);
+        emitToJavaScript('tcpEvents', {events: events.splice(0)});
+      });
+    }
+  };
+};
+
+export const createNativeTcpSockets = (platform, emitToJavaScript) => {
+  const emit = inBatches(emitToJavaScript);
   const isAndroid = platform === 'android';
   const sockets = new Map();
   const tlsIds = new Set();
-  const pool = pLimit(isAndroid ? androidThreadCount() : Infinity);
-  /** What would have been an uncaught exception in Java. */
-  const crashes = [];
-  let nextIosId = IOS_FIRST_ACCEPTED_ID;
+  /** Calls that Android lost, since the socket's thread had not yet made it. */
+  const lostCalls = [];
+  let nextAcceptedId = FIRST_ACCEPTED_ID;
 
   const emitError = (id, {code, message}) =>
     emit('error', {id, error: ERROR_TEXTS[platform][code] ?? message});
@@ -60,7 +65,7 @@ export const createNativeTcpSockets = (platform, emit) => {
         if (sockets.has(id)) {
           effect(sockets.get(id), id, ...args);
         } else if (isAndroid) {
-          crashes.push(`No socket with id ${id}`);
+          lostCalls.push(`No socket with id ${id}`);
         } else {
           emitError(id, {message: `no client found with id ${id}`});
         }
@@ -116,6 +121,12 @@ export const createNativeTcpSockets = (platform, emit) => {
     socket.destroy();
   });
 
+  const write = method((socket, id, base64, msgId) =>
+    socket.write(Buffer.from(base64, 'base64'), () =>
+      emit('written', {id, msgId}),
+    ),
+  );
+
   const nativeModule = {
     addListener: () => {},
     removeListeners: () => {},
@@ -126,16 +137,15 @@ export const createNativeTcpSockets = (platform, emit) => {
           emitError(id, {message: 'connect() called twice with the same id.'});
         } else if (isAndroid) {
           // A pool thread starts later than the module's next call.
-          setImmediate(pool, dial, id, ...args);
+          setImmediate(dial, id, ...args);
         } else {
           dial(id, ...args);
         }
       }),
     listen: (id, {host, port}) => {
-      let nextAndroidId = (1 + id) * 1000;
       const server = net.createServer({allowHalfOpen: true}, socket => {
         const info = {
-          id: isAndroid ? nextAndroidId++ : nextIosId++,
+          id: nextAcceptedId++,
           connection: addressesOf(socket),
         };
         emit('connection', {id, info});
@@ -155,11 +165,8 @@ export const createNativeTcpSockets = (platform, emit) => {
       sockets.delete(id);
       emit('close', {id, hadError: false});
     }),
-    write: method((socket, id, base64, msgId) =>
-      socket.write(Buffer.from(base64, 'base64'), () =>
-        emit('written', {id, msgId}),
-      ),
-    ),
+    writeAll: writes =>
+      writes.forEach(({id, data, msgId}) => write(id, data, msgId)),
     end: isAndroid ? destroy : method(socket => socket.destroySoon()),
     destroy,
     pause: method(socket => socket.pause()),
@@ -183,5 +190,5 @@ export const createNativeTcpSockets = (platform, emit) => {
   const closeAll = () =>
     sockets.forEach(one => (one.close ?? one.destroy).call(one));
 
-  return {nativeModule, crashes, openCount, closeAll};
+  return {nativeModule, lostCalls, openCount, closeAll};
 };

@@ -95,7 +95,7 @@ const expectAllClosed = async () => {
     async () =>
       tcpSockets.openCount() + (await outside.openConnections()) === 0,
   );
-  expect(tcpSockets.crashes).toEqual([]);
+  expect(tcpSockets.lostCalls).toEqual([]);
 };
 
 testWithPrograms(

@@ -3,12 +3,14 @@
 import {concatBytes, toBytes, toText} from '../../../src/net/bytes.js';
 import {phoneSockets} from '../../../src/platform/engine/sockets.js';
 import {createEngine} from '../../../src/recorder/engine.js';
-import {emit, NativeModules} from './reactNative.js';
+import {emit as emitBatch, NativeModules} from './reactNative.js';
 
 const FIRST_PLAYER_ID = 5000;
 const connection = {localAddress: '127.0.0.1', localPort: 1};
 const nothing = () => {};
 const nextTurn = () => new Promise(resolve => setTimeout(resolve, 0));
+const emit = (name, event) =>
+  emitBatch('tcpEvents', {events: [{...event, name}]});
 const receive = (id, text) =>
   emit('data', {id, data: Uint8Array.from(toBytes(text)).buffer});
 
@@ -21,10 +23,20 @@ const answer = (request, sdp) => {
 
 const installNativeSide = (sdp, keepsOutput) => {
   const side = {cameraIds: [], serverId: null, sent: new Map(), sentBytes: 0};
-  const unconfirmed = [];
-  side.confirmWrites = () => {
-    while (unconfirmed.length > 0) {
-      emit('written', unconfirmed.shift());
+  side.confirmations = [];
+  const write = ({id, data: buffer, msgId}) => {
+    side.confirmations.push({name: 'written', id, msgId});
+    if (id >= FIRST_PLAYER_ID + side.sent.size) {
+      const request = toText(new Uint8Array(buffer));
+      setTimeout(() => receive(id, answer(request, sdp)), 0);
+      if (request.startsWith('PLAY')) {
+        side.cameraIds.push(id);
+      }
+      return;
+    }
+    side.sentBytes += buffer.byteLength;
+    if (keepsOutput) {
+      side.sent.get(id).push(new Uint8Array(buffer));
     }
   };
   Object.assign(NativeModules.TcpSockets, {
@@ -33,21 +45,7 @@ const installNativeSide = (sdp, keepsOutput) => {
       side.serverId = id;
       setTimeout(() => emit('listening', {id, connection}), 0);
     },
-    write: (id, buffer, msgId) => {
-      unconfirmed.push({id, msgId});
-      if (id >= FIRST_PLAYER_ID + side.sent.size) {
-        const request = toText(new Uint8Array(buffer));
-        setTimeout(() => receive(id, answer(request, sdp)), 0);
-        if (request.startsWith('PLAY')) {
-          side.cameraIds.push(id);
-        }
-        return;
-      }
-      side.sentBytes += buffer.byteLength;
-      if (keepsOutput) {
-        side.sent.get(id).push(new Uint8Array(buffer));
-      }
-    },
+    writeAll: writes => writes.forEach(write),
     setNoDelay: nothing,
     destroy: nothing,
     close: nothing,
@@ -92,22 +90,28 @@ export const run = async ({sdp, reads, tileCount = 1, audio, keepsOutput}) => {
   }
   await nextTurn();
 
-  const deliver = read => {
-    for (let tile = 0; tile < tileCount; tile++) {
-      emit('data', {id: side.cameraIds[tile], data: read.buffer});
-      side.confirmWrites();
+  // A batch for each read is the most that the native side sends.
+  const deliver = async ({buffer: data}) => {
+    for (const id of side.cameraIds) {
+      const events = [
+        ...side.confirmations.splice(0),
+        {name: 'data', id, data},
+      ];
+      await emitBatch('tcpEvents', {events});
     }
   };
   let next = 0;
   while (side.sent.size < tileCount) {
-    deliver(reads[next++]);
+    await deliver(reads[next++]);
     await nextTurn();
   }
 
   const timed = reads.slice(next);
   side.sentBytes = 0;
   const startedAt = Date.now();
-  timed.forEach(deliver);
+  for (const read of timed) {
+    await deliver(read);
+  }
   const ms = Date.now() - startedAt;
   const {sentBytes} = side;
   await client.close();

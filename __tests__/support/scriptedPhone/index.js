@@ -3,7 +3,7 @@ import {execFile} from 'node:child_process';
 import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
 import {nodeSockets} from '../../../node/sockets.js';
-import {bundle} from '../bundle.js';
+import {importBundled} from '../bundle.js';
 import {runInHermes} from '../hermes.js';
 import {until} from '../until.js';
 
@@ -14,12 +14,8 @@ export const alias = {
 
 export const playInHermes = input => runInHermes(ENTRY, input, {alias});
 
-export const playInNode = async input => {
-  const script = `${await bundle(ENTRY, {alias})}; export const {run} = entry;`;
-  const url = `data:text/javascript;base64,${Buffer.from(script).toString('base64')}`;
-  // A fresh copy each time, since the library keeps its sockets in module state.
-  return (await import(`${url}#${Math.random()}`)).run(input);
-};
+export const playInNode = async input =>
+  (await importBundled(ENTRY, {alias})).run(input);
 
 /** Has ffmpeg publish over RTSP, and gives its `sdp` and interleaved `packets`. */
 export const recordRtsp = async ffmpegArgs => {

@@ -23,8 +23,13 @@ export const connect = post => {
       // An Error's own fields do not survive JSON.
       call: (method, ...args) =>
         client[method](...args).catch(error => Promise.reject(error.stack)),
-      emit: (name, {data, ...event}) =>
-        emit(name, {...event, data: data && toBytes(data, 'base64').buffer}),
+      emit: (name, {events}) =>
+        emit(name, {
+          events: events.map(({data, ...event}) => ({
+            ...event,
+            data: data && toBytes(data, 'base64').buffer,
+          })),
+        }),
     },
     {post, on: listener => (receive = listener), timeout: -1},
   );
@@ -32,7 +37,12 @@ export const connect = post => {
     NativeModules.TcpSockets[name] = host[name].asEvent;
   }
   NativeModules.TcpSockets.getPeerCertificate = host.getPeerCertificate;
-  NativeModules.TcpSockets.write = (id, buffer, msgId) =>
-    host.write.asEvent(id, toText(new Uint8Array(buffer), 'base64'), msgId);
+  NativeModules.TcpSockets.writeAll = writes =>
+    host.writeAll.asEvent(
+      writes.map(({data, ...write}) => ({
+        ...write,
+        data: toText(new Uint8Array(data), 'base64'),
+      })),
+    );
   return data => receive(data);
 };

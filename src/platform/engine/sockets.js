@@ -58,7 +58,7 @@ const connect = ({host, port, tls, timeoutMs = DEFAULT_TIMEOUT_MS, signal}) =>
     const onError = text => fail(reasonIn(text));
     const onClose = () => fail(tls ? 'tls' : 'other');
     const timer = setTimeout(fail, timeoutMs, 'timeout');
-    // Android crashes on destroying a socket that its thread has not yet made,
+    // Android cannot destroy a socket that its thread has not yet made,
     // so a cancelled attempt runs on, and is closed when it ends.
     const stopWatching = onAbort(signal, () => reject(cancelled()));
 
