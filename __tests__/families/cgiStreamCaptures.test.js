@@ -21,8 +21,7 @@ const DESCRIPTIONS = [
   ],
   ['hikvision/live-recorder.sdp', 'h264 2', 'pcma 8000'],
   ['hikvision/live-recorder-malformed.sdp', 'h264 2', null],
-  // Raw PCM is left out, and the picture plays.
-  ['hikvision/live-camera-pcm.sdp', 'h264 2', null],
+  ['hikvision/live-camera-pcm.sdp', 'h264 2', 'pcm16le 48000'],
   ['hikvision/live-camera-describe.txt', 'h264 2', null],
   [
     'dahua/live-describe-h264-aac.txt',

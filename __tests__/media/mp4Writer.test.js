@@ -66,6 +66,7 @@ describe('video', {skip}, () => {
   for (const [codec, size, shape] of [
     ['h264', '960x1080', '16:9'],
     ['h265', '1296x1944', '4:3'],
+    ['h264', '1280x1440', '16:9'],
     ['h264', '1080x1920', '9:16'],
   ]) {
     test(`${codec} at ${size} is shown as ${shape}`, () => {
@@ -111,6 +112,25 @@ describe('video', {skip}, () => {
       );
     });
   }
+
+  const showTimesOf = timesMs =>
+    readMp4(
+      writeMp4(
+        timesMs.map((timeMs, index) => ({...clip.frames[index], timeMs})),
+      ),
+    ).video.map(({showMs}) => Math.round(showMs));
+
+  test('Hikvision at 1/16 fps, with a minute between key frames, keeps its timing', () => {
+    const timesMs = [0, 16000, 32010, 47990, 64000];
+    assert.deepEqual(showTimesOf(timesMs), timesMs);
+  });
+
+  test('one long step is a stall, and a second is a new frame rate', () => {
+    assert.deepEqual(
+      showTimesOf([0, 40, 5040, 5080, 9080, 13080]),
+      [0, 40, 80, 120, 160, 4160],
+    );
+  });
 
   test('given durations are kept exactly', () => {
     const durations = [500, 1, 250, 125];

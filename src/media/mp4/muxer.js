@@ -5,9 +5,16 @@ import {audioFragment, videoFragment} from './fragments.js';
 import {VIDEO_TICKS_PER_MS} from './initSegment.js';
 import {createVideoTimeline} from './videoTimeline.js';
 
-/** `tracks` is `{video, audio}`, as described in ../codecs. Start on a key frame. */
-export const createMuxer = ({video, audio}, onFragment) => {
-  const timeline = createVideoTimeline();
+/**
+ * `tracks` is `{video, audio}`, as described in ../codecs. Start on a key frame.
+ * Frames further apart than `longestStepMs` follow straight on.
+ */
+export const createMuxer = (
+  {video, audio},
+  onFragment,
+  {longestStepMs} = {},
+) => {
+  const timeline = createVideoTimeline(longestStepMs);
   const footage = createFootageIndex();
   let sequence = 0;
   let parametersChanged = false;
