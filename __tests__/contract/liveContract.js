@@ -81,9 +81,9 @@ export const liveContract = ({type, open}) => {
       .flatMap(pan => [-1, 0, 1].map(tilt => ({pan, tilt, zoom: 0})))
       .filter(({pan, tilt}) => pan || tilt)
       .concat([1, -1].map(zoom => ({pan: 0, tilt: 0, zoom})));
-    await Promise.all(
-      moves.flatMap(move => [client.ptz(2, move), client.ptz(2, 'stop')]),
-    );
+    for (const move of moves) {
+      await Promise.all([client.ptz(2, move), client.ptz(2, 'stop')]);
+    }
     const still = {pan: 0, tilt: 0, zoom: 0};
     await client.close();
     // ONVIF says stop in two ways, since some cameras ignore one.
@@ -96,8 +96,8 @@ export const liveContract = ({type, open}) => {
     );
   });
 
-  test('alarm outputs are read, switched and read back', async t => {
-    const {client, recorder} = await open(t, {alarmOutputs: 2});
+  test('alarm outputs are switched and read back, and follow the recorder', async t => {
+    const {client, recorder, until} = await open(t, {alarmOutputs: 2});
     if (type === 'reolink') {
       assert.deepEqual(await client.readAlarms(), []);
       return;
@@ -107,6 +107,10 @@ export const liveContract = ({type, open}) => {
     assert.deepEqual(recorder.alarms, [false, true]);
     assert.deepEqual(await client.setAlarm(1, false), [false, false]);
     assert.deepEqual(recorder.alarms, [false, false]);
+    for (const on of [true, false]) {
+      await recorder.setAlarm(0, on);
+      await until(async () => (await client.readAlarms())[0] === on);
+    }
   });
 };
 
@@ -170,4 +174,36 @@ export const loginContract = ({type, open}) => {
     await client.reconnect();
     assert.equal(recorder.failedLogins, 1);
   });
+
+  for (const count of [1, 4, 9, 16]) {
+    test(`a page of ${count} turned after the password changed costs two failed logins at most`, async t => {
+      const {client, recorder, tile, watch, until} = await open(t, {
+        channels: 2 * count,
+        quirks: {keyFrameOnOpen: true},
+        link: {roundTripMs: 20},
+      });
+      const openPage = async firstChannel => {
+        const ids = await Promise.all(
+          SIXTEEN.slice(0, count).map(c =>
+            client.liveStream(firstChannel + c - 1, 'sub'),
+          ),
+        );
+        await until(() => ids.every(id => tile(id).state !== 'connecting'));
+        return ids;
+      };
+      const before = await openPage(1);
+      await Promise.all(before.map(id => watch(id, 15)));
+      // However lately the old password was accepted.
+      await client.readAlarms();
+      recorder.password = 'changed';
+      before.forEach(client.closeStream);
+      const ids = await openPage(count + 1);
+      // DVRIP streams belong to a session that has logged in already.
+      const state = type === 'xiongmai' ? 'playing' : 'authFailed';
+      ids.forEach(id => assert.equal(tile(id).state, state));
+      await client.reconnect();
+      await client.close();
+      assert.ok(recorder.failedLogins <= 2, `${recorder.failedLogins}`);
+    });
+  }
 };

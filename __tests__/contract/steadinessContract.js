@@ -24,9 +24,9 @@ export const steadinessContract = ({open}) => {
     let url, reading;
     // As a player does, it follows the tile to a new URL.
     const newestMs = async () => {
-      const {source} = tile(id);
-      if (source && source.url !== url) {
-        url = source.url;
+      const {feed} = tile(id);
+      if (feed && feed.url !== url) {
+        url = feed.url;
         reading = await startReading(url);
       }
       return reading && readStamps(reading.bytes()).at(-1)?.timeMs;
@@ -69,10 +69,10 @@ export const steadinessContract = ({open}) => {
   test('a new resolution plays on, from a new URL', async t => {
     const {recorder, id, tile, history, goesOn, until} = await openPlayer(t);
     recorder.quirks.clip = slowClips(t, 10);
-    await until(() => tile(id).source?.width === 320);
+    await until(() => tile(id).feed?.width === 320);
     await goesOn();
     assert.deepEqual(
-      history(id).map(({source}) => source?.width),
+      history(id).map(({feed}) => feed?.width),
       [undefined, 640, 320],
     );
   });

@@ -4,12 +4,34 @@ import {connect, createServer} from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
 
 const MAX_QUEUED_BYTES = 256 * 1024;
+const PACKETS_BYTES = 3 * 1460;
+// A timer that fires late must not cost the link its rate.
+const TIMER_SLACK_MS = 20;
+const freeAt = new WeakMap();
 
-/** Change `link` while it runs: `{roundTripMs, bytesPerSecond, isStalled, isDown}`. */
+/** Waits for this many bytes' turn on a link that all its connections share. */
+const shareLink = async (link, bytes) => {
+  const startAt = Math.max(freeAt.get(link) ?? 0, Date.now() - TIMER_SLACK_MS);
+  freeAt.set(link, startAt + (bytes * 1000) / link.sharedBytesPerSecond);
+  if (freeAt.get(link) - Date.now() >= 1) {
+    await sleep(freeAt.get(link) - Date.now());
+  }
+};
+
+const inPackets = chunk =>
+  Array.from({length: Math.ceil(chunk.length / PACKETS_BYTES)}, (_, index) =>
+    chunk.subarray(index * PACKETS_BYTES, (index + 1) * PACKETS_BYTES),
+  );
+
+/**
+ * Change `link` while it runs: `{roundTripMs, bytesPerSecond, isStalled, isDown}`, and
+ * `sharedBytesPerSecond`, the recorder's uplink for all connections together.
+ */
 export const startFaultProxy = async (targetPort, link = {}) => {
   const sockets = new Set();
 
-  const carry = (from, to, readyAt) => {
+  const carry = (from, to, {readyAt = 0, isUplink}) => {
+    const isShared = () => isUplink && link.sharedBytesPerSecond;
     let queue = Promise.resolve();
     let queuedBytes = 0;
     const later = (bytes, action) => {
@@ -21,10 +43,13 @@ export const startFaultProxy = async (targetPort, link = {}) => {
         if (link.bytesPerSecond && !to.destroyed) {
           await sleep((bytes * 1000) / link.bytesPerSecond);
         }
+        if (isShared() && !to.destroyed) {
+          await shareLink(link, bytes);
+        }
         action();
       });
     };
-    from.on('data', chunk => {
+    const pass = chunk => {
       queuedBytes += chunk.length;
       if (queuedBytes > MAX_QUEUED_BYTES) {
         from.pause();
@@ -38,7 +63,10 @@ export const startFaultProxy = async (targetPort, link = {}) => {
         };
         to.write(chunk, taken);
       });
-    });
+    };
+    from.on('data', chunk =>
+      (isShared() ? inPackets(chunk) : [chunk]).forEach(pass),
+    );
     from.on('error', () => from.destroy());
     from.on('close', () => {
       sockets.delete(from);
@@ -58,8 +86,8 @@ export const startFaultProxy = async (targetPort, link = {}) => {
       noDelay: true,
     });
     // The TCP handshake costs a round trip before any byte can leave.
-    carry(phone, recorder, Date.now() + (link.roundTripMs ?? 0));
-    carry(recorder, phone, 0);
+    carry(phone, recorder, {readyAt: Date.now() + (link.roundTripMs ?? 0)});
+    carry(recorder, phone, {isUplink: true});
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
 

@@ -27,6 +27,12 @@ for (const [name, sub] of [
   });
 }
 
+test('video that brings no key frame is named as such', async () => {
+  const {id, tile, until} = await watchOne({sub: {...SUB, gopMs: 300000}});
+  await until(() => tile(id).failure, 70000);
+  assert.equal(tile(id).failure.reason, 'keyFrame');
+});
+
 test('a frozen camera loses its picture within 5 s, and gets it back', async () => {
   const {timers, recorder, id, tile, plays, until} = await watchOne();
   await plays('sub');

@@ -14,11 +14,34 @@ const readFields = text =>
     ),
   );
 
+const newNonce = () => randomBytes(16).toString('hex');
+
+/** With the quirk `nonces`, each challenge is good for one request. */
+const createNonces = (quirks, isWebPort) => {
+  const lasting = newNonce();
+  let unused = [];
+  return {
+    issue: () => {
+      const isNew = quirks.nonces && quirks.nonces !== 'rechallenged';
+      const nonce = isNew ? newNonce() : lasting;
+      const keepsOthers =
+        quirks.nonces && !(isWebPort() && quirks.nonces === 'latestOnly');
+      unused = [...(keepsOthers ? unused : []), nonce];
+      return nonce;
+    },
+    take: nonce =>
+      quirks.nonces
+        ? unused.includes(nonce) && unused.splice(unused.indexOf(nonce), 1)
+        : nonce === lasting,
+  };
+};
+
 export const createHttpLogin = (
   recorder,
   {realm = 'Recorder', qop = true, algorithms = ['MD5']} = {},
 ) => {
-  const nonce = randomBytes(16).toString('hex');
+  let speaksRtsp = false;
+  const nonces = createNonces(recorder.quirks, () => !speaksRtsp);
 
   const checkBasic = encoded => {
     const [name, ...rest] = Buffer.from(encoded, 'base64')
@@ -28,8 +51,10 @@ export const createHttpLogin = (
   };
 
   const checkDigest = ({method, target}, fields) => {
-    if (fields.nonce !== nonce) {
-      return 'stale';
+    const {nonce} = fields;
+    if (!nonces.take(nonce)) {
+      recorder.refusedNonces++;
+      return recorder.quirks.nonces ? 'missing' : 'stale';
     }
     const algorithm = fields.algorithm?.toUpperCase() ?? 'MD5';
     const hash = (...parts) =>
@@ -53,19 +78,24 @@ export const createHttpLogin = (
   return {
     /** 'ok', 'missing', 'stale', 'refused' or 'locked'. */
     check(request) {
+      speaksRtsp ||= request.method === 'DESCRIBE';
       const [, scheme, rest] =
         /^(\w+) +(.*)/.exec(request.headers.authorization) ?? [];
       if (scheme !== (recorder.quirks.basicOnly ? 'Basic' : 'Digest')) {
         return 'missing';
       }
-      return scheme === 'Basic'
-        ? checkBasic(rest)
-        : checkDigest(request, readFields(rest));
+      const verdict =
+        scheme === 'Basic'
+          ? checkBasic(rest)
+          : checkDigest(request, readFields(rest));
+      const isWithheld = recorder.quirks.unauthorised?.test(request.target);
+      return verdict === 'ok' && isWithheld ? 'missing' : verdict;
     },
 
     /** The WWW-Authenticate values for a verdict other than 'ok'. */
-    challenges: verdict =>
-      recorder.quirks.basicOnly
+    challenges: verdict => {
+      const nonce = nonces.issue();
+      return recorder.quirks.basicOnly
         ? [`Basic realm="${realm}"`]
         : algorithms.map(algorithm =>
             [
@@ -77,6 +107,7 @@ export const createHttpLogin = (
             ]
               .filter(Boolean)
               .join(', '),
-          ),
+          );
+    },
   };
 };

@@ -87,6 +87,7 @@ export const createRecorder = ({
     playbackLog: [],
     keyFrameRequests: [],
     failedLogins: 0,
+    refusedNonces: 0,
     locked: false,
     open: noneOpen(),
     peak: noneOpen(),

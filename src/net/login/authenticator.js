@@ -2,6 +2,7 @@
 // request a round trip, for as long as the recorder has not refused one.
 import pLimit from 'p-limit';
 import {RecorderError} from '../../core/RecorderError.js';
+import {ignore} from '../../core/waiting.js';
 import {answerChallenge, chooseChallenge} from './challenges.js';
 import {loginRefused} from './loginGuard.js';
 
@@ -25,7 +26,11 @@ export const challengeOf = reply =>
  * What one port has shown of its nonces. Some take each once, and some know only
  * the last that they gave out, so that requests must take `turns`.
  */
-export const createNonceRules = () => ({lifeMs: Infinity, turns: null});
+export const createNonceRules = () => ({
+  lifeMs: Infinity,
+  turns: null,
+  hasAccepted: false,
+});
 
 /**
  * An RTSP nonce belongs to its connection, so each has an authenticator with
@@ -69,6 +74,7 @@ export const createAuthenticator = (
           trust.usedDigest = true;
         }
         isLoggedIn = true;
+        nonceRules.hasAccepted = true;
         return Object.assign(reply, {signed: true});
       }
       if (!challengeOf(reply)?.stale) {
@@ -88,10 +94,16 @@ export const createAuthenticator = (
 
   /** One request's first try, and its second, which shows what was wrong with the first. */
   const triesFor = (request, send, challenge) => {
+    // Null where no nonce can be to blame, so that a second try would only be a second refusal.
     let learn = null;
     const afresh = () => answerAfresh(request, send);
     const first = () => {
-      if (current.scheme === 'basic' || (challenge && !isLoggedIn)) {
+      if (current.scheme === 'basic') {
+        return answer(current, request, send);
+      }
+      if (challenge && !isLoggedIn) {
+        // Even a new nonce may have been used up by another connection.
+        learn = nonceRules.hasAccepted ? ignore : null;
         return answer(current, request, send);
       }
       if (ageOf(current) < nonceRules.lifeMs) {

@@ -56,6 +56,7 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
   let waiting = [];
   let provenAt = -Infinity;
   let inSessionAcceptedAt = -Infinity;
+  let doubtCount = 0;
   let freshLogin = null;
   let lead = null;
   let settlingCount = 0;
@@ -140,11 +141,20 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
     });
   };
 
-  const onAccepted = ({door, isInSession, recheck}) => {
+  const doubt = () => {
+    doubtCount += 1;
+    provenAt = -Infinity;
+    inSessionAcceptedAt = -Infinity;
+  };
+
+  /** A request that set out before a doubt arose does not remove it. */
+  const onAccepted = ({door, isInSession, recheck}, doubtsBefore) => {
+    const renewed = ms =>
+      doubtsBefore === doubtCount ? timers.steadyNow() : ms;
     if (isInSession) {
-      inSessionAcceptedAt = timers.steadyNow();
+      inSessionAcceptedAt = renewed(inSessionAcceptedAt);
     } else {
-      provenAt = timers.steadyNow();
+      provenAt = renewed(provenAt);
       openDoors.add(door);
       freshLogin ??= recheck;
     }
@@ -185,12 +195,13 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
       throwIfAborted(signal);
       const limitMs = openDoors.has(door) ? LATER_LEAD_MS : FIRST_LEAD_MS;
       stopTimer = timers.after(limitMs, () => leave(entry));
+      const doubtsBefore = doubtCount;
       const sent = send();
       const answered = sent.catch(ignore).then(() => inFlight.delete(answered));
       inFlight.add(answered);
       return await sent.then(
         reply => {
-          onAccepted(entry);
+          onAccepted(entry, doubtsBefore);
           return reply;
         },
         error => {
@@ -213,10 +224,7 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
     isProven: () => openDoors.size > 0,
 
     /** A burst of requests is coming: one leads, however recent the last proof. */
-    expectBurst: () => {
-      provenAt = -Infinity;
-      inSessionAcceptedAt = -Infinity;
-    },
+    expectBurst: doubt,
 
     /** Waits until others have proven the password, for a request that must hold nothing up. */
     whenProven: signal => {

@@ -8,8 +8,8 @@ const isClientError = status => status >= 400 && status < 500;
 /** Switched off at the recorder, or of a kind that it will not send. */
 const isAbsent = ({code, details}) =>
   code === 'unsupported' ||
-  (code === 'noSignal' &&
-    (details.reason === 'path' || isClientError(details.status)));
+  ['path', 'streamRefused'].includes(details?.reason) ||
+  (code === 'noSignal' && isClientError(details.status));
 
 /** The main stream is no answer to a lack of decoders, or of bandwidth. */
 const mainMayDoBetter = subError =>
@@ -26,8 +26,9 @@ export const createLadder = wanted => {
     return sub ? null : 'sub';
   };
 
-  const tooHeavy = () =>
-    ['sub', 'main'].find(name => ruledOut[name] && isSlowLink(ruledOut[name]));
+  const ruledOutBy = isCause =>
+    ['sub', 'main'].filter(name => ruledOut[name] && isCause(ruledOut[name]));
+  const tooHeavy = () => ruledOutBy(isSlowLink)[0];
 
   const allow = stream => {
     ruledOut = {...ruledOut, [stream]: null};
@@ -40,11 +41,8 @@ export const createLadder = wanted => {
     tooHeavy,
     allow,
 
-    /** Why there is no video, unless it is the link. */
-    failure: () =>
-      tooHeavy()
-        ? null
-        : [ruledOut.sub, ruledOut.main].filter(Boolean).find(isUnplayable),
+    /** Why there is no video, where it is not the link. */
+    failure: () => ruledOut[ruledOutBy(isUnplayable)[0]],
 
     /** False if another stream, or stills, would be no answer to `error`. */
     ruleOut: (stream, error) => {
@@ -59,7 +57,8 @@ export const createLadder = wanted => {
     hasVideoBelow: stream => stream === 'main' && !ruledOut.sub,
 
     /** A dead camera has no sub stream either, and has one again when it returns. */
-    forgetAbsence: () => ruledOut.sub && isAbsent(ruledOut.sub) && allow('sub'),
+    forgetAbsence: () => ruledOutBy(isAbsent).forEach(allow),
+    forgetLink: () => ruledOutBy(isSlowLink).forEach(allow),
 
     /** What to tell the user of the choice, if anything. */
     notice: () => {

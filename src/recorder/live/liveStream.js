@@ -1,6 +1,6 @@
 // Keeps one tile live, with the best picture that the recorder, the player and
 // the link allow: the main stream, the sub stream, or stills.
-import {isOffline, needsUser} from '../../core/failures.js';
+import {isOffline, needsUser, policyOf} from '../../core/failures.js';
 import {keepTrying} from '../../core/retry.js';
 import {ignore, onAbort, throwIfAborted} from '../../core/waiting.js';
 import {playerFailure} from '../playerFailure.js';
@@ -166,14 +166,23 @@ export const startLiveStream = (
     }
   };
 
-  const run = () => {
+  const run = (passedTrial = null) => {
     running.abort();
+    trialVideo?.end();
+    trialVideo = passedTrial;
     running = new AbortController();
     const {signal} = running;
     stopStills();
     keepTrying({timers, signal, onFailure}, ({markWorking}) =>
       showBest(signal, markWorking),
     ).catch(ignore); // The tile shows the failure that ended it.
+  };
+
+  const restart = () => {
+    // The network may be another.
+    ladder.forgetLink();
+    tile.showConnecting();
+    run();
   };
 
   const tryStepUp = async signal => {
@@ -183,15 +192,13 @@ export const startLiveStream = (
     );
     const error = await Promise.race([trial.shown, trial.ended]);
     listening.forEach(stopListening => stopListening());
-    // A stream that fails for a reason of its own is not the link's to hold back.
-    const isFreed =
-      !error || !(isSlowLink(error) || error.code === 'cancelled');
-    if (isFreed) {
-      ladder.allow(trial.stream);
-      trialVideo = trial;
-      run();
+    if (error && policyOf(error).isRetried) {
+      return false;
     }
-    return isFreed;
+    // It has kept up, or has failed for good, which is not the link's doing.
+    ladder.allow(trial.stream);
+    error ? restart() : run(trial);
+    return true;
   };
 
   const stepDown = () => video && canStepDown() && video.end(linkTooSlow());
@@ -203,10 +210,7 @@ export const startLiveStream = (
   run();
 
   return {
-    restart: () => {
-      tile.showConnecting();
-      run();
-    },
+    restart,
     stop: () => {
       running.abort();
       trialVideo?.end();

@@ -8,7 +8,9 @@ const WAITING_INTERVAL_MS = 2000;
 // The recorder's other places are left to the requests that start video.
 const FIRST_STILLS_AT_ONCE = 2;
 // A dead channel can take 15 s to refuse.
-const LONGEST_TURN_MS = 1500;
+const LONGEST_TURN_MS = 1000;
+// Past this, the queue hurries, so that no picture gets ten seconds old.
+const LONGEST_WAIT_MS = 6000;
 
 /**
  * The turns that one client's tiles take. Later stills go one at a time: they never
@@ -16,15 +18,16 @@ const LONGEST_TURN_MS = 1500;
  */
 export const createStillTurns = timers => {
   const oneAtATime = pLimit(1);
-  return {
-    first: pLimit(FIRST_STILLS_AT_ONCE),
-    later: ask =>
-      new Promise((resolve, reject) =>
-        oneAtATime(() =>
-          timers.settledWithin(ask().then(resolve, reject), LONGEST_TURN_MS),
-        ),
-      ),
-  };
+  const later = ask =>
+    new Promise((resolve, reject) => {
+      const overdueAt = timers.steadyNow() + LONGEST_WAIT_MS;
+      oneAtATime(() => {
+        const answered = ask().then(resolve, reject);
+        const isOverdue = timers.steadyNow() > overdueAt;
+        return isOverdue || timers.settledWithin(answered, LONGEST_TURN_MS);
+      });
+    });
+  return {first: pLimit(FIRST_STILLS_AT_ONCE), later};
 };
 
 export const createStills = ({session, media, timers, stillTurns}, tile) => {
