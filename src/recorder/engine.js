@@ -20,6 +20,7 @@ export const createEngine = ({
   udp = null,
   loadPeerConnection,
   loadSerialRouter,
+  loadSealedBox,
   keystore,
   openFile,
   mediaOptions,
@@ -27,7 +28,7 @@ export const createEngine = ({
   demoDevices = [],
   demoAddressBook = null,
 }) => {
-  const passwordStore = createPasswordStore(keystore);
+  const passwordStore = createPasswordStore(keystore, loadSealedBox);
   const refusedIds = new Set();
   const memories = new Map();
 
