@@ -13,6 +13,7 @@ const AWKWARD_PASSWORDS = [
   '"<&>\'\\',
 ];
 const REOLINK_LONGEST_PASSWORD = 31;
+const WITHOUT_ALARM_OUTPUTS = ['reolink', 'uniview'];
 const SIXTEEN = Array.from({length: 16}, (_, index) => index + 1);
 
 export const liveContract = ({type, open}) => {
@@ -71,7 +72,10 @@ export const liveContract = ({type, open}) => {
     if (type !== 'onvif') {
       assert.equal(info.channels[1].name, recorder.channel(2).name);
     }
-    assert.equal(info.alarmOutputCount, type === 'reolink' ? 0 : 4);
+    assert.equal(
+      info.alarmOutputCount,
+      WITHOUT_ALARM_OUTPUTS.includes(type) ? 0 : 4,
+    );
     assert.equal(info.zone.offsetMinutes, 540);
   });
 
@@ -98,7 +102,7 @@ export const liveContract = ({type, open}) => {
 
   test('alarm outputs are switched and read back, and follow the recorder', async t => {
     const {client, recorder, until} = await open(t, {alarmOutputs: 2});
-    if (type === 'reolink') {
+    if (WITHOUT_ALARM_OUTPUTS.includes(type)) {
       assert.deepEqual(await client.readAlarms(), []);
       return;
     }

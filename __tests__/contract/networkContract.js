@@ -6,7 +6,14 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {AN_HOUR, NOON} from '../support/footage.js';
 import {PASSWORD} from '../support/openRecorder.js';
 
-const WITH_STREAM_PORT = ['hikvision', 'dahua', 'hanwha', 'reolink', 'onvif'];
+const WITH_STREAM_PORT = [
+  'hikvision',
+  'dahua',
+  'hanwha',
+  'reolink',
+  'uniview',
+  'onvif',
+];
 const PORT_RETRY_MS = 5000;
 const PLAYS_OVER_WEB_PORT = ['hikvision', 'dahua', 'reolink'];
 
