@@ -24,6 +24,8 @@ jest.mock('react-native-localize', () => ({
 }));
 jest.mock('react-native-edge-to-edge', () => ({SystemBars: 'SystemBars'}));
 jest.mock('react-native-webview', () => ({WebView: 'WebView'}));
+// Metro builds this file.
+jest.mock('./dist/player/script.json', () => '', {virtual: true});
 jest.mock('@sayem314/react-native-keep-awake', () => ({
   useKeepAwake: jest.fn(),
   activateKeepAwake: jest.fn(),

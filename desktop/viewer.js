@@ -14,8 +14,6 @@ import {createNodeEngine} from './nodeEngine.js';
 import {serveEngine} from './serveEngine.js';
 
 const BUILT_PAGE = fileURLToPath(new URL('../dist/web', import.meta.url));
-// A browser opens at most six connections to one port.
-const STREAMS_PER_PORT = 4;
 const MAX_MESSAGE_BYTES = 1024 * 1024;
 
 const isSameText = (a, b) =>
@@ -40,11 +38,7 @@ export const startViewer = async ({
   const token = randomBytes(24).toString('base64url');
   const engine = createNodeEngine({
     ...engineOptions,
-    mediaOptions: {
-      format: 'mp4',
-      streamsPerPort: STREAMS_PER_PORT,
-      allowOrigin: origin,
-    },
+    mediaOptions: {format: 'mp4', allowOrigin: origin},
   });
 
   const servePage = sirv(webRoot, {etag: true});

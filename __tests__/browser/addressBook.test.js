@@ -121,7 +121,7 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
     await page.getByLabel('Password', {exact: true}).fill(RECORDER_PASSWORD);
     await tap(page, 'Connect');
     await page.waitForFunction(
-      () => document.querySelector('video')?.currentTime > 0,
+      () => document.querySelector('canvas')?.width > 0,
     );
   };
 

@@ -93,7 +93,7 @@ test(
   {skip},
   async t => {
     const {page, touch} = await openSingleView(t);
-    const picture = () => page.locator('video').boundingBox();
+    const picture = () => page.locator('canvas').boundingBox();
     const unzoomed = await picture();
     const {x, y} = await centreOf(page.getByTestId('video-grid'));
     await touch.drag(
@@ -111,7 +111,7 @@ test(
       page.waitForFunction(
         ([name, wanted]) =>
           Math.abs(
-            document.querySelector('video').getBoundingClientRect()[name] -
+            document.querySelector('canvas').getBoundingClientRect()[name] -
               wanted,
           ) < 3,
         [side, value],
@@ -161,13 +161,9 @@ test(
       return motions();
     };
 
-    assert.equal((await readFootage(page)).tiles[0].muted, true);
+    assert.equal((await readFootage(page)).soundPackets, 0);
     await button(page, 'Audio').tap();
-    await page.waitForFunction(() =>
-      [...document.querySelectorAll('video')].some(
-        video => !video.muted && video.webkitAudioDecodedByteCount > 0,
-      ),
-    );
+    await waitForFootage(page, ({soundPackets}) => soundPackets > 5);
 
     await button(page, 'PTZ').tap();
     await touch.down(await centreOf(button(page, 'Up and right')));

@@ -27,9 +27,16 @@ describe('HLS', {skip: skipWithout('ffmpeg', 'ffprobe')}, () => {
       startServer(t, {format: 'hls', ...options}),
       audio,
     );
+    const load = async index => openHls((await opened.source(index)).url);
     return {
       ...opened,
-      load: async index => openHls((await opened.source(index)).url),
+      load,
+      /** Nothing is cut into segments until a player has asked. */
+      play: async ([first, ...rest]) => {
+        opened.send([first]);
+        await load();
+        opened.send(rest);
+      },
       idle: ms => {
         const [check, intervalMs] = timer.mock.calls.find(
           call => call.arguments[1] === 500,
@@ -66,8 +73,8 @@ describe('HLS', {skip: skipWithout('ffmpeg', 'ffprobe')}, () => {
         bFrames: 2,
       });
       const tone = encodeTone({codec: sound, hz: 500, seconds: 2});
-      const {send, load, idle} = open(t, {audio: tone.track});
-      send(interleave(frames, tone.frames));
+      const {play, load, idle} = open(t, {audio: tone.track});
+      await play(interleave(frames, tone.frames));
       idle(3000);
       const hls = await load();
       assert.match(hls.codecs, codecs);
@@ -110,8 +117,8 @@ describe('HLS', {skip: skipWithout('ffmpeg', 'ffprobe')}, () => {
 
   for (const stepMs of [1, 450, 1000, 1190, 5000]) {
     test(`frames ${stepMs} ms apart keep to the target duration`, async t => {
-      const {send, load} = open(t);
-      send(
+      const {play, load} = open(t);
+      await play(
         looped(clip.frames, 20).map((frame, index) => ({
           ...frame,
           timeMs: index * stepMs,
@@ -123,7 +130,7 @@ describe('HLS', {skip: skipWithout('ffmpeg', 'ffprobe')}, () => {
     });
   }
 
-  test('a stream that goes idle ends, and the next key frame opens another', async t => {
+  test('a stream that goes idle ends, and the next frame opens another that lacks none', async t => {
     const {send, load, idle, sources} = open(t);
     const frames = looped(clip.frames, 2);
     send(frames.slice(0, 20));
@@ -135,14 +142,19 @@ describe('HLS', {skip: skipWithout('ffmpeg', 'ffprobe')}, () => {
     assert.equal(ended.hasEnded, true);
     assert.equal(readMp4(await ended.download()).video.length, 6 + 20);
 
-    send(frames.slice(20));
-    assert.equal((await (await load(1)).reload()).hasEnded, false);
+    send(frames.slice(20, 40));
+    const second = await (await load(1)).reload();
+    assert.equal(second.hasEnded, false);
+    assert.deepEqual(
+      pictureChecksums(await second.download()).slice(6, 36),
+      clip.checksums.slice(0, 30),
+    );
     assert.notEqual(sources[0].url, sources[1].url);
   });
 
   test('segments can be made to start on key frames', async t => {
-    const {send, load} = open(t, {keyFrameSegmentSeconds: 2});
-    send(looped(clip.frames, 4));
+    const {play, load} = open(t, {keyFrameSegmentSeconds: 2});
+    await play(looped(clip.frames, 4));
     const {target, segments, download} = await (await load()).reload();
     assert.equal(target, 2);
     assert.deepEqual(

@@ -32,10 +32,13 @@ describe('the endless MP4', {skip}, () => {
   test('a reader gets the current GOP, then each frame as it comes', async t => {
     const {send, source} = openOutput(startServer(t));
     send(clip.frames.slice(3, 30));
-    const {url, progressUrl, ...facts} = await source();
+    const {url, progressUrl, framesUrl, playerUrl, ...facts} = await source();
     assert.deepEqual(facts, {
       format: 'mp4',
+      isPaused: false,
+      codec: 'h264',
       codecs: 'avc1.64000b',
+      audio: null,
       hasAudio: false,
       width: 160,
       height: 90,
@@ -49,7 +52,10 @@ describe('the endless MP4', {skip}, () => {
       pictureChecksums(reader.bytes()),
       clip.checksums.slice(25, 31),
     );
-    assert.deepEqual(await (await fetch(progressUrl)).json(), {seconds: 0.24});
+    assert.deepEqual(await (await fetch(progressUrl)).json(), {
+      seconds: 0.24,
+      frameSeconds: 0.04,
+    });
   });
 
   test('playback waits for its first reader; each counts from zero, and the newest gives the recorded time', async t => {
@@ -184,18 +190,17 @@ describe('the endless MP4', {skip}, () => {
     await until(() => endless.destroyed);
   });
 
-  test('streams spread over ports, and all close together', async t => {
-    const server = startServer(t, {streamsPerPort: 4});
+  test('feeds share a port, and all close together', async t => {
+    const server = startServer(t);
     const open = async () => {
       const opened = openOutput(server);
       opened.send([key]);
       return {...opened, url: new URL((await opened.source()).url)};
     };
     const streams = await Promise.all(Array.from({length: 16}, open));
-    assert.equal(new Set(streams.map(({url}) => url.port)).size, 4);
+    assert.equal(new Set(streams.map(({url}) => url.port)).size, 1);
     streams[5].output.close();
     assert.equal((await fetch(streams[5].url)).status, 404);
-    assert.equal((await open()).url.port, streams[5].url.port);
 
     const {response} = await startReading(streams[0].url);
     await server.close();

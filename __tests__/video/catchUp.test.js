@@ -2,28 +2,15 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {createCatchUp} from '../../src/platform/players/catchUp.js';
 
-const cushionAfter = steps => {
-  const catchUp = createCatchUp(0.12, () => 0);
-  steps.forEach(catchUp.arrived);
-  return Number(catchUp.cushion().toFixed(2));
+const ratesFor = (levels, frameSeconds) => {
+  const catchUp = createCatchUp(0.3, () => 0);
+  return levels.map(level => catchUp.rateFor(level, frameSeconds));
 };
 
-test('the cushion holds three frames of a slow stream, up to half a second', () => {
-  assert.deepEqual(
-    [[], [0.02], [0.1], [1]].map(cushionAfter),
-    [0.12, 0.12, 0.3, 0.5],
-  );
-});
-
-test('a burst of frames is not taken for a slow frame rate', () => {
-  assert.equal(cushionAfter([0.04, 3, 0.2]), 0.12);
-});
-
 test('after a stall it hurries until the buffer is as low as at the start', () => {
-  const catchUp = createCatchUp(0.12, () => 0);
-  catchUp.arrived(0.04);
-  assert.deepEqual(
-    [1, 0.3, 0.1, 0.07].map(catchUp.rateFor),
-    [1.5, 1.1, 1.1, 1],
-  );
+  assert.deepEqual(ratesFor([1, 0.5, 0.32, 0.29], 0.04), [1.5, 1.1, 1.1, 1]);
+});
+
+test('it keeps three frames of a slow stream in hand', () => {
+  assert.deepEqual(ratesFor([1.5, 0.9, 0.74], 0.25), [1.5, 1.1, 1]);
 });

@@ -1,12 +1,12 @@
 // The phone's Player, through the library's own JavaScript, on scripted native events.
 import {act, render} from '@testing-library/react-native';
 import {Platform} from 'react-native';
-import {Player} from '../../../src/platform/players/Player';
+import {NativePlayer} from '../../../src/platform/players/NativePlayer';
 import {nativeVideos, sendEvent, showPicture} from '../../support/nativeVideo';
 import {videoManager} from '../../support/phoneModules';
 
 const isIos = Platform.OS === 'ios';
-const SOURCE = {
+const FEED = {
   url: 'http://127.0.0.1:1/a/v',
   progressUrl: 'http://127.0.0.1:1/a/progress',
 };
@@ -17,7 +17,9 @@ const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 let calls;
 let sentSeconds;
-const player = props => <Player feed={SOURCE} {...calls} {...props} />;
+const player = props => (
+  <NativePlayer key={props?.feed?.url} feed={FEED} {...calls} {...props} />
+);
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -35,7 +37,7 @@ test('the picture is reported once for each stream', async () => {
   await showPicture(video());
   await pass(20000);
   expect(calls.onPicture).toHaveBeenCalledTimes(1);
-  rerender(player({feed: {...SOURCE, url: 'http://127.0.0.1:1/b/v'}}));
+  rerender(player({feed: {...FEED, url: 'http://127.0.0.1:1/b/v'}}));
   await showPicture(video());
   expect(calls.onPicture).toHaveBeenCalledTimes(2);
   expect(calls.onFailure).not.toHaveBeenCalled();

@@ -1,6 +1,6 @@
 // Swipes between pages of channels. Its pages hold names only: the tiles lie
 // over it and follow `slide`, so that a player outlives a change of layout.
-import {useEffect, useMemo, useRef} from 'react';
+import {useCallback, useEffect, useMemo, useRef} from 'react';
 import {View} from 'react-native';
 import {useAnimatedReaction, useSharedValue} from 'react-native-reanimated';
 import {Carousel} from 'react-native-reanimated-carousel';
@@ -9,16 +9,22 @@ import {TileFrame} from './Tile';
 
 const SNAP = {type: 'timing', duration: 180};
 
-// Two fingers are a pinch, and a short move is a tap.
-const configurePan = pan => pan.activeOffsetX([-10, 10]).maxPointers(1);
-
 /** Give it a new key when the layout, the page count or the width changes. */
-export const ChannelPager = ({channels, grid, frames, size, slide}) => {
+export const ChannelPager = ({
+  channels,
+  grid,
+  frames,
+  size,
+  slide,
+  pinchRef,
+  isPinching,
+}) => {
   const {layout, page, pages, zoom, actions} = grid;
   const {width} = size;
   const carousel = useRef(null);
   const firstPage = useRef(page).current;
   const offset = useSharedValue(-page * width);
+  const restingOffset = useSharedValue(-page * width);
   const data = useMemo(
     () => Array.from({length: pages}, (_, index) => index),
     [pages],
@@ -29,8 +35,26 @@ export const ChannelPager = ({channels, grid, frames, size, slide}) => {
     distance => slide.set(distance),
   );
   useEffect(() => {
+    restingOffset.set(-page * width);
     carousel.current.scrollTo({index: page, animated: false});
-  }, [page]);
+  }, [page, width, restingOffset]);
+
+  // A short move is a tap. A second finger makes a pinch, even once the page has
+  // begun to follow the first, and the page then goes back.
+  const configurePan = useCallback(
+    pan =>
+      pan
+        .activeOffsetX([-10, 10])
+        .maxPointers(1)
+        .simultaneousWithExternalGesture(pinchRef)
+        .onEnd((event, succeeded) => {
+          'worklet';
+          if (!succeeded) {
+            offset.set(restingOffset.get());
+          }
+        }),
+    [pinchRef, offset, restingOffset],
+  );
 
   return (
     <Carousel
@@ -39,7 +63,7 @@ export const ChannelPager = ({channels, grid, frames, size, slide}) => {
       defaultIndex={firstPage}
       loop={false}
       overscrollEnabled={false}
-      scrollEnabled={zoom === 1 && pages > 1}
+      scrollEnabled={zoom === 1 && !isPinching && pages > 1}
       renderWindowSize={3}
       animation={SNAP}
       scrollOffsetValue={offset}

@@ -29,13 +29,9 @@ export const TileFrame = ({channel, frame, badge, children}) => {
     <View
       testID={children && `tile-${channel.number}`}
       style={[styles.tile, frame, {borderColor: colors.background}]}>
-      <View
-        style={[
-          styles.fill,
-          {backgroundColor: children ? colors.video : colors.card},
-        ]}
-      />
-      {children}
+      {children ?? (
+        <View style={[styles.fill, {backgroundColor: colors.card}]} />
+      )}
       <VideoPill text={channelCaption(t, channel)} style={styles.name}>
         {badge}
       </VideoPill>
@@ -43,18 +39,21 @@ export const TileFrame = ({channel, frame, badge, children}) => {
   );
 };
 
-/** `streamlessStatus` is what shows while the channel has no stream. */
+/**
+ * `streamlessStatus` is what shows while the channel has no stream. The tile has
+ * no ground of its own, since a phone's web view may draw its picture from below.
+ */
 export const Tile = memo(
   ({
     channel,
     frame,
     streams,
     streamlessStatus,
-    view,
     audible,
     playback,
     onActivate,
     onRemedy,
+    ...pictureProps
   }) => {
     const {t} = useTranslation();
     const {colors} = useTheme();
@@ -90,9 +89,10 @@ export const Tile = memo(
             <TilePicture
               tile={tile}
               streams={streams}
-              view={view}
+              frame={frame}
               muted={!audible}
               playback={playback}
+              {...pictureProps}
             />
           )}
         </View>
@@ -100,7 +100,7 @@ export const Tile = memo(
           <TileCover
             status={status}
             frame={frame}
-            seeThrough={isStarting}
+            seeThrough={isStarting || Boolean(tile?.firstStillUrl)}
             onRemedy={onRemedy}
           />
         )}

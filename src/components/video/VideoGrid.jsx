@@ -1,12 +1,16 @@
 // The page of tiles, with its swipe, taps and pinch. Live and Search share it.
-import {memo, useCallback, useMemo} from 'react';
+import {memo, useCallback, useMemo, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {useTheme} from 'react-native-paper';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
+import {useForeground} from '../../hooks/useForeground';
+import {pixelWidthOf} from '../../media/codecs/pixelShape';
+import {PlayerStage} from '../../platform/players/PlayerStage';
 import {slotAt, slotFrame} from '../../store/paging';
 import {ChannelPager} from './ChannelPager';
 import {Tile} from './Tile';
@@ -23,10 +27,18 @@ const tap = (testId, onTap) =>
     .maxDistance(TAP_SLOP)
     .onEnd((point, succeeded) => succeeded && onTap(point));
 
+const aspectOf = tile => {
+  const size = tile?.feed ?? tile?.held?.feed ?? tile?.stillSize;
+  return size?.width ? (size.width * pixelWidthOf(size)) / size.height : null;
+};
+
 /** `tileProps` go to every Tile. */
 export const VideoGrid = memo(
   ({channels, grid, size, audibleChannel, onTap, ...tileProps}) => {
     const {t} = useTranslation();
+    const {colors} = useTheme();
+    const inFront = useForeground();
+    const {streams} = tileProps;
     const {layout, pages, visible, zoom, actions} = grid;
     const frames = useMemo(
       () =>
@@ -40,7 +52,16 @@ export const VideoGrid = memo(
     const sliding = useAnimatedStyle(() => ({
       transform: [{translateX: slide.get()}],
     }));
-    const {view, gesture: zoomGesture} = useZoomGesture(grid, size);
+    const aspect = useSyncExternalStore(streams.subscribe, () =>
+      layout === 1
+        ? aspectOf(streams.getTiles().get(visible[0]?.number))
+        : null,
+    );
+    const {
+      view,
+      gesture: zoomGesture,
+      ...pinch
+    } = useZoomGesture(grid, size, aspect);
 
     const toggleSingleView = useCallback(
       channel =>
@@ -92,21 +113,38 @@ export const VideoGrid = memo(
             frames={frames}
             size={size}
             slide={slide}
+            {...pinch}
           />
           <Animated.View
             pointerEvents="box-none"
             style={[StyleSheet.absoluteFill, sliding]}>
-            {visible.map((channel, slot) => (
-              <Tile
-                key={channel.number}
-                channel={channel}
-                frame={frames[slot]}
-                view={view}
-                audible={channel.number === audibleChannel}
-                onActivate={activate}
-                {...tileProps}
+            {frames.slice(0, visible.length).map((frame, slot) => (
+              <View
+                key={slot}
+                style={[
+                  styles.backdrop,
+                  frame,
+                  {backgroundColor: colors.video},
+                ]}
               />
             ))}
+            <PlayerStage
+              view={view}
+              findPage={inFront ? streams.playerUrl : null}>
+              {visible.map((channel, slot) => (
+                <Tile
+                  key={channel.number}
+                  channel={channel}
+                  frame={frames[slot]}
+                  view={view}
+                  zoom={zoom}
+                  isSingle={layout === 1}
+                  audible={channel.number === audibleChannel}
+                  onActivate={activate}
+                  {...tileProps}
+                />
+              ))}
+            </PlayerStage>
           </Animated.View>
           {zoom > 1 && (
             <VideoPill
@@ -122,5 +160,6 @@ export const VideoGrid = memo(
 
 const styles = StyleSheet.create({
   grid: {overflow: 'hidden'},
+  backdrop: {position: 'absolute', pointerEvents: 'none'},
   zoom: {bottom: 4, left: 4},
 });

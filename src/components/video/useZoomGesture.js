@@ -1,6 +1,6 @@
 // Pinch and pan in single view. The picture follows on the UI thread; the store
 // hears of the zoom when the fingers lift.
-import {useEffect, useMemo} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -9,8 +9,20 @@ import {panBy, pinchBy, UNZOOMED} from '../../hooks/video/zoom';
 // A zoom too slight to see would still stop the swipe.
 const SMALLEST_ZOOM = 1.05;
 
-export const useZoomGesture = ({layout, zoom, actions}, size) => {
+/** `aspect` is the picture's shape, where it is known. */
+export const useZoomGesture = (
+  {layout, zoom, actions},
+  {width, height},
+  aspect,
+) => {
+  const size = useMemo(
+    () => ({width, height, aspect}),
+    [width, height, aspect],
+  );
   const view = useSharedValue(UNZOOMED);
+  const focus = useSharedValue({x: width / 2, y: height / 2});
+  const pinchRef = useRef(undefined);
+  const [isPinching, setIsPinching] = useState(false);
   const isZoomed = zoom > 1;
 
   useEffect(() => {
@@ -19,19 +31,29 @@ export const useZoomGesture = ({layout, zoom, actions}, size) => {
 
   const gesture = useMemo(() => {
     const reportZoom = scale => actions.zoomed(scale);
+    // The pinch's own focal point counts from the window in a browser, and from the view on a phone.
+    const followFingers = ({allTouches: [first, second]}) => {
+      'worklet';
+      if (second) {
+        focus.set({x: (first.x + second.x) / 2, y: (first.y + second.y) / 2});
+      }
+    };
     const pinch = Gesture.Pinch()
       .withTestId('video-pinch')
       .enabled(layout === 1)
-      .onChange(({scaleChange, focalX, focalY}) => {
-        view.set(
-          pinchBy(view.get(), scaleChange, {x: focalX, y: focalY}, size),
-        );
+      .withRef(pinchRef)
+      .onTouchesDown(followFingers)
+      .onTouchesMove(followFingers)
+      .onStart(() => scheduleOnRN(setIsPinching, true))
+      .onChange(({scaleChange}) => {
+        view.set(pinchBy(view.get(), scaleChange, focus.get(), size));
       })
       .onEnd(() => {
         const settled =
           view.get().scale < SMALLEST_ZOOM ? UNZOOMED : view.get();
         view.set(settled);
         scheduleOnRN(reportZoom, settled.scale);
+        scheduleOnRN(setIsPinching, false);
       });
     const pan = Gesture.Pan()
       .enabled(isZoomed)
@@ -40,7 +62,7 @@ export const useZoomGesture = ({layout, zoom, actions}, size) => {
         view.set(panBy(view.get(), changeX, changeY, size));
       });
     return Gesture.Simultaneous(pinch, pan);
-  }, [actions, layout, isZoomed, size, view]);
+  }, [actions, layout, isZoomed, size, view, focus]);
 
-  return {view, gesture};
+  return {view, gesture, pinchRef, isPinching};
 };

@@ -7,6 +7,7 @@ import {RecorderError, toFailure} from '../../core/RecorderError.js';
  * @property {boolean} hasPicture Whether the player shows `feed`.
  * @property {boolean} inLeadIn The picture is the first key frame, standing until the video begins.
  * @property {string | null} firstStillUrl On show while the tile connects.
+ * @property {{width, height} | null} stillSize Known once a still has loaded.
  * @property {{id, feed} | null} held The feed before, on show until this one has a
  *   picture. It has an `id` if it is of another stream, which closes with it.
  */
@@ -19,6 +20,7 @@ const blankTile = channel => ({
   feed: null,
   stillUrl: null,
   firstStillUrl: null,
+  stillSize: null,
   failure: null,
   hasPicture: false,
   inLeadIn: false,
@@ -116,7 +118,7 @@ export class TileStreams {
     }
   }
 
-  playerUrl = () => this.#client.playerUrl();
+  playerUrl = async () => this.#client.playerUrl();
 
   /** `player` is the handle of the Player that is on show, or null. */
   attachPlayer(channel, player) {
@@ -138,6 +140,22 @@ export class TileStreams {
   pictureShown(channel, url, {inLeadIn = false} = {}) {
     if (this.#tiles.get(channel)?.feed?.url === url) {
       this.#settle(channel, {hasPicture: true, inLeadIn, firstStillUrl: null});
+    }
+  }
+
+  /** Another player takes the feed over, and has yet to show it. */
+  pictureLost(channel, url) {
+    const tile = this.#tiles.get(channel);
+    if (tile?.held?.feed.url === url) {
+      this.#settle(channel, {});
+    } else if (tile?.feed?.url === url) {
+      this.#update(channel, {hasPicture: false});
+    }
+  }
+
+  stillMeasured(channel, stillSize) {
+    if (this.#tiles.has(channel)) {
+      this.#update(channel, {stillSize});
     }
   }
 
@@ -170,11 +188,11 @@ export class TileStreams {
   }
 
   #receive(event) {
-    const {type, source, feed = source, ...fields} = event;
-    const {id, channel, state} = fields;
+    const {type, ...fields} = event;
+    const {id, channel, state, feed} = fields;
     const tile = this.#tiles.get(channel);
     if (tile?.id === id) {
-      this.#follow(tile, {...fields, feed, source: feed});
+      this.#follow(tile, fields);
     } else if (tile?.held?.id === id) {
       if (feed?.url !== tile.held.feed.url || state !== 'playing') {
         this.#settle(channel, {});
@@ -204,7 +222,8 @@ export class TileStreams {
     } else if (tile.hasPicture && !hasPicture) {
       this.#update(channel, {...change, held: {id: null, feed: tile.feed}});
     } else {
-      this.#update(channel, change);
+      const firstStillUrl = tile.stillUrl ?? tile.firstStillUrl;
+      this.#update(channel, {...change, firstStillUrl});
     }
   }
 

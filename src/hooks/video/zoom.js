@@ -9,11 +9,18 @@ const within = (value, low, high) => {
   return Math.max(low, Math.min(high, value));
 };
 
-/** Shifts the view, but never so far that its edge comes into the frame. */
-export const panBy = ({scale, x, y}, dx, dy, {width, height}) => {
+/**
+ * Shifts the view, but never so far that the picture's edge comes into the frame.
+ * `aspect` is the picture's width over its height, which the frame may not share.
+ */
+export const panBy = ({scale, x, y}, dx, dy, {width, height, aspect}) => {
   'worklet';
-  const slackX = ((scale - 1) * width) / 2;
-  const slackY = ((scale - 1) * height) / 2;
+  const pictureWidth = aspect ? Math.min(width, height * aspect) : width;
+  const pictureHeight = aspect ? Math.min(height, width / aspect) : height;
+  const slackX =
+    Math.max(0, (scale - 1) * pictureWidth - (width - pictureWidth)) / 2;
+  const slackY =
+    Math.max(0, (scale - 1) * pictureHeight - (height - pictureHeight)) / 2;
   return {
     scale,
     x: within(x + dx, -slackX, slackX),

@@ -1,55 +1,27 @@
-// Serves a stream as one MP4 that never ends, for ExoPlayer and browsers.
+// Serves a feed as one MP4 that never ends, for ExoPlayer.
 import {initSegment} from '../mp4/initSegment.js';
 import {createMp4Reader} from './mp4Reader.js';
 
-const VIDEO_FILE = 'video.mp4';
-// How many seconds the newest reader has been sent. ExoPlayer cannot tell how
-// far behind it is on such a stream, so the player component asks.
+export const VIDEO_FILE = 'video.mp4';
+// What the newest reader has been sent. ExoPlayer cannot tell how far behind it
+// is on such a stream, nor how long a frame lasts, so the player component asks.
 const PROGRESS_FILE = 'progress';
-const MAX_GOP_BYTES = 16 * 1024 * 1024;
-const MAX_GOP_FRAMES = 4000;
 
-const sizeOf = frame => {
-  const parts = frame.nals ?? [frame.data];
-  let size = 0;
-  for (let index = 0; index < parts.length; index++) {
-    size += parts[index].length;
-  }
-  return size;
-};
-
-export const createEndlessMp4 = (tracks, keyFrame, {timers}) => {
-  const init = initSegment(tracks);
+export const createEndlessMp4 = (tracks, takeOpening, settings) => {
   let readers = [];
   let newestReader = null;
-  let gop = [];
-  let gopBytes = 0;
-
-  // The frames since the last key frame let a new reader start at once. Playback
-  // keeps all until its first reader comes, which must see the moment asked for.
-  const keep = frame => {
-    const isAwaited = !newestReader && frame.recordedAt !== undefined;
-    if (frame.key && !(isAwaited && gop.length > 0)) {
-      gop = [];
-      gopBytes = 0;
-    } else if (gop.length === 0) {
-      return;
-    }
-    gop.push(frame);
-    gopBytes += sizeOf(frame);
-    if (gopBytes > MAX_GOP_BYTES || gop.length > MAX_GOP_FRAMES) {
-      gop = [];
-    }
-  };
 
   const addReader = socket => {
-    const reader = createMp4Reader(timers, socket, tracks, gop);
+    const reader = createMp4Reader(settings, socket, tracks, takeOpening());
     readers = [...readers, reader];
     newestReader = reader;
     socket.once('close', () => {
       readers = readers.filter(other => other !== reader);
     });
   };
+
+  const sentMs = () => newestReader?.endMs() ?? 0;
+  const frameMs = () => newestReader?.frameMs() ?? 0;
 
   return {
     describe: address => ({
@@ -58,7 +30,6 @@ export const createEndlessMp4 = (tracks, keyFrame, {timers}) => {
     }),
 
     write(frame) {
-      keep(frame);
       for (let index = 0; index < readers.length; index++) {
         readers[index].write(frame);
       }
@@ -66,10 +37,10 @@ export const createEndlessMp4 = (tracks, keyFrame, {timers}) => {
 
     serve(name, reply) {
       if (name === VIDEO_FILE) {
-        addReader(reply.startEndless('video/mp4', init));
+        addReader(reply.startEndless('video/mp4', initSegment(tracks)));
       } else if (name === PROGRESS_FILE) {
-        const seconds = (newestReader?.endMs() ?? 0) / 1000;
-        reply.sendText('application/json', JSON.stringify({seconds}));
+        const sent = {seconds: sentMs() / 1000, frameSeconds: frameMs() / 1000};
+        reply.sendText('application/json', JSON.stringify(sent));
       } else {
         return false;
       }
@@ -78,6 +49,8 @@ export const createEndlessMp4 = (tracks, keyFrame, {timers}) => {
 
     isOver: () => false,
     recordedAt: positionMs => newestReader?.recordedAt(positionMs) ?? null,
+    // From the middle of the newest frame, so that the nearest is the one on show.
+    behindMs: positionMs => sentMs() - frameMs() / 2 - positionMs,
     close: () => readers.forEach(reader => reader.close()),
   };
 };

@@ -3,22 +3,16 @@
 // A player starts three target durations from the end of a playlist. So the
 // stream opens with that much lead-in, which holds the first key frame: the
 // picture comes at once, and moves when the lead-in has played.
-import {concatBytes} from '../../net/bytes.js';
-import {initSegment} from '../mp4/initSegment.js';
 import {createMuxer} from '../mp4/muxer.js';
 import {
-  INIT_FILE,
+  listedOf,
   MAIN_PLAYLIST,
   MEDIA_PLAYLIST,
-  mainPlaylist,
-  mediaPlaylist,
-  segmentName,
-} from './hlsPlaylists.js';
+  serveHlsFile,
+} from './hlsFiles.js';
 
-const PLAYLIST_TYPE = 'application/vnd.apple.mpegurl';
 const LEAD_IN_TARGETS = 3;
 const LEAD_IN_SEGMENTS = 6;
-const LISTED_SEGMENTS = 12;
 // A segment stays for a while after it leaves the playlist.
 const KEPT_SEGMENTS = 18;
 const MAX_SEGMENT_BYTES = 16 * 1024 * 1024;
@@ -26,6 +20,9 @@ const MAX_SEGMENT_BYTES = 16 * 1024 * 1024;
 // one that ends. By this time it has nearly played all it has.
 const IDLE_TARGETS = 2.5;
 const IDLE_CHECKS = 5;
+
+export const leadInMsFor = ({keyFrameSegmentSeconds = 1}) =>
+  LEAD_IN_TARGETS * keyFrameSegmentSeconds * 1000;
 
 /**
  * Segments are half a second long and cut on any frame. With
@@ -39,9 +36,8 @@ export const createHlsStream = (
 ) => {
   const targetSeconds = keyFrameSegmentSeconds ?? 1;
   const targetMs = targetSeconds * 1000;
-  const leadInMs = LEAD_IN_TARGETS * targetMs;
+  const leadInMs = leadInMsFor({keyFrameSegmentSeconds});
   const originMs = timers.now() - leadInMs;
-  const init = initSegment(tracks);
   const segments = [];
   let nextNumber = 0;
   let open = {fragments: [], size: 0, startMs: 0};
@@ -109,36 +105,24 @@ export const createHlsStream = (
   }
 
   const serve = (name, reply) => {
-    const segment = segments.find(kept => segmentName(kept) === name);
-    if (segment) {
-      reply.send('video/mp4', concatBytes(segment.fragments));
-    } else if (name === INIT_FILE) {
-      reply.send('video/mp4', init);
-    } else if (name === MAIN_PLAYLIST) {
+    if (name === MAIN_PLAYLIST) {
       firstLoadedMs = null;
-      reply.sendText(PLAYLIST_TYPE, mainPlaylist(tracks));
     } else if (name === MEDIA_PLAYLIST) {
-      const listed = segments.slice(-LISTED_SEGMENTS);
-      firstLoadedMs ??= listed[0].startMs;
-      const state = {segments: listed, targetSeconds, originMs, isOver};
-      reply.sendText(PLAYLIST_TYPE, mediaPlaylist(state));
-    } else {
-      return false;
+      firstLoadedMs ??= listedOf(segments)[0].startMs;
     }
-    return true;
+    const state = {tracks, segments, targetSeconds, originMs, isOver};
+    return serveHlsFile(name, reply, state);
   };
 
+  // A player's position counts from the start of the first playlist it loaded.
+  const toStreamMs = positionMs => (firstLoadedMs ?? 0) + positionMs;
+
   return {
-    describe: address => ({
-      url: `${address}/${MAIN_PLAYLIST}`,
-      leadInSeconds: leadInMs / 1000,
-    }),
     write,
     serve,
     isOver: () => isOver,
-    // A player's position counts from the start of the first playlist it loaded.
-    recordedAt: positionMs =>
-      muxer.recordedAt((firstLoadedMs ?? 0) + positionMs),
+    recordedAt: positionMs => muxer.recordedAt(toStreamMs(positionMs)),
+    behindMs: positionMs => muxer.endMs() - toStreamMs(positionMs),
     close: stopIdleChecks,
   };
 };

@@ -29,6 +29,9 @@ export const serveHttp = (socket, {allowOrigin}, onRequest) => {
       );
     },
     sendText: (type, text) => reply.send(type, toBytes(text)),
+    sendNothing() {
+      socket.write(head('204 No Content'));
+    },
     notFound() {
       socket.write(head('404 Not Found', 'Content-Length: 0'));
     },

@@ -6,15 +6,15 @@ import {serveHttp} from './httpExchange.js';
 
 const TOKEN_BYTES = 16;
 
-export const createLoopbackHost = ({sockets, streamsPerPort, allowOrigin}) => {
+export const createLoopbackHost = ({sockets, allowOrigin}) => {
   const handlers = new Map();
   const connections = new Set();
-  let ports = [];
+  let listening = null;
 
   const route = (path, reply) => {
-    const [, token, name] = path.split('/');
+    const [, token, ...names] = path.split('/');
     const handler = handlers.get(token);
-    if (!handler?.(name, reply)) {
+    if (!handler?.(names, reply)) {
       reply.notFound();
     }
   };
@@ -25,50 +25,48 @@ export const createLoopbackHost = ({sockets, streamsPerPort, allowOrigin}) => {
     serveHttp(socket, {allowOrigin}, route);
   };
 
-  const openPort = () => {
-    const port = {streamCount: 0, listening: sockets.listen(accept)};
-    ports.push(port);
-    // The streams on it report the failure. The next one tries afresh.
-    port.listening.catch(() => {
-      ports = ports.filter(other => other !== port);
+  const listen = () => {
+    const attempt = sockets.listen(accept);
+    // Those who wait for it report the failure. The next one tries afresh.
+    attempt.catch(() => {
+      listening = listening === attempt ? null : listening;
     });
-    return port;
+    return attempt;
   };
 
   return {
-    /** Room for one stream. A browser makes only six connections to a port. */
+    /** Room for one address at a time. */
     reserve() {
-      const port =
-        ports.find(({streamCount}) => streamCount < streamsPerPort) ??
-        openPort();
-      port.streamCount++;
       let token = null;
-      return {
-        /**
-         * Replaces the stream's address, and resolves to the new one.
-         * `handler(name, reply)` says whether it had a file of that name.
-         */
-        async publish(handler) {
-          handlers.delete(token);
-          const ownToken = bytesToHex(randomBytes(TOKEN_BYTES));
-          token = ownToken;
-          handlers.set(token, handler);
-          return `http://127.0.0.1:${(await port.listening).port}/${ownToken}`;
-        },
-        release() {
-          handlers.delete(token);
-          port.streamCount--;
-        },
+      const release = () => handlers.delete(token);
+
+      /** Replaces the address. `handler(names, reply)` says whether it had that path. */
+      const serve = handler => {
+        release();
+        token = bytesToHex(randomBytes(TOKEN_BYTES));
+        handlers.set(token, handler);
       };
+
+      const address = async () => {
+        const ownToken = token;
+        listening ??= listen();
+        return `http://127.0.0.1:${(await listening).port}/${ownToken}`;
+      };
+
+      const publish = handler => {
+        serve(handler);
+        return address();
+      };
+
+      return {serve, address, publish, release};
     },
 
-    close() {
+    async close() {
+      const closing = listening;
+      listening = null;
       connections.forEach(socket => socket.destroy());
-      return Promise.all(
-        ports
-          .splice(0)
-          .map(({listening}) => listening.then(open => open.close(), ignore)),
-      );
+      // A port that never opened needs no closing.
+      await closing?.then(port => port.close(), ignore);
     },
   };
 };

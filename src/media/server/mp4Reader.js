@@ -1,6 +1,7 @@
 // One player's copy of an endless MP4. Each has its own timeline, since a player
 // counts from zero and a slow one is sent less than the others.
 import {createMuxer} from '../mp4/muxer.js';
+import {createSocketWriter} from './socketWriter.js';
 
 const MAX_BACKLOG_BYTES = 2 * 1024 * 1024;
 // Decoders give nothing out until several frames have gone in, and ExoPlayer
@@ -10,15 +11,13 @@ const LONE_FRAME_REPEATS = 8;
 const LONE_FRAME_MS = 40;
 
 /** `firstFrames` start with a key frame, or are empty. */
-export const createMp4Reader = (timers, socket, tracks, firstFrames) => {
-  let backlogBytes = 0;
+export const createMp4Reader = ({timers}, socket, tracks, firstFrames) => {
+  const writer = createSocketWriter(socket);
+  const muxer = createMuxer(tracks, writer.write);
   let needsKeyFrame = true;
   let hasStarted = false;
   let cancelRepeat = null;
-
-  const muxer = createMuxer(tracks, bytes => {
-    backlogBytes = socket.write(bytes) ? 0 : backlogBytes + bytes.length;
-  });
+  let frameMs = 0;
 
   const repeat = keyFrame => {
     for (let count = 0; count < LONE_FRAME_REPEATS; count++) {
@@ -36,6 +35,7 @@ export const createMp4Reader = (timers, socket, tracks, firstFrames) => {
   };
 
   const write = frame => {
+    const backlogBytes = writer.backlogBytes();
     if (backlogBytes > MAX_BACKLOG_BYTES) {
       needsKeyFrame = true;
     } else if (needsKeyFrame && frame.key && backlogBytes === 0) {
@@ -48,23 +48,23 @@ export const createMp4Reader = (timers, socket, tracks, firstFrames) => {
     if ((!hasStarted || cancelRepeat) && frame.kind === 'video') {
       watchForLoneFrame(frame);
     }
+    const startMs = muxer.endMs();
     muxer.write(frame);
+    frameMs = muxer.endMs() - startMs || frameMs;
   };
 
-  socket.on('drain', () => {
-    backlogBytes = 0;
-  });
   socket.once('close', () => cancelRepeat?.());
 
   // The opening burst says nothing about how fast the player reads.
   for (const frame of firstFrames) {
     write(frame);
-    backlogBytes = 0;
+    writer.forgetBacklog();
   }
 
   return {
     write,
     endMs: muxer.endMs,
+    frameMs: () => frameMs,
     recordedAt: muxer.recordedAt,
     close() {
       cancelRepeat?.();

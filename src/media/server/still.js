@@ -8,7 +8,7 @@ export const createStill = slot => {
   let publishing = null;
 
   // An older name gets the newest picture too: its request may be on its way.
-  const serve = (name, reply) => {
+  const serve = ([name], reply) => {
     const isStill = STILL_FILE.test(name);
     if (isStill) {
       reply.send('image/jpeg', latest);

@@ -1,5 +1,7 @@
 // The app's one engine, on the phone's own sockets and keystore.
 import {Platform} from 'react-native';
+// Metro builds it from src/player each time it starts.
+import playerScript from '../../../dist/player/script.json';
 import {createSerialRouter} from '../../p2p/serialRouter';
 import {createEngine} from '../../recorder/engine';
 import {phoneKeystore} from './keystore';
@@ -14,5 +16,5 @@ export const engine = createEngine({
   loadSerialRouter: () => createSerialRouter,
   keystore: phoneKeystore,
   // AVPlayer cannot play an endless MP4.
-  mediaOptions: {format: Platform.OS === 'ios' ? 'hls' : 'mp4'},
+  mediaOptions: {format: Platform.OS === 'ios' ? 'hls' : 'mp4', playerScript},
 });

@@ -1,69 +1,50 @@
-// Plays a loopback stream with ExoPlayer (endless MP4) or AVPlayer (HLS).
-import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
+// One feed on a phone. An iPhone draws it with the frame player, and Android only
+// a paused single view. The native player has the rest, and all that the other fails at.
+import {useContext, useState} from 'react';
 import {Platform} from 'react-native';
-import Video from 'react-native-video';
-import {useAvPlayer} from './useAvPlayer';
-import {useExoPlayer} from './useExoPlayer';
+import {NativePlayer} from './NativePlayer';
+import {PagePlayer} from './PagePlayer';
+import {notePlayer} from './playerLog';
+import {PlayerPageContext} from './PlayerStage';
 
-const usePlatformPlayer = Platform.OS === 'ios' ? useAvPlayer : useExoPlayer;
+const isIos = Platform.OS === 'ios';
+const NATIVE_PLAYER = isIos ? 'AVPlayer' : 'ExoPlayer';
 
-// A stream exists only once it has a key frame, so its picture is never far off.
-const PICTURE_WAIT_MS = 8000;
-
-const StreamPlayer = ({
-  feed,
-  paused = false,
-  muted = true,
-  onPicture,
-  onPosition,
-  onFailure,
-  style,
-}) => {
-  const video = useRef(null);
-  const [hasPicture, setHasPicture] = useState(false);
-  const isHeld = paused && hasPicture;
-
-  const {sourceOptions, reasonForBlank, props} = usePlatformPlayer({
-    video,
-    feed,
-    isPlaying: hasPicture && !paused,
-    onPosition,
-    onPicture: () => setHasPicture(true),
-    // A paused player needs nothing more of its stream.
-    onFailure: reason => isHeld || onFailure?.(reason),
-  });
-
-  const reportPicture = useEffectEvent(() =>
-    onPicture?.({inLeadIn: feed.leadInSeconds > 0}),
+const ChosenPlayer = ({isSingle, onPicture, onFailure, ...props}) => {
+  const {feed} = props;
+  const page = useContext(PlayerPageContext);
+  const [prefersPage] = useState(isIos || (isSingle && feed.isPaused));
+  const [fellBackFor, setFellBackFor] = useState(() =>
+    prefersPage ? page.faultWith(feed) : null,
   );
-  const reportBlank = useEffectEvent(() => onFailure?.(reasonForBlank));
-  useEffect(() => {
-    if (hasPicture) {
-      reportPicture();
-      return undefined;
-    }
-    const timer = setTimeout(() => reportBlank(), PICTURE_WAIT_MS);
-    return () => clearTimeout(timer);
-  }, [hasPicture]);
+  const usesPage = prefersPage && !fellBackFor;
 
-  const videoSource = useMemo(
-    () => ({uri: feed.url, ...sourceOptions}),
-    [feed.url, sourceOptions],
-  );
+  const note = outcome =>
+    notePlayer(usesPage ? 'framePlayer' : NATIVE_PLAYER, feed, {
+      outcome,
+      fellBackFor,
+    });
+  const reports = {
+    onPicture(facts) {
+      note('played');
+      onPicture?.(facts);
+    },
+    onFailure(reason) {
+      note(reason);
+      onFailure(reason);
+    },
+  };
+  const fallBack = reason => {
+    note(reason);
+    setFellBackFor(reason);
+    props.onPictureLost?.();
+  };
 
-  return (
-    <Video
-      ref={video}
-      source={videoSource}
-      paused={paused}
-      muted={muted}
-      resizeMode="contain"
-      pointerEvents="none"
-      preventsDisplaySleepDuringVideoPlayback={false}
-      style={style}
-      {...props}
-    />
+  return usesPage ? (
+    <PagePlayer {...props} {...reports} page={page} onGiveUp={fallBack} />
+  ) : (
+    <NativePlayer {...props} {...reports} page={page} />
   );
 };
 
-export const Player = props => <StreamPlayer key={props.feed.url} {...props} />;
+export const Player = props => <ChosenPlayer key={props.feed.url} {...props} />;

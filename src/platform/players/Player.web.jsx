@@ -1,43 +1,40 @@
-// Plays an endless MP4 in a browser, through Media Source Extensions.
-import {useEffect, useEffectEvent, useRef} from 'react';
-import {View} from 'react-native';
-import {playMediaSource} from './mediaSourcePlayback.web';
+// One feed in a browser: the frame player, on a canvas of the tile's own.
+import {useEffect, useRef} from 'react';
+import {playFeed} from '../../player/framePlayer';
+import {notePlayer} from './playerLog';
+import {useFramePlayer} from './useFramePlayer';
 
-export const Player = ({
-  feed,
-  paused = false,
-  muted = true,
-  onPicture,
-  onPosition,
-  onFailure,
-  style,
-}) => {
-  const video = useRef(null);
-  const playback = useRef(null);
-  const {url, codecs} = feed;
+const CanvasPlayer = ({frame: {width, height}, zoom = 1, ...props}) => {
+  const canvas = useRef(null);
+  const note = outcome => notePlayer('framePlayer', props.feed, {outcome});
+  const play = (feed, events) => playFeed(canvas.current, feed, events);
+  const player = useFramePlayer(play, {
+    ...props,
+    onPicture() {
+      note('played');
+      props.onPicture?.();
+    },
+    onFailure(reason, hasPicture) {
+      // A paused picture needs nothing more of its feed.
+      if (!(props.paused && hasPicture && reason === 'stalled')) {
+        note(reason);
+        props.onFailure(reason);
+      }
+    },
+  });
 
-  const reportPicture = useEffectEvent(() => onPicture?.());
-  const reportPosition = useEffectEvent(seconds => onPosition?.(seconds));
-  const reportFailure = useEffectEvent(reason => onFailure?.(reason));
-
-  useEffect(() => {
-    playback.current = playMediaSource(video.current, {
-      url,
-      codecs,
-      onPicture: () => reportPicture(),
-      onPosition: seconds => reportPosition(seconds),
-      onFailure: reason => reportFailure(reason),
-    });
-    return playback.current.close;
-  }, [url, codecs]);
-
-  useEffect(() => playback.current.setPaused(paused), [url, codecs, paused]);
-
-  return (
-    <View style={style} pointerEvents="none">
-      <video ref={video} muted={muted} playsInline style={videoStyle} />
-    </View>
+  useEffect(
+    () => player.current.resize(width * zoom, height * zoom),
+    [player, width, height, zoom],
   );
+  return <canvas ref={canvas} style={canvasStyle} />;
 };
 
-const videoStyle = {position: 'absolute', width: '100%', height: '100%'};
+export const Player = props => <CanvasPlayer key={props.feed.url} {...props} />;
+
+const canvasStyle = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'contain',
+};

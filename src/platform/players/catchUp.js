@@ -13,17 +13,13 @@ const UNEVEN_WITHIN_MS = 10000;
 const CUSHION_STEP_SECONDS = 0.1;
 const MAX_EXTRA_SECONDS = 1;
 const EXTRA_FADES_PER_SECOND = 0.01;
-// A decoder holds frames back, so a slow frame rate needs a longer cushion.
+// A decoder holds frames back, so a slow frame rate needs a longer cushion. Fast
+// and reverse play come at four frames a second.
 const CUSHION_FRAMES = 3;
-const MAX_FRAMES_SECONDS = 0.5;
-// Play starts at the cushion, so the buffer dips a frame below it, and a stall is
-// won back to that level. A slow stream would run dry on a dip of its whole frame.
-const MAX_DIP_SECONDS = 0.04;
-const REMEMBERED_STEPS = 8;
+const MAX_FRAMES_SECONDS = 3;
 
 export const createCatchUp = (baseCushionSeconds, now = Date.now) => {
   let levels = [];
-  let steps = [];
   let rate = 1;
   let lastStallAt = -Infinity;
   let extraAtStall = 0;
@@ -33,21 +29,13 @@ export const createCatchUp = (baseCushionSeconds, now = Date.now) => {
       0,
       extraAtStall - ((now() - lastStallAt) / 1000) * EXTRA_FADES_PER_SECOND,
     );
-  const frameSeconds = () =>
-    steps.length > 0
-      ? Math.min(...steps, MAX_FRAMES_SECONDS / CUSHION_FRAMES)
-      : 0;
-  const cushion = () =>
-    Math.max(baseCushionSeconds, CUSHION_FRAMES * frameSeconds()) + extra();
+  const cushionFor = frameSeconds =>
+    Math.max(
+      baseCushionSeconds,
+      Math.min(CUSHION_FRAMES * frameSeconds, MAX_FRAMES_SECONDS),
+    ) + extra();
 
   return {
-    cushion,
-
-    /** Takes how many seconds have just arrived, by which it knows the frame rate. */
-    arrived(seconds) {
-      steps = [...steps, seconds].slice(-REMEMBERED_STEPS);
-    },
-
     stalled() {
       const isUneven = now() - lastStallAt < UNEVEN_WITHIN_MS;
       const step = isUneven ? CUSHION_STEP_SECONDS : 0;
@@ -56,13 +44,12 @@ export const createCatchUp = (baseCushionSeconds, now = Date.now) => {
     },
 
     /** Takes how many seconds lie between the picture and the newest frame. */
-    rateFor(aheadSeconds) {
+    rateFor(aheadSeconds, frameSeconds) {
       const at = now();
       levels = levels.filter(level => at - level.at < WINDOW_MS);
       levels.push({at, aheadSeconds});
       const lowest = Math.min(...levels.map(level => level.aheadSeconds));
-      const spare =
-        lowest + Math.min(frameSeconds(), MAX_DIP_SECONDS) - cushion();
+      const spare = lowest - cushionFor(frameSeconds);
       if (spare > BRISK_ABOVE_SECONDS) {
         rate = BRISK_RATE;
       } else {

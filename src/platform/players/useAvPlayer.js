@@ -42,6 +42,8 @@ export const useAvPlayer = ({
       automaticallyWaitsToMinimizeStalling: false,
       // Another screen could not reach this phone's loopback address.
       allowsExternalPlayback: false,
+      // Control Centre or a system prompt would otherwise pause it, and add to the delay.
+      playWhenInactive: true,
       // Sound is on only because the user turned it on.
       ignoreSilentSwitch: 'ignore',
       progressUpdateInterval: POSITION_INTERVAL_MS,

@@ -30,8 +30,18 @@ const FAILURES = {
   24001: 'noDecoder', // decoder failed to start
   24002: 'noDecoder', // decoder query failed
   24006: 'noDecoder', // decoder taken by another app
+  24003: 'unsupportedCodec', // decoding failed
   24004: 'unsupportedCodec', // format exceeds the decoder
   24005: 'unsupportedCodec', // format unsupported
+};
+
+// A decoder that fails after this long met a damaged frame, not a format beyond it.
+const PROVEN_AFTER_MS = 30000;
+
+const reasonFor = ({errorCode}, playedMs) => {
+  const reason = FAILURES[errorCode] ?? 'stalled';
+  const isProven = reason === 'unsupportedCodec' && playedMs > PROVEN_AFTER_MS;
+  return isProven ? 'stalled' : reason;
 };
 
 /** Polls, since `onProgress` clamps the position to an unknown duration. */
@@ -42,6 +52,7 @@ const usePosition = (video, isPlaying, onPosition) => {
     if (!isWanted) {
       return undefined;
     }
+    // It is refused only by a view that has just gone.
     const poll = () =>
       video.current
         ?.getCurrentPosition()
@@ -62,13 +73,17 @@ const useCatchUpRate = (video, progressUrl, isMoving, catchUp) => {
     const check = async () => {
       const position = await video.current.getCurrentPosition();
       const sent = await (await fetch(progressUrl)).json();
-      const nextRate = catchUp.rateFor(sent.seconds - position);
+      const nextRate = catchUp.rateFor(
+        sent.seconds - position,
+        sent.frameSeconds,
+      );
       setRate(nextRate);
       calmChecks = nextRate === 1 ? calmChecks + 1 : 0;
       if (calmChecks >= CALM_CHECKS) {
         clearInterval(timer);
       }
     };
+    // A check fails only when the feed has ended, which the player reports itself.
     const timer = setInterval(
       () => check().catch(ignore),
       LAG_CHECK_INTERVAL_MS,
@@ -90,6 +105,7 @@ export const useExoPlayer = ({
   onFailure,
 }) => {
   const [catchUp] = useState(() => createCatchUp(CUSHION_SECONDS));
+  const [startedAt] = useState(Date.now);
   const [isBuffering, setIsBuffering] = useState(false);
   const [hasEnded, setHasEnded] = useState(false);
   const isMoving = isPlaying && !isBuffering && !hasEnded;
@@ -122,7 +138,7 @@ export const useExoPlayer = ({
         }
       },
       onEnd: () => setHasEnded(true),
-      onError: ({error}) => onFailure(FAILURES[error.errorCode] ?? 'stalled'),
+      onError: ({error}) => onFailure(reasonFor(error, Date.now() - startedAt)),
     },
   };
 };
