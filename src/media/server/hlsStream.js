@@ -15,6 +15,8 @@ const LEAD_IN_TARGETS = 3;
 const LEAD_IN_SEGMENTS = 6;
 // A segment stays for a while after it leaves the playlist.
 const KEPT_SEGMENTS = 18;
+// Keeps a segment of one frame within a target duration of 1 s.
+const LONGEST_STEP_MS = 1200;
 const MAX_SEGMENT_BYTES = 16 * 1024 * 1024;
 // AVPlayer fails on a live playlist that stops growing, and keeps its picture on
 // one that ends. By this time it has nearly played all it has.
@@ -46,7 +48,9 @@ export const createHlsStream = (
   let isOver = false;
 
   let written = [];
-  const muxer = createMuxer(tracks, bytes => written.push(bytes));
+  const muxer = createMuxer(tracks, bytes => written.push(bytes), {
+    longestStepMs: LONGEST_STEP_MS,
+  });
 
   const takeWritten = () => {
     for (const bytes of written) {
