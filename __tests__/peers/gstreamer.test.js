@@ -8,7 +8,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, before, describe, test} from 'node:test';
 import {fileURLToPath} from 'node:url';
-import {createMp4Writer} from '../../src/media/mp4Writer.js';
+import {writeMp4} from '../media/writeMp4.js';
 import {skipWithout} from '../support/needs.js';
 import {openDriver} from '../support/openDriver.js';
 import {openRecorder} from '../support/openRecorder.js';
@@ -80,18 +80,12 @@ describe('GStreamer ONVIF replay', {skip}, () => {
     );
     await source.close();
     const taken = frames.slice(0, count);
-    const parts = [];
-    const writer = createMp4Writer({
-      audio: null,
-      onBytes: bytes => parts.push(bytes),
-    });
-    taken.forEach((frame, index) =>
-      writer.write({...frame, timeMs: index * FRAME_MS}),
+    const file = writeMp4(
+      taken.map((frame, index) => ({...frame, timeMs: index * FRAME_MS})),
     );
-    writer.end();
     const offsets = taken.map(({recordedAt}) => recordedAt - START_MS);
     assert.deepEqual(
-      pictureChecksums(Buffer.concat(parts)),
+      pictureChecksums(file),
       offsets.map(ms => checksums[ms / FRAME_MS]),
     );
     return offsets;

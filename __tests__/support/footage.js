@@ -31,9 +31,8 @@ export const slowClips = (t, fps) => {
   return {main: clip, sub: clip};
 };
 
-/** The pictures that stay on screen for longer than a blink. */
-export const watched = pictures =>
-  pictures.filter(({durationMs}) => durationMs !== 1);
+/** The pictures that are drawn, and not only decoded. */
+export const watched = pictures => pictures.filter(({isHidden}) => !isHidden);
 
 /** Each whole second from `originMs` that the pictures show, in order and without repeats. */
 export const secondsShown = (pictures, originMs) =>

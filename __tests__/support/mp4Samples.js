@@ -16,7 +16,7 @@ export const readMp4 = bytes => {
       endMs: ((sample.dts + sample.duration) * 1000) / track.timescale,
       data: bytes.subarray(sample.offset, sample.offset + sample.size),
     }));
-  const declaredStarts = file.moofs.map(({trafs: [{tfhd, tfdt}]}) => ({
+  const declaredStarts = (file.moofs ?? []).map(({trafs: [{tfhd, tfdt}]}) => ({
     trackId: tfhd.track_id,
     ticks: tfdt.baseMediaDecodeTime,
   }));

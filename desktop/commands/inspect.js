@@ -1,30 +1,61 @@
 // probe, days and segments: what a recorder is, and what it has recorded.
+import {isDeclined} from '../../src/core/failures.js';
 import {formatIso, offsetMinutesAt} from '../../src/core/zone.js';
 import {withRecorder} from './connect.js';
 import {withDeviceOptions} from './deviceOptions.js';
 import {date, month} from './optionValues.js';
-import {printJson} from './output.js';
-
-const numbersOf = info => info.channels.map(({number}) => number);
+import {printJson, printProgress} from './output.js';
 
 const probe = (client, info) => ({
   model: info.model,
   serialNumber: info.serialNumber,
-  utcOffsetMinutes: offsetMinutesAt(info.zone, Date.now() + info.skewMs),
+  utcOffsetMinutes:
+    info.zone && offsetMinutesAt(info.zone, Date.now() + info.skewMs),
   supportsReverse: info.supportsReverse,
   alarmOutputCount: info.alarmOutputCount,
   channels: info.channels.map(({number, name, ptz}) => ({number, name, ptz})),
 });
 
-const days = (client, info, options) =>
-  client.searchDays(options.month, numbersOf(info));
+/** A channel that the recorder declines to search is named, and costs the others nothing. */
+const searchEach = async (info, search) => {
+  const refusals = [];
+  const lists = await Promise.all(
+    info.channels.map(({number}) =>
+      search([number]).catch(error => {
+        if (!isDeclined(error)) {
+          throw error;
+        }
+        refusals.push({number, error});
+        return [];
+      }),
+    ),
+  );
+  // With nothing else to show, an empty list would say that nothing was recorded.
+  if (refusals.length > 0 && lists.flat().length === 0) {
+    throw refusals[0].error;
+  }
+  refusals.forEach(({number, error}) =>
+    printProgress(
+      `Channel ${number} was not searched (${error.code}): ${error.message}`,
+    ),
+  );
+  return lists.flat();
+};
 
-const segments = async (client, info, options) =>
-  (await client.segments(options.date, numbersOf(info))).map(segment => ({
+const days = async (client, info, options) => {
+  const search = channels => client.searchDays(options.month, channels);
+  return [...new Set(await searchEach(info, search))].sort();
+};
+
+const segments = async (client, info, options) => {
+  const {zone} = await client.readClock();
+  const search = channels => client.segments(options.date, channels);
+  return (await searchEach(info, search)).map(segment => ({
     ...segment,
-    start: formatIso(info.zone, segment.start),
-    end: formatIso(info.zone, segment.end),
+    start: formatIso(zone, segment.start),
+    end: formatIso(zone, segment.end),
   }));
+};
 
 export const addInspectCommands = program => {
   const add = (name, description, ask) =>

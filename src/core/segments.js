@@ -3,6 +3,8 @@ import {dateAt, dayBounds} from './zone.js';
 
 // Recorders end one file at 10:59:59 and begin the next at 11:00:00.
 const TOUCHING_MS = 1000;
+// Playback runs through a shorter one.
+export const SHORTEST_GAP_MS = 1500;
 // A rest shorter than this may hold no frame at all.
 export const SHORTEST_REST_MS = 1000;
 
@@ -53,15 +55,17 @@ const mirrored = segment => ({
 /**
  * The next footage to play at or beyond `timeMs`: `{segment, fromMs, untilMs}`,
  * or null. It lasts to the end of the file, or with `crossesFiles` to the next gap.
+ * `isBetweenFiles` passes over a file that outlasts the one just played by a moment.
  */
-export const nextStretch = (segments, timeMs, {reverse, crossesFiles}) => {
+export const nextStretch = (segments, timeMs, options) => {
+  const {reverse, crossesFiles, isBetweenFiles} = options;
+  const restMs = isBetweenFiles ? SHORTEST_REST_MS : 1;
   // Reverse is forward on a mirrored timeline.
   const sign = reverse ? -1 : 1;
   const ahead = segments
     .map(segment => ({...(reverse ? mirrored(segment) : segment), segment}))
     .filter(
-      ({startMs, endMs}) =>
-        endMs > startMs && endMs >= sign * timeMs + SHORTEST_REST_MS,
+      ({startMs, endMs}) => endMs > startMs && endMs >= sign * timeMs + restMs,
     )
     .sort(byStart);
   if (ahead.length === 0) {
@@ -71,6 +75,11 @@ export const nextStretch = (segments, timeMs, {reverse, crossesFiles}) => {
   const longest = ahead
     .filter(({startMs}) => startMs <= from)
     .reduce((best, other) => (other.endMs > best.endMs ? other : best));
-  const {endMs} = crossesFiles ? joinTouching(ahead)[0] : longest;
+  // A clock that is set back starts a new timeline, which no stream crosses into.
+  const isReached = ({segment}) =>
+    segment.timeline === longest.segment.timeline;
+  const {endMs} = crossesFiles
+    ? joinTouching(ahead.filter(isReached))[0]
+    : longest;
   return {segment: longest.segment, fromMs: sign * from, untilMs: sign * endMs};
 };

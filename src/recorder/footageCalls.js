@@ -1,50 +1,47 @@
-// RecorderClient's calls about recorded footage: search and playback.
-import {startPlayback} from './playback/playback.js';
+// RecorderClient's calls about recorded footage: search, playback and saving.
+import {createSaves} from './export/saves.js';
+import {createSlots} from './playback/slots.js';
+import {createTransport} from './playback/transport.js';
 import {createSearch} from './search/search.js';
 
 /** `inUse` wraps a call that needs the recorder; `addStream(channel)` gives `{id, tile}`. */
-export const createFootageCalls = ({emit, inUse, addStream, ...shared}) => {
+export const createFootageCalls = ({
+  emit,
+  inUse,
+  addStream,
+  openFile,
+  ...shared
+}) => {
   const search = createSearch({...shared, emit});
-  const services = {...shared, search};
-  let playback = null;
-
-  const calls = {
-    prepareSearch: async channels => search.prepare(channels),
-    searchDays: inUse(search.days),
-    segments: inUse(search.segments),
-    cancelSearches: async () => search.cancel(),
-
-    playback: inUse((timeMs, direction, speed, {channels, ...options}) => {
-      const reverse = direction === 'reverse';
-      playback?.stop();
-      const opened = channels.map(addStream);
-      playback = startPlayback(services, {
-        ...options,
-        tiles: opened.map(({tile}) => tile),
-        timeMs,
-        reverse,
-        speed,
-        emit,
-      });
-      return opened.map(({id, tile}) => ({
-        channel: tile.channel,
-        streamId: id,
-      }));
-    }),
-
-    pause: async () => {
-      playback?.pause();
-      return playback?.time() ?? null;
-    },
-  };
+  const services = {...shared, search, holdSlot: createSlots(shared.sources)};
+  const transport = createTransport(services, {emit, addStream});
+  const saves = createSaves(services, {emit, openFile});
 
   return {
-    calls,
+    calls: {
+      readClock: inUse(() => shared.session.clock()),
+      prepareSearch: async channels => search.prepare(channels),
+      searchDays: inUse(search.days),
+      segments: inUse(search.segments),
+      findEvent: inUse(search.findEvent),
+      cancelSearches: async () => search.cancel(),
+
+      playback: inUse(transport.play),
+      pause: async () => transport.pause(),
+      stepFrame: inUse(transport.stepFrame),
+      scrub: inUse(transport.scrub),
+
+      save: inUse(saves.save),
+      cancelSave: saves.cancel,
+    },
+
     /** The connection is about to be dropped. */
     cancel: search.cancel,
-    restart: () => playback?.restart(),
-    closeTile: tile => playback?.closeTile(tile),
-    onPosition: (tile, seconds) => playback?.onPosition(tile, seconds),
-    onPlayerFailure: (tile, reason) => playback?.onPlayerFailure(tile, reason),
+    /** Resolves once each save has kept what it has. */
+    endSaves: saves.endAll,
+    restart: transport.restart,
+    closeTile: transport.closeTile,
+    onPosition: transport.onPosition,
+    onPlayerFailure: transport.onPlayerFailure,
   };
 };

@@ -1,5 +1,5 @@
-// The head of a fragmented MP4. Every duration is zero and there is no `mehd`,
-// which is how players tell a live stream.
+// The `moov` box that describes an MP4's tracks, and with it the head of a
+// fragmented MP4.
 import {concatBytes} from '../../net/bytes.js';
 import {ascii, box, fullBox, u16, u32, zeros} from './boxes.js';
 
@@ -15,7 +15,13 @@ const ENABLED_IN_MOVIE = 3;
 const DATA_IN_THIS_FILE = 1;
 const SAMPLE_ENTRY_HEAD = [...zeros(6), ...u16(1)];
 
-const videoParts = ({sampleEntry, width, height, pixelWidth, configBox}) => ({
+export const videoParts = ({
+  sampleEntry,
+  width,
+  height,
+  pixelWidth,
+  configBox,
+}) => ({
   id: VIDEO_TRACK,
   handler: 'vide',
   timescale: VIDEO_TICKS_PER_MS * 1000,
@@ -37,7 +43,7 @@ const videoParts = ({sampleEntry, width, height, pixelWidth, configBox}) => ({
   ),
 });
 
-const audioParts = ({sampleEntry, sampleRate, channels, configBox}) => ({
+export const audioParts = ({sampleEntry, sampleRate, channels, configBox}) => ({
   id: AUDIO_TRACK,
   handler: 'soun',
   timescale: sampleRate,
@@ -53,33 +59,27 @@ const audioParts = ({sampleEntry, sampleRate, channels, configBox}) => ({
   ),
 });
 
-const emptySampleTable = entry =>
-  box(
-    'stbl',
-    fullBox('stsd', 0, u32(1), entry),
-    fullBox('stts', 0, u32(0)),
-    fullBox('stsc', 0, u32(0)),
-    fullBox('stsz', 0, u32(0, 0)),
-    fullBox('stco', 0, u32(0)),
-  );
-
-const trak = ({id, handler, timescale, volume, size, mediaHeader, entry}) =>
-  box(
+// The movie's own timescale is milliseconds.
+const trak = (track, createdAt) => {
+  const {id, handler, timescale, volume, size, mediaHeader, entry} = track;
+  const {durationMs = 0, ticks = 0, edits = [], tables} = track;
+  return box(
     'trak',
     fullBox(
       'tkhd',
       ENABLED_IN_MOVIE,
-      u32(0, 0, id, 0, 0, 0, 0, 0),
+      u32(createdAt, createdAt, id, 0, durationMs, 0, 0, 0),
       u16(volume, 0),
       IDENTITY_MATRIX,
       size,
     ),
+    edits,
     box(
       'mdia',
       fullBox(
         'mdhd',
         0,
-        u32(0, 0, timescale, 0),
+        u32(createdAt, createdAt, timescale, ticks),
         u16(UNDETERMINED_LANGUAGE, 0),
       ),
       fullBox('hdlr', 0, u32(0), ascii(handler), zeros(13)),
@@ -90,32 +90,52 @@ const trak = ({id, handler, timescale, volume, size, mediaHeader, entry}) =>
           'dinf',
           fullBox('dref', 0, u32(1), fullBox('url ', DATA_IN_THIS_FILE)),
         ),
-        emptySampleTable(entry),
+        box('stbl', fullBox('stsd', 0, u32(1), entry), ...tables),
       ),
     ),
   );
+};
 
+/**
+ * A track is its parts and its sample `tables`; in a file, also its `durationMs`,
+ * the same in `ticks`, and `edits`. `createdAt` is in seconds since 1904.
+ */
+export const moov = (tracks, {createdAt = 0, extension = []}) =>
+  box(
+    'moov',
+    fullBox(
+      'mvhd',
+      0,
+      u32(createdAt, createdAt, 1000, tracks[0].durationMs ?? 0, ONE),
+      u16(FULL_VOLUME),
+      zeros(10),
+      IDENTITY_MATRIX,
+      zeros(24),
+      u32(tracks.length + 1),
+    ),
+    ...tracks.map(track => trak(track, createdAt)),
+    extension,
+  );
+
+const NO_SAMPLES = [
+  fullBox('stts', 0, u32(0)),
+  fullBox('stsc', 0, u32(0)),
+  fullBox('stsz', 0, u32(0, 0)),
+  fullBox('stco', 0, u32(0)),
+];
+
+/** Every duration is zero and there is no `mehd`, which is how players tell a live stream. */
 export const initSegment = ({video, audio}) => {
   const tracks = [videoParts(video), ...(audio ? [audioParts(audio)] : [])];
+  const extension = box(
+    'mvex',
+    ...tracks.map(({id}) => fullBox('trex', 0, u32(id, 1, 0, 0, 0))),
+  );
   return concatBytes([
     box('ftyp', ascii('iso6'), u32(0), ascii('iso6iso5mp41')),
-    box(
-      'moov',
-      fullBox(
-        'mvhd',
-        0,
-        u32(0, 0, 1000, 0, ONE),
-        u16(FULL_VOLUME),
-        zeros(10),
-        IDENTITY_MATRIX,
-        zeros(24),
-        u32(tracks.length + 1),
-      ),
-      ...tracks.map(trak),
-      box(
-        'mvex',
-        ...tracks.map(({id}) => fullBox('trex', 0, u32(id, 1, 0, 0, 0))),
-      ),
+    moov(
+      tracks.map(track => ({...track, tables: NO_SAMPLES})),
+      {extension},
     ),
   ]);
 };

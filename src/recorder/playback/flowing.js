@@ -1,13 +1,26 @@
-// Reads a stretch of footage as one stream, at the recorder's own speed.
-import {SILENCE_MS} from '../session/sources.js';
+// Reads a stretch of footage from one source, at the recorder's own speed.
+//
+// Listed ends are only roughly right, and many recorders mark one by silence
+// alone, which a stalled link also makes. So silence short of the last picture
+// ends a file only if a second source gets as far, and falls silent there too.
+import {LONGEST_GOP_MS} from '../../core/limits.js';
+import {FIRST_FRAME_MS, SILENCE_MS} from '../session/patience.js';
+import {
+  createSplice,
+  isSameKey,
+  likelyLastKey,
+  skippingLeadIn,
+} from './leadIn.js';
+import {createSpacing} from './spacing.js';
+import {unreadable} from './unreadable.js';
 
-// Listed ends are only roughly right, and many recorders mark one by silence alone.
 const NEAR_END_MS = 5000;
-const SILENT_NEAR_END_MS = 1200;
+const ROUNDING_MS = 1000;
+const SILENT_NEAR_END_MS = 2000;
 const SILENT_AT_END_MS = 300;
 // Frame times may be counted from the request, and then run late by a GOP.
 const OVERRUN_MS = 3000;
-const LONGEST_SPACING_MS = 10000;
+const SHORTEST_HOLE_MS = 5000;
 const SPEED_TRIAL_MS = 4000;
 const SLOWEST_SHARE = 0.6;
 
@@ -26,63 +39,135 @@ const createSpeedTrial = (timers, speed) => {
 };
 
 /**
- * Resolves to the instant to go on from. Calls `onTooSlow`, where given, if the
- * recorder refuses the speed or does not keep it up.
+ * Moves the reader's place on as frames come. Resolves to 'finished' at the
+ * stretch's end, 'brokenOff' short of it, 'empty' if nothing new came, or 'tooSlow'.
  */
-export const readFlowing = async (reader, stretch, onTooSlow) => {
-  const {read, request, buffer, clock, timers} = reader;
-  const {sign, speed} = clock;
-  const end = sign * stretch.untilMs;
+export const readFlowing = async (reader, stretch) => {
+  const {read, request, place, target, timers} = reader;
+  const {speed, reverse, keyFramesOnly} = request;
+  const {segment} = stretch;
+  const {gop, wasSilent} = place;
+  const sign = reverse ? -1 : 1;
+  const isTrickPlay = sign * speed !== 1;
+  // Some recorders start at the key frame after the time asked for.
+  const resumesGop =
+    !reverse &&
+    gop?.endMs === place.timeMs &&
+    gop.key.recordedAt >= segment.startMs;
+  const fromMs = resumesGop ? gop.key.recordedAt : place.timeMs;
+  const {splice, isRepeating} = createSplice(gop);
+  const nextSpacing = createSpacing();
   const isTooSlow = createSpeedTrial(timers, speed);
-  let reached = sign * stretch.fromMs;
-  let previous = null;
-  // Between pictures. Key frames alone may be seconds apart.
-  let spacingMs = null;
+  /** @type {'unheard' | 'leadingIn' | 'flowing' | 'finished' | 'tooSlow' | 'jumped'} */
+  let state = 'unheard';
+  let mayRunLate = false;
 
-  const spacing = () =>
-    spacingMs ?? (request.keyFramesOnly ? LONGEST_SPACING_MS : 0);
+  const restMs = () => sign * (stretch.untilMs - place.timeMs);
+  const hasGained = () => place.timeMs !== stretch.fromMs;
+  const spacingMs = () =>
+    place.spacingMs ?? (keyFramesOnly ? LONGEST_GOP_MS : FIRST_FRAME_MS);
   const isNearEnd = () =>
-    previous !== null && end - reached < NEAR_END_MS + spacing();
+    state !== 'unheard' &&
+    !isRepeating() &&
+    restMs() < NEAR_END_MS + spacingMs();
+  const hasLastPicture = () =>
+    !mayRunLate && Math.floor(restMs()) <= (place.spacingMs ?? 0);
 
-  const silenceMs = () => {
-    if (end - reached <= (spacingMs ?? 0)) {
-      return SILENT_AT_END_MS;
+  const silenceMs = usualMs => {
+    const nextMs = Math.max(Math.min(spacingMs(), restMs()), 0) / speed;
+    const isInDoubt =
+      !hasGained() && !(resumesGop && restMs() <= ROUNDING_MS + spacingMs());
+    if (!isNearEnd() || isInDoubt) {
+      return Math.max(usualMs, SILENCE_MS + nextMs);
     }
-    return (isNearEnd() ? SILENT_NEAR_END_MS : SILENCE_MS) + spacing() / speed;
+    return hasLastPicture() ? SILENT_AT_END_MS : SILENT_NEAR_END_MS + nextMs;
   };
 
-  const onFrame = (frame, feed) => {
-    const position = sign * frame.recordedAt;
-    if (position - end > OVERRUN_MS) {
-      reached = end;
-      feed.finish();
+  const longestStepMs = () => {
+    const isMidFile = state === 'flowing' || resumesGop;
+    const usualMs = isMidFile && !isTrickPlay ? spacingMs() : LONGEST_GOP_MS;
+    return SHORTEST_HOLE_MS + Math.max(usualMs, spacingMs());
+  };
+
+  const takePicture = (frame, reading) => {
+    const stepMs = sign * (frame.recordedAt - place.timeMs);
+    const isBeyond = stepMs > restMs() + OVERRUN_MS;
+    if (isBeyond && isNearEnd()) {
+      state = 'finished';
+      reading.finish();
       return;
     }
-    // The clock stays at the end meanwhile, where the next file begins.
-    buffer.push(frame, feed, Math.min(position, end));
-    if (frame.kind !== 'video') {
+    if (isBeyond || stepMs > longestStepMs()) {
+      const skipTo = isBeyond ? stretch.untilMs : frame.recordedAt;
+      state = 'jumped';
+      reading.finish(unreadable({at: place.timeMs, skipTo}));
       return;
     }
-    if (previous !== null) {
-      const stepMs = Math.min(position - previous, LONGEST_SPACING_MS);
-      spacingMs = Math.max(spacingMs ?? 0, stepMs);
+    state = 'flowing';
+    if (!place.gop && !reverse) {
+      place.timeMs = Math.max(frame.recordedAt, segment.startMs);
     }
-    previous = position;
-    reached = Math.max(reached, position);
-    if (onTooSlow && isTooSlow(buffer.isFull() ? null : position)) {
-      onTooSlow();
-      feed.finish();
+    place.timeMs = stepMs > 0 ? frame.recordedAt : place.timeMs;
+    place.gop = frame.key ? {key: frame, count: 0} : place.gop;
+    place.gop.count += 1;
+    place.gop.endMs = place.timeMs;
+    if (
+      isTrickPlay &&
+      isTooSlow(target.isFull() ? null : sign * place.timeMs)
+    ) {
+      state = 'tooSlow';
+      reading.finish();
+    }
+    target.push(frame, reading, stretch.untilMs);
+  };
+
+  const take = (sent, reading) => {
+    const isUseless = reverse && !sent.key;
+    if (isUseless || (state !== 'leadingIn' && state !== 'flowing')) {
+      return;
+    }
+    const frame = splice(sent);
+    if (sent.kind === 'video') {
+      place.spacingMs = nextSpacing(sent.recordedAt) ?? place.spacingMs;
+    }
+    if (frame?.kind === 'video') {
+      takePicture(frame, reading);
+    } else if (frame) {
+      target.push(frame, reading, stretch.untilMs);
     }
   };
 
+  const isLastKey =
+    gop || target.isPatient
+      ? key => gop !== null && isSameKey(key, gop.key)
+      : likelyLastKey({fromMs, segment}, timers);
+  const join = skippingLeadIn(reverse ? -Infinity : fromMs, isLastKey, take);
+
+  const onFrame = (frame, reading) => {
+    if (state === 'unheard' && frame.key) {
+      state = 'leadingIn';
+      mayRunLate =
+        fromMs > segment.startMs && reading.notices.includes('timeEstimated');
+    }
+    join(frame, reading);
+  };
+
+  place.wasSilent = false;
   try {
-    await read(stretch, {onFrame, silenceMs});
+    await read({...stretch, fromMs}, {onFrame, silenceMs});
   } catch (error) {
-    if (onTooSlow && error.code === 'unsupported') {
-      onTooSlow();
-    } else if (!(error.code === 'noSignal' && isNearEnd())) {
+    if (!error.details?.isSilence || !(hasGained() || isNearEnd())) {
       throw error;
     }
+    const isConfirmed = wasSilent && !hasGained();
+    place.wasSilent = !(isNearEnd() && (hasLastPicture() || isConfirmed));
+    return place.wasSilent ? 'brokenOff' : 'finished';
   }
-  return isNearEnd() ? stretch.untilMs : sign * reached;
+  if (state === 'tooSlow') {
+    return state;
+  }
+  if (isNearEnd()) {
+    return 'finished';
+  }
+  return hasGained() ? 'brokenOff' : 'empty';
 };

@@ -1,17 +1,74 @@
 // Reads one channel's footage in play order, across files, gaps and midnight:
 // at the recorder's own speed where it has one, else key frame by key frame.
+// Only the recorder's list makes a gap. Listed footage that does not come is a
+// failure, and the next call goes on from the very frame that this one reached.
+import {gaveNoVideo} from '../../core/failures.js';
 import {RecorderError} from '../../core/RecorderError.js';
+import {SHORTEST_GAP_MS} from '../../core/segments.js';
 import {throwIfAborted, unlessAborted} from '../../core/waiting.js';
 import {readFlowing} from './flowing.js';
-import {skippingLeadIn} from './leadIn.js';
 import {createStepper} from './stepping.js';
+import {unreadable} from './unreadable.js';
 
-const GAP_MS = 1500;
-const POLL_MS = 40;
-const UNREADABLE = ['noRecording', 'badReply'];
-const SECOND_TRY_MS = 300;
-// More in a row than this is the recorder's fault and not the files'.
-const MOST_FILES_SKIPPED = 3;
+// Players take at most 60 frames a second; beyond that, key frames only.
+const FASTEST_FULL_SPEED = 2;
+const SKIP_MS = 10000;
+
+/**
+ * @typedef {object} FootageRequest
+ * @property {number} channel
+ * @property {'main' | 'sub'} stream
+ * @property {number} speed
+ * @property {boolean} reverse
+ * @property {boolean} audio
+ * @property {boolean} keyFramesOnly
+ * @property {boolean} unpaced
+ *
+ * @typedef {object} Place How far a channel has been read.
+ * @property {number} timeMs
+ * @property {{key: object, count: number, endMs?: number} | null} gop The last key frame, and the pictures had from it on.
+ * @property {number | null} spacingMs Between pictures.
+ * @property {boolean} wasSilent Whether the last source fell silent here.
+ * @property {boolean} isStepping
+ *
+ * @typedef {object} FootageTarget Where footage goes: a tile's buffer, or a file.
+ * @property {(frame, reading, untilMs: number) => void} push `untilMs` is where its file is listed to end.
+ * @property {(timeMs: number) => void} reach No picture will come before this.
+ * @property {(fromMs: number, untilMs: number) => void} cross Nothing is listed between these, which may be equal.
+ * @property {(timeMs: number, signal) => Promise} wanted Resolves once footage from there is needed.
+ * @property {() => boolean} isFull
+ * @property {() => number} position The instant on screen, times the direction.
+ * @property {(signal, read: Function) => Promise} holdSlot For a source that flows; see `slots.js`.
+ * @property {(read: Function) => Promise} inTurn For a source that gives one picture.
+ * @property {boolean} [isPatient] The right first key frame matters more than an early one.
+ */
+
+/** @returns {FootageRequest} */
+export const footageRequest = ({
+  channel,
+  stream,
+  speed = 1,
+  reverse = false,
+  audio,
+  unpaced = false,
+}) => ({
+  channel,
+  stream,
+  speed,
+  reverse,
+  unpaced,
+  audio: audio && speed === 1 && !reverse,
+  keyFramesOnly: reverse || speed > FASTEST_FULL_SPEED,
+});
+
+/** @returns {Place} */
+export const placeAt = timeMs => ({
+  timeMs: Math.round(timeMs),
+  gop: null,
+  spacingMs: null,
+  wasSilent: false,
+  isStepping: false,
+});
 
 const checkAbility = ({supportsPlayback, supportsReverse}, reverse) => {
   if (!supportsPlayback || (reverse && !supportsReverse)) {
@@ -20,96 +77,118 @@ const checkAbility = ({supportsPlayback, supportsReverse}, reverse) => {
   }
 };
 
+/** Skip goes a little way on in a file that has given pictures, and past one that has given none. */
+const skipFrom = ({timeMs, gop}, {startMs, endMs}, reverse) => {
+  const keyMs = gop?.key.recordedAt;
+  const strideMs = keyMs >= startMs && keyMs < endMs ? SKIP_MS : Infinity;
+  const skipTo = reverse
+    ? Math.max(timeMs - strideMs, startMs)
+    : Math.min(timeMs + strideMs, endMs);
+  return {at: timeMs, skipTo};
+};
+
 /**
- * Fills `buffer` (a footage buffer) from `fromMs` on, and resolves at the last
- * footage. `request` is `{channel, stream, speed, reverse, unpaced, keyFramesOnly, audio}`.
- * `onStep()` says that only key frames will come.
+ * Resolves at the last footage.
+ * @param {{request: FootageRequest, place: Place, target: FootageTarget, signal}} options
  */
 export const readFootage = async (services, options) => {
   const {session, sources, search, timers} = services;
-  const {request, fromMs, buffer, clock, onStep, signal} = options;
+  const {request, place, target, signal} = options;
   const {channel, speed, reverse} = request;
-  const {sign} = clock;
+  const sign = reverse ? -1 : 1;
   const connection = await unlessAborted(session.connection(), signal);
   checkAbility(connection.info(), reverse);
-  const {playback} = connection.driver;
-  const {failedSpeeds} = connection;
-  const ownSpeeds = reverse ? playback.reverseSpeeds : playback.speeds;
-  const isStepping = () =>
-    !ownSpeeds.includes(speed) || failedSpeeds.has(sign * speed);
-  const giveUpSpeed =
-    (reverse || speed > 1) && (() => failedSpeeds.add(sign * speed));
+  const {driver, failedSpeeds} = connection;
 
-  const find = timeMs => {
-    const crossesFiles = isStepping() || playback.crossesFiles;
-    return search.findStretch(channel, timeMs, {reverse, crossesFiles, signal});
-  };
+  const mustStep = () =>
+    !driver.playback[reverse ? 'reverseSpeeds' : 'speeds'].includes(speed) ||
+    failedSpeeds.has(sign * speed);
 
-  const read = async (changes, {onFrame, silenceMs}) => {
-    const opened = {...request, ...changes};
-    await sources.released();
-    throwIfAborted(signal);
-    return sources.read({
+  const find = (timeMs, isBetweenFiles) =>
+    search.findStretch(channel, timeMs, {
+      reverse,
+      crossesFiles: mustStep() || driver.playback.crossesFiles,
+      isBetweenFiles,
       signal,
-      silenceMs,
-      open: (driver, sink, openSignal) =>
-        driver.openPlayback({...opened, signal: openSignal}, sink),
-      onFrame: skippingLeadIn(opened, onFrame),
     });
-  };
 
-  const reader = {...options, timers, read, find};
-  const step = createStepper(reader);
+  const read = (seek, listeners) =>
+    sources.read({
+      signal,
+      ...listeners,
+      open: (opener, sink, openSignal) =>
+        opener.openPlayback({...request, ...seek, signal: openSignal}, sink),
+    });
 
-  /** The instant to go on from; null if the file gave nothing. */
+  const step = createStepper({
+    ...options,
+    timers,
+    find,
+    read: (...call) => sources.released().then(() => read(...call)),
+  });
+
+  const readInSlot = (seek, {onFrame, silenceMs}) =>
+    target.holdSlot(signal, (slotSignal, onServed) =>
+      read(seek, {
+        signal: slotSignal,
+        silenceMs,
+        onFrame: (frame, reading) => {
+          if (frame.key) {
+            onServed();
+          }
+          onFrame(frame, reading);
+        },
+      }),
+    );
+
+  const flow = stretch =>
+    readFlowing({...options, timers, read: readInSlot}, stretch).catch(error =>
+      error.code === 'unsupported' && sign * speed !== 1
+        ? 'tooSlow'
+        : Promise.reject(error),
+    );
+
   const readStretch = async stretch => {
-    const steps = isStepping();
-    const {horizon} = buffer;
-    if (steps) {
-      onStep();
+    const failure = cause =>
+      unreadable(skipFrom(place, stretch.segment, reverse), cause);
+    const outcome = await (place.isStepping ? step : flow)(stretch).catch(
+      error => {
+        throwIfAborted(signal);
+        search.doubtDisk();
+        throw gaveNoVideo(error) ? failure(error) : error;
+      },
+    );
+    throwIfAborted(signal);
+    if (outcome === 'empty') {
+      throw failure();
     }
-    try {
-      const nextMs = await (steps
-        ? step(stretch)
-        : readFlowing(reader, stretch, giveUpSpeed));
-      const isStuck = nextMs === stretch.fromMs && steps === isStepping();
-      return isStuck ? null : nextMs;
-    } catch (error) {
-      const gained = buffer.horizon > Math.max(horizon, sign * stretch.fromMs);
-      // Some recorders accept a file that they cannot read, and send nothing.
-      const isMute = error.code === 'noSignal' && buffer.horizon === horizon;
-      if (!isMute && !UNREADABLE.includes(error.code)) {
-        throw error;
-      }
-      return gained ? sign * buffer.horizon : null;
-    }
+    return outcome;
   };
 
-  /** A file gets a second try before it counts as unreadable. */
-  const readTwice = async stretch =>
-    (await readStretch(stretch)) ??
-    timers.sleep(SECOND_TRY_MS, signal).then(() => readStretch(stretch));
-
-  let reachedMs = fromMs;
-  let skippedFiles = 0;
-  let stretch = await find(fromMs);
-  while (stretch) {
-    if (sign * (stretch.fromMs - reachedMs) > GAP_MS) {
-      buffer.pushGap(stretch.fromMs);
+  // Where the last file's pictures ended, which may be short of its listed end.
+  let endedMs = null;
+  for (;;) {
+    place.isStepping = mustStep();
+    const stretch = await find(place.timeMs, endedMs !== null);
+    throwIfAborted(signal);
+    const reachedMs = endedMs ?? place.timeMs;
+    place.timeMs = stretch?.fromMs ?? place.timeMs;
+    target.cross(reachedMs, stretch?.fromMs ?? sign * Infinity);
+    if (!stretch) {
+      return;
     }
-    // No slot is held through a gap, or while the buffer has enough. The first
-    // seek never waits: it may be aimed ahead of the clock on purpose.
-    while (stretch.fromMs !== fromMs && !buffer.wants(stretch.fromMs)) {
-      await timers.sleep(POLL_MS, signal);
+    // No slot is held through a gap, or while the target has enough.
+    await target.wanted(place.timeMs, signal);
+    const outcome = await readStretch(stretch);
+    endedMs = null;
+    if (outcome === 'tooSlow') {
+      failedSpeeds.add(sign * speed);
+    } else if (outcome === 'finished') {
+      const next = sign * place.timeMs + (place.spacingMs ?? Infinity);
+      const isShort = next < sign * stretch.untilMs - SHORTEST_GAP_MS;
+      endedMs = isShort ? sign * next : stretch.untilMs;
+      place.timeMs = stretch.untilMs;
+      target.reach(endedMs);
     }
-    const nextMs = await readTwice(stretch);
-    skippedFiles = nextMs === null ? skippedFiles + 1 : 0;
-    if (skippedFiles > MOST_FILES_SKIPPED) {
-      throw new RecorderError('noSignal', 'The recordings cannot be read');
-    }
-    // The rest of an unreadable file is passed over like a gap.
-    const {startMs, endMs} = stretch.segment;
-    reachedMs = nextMs ?? stretch.fromMs;
-    stretch = await find(nextMs ?? (reverse ? startMs : endMs));
   }
 };

@@ -1,227 +1,218 @@
-// Plays several channels by one clock. The clock waits for the slowest tile,
-// and jumps the gaps that all of them share.
-import {createStepTurns} from './stepping.js';
-import {createTrack} from './track.js';
+// Plays several channels by one clock. The clock waits for the slowest tile, never
+// runs where no tile has footage, and jumps only the gaps that all of them share.
+import {APART_MS, createMovingTile} from './movingTile.js';
+import {createTurns} from './slots.js';
+import {createTicker} from './ticker.js';
 
-const TICK_MS = 20;
-const LONGEST_TICK_MS = 1000;
-const LATE_MS = 500;
 // How long the first tile with a picture waits for the others to have one.
 const CUE_PATIENCE_MS = 2500;
+const RUNNING_WITHIN_MS = 1000;
 
-const defined = values => values.filter(value => value !== undefined);
-
+/**
+ * `start` says where the picture begins: at the 'keyFrame' before `timeMs`, 'near'
+ * it, or 'exact'ly there. In a gap, footage beyond `latestMs` is offered, not played.
+ */
 export const startPlayback = (services, options) => {
-  const {tiles, timeMs, reverse, speed, paused, emit} = options;
+  const {timeMs, reverse, speed, emit} = options;
   const {timers} = services;
   const sign = reverse ? -1 : 1;
-  // Nothing before this position is shown; null to start at the key frame before.
-  let exactStart = options.exact ? sign * timeMs : null;
-  let isCued = false;
+  /** @type {'cueing' | 'running' | 'inGap' | 'ended' | 'stopped'} */
+  let state = 'cueing';
+  let {start} = options;
+  let latest = sign * (options.latestMs ?? sign * Infinity);
   let firstPictureAt = null;
-  let tickedAt = timers.steadyNow();
   let movedAt = -Infinity;
-  let previousPosition = sign * timeMs;
-  let onScreenMs = null;
-  let isStopped = false;
-  let wasPaused = false;
+  // The furthest that any tile has been played. The clock may be ahead, waiting for a slow camera.
+  let playedTo = sign * timeMs;
+  // The picture of a moment was taken a little before it, and must not move the time back.
+  const earliestReadout = start === 'exact' ? playedTo : -Infinity;
+  let readout = null;
 
   const clock = {
     sign,
     speed,
-    position: sign * timeMs,
-    // With no tile left to move it, the clock stands, however lately it moved.
+    position: playedTo,
     isRunning: () =>
-      timers.steadyNow() - movedAt < LONGEST_TICK_MS &&
-      tracks.some(track => track.hasFootage()),
-    lateBefore: () =>
-      Math.max(previousPosition - LATE_MS * speed, exactStart ?? -Infinity),
+      state === 'running' && timers.steadyNow() - movedAt < RUNNING_WITHIN_MS,
   };
-  const shared = {clock, tileCount: tiles.length, inTurn: createStepTurns()};
-  const tracks = tiles.map(tile =>
-    createTrack(services, {...options, ...shared, tile}),
+  const ticker = createTicker(timers, elapsedMs => tick(elapsedMs));
+  const shared = {
+    clock,
+    tileCount: options.tiles.length,
+    inTurn: createTurns(),
+    onChange: ticker.wake,
+  };
+  const members = options.tiles.map(tile =>
+    createMovingTile(services, {...options, ...shared, tile}),
   );
 
-  const stop = () => {
-    isStopped = true;
-    stopTicking();
-    tracks.forEach(track => track.stop());
-  };
+  const inState = (...states) =>
+    members.filter(member => states.includes(member.state()));
 
-  const jumpTo = position => {
+  const setClock = position => {
     clock.position = position;
-    previousPosition = position;
+    playedTo = position;
   };
 
-  // The clock starts at the earliest of the tiles' first key frames.
+  const halt = nextState => {
+    state = nextState;
+    ticker.stop();
+  };
+
+  const pass = () => {
+    members.forEach(member => member.pass());
+    const reached = members.map(
+      each => each.gap()?.position ?? each.presenter.newest,
+    );
+    playedTo = Math.min(clock.position, Math.max(playedTo, ...reached));
+  };
+
+  /** Whether some tile is in a gap, and no other can have footage for the clock's time. */
+  const isInSharedGap = () => {
+    const inGap = inState('inGap');
+    // A busy tile cannot get the slot of one that already reads beyond its gap.
+    const isSlotHeld = inGap.some(({reel}) => reel.buffer.bytesAhead() > 0);
+    const hasHope = ({reel}) => !(isSlotHeld && reel.failure?.code === 'busy');
+    return (
+      inGap.length > 0 &&
+      !inState('supplied', 'waiting', 'retrying').some(hasHope)
+    );
+  };
+
+  const finish = (nextState, event) => {
+    halt(nextState);
+    members.forEach(({reel}) => reel.rest());
+    emit(event);
+  };
+
+  const leaveGap = () => {
+    const next = Math.min(...inState('inGap').map(each => each.gap().due));
+    const last = Math.max(...members.map(({presenter}) => presenter.newest));
+    const blank = members.filter(({presenter}) => !presenter.isShowing());
+    if (next > latest) {
+      blank.forEach(member => member.show());
+      const nextTime = next === Infinity ? null : sign * next;
+      finish('inGap', {type: 'playbackGap', time: timeMs, nextTime});
+    } else if (next < Infinity) {
+      setClock(next);
+      pass();
+    } else if (members.every(({presenter}) => presenter.isSeen())) {
+      blank.forEach(member => member.show());
+      readout = last === -Infinity ? clock.position : last;
+      finish('ended', {type: 'playbackEnded', time: sign * readout});
+    }
+  };
+
+  const startFor = cued => {
+    const asked = clock.position;
+    const least = read => Math.min(...cued.map(({reel}) => read(reel.buffer)));
+    const atHand = Math.min(
+      asked,
+      least(buffer => buffer.horizon),
+    );
+    const wanted = {
+      keyFrame: -Infinity,
+      near: Math.max(asked - APART_MS, atHand),
+      exact: asked,
+    }[start];
+    return Math.max(
+      wanted,
+      least(buffer => buffer.keyAt(asked).position),
+    );
+  };
+
   const cue = () => {
-    const firsts = tracks.map(track => track.cue(clock.position));
-    if (defined(firsts).length === 0) {
+    const looking = inState('supplied', 'waiting');
+    const cued = looking.filter(({reel}) => reel.buffer.keyAt(clock.position));
+    if (cued.length === 0) {
+      firstPictureAt = null;
       return;
     }
-    firstPictureAt ??= timers.steadyNow();
-    const isPatient = timers.steadyNow() - firstPictureAt < CUE_PATIENCE_MS;
-    const isAwaited = (track, index) =>
-      firsts[index] === undefined
-        ? isPatient && track.isReading()
-        : exactStart !== null && track.isApproaching();
-    if (!tracks.some(isAwaited)) {
-      isCued = true;
-      jumpTo(Math.max(exactStart ?? -Infinity, Math.min(...defined(firsts))));
+    if (firstPictureAt === null) {
+      firstPictureAt = timers.steadyNow();
+      inState('retrying').forEach(member => member.retryIfOffline());
+    }
+    const position = startFor(cued);
+    const awaitsOthers =
+      cued.length < inState('supplied', 'waiting').length &&
+      timers.steadyNow() - firstPictureAt < CUE_PATIENCE_MS;
+    if (!awaitsOthers && !cued.some(each => each.isApproaching(position))) {
+      if (position < clock.position) {
+        members.forEach(({reel}) => reel.buffer.seek(position));
+      }
+      setClock(position);
+      state = 'running';
+      start = 'exact';
+      latest = Infinity;
     }
   };
 
   const run = elapsedMs => {
-    const limits = tracks
-      .filter(track => track.isExpected())
-      .map(track => track.horizon());
-    const position = Math.min(clock.position + elapsedMs * speed, ...limits);
+    const leading = inState('supplied', 'waiting');
+    const limits = members.filter(member => member.isAwaited());
+    const furthest = Math.max(...leading.map(member => member.coveredTo()));
+    const position = Math.min(
+      clock.position + elapsedMs * speed,
+      furthest,
+      ...limits.map(member => member.coveredTo()),
+    );
     if (position > clock.position) {
       clock.position = position;
       movedAt = timers.steadyNow();
+    } else if (furthest < clock.position) {
+      // It ran on for a picture that seemed far off, and has turned out to be late.
+      clock.position = Math.max(furthest, playedTo);
+    }
+    if (leading.length === 0 && inState('retrying').length > 0) {
+      state = 'cueing';
+      setClock(clock.position);
     }
   };
 
-  // A tile that is still looking, or soon back, may have footage in the gap.
-  const jumpSharedGap = () => {
-    const gapEnds = defined(tracks.map(track => track.gapEnd()));
-    const isOpen = track => track.isReading() || track.isRetrying();
-    if (gapEnds.length > 0 && !tracks.some(isOpen)) {
-      jumpTo(Math.min(...gapEnds));
-      tracks.forEach(track => track.release());
-    }
-  };
-
-  const advance = elapsedMs => {
-    if (!tracks.some(track => track.hasFootage())) {
-      jumpSharedGap();
-    } else if (isCued) {
+  /** Gives the time until something is next due. */
+  const tick = elapsedMs => {
+    if (state === 'running') {
       run(elapsedMs);
-      tracks.forEach(track => track.showIfEmpty());
     }
-    if (tracks.some(track => track.isRetrying())) {
-      tracks.forEach(track => track.showIfEmpty());
-    }
-  };
-
-  // Each tile gives its slot back once it has its picture, and a busy one takes it.
-  const holdStill = () =>
-    tracks.forEach(track => {
-      const {presenter} = track;
-      if (presenter.isShowing() && track.horizon() >= clock.position) {
-        track.stop();
-      } else if (!presenter.isShowing()) {
-        track.showIfEmpty();
-      }
-    });
-
-  const endIfFinished = () => {
-    const finished = tracks.filter(track => track.isFinished());
-    const isOver = track =>
-      track.isLost() || (track.isFinished() && track.presenter.isSeen());
-    if (finished.length === 0 || !tracks.every(isOver)) {
-      return;
-    }
-    const lasts = defined(finished.map(t => t.presenter.newestPosition()));
-    const last = lasts.length > 0 ? Math.max(...lasts) : clock.position;
-    finished.forEach(
-      track => track.presenter.isShowing() || track.showIfEmpty(),
-    );
-    stop();
-    emit({type: 'playbackEnded', time: sign * last});
-  };
-
-  const step = elapsedMs => {
-    previousPosition = clock.position;
-    if (!(paused && isCued)) {
-      advance(elapsedMs);
-    }
-    if (!isCued) {
+    pass();
+    if (isInSharedGap()) {
+      leaveGap();
+    } else if (state === 'cueing') {
       cue();
     }
-    if (isCued) {
-      tracks.forEach(track => track.release());
+    if (state === 'running' && inState('supplied', 'waiting').length > 0) {
+      members.forEach(member => member.show());
+    } else if (inState('retrying', 'failed').length > 0) {
+      inState('inGap', 'retrying', 'failed').forEach(member => member.show());
     }
-    if (!(paused && isCued)) {
-      endIfFinished();
-      return;
-    }
-    holdStill();
-    if (!tracks.some(track => track.isReading() || track.isRetrying())) {
-      stop();
-    }
+    return Math.min(
+      ...members.map(({reel, presenter}) => {
+        const due =
+          (state === 'running' && reel.buffer.next()?.due) || Infinity;
+        return Math.min(
+          (due - clock.position) / speed,
+          presenter.repeatAt() - timers.steadyNow(),
+        );
+      }),
+    );
   };
 
-  // Key frames alone are repeated by the real clock, and cannot be hurried.
-  const isAhead = track =>
-    !track.presenter.keyFramesOnly() &&
-    track.hasFootage() &&
-    track.horizon() > clock.position;
-
-  const tick = () => {
-    const elapsedMs = Math.min(timers.steadyNow() - tickedAt, LONGEST_TICK_MS);
-    tickedAt = timers.steadyNow();
-    step(elapsedMs);
-    while (options.unpaced && isCued && !isStopped && tracks.every(isAhead)) {
-      step(TICK_MS);
-    }
-  };
-  const stopTicking = timers.every(TICK_MS, tick);
-
-  const trackOf = tile => tracks.find(track => track.tile === tile);
-  const time = () => onScreenMs ?? sign * clock.position;
+  ticker.start();
 
   return {
-    stop,
-    /** The player runs on for a moment, and the readout must stop where it does. */
-    pause: () => {
-      wasPaused ||= !isStopped;
-      stop();
-    },
-    time,
+    members,
+    isOver: () => state === 'ended',
+    time: () => sign * (readout ?? playedTo),
+    stop: () => halt('stopped'),
 
-    /** Opens every tile anew, at the picture on screen. */
-    restart: () => {
-      if (isStopped) {
-        return;
-      }
-      if (isCued) {
-        jumpTo(sign * time());
-        exactStart = clock.position;
-      }
-      isCued = false;
-      firstPictureAt = null;
-      movedAt = -Infinity;
-      tracks.forEach(track => track.restart());
-    },
-
-    closeTile: tile => {
-      const track = trackOf(tile);
-      if (track) {
-        track.stop();
-        tracks.splice(tracks.indexOf(track), 1);
-      }
-      if (tracks.length === 0) {
-        stop();
-      }
-    },
-
-    onPlayerFailure: (tile, reason) => trackOf(tile)?.onPlayerFailure(reason),
-
-    /** The readout follows the picture on the first tile that has footage. */
-    onPosition: (tile, seconds) => {
-      const showing = tracks.filter(track => track.presenter.isShowing());
-      const track = showing.find(each => each.tile === tile);
-      const isFollowed = track && (!isStopped || wasPaused);
-      const seenMs = isFollowed ? tile.recordedAt(seconds) : null;
-      if (seenMs === null) {
-        return;
-      }
-      track.presenter.onSeen(seenMs);
-      const leading = showing.find(each => !each.isEmpty()) ?? showing[0];
-      if (track === leading && seenMs !== onScreenMs) {
-        onScreenMs = seenMs;
-        emit({type: 'clock', time: seenMs});
+    /** The readout follows the newest picture on screen, unless that is shown early. */
+    onSeen: () => {
+      const seen = members.flatMap(({presenter}) => presenter.seen ?? []);
+      const due = seen.filter(position => position <= clock.position);
+      const position = Math.max(earliestReadout, Math.min(...seen), ...due);
+      if (state !== 'ended' && seen.length > 0 && position !== readout) {
+        readout = position;
+        emit({type: 'clock', time: sign * position});
       }
     },
   };

@@ -1,41 +1,32 @@
-// Writes one tile's due frames to its player, all of them or key frames only,
-// and knows whether the player has got to the last one.
+// What one tile's player is given: moving video, key frames alone or a standing
+// picture. It also knows how far the player has got.
 import {createRetimer} from './retimer.js';
 
-// Players take at most 60 frames a second; beyond that, key frames only.
-const FASTEST_FULL_SPEED = 2;
 const SHORTEST_FRAME_MS = 16;
 // What a phone can decode at once, as pixels on screen: four 1080p streams.
 const PIXEL_BUDGET = 4 * 1920 * 1088;
 const KEY_FRAME_SLICE_MS = 250;
-const LAST_FRAME_MS = 200;
 // The longest that a player runs behind what it was given.
 const PLAYER_DELAY_MS = 1500;
 const HLS_PLAYER_DELAY_MS = 6000;
+// A native player holds its last few pictures back.
+const LAST_FRAMES_MS = 200;
 
-export const createPresenter = ({
-  tile,
-  clock,
-  timers,
-  tileCount,
-  onFailure,
-}) => {
-  const {sign, speed} = clock;
-  let keyFramesOnly = sign < 0 || speed > FASTEST_FULL_SPEED;
-  let output, retimer, audioTrack, delayMs, seenPosition;
-  let key, newest, newestAt, writtenKey, sliceAt, gopFrames, wasLate;
+export const createPresenter = ({tile, reel, timers, tileCount, request}) => {
+  const {speed} = request;
+  const sign = request.reverse ? -1 : 1;
+  let {keyFramesOnly} = request;
+  let output, retimer, delayMs, key, writtenKey, gopFrames, sliceAt, newestAt;
 
-  /** What comes next starts a new video, from a key frame. */
   const reset = () => {
-    retimer = createRetimer(speed);
+    retimer = createRetimer(frame => frame.recordedAt / speed);
     output = null;
     key = null;
-    newest = null;
     delayMs = PLAYER_DELAY_MS;
-    seenPosition = -Infinity;
-    sliceAt = 0;
+    sliceAt = -Infinity;
+    presenter.newest = -Infinity;
+    presenter.seen = null;
   };
-  reset();
 
   const onReady = ({width, height, format}) => {
     delayMs = format === 'hls' ? HLS_PLAYER_DELAY_MS : PLAYER_DELAY_MS;
@@ -43,83 +34,109 @@ export const createPresenter = ({
       tileCount > 1 && tileCount * width * height * speed > PIXEL_BUDGET;
   };
 
-  const write = frame => {
-    output ??= tile.openOutput({audio: audioTrack, onFailure, onReady});
-    output.write(frame);
+  const fail = error => {
+    presenter.cover();
+    reel.fail(error);
   };
 
   const startGop = item => {
     const frameMs = (item.position - key?.position) / gopFrames;
     keyFramesOnly ||=
-      speed > 1 && frameMs > 0 && frameMs / speed < SHORTEST_FRAME_MS;
+      reel.place.isStepping ||
+      (speed > 1 && frameMs > 0 && frameMs / speed < SHORTEST_FRAME_MS);
     key = item;
     gopFrames = 0;
+    const stepDown = reel.isSteppedDown ? ['mainUnplayable'] : [];
+    tile.setNotices([...reel.notices, ...stepDown]);
   };
 
-  const takeVideo = item => {
+  const open = () => {
+    output ??= tile.openOutput({audio: reel.audio, onFailure: fail, onReady});
+  };
+
+  const take = (item, isHidden = false) => {
     const {frame, position} = item;
-    if (frame.key) {
-      startGop(item);
-    } else if (!key || keyFramesOnly) {
+    if (!frame) {
+      retimer.skip();
       return;
     }
-    gopFrames += 1;
-    // A B-frame is as late as the frame that it was sent behind.
-    if (frame.key || position >= newest.position) {
-      newest = item;
+    if (frame.key) {
+      startGop(item);
+    }
+    if (frame.key || (frame.kind === 'video' && !keyFramesOnly)) {
+      gopFrames += 1;
+      presenter.newest = Math.max(
+        position,
+        frame.key ? position : presenter.newest,
+      );
       newestAt = timers.steadyNow();
-      wasLate = position < clock.lateBefore();
     }
-    if (!keyFramesOnly) {
-      // Late frames cannot be left out, since the next ones build on them.
-      write(wasLate ? retimer.hold(frame, 1) : retimer.flow(frame));
-    }
-  };
-
-  const takeAudio = ({frame, position}) => {
-    const isWanted = key && !keyFramesOnly && position >= clock.lateBefore();
-    const timed = isWanted && retimer.flow(frame);
+    const timed =
+      !keyFramesOnly && (isHidden ? {...frame, isHidden} : retimer.flow(frame));
     if (timed) {
-      write(timed);
+      output?.write(timed);
     }
   };
 
-  return {
-    reset,
-    keyFramesOnly: () => keyFramesOnly,
-    keepToKeyFrames: () => {
-      keyFramesOnly = true;
-    },
-    isShowing: () => Boolean(output),
-    newestPosition: () => newest?.position,
+  const presenter = {
+    /** The positions of the newest picture given, and of the one that the player last reported. */
+    newest: -Infinity,
+    seen: null,
+    take,
+    fail,
+    isShowing: () => output !== null,
+    keyFramesOnly: () => keyFramesOnly || reel.place.isStepping,
 
-    take: (item, audio) => {
-      audioTrack = audio;
-      (item.frame.kind === 'audio' ? takeAudio : takeVideo)(item);
+    /** Starts moving video at the last of `items`. The others are only decoded. */
+    start: items => {
+      open();
+      items.forEach(item => take(item, item !== items.at(-1)));
     },
 
-    /**
-     * A key frame is repeated until the next, also while the clock waits: a
-     * player starves on less, and an HLS stream ends.
-     */
-    repeatKeyFrame: isLast => {
+    /** Shows the last of `items`, standing. */
+    stand: items => {
+      open();
+      startGop(items[0]);
+      output.show(items.map(({frame}) => frame));
+    },
+
+    /** Takes the picture away, for a failure or else for "Connecting". */
+    cover: failure => {
+      if (failure) {
+        tile.showFailure(failure);
+      } else {
+        tile.showConnecting();
+        tile.closeOutput();
+      }
+      reset();
+    },
+
+    /** When `repeatKeyFrame` is next due. */
+    repeatAt: () => (keyFramesOnly && key ? sliceAt : Infinity),
+
+    /** A key frame is repeated until the next, also while the clock waits: a native player starves on less. */
+    repeatKeyFrame: () => {
       const now = timers.steadyNow();
-      const isWanted = keyFramesOnly && key && !(isLast && writtenKey === key);
-      if (isWanted && now >= sliceAt) {
+      if (now >= presenter.repeatAt()) {
         const isOnTime = now - sliceAt < KEY_FRAME_SLICE_MS;
         sliceAt = (isOnTime ? sliceAt : now) + KEY_FRAME_SLICE_MS;
         writtenKey = key;
-        write(retimer.hold(key.frame, KEY_FRAME_SLICE_MS));
+        output?.write(retimer.hold(key.frame, KEY_FRAME_SLICE_MS));
       }
     },
 
-    onSeen: timeMs => {
-      seenPosition = sign * timeMs;
+    onPosition: position => {
+      const timeMs = output && tile.recordedAt(position);
+      presenter.seen = timeMs === null ? presenter.seen : sign * timeMs;
     },
 
+    /** Whether the player has shown all that it was given. */
     isSeen: () =>
-      !newest ||
-      seenPosition >= newest.position - LAST_FRAME_MS * speed ||
-      timers.steadyNow() - newestAt > delayMs,
+      output === null ||
+      timers.steadyNow() - newestAt > delayMs ||
+      ((!keyFramesOnly || writtenKey === key) &&
+        (presenter.seen ?? -Infinity) >= presenter.newest - LAST_FRAMES_MS),
   };
+  reset();
+  return presenter;
 };

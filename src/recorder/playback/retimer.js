@@ -1,41 +1,61 @@
-// Gives playback frames their output times. The player always runs forward at
-// 1x, so speed, reverse and gaps are all made here.
+// Gives frames their times in a player's feed or a file. Those always run forward
+// at 1x, so speed and reverse are made here, and gaps are taken out.
+import {LONGEST_GOP_MS} from '../../core/limits.js';
+import {createSpacing} from './spacing.js';
 
-const FRAME_MS = 40;
-const LONGEST_STEP_MS = 1500;
+const USUAL_SPACING_MS = 40;
+const LONGEST_STEP_MS = 2 * LONGEST_GOP_MS;
 const LONGEST_REORDER_MS = 1200;
 
-export const createRetimer = speed => {
+/** `timeOf(frame)` is the frame's time at the pace wanted, from any origin. */
+export const createRetimer = timeOf => {
+  const nextSpacing = createSpacing();
   let offsetMs = 0;
-  let latestMs = null;
+  let latestMs = -Infinity;
   let endMs = 0;
   let isContinuous = false;
 
+  /** Where a picture would go. */
+  const timeFor = frame => {
+    const timeMs = timeOf(frame) + offsetMs;
+    const stepMs = timeMs - latestMs;
+    // Only a B-frame may come before the frame that was sent ahead of it.
+    const earliestMs = frame.key ? 0 : -LONGEST_REORDER_MS;
+    const follows =
+      isContinuous && stepMs < LONGEST_STEP_MS && stepMs > earliestMs;
+    return follows ? timeMs : endMs;
+  };
+
   const place = (frame, timeMs, durationMs) => {
-    offsetMs = timeMs - frame.recordedAt / speed;
-    latestMs = Math.max(latestMs ?? timeMs, timeMs);
-    endMs = Math.max(endMs, timeMs + (durationMs ?? FRAME_MS / speed));
+    const lastsMs = durationMs ?? nextSpacing(timeMs) ?? USUAL_SPACING_MS;
+    offsetMs = timeMs - timeOf(frame);
+    latestMs = Math.max(latestMs, timeMs);
+    endMs = latestMs + Math.max(lastsMs, 1);
     isContinuous = durationMs === undefined;
     return {...frame, timeMs, durationMs};
   };
 
   return {
+    timeFor,
+    latestMs: () => latestMs,
+    endMs: () => endMs,
+
     /** The frame at its own pace; null for audio that has no picture to go with. */
     flow: frame => {
-      const timeMs = frame.recordedAt / speed + offsetMs;
-      const stepMs = timeMs - latestMs;
       if (frame.kind === 'audio') {
-        const fits = isContinuous && Math.abs(stepMs) < LONGEST_STEP_MS;
-        return fits ? {...frame, timeMs} : null;
+        return isContinuous
+          ? {...frame, timeMs: timeOf(frame) + offsetMs}
+          : null;
       }
-      // Only a B-frame may come before the frame that was sent ahead of it.
-      const earliestMs = frame.key ? 0 : -LONGEST_REORDER_MS;
-      const follows =
-        isContinuous && stepMs < LONGEST_STEP_MS && stepMs > earliestMs;
-      return place(frame, follows ? timeMs : endMs);
+      return place(frame, timeFor(frame));
     },
 
     /** The frame for exactly `durationMs`. */
     hold: (frame, durationMs) => place(frame, endMs, durationMs),
+
+    /** The next picture follows straight on, whatever its time. */
+    skip: () => {
+      isContinuous = false;
+    },
   };
 };

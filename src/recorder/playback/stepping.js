@@ -1,90 +1,76 @@
-// Makes a speed that the recorder lacks: opens the footage at 1x, takes one key
-// frame, closes it, and seeks again.
-import pLimit from 'p-limit';
-import {throwIfAborted} from '../../core/waiting.js';
+// Makes a speed that the recorder lacks, or reverse: opens the footage at 1x,
+// takes one key frame, closes it, and seeks again.
 import {SHORTEST_REST_MS} from '../../core/segments.js';
+import {throwIfAborted} from '../../core/waiting.js';
+import {likelyLastKey, skippingLeadIn} from './leadIn.js';
 
 const SHORTEST_STRIDE_MS = 2000;
 const STRIDE_MARGIN = 1.1;
 
-/** The tiles of one playback step in turn, as many at once as the recorder has slots. */
-export const createStepTurns = () => {
-  const limit = pLimit(Infinity);
-
-  const attempt = async step => {
-    const isAlone = limit.concurrency === 1;
-    try {
-      return {result: await step()};
-    } catch (error) {
-      if (error.code !== 'busy' || isAlone) {
-        throw error;
-      }
-      const slots = Math.min(limit.concurrency, limit.activeCount) - 1;
-      limit.concurrency = Math.max(1, slots);
-      return null;
-    }
-  };
-
-  const inTurn = async step => {
-    const done = await limit(attempt, step);
-    return done ? done.result : inTurn(step);
-  };
-  return inTurn;
-};
-
-/** Gives `step(stretch)`, which resolves to the instant to go on from. */
+/** Gives `step(stretch)`, which moves the reader's place on. It resolves as `readFlowing` does. */
 export const createStepper = reader => {
-  const {read, find, inTurn, buffer, clock, timers, signal} = reader;
-  const {sign, speed} = clock;
-  let lastKey = -Infinity;
+  const {read, find, request, place, target, timers, signal} = reader;
+  const {speed} = request;
+  const sign = request.reverse ? -1 : 1;
+  const lastKey = () =>
+    place.gop ? sign * place.gop.key.recordedAt : -Infinity;
   let seekMs = 0;
 
   /** After a long wait for its turn, a step goes where the clock will be. */
   const aim = async stretch => {
-    const position = Math.round(clock.position + seekMs * speed);
+    const position = Math.round(target.position() + seekMs * speed);
     const isOvertaken =
-      clock.position > sign * stretch.fromMs &&
+      target.position() > sign * stretch.fromMs &&
       position <= sign * stretch.untilMs - SHORTEST_REST_MS;
     return (isOvertaken && (await find(sign * position))) || stretch;
   };
 
-  const onFrame = (frame, feed) => {
-    feed.finish();
-    if (frame.key && sign * frame.recordedAt > lastKey) {
-      lastKey = sign * frame.recordedAt;
-      buffer.push(frame, feed);
-    }
-  };
-
+  /** The position that was sought, or null if no key frame came. */
   const takeKeyFrame = async stretch => {
     throwIfAborted(signal);
-    const {segment, fromMs: targetMs} = await aim(stretch);
+    const {segment, fromMs: soughtMs} = await aim(stretch);
     const lastMs = Math.max(segment.startMs, segment.endMs - SHORTEST_REST_MS);
-    const place = {
-      segment,
-      fromMs: Math.min(targetMs, lastMs),
-      untilMs: segment.endMs,
+    const fromMs = Math.min(soughtMs, lastMs);
+    const seek = {segment, fromMs, untilMs: segment.endMs};
+    let sought = null;
+    const takeFirst = (key, reading) => {
+      reading.finish();
+      if (sought === null && sign * key.recordedAt > lastKey()) {
+        place.gop = {key, count: 1};
+        target.push(key, reading, stretch.untilMs);
+      }
+      sought = sign * soughtMs;
     };
     const openedAt = timers.steadyNow();
-    await read({...place, speed: 1, reverse: false, audio: false}, {onFrame});
+    await read(
+      {...seek, speed: 1, reverse: false, audio: false},
+      {onFrame: skippingLeadIn(fromMs, likelyLastKey(seek, timers), takeFirst)},
+    );
     seekMs = timers.steadyNow() - openedAt;
-    return sign * targetMs;
+    return sought;
   };
 
   return async stretch => {
     const askedAt = timers.steadyNow();
-    const target = await inTurn(() => takeKeyFrame(stretch));
+    place.spacingMs = null;
+    const sought = await target.inTurn(() => takeKeyFrame(stretch));
+    throwIfAborted(signal);
+    if (sought === null) {
+      return 'empty';
+    }
+    // No stride leaps over the stretch's last picture.
+    const last = sign * stretch.untilMs - SHORTEST_REST_MS;
+    if (sought >= last) {
+      return 'finished';
+    }
     // Slow seeks take longer strides, so that the speed is still the one asked for.
     const strideMs = Math.max(
       SHORTEST_STRIDE_MS,
       Math.round((timers.steadyNow() - askedAt) * speed * STRIDE_MARGIN),
     );
-    // No stride leaps over the stretch's last picture.
-    const end = sign * stretch.untilMs;
-    const limit =
-      target < end - SHORTEST_REST_MS ? end - SHORTEST_REST_MS : end;
-    const next = Math.min(Math.max(target + strideMs, lastKey + 1), limit);
-    buffer.reach(Math.max(next, lastKey));
-    return sign * next;
+    const next = Math.min(Math.max(sought + strideMs, lastKey() + 1), last);
+    place.timeMs = sign * next;
+    target.reach(place.timeMs);
+    return 'brokenOff';
   };
 };

@@ -1,31 +1,39 @@
 // Remembers what a recorder's searches found, and shares those that are still running.
 import {unlessAborted} from '../../core/waiting.js';
 
-// Footage of today still grows; that of past days changes only when overwritten.
-const TODAY_FRESH_MS = 15000;
-const PAST_FRESH_MS = 600000;
 const MAX_ANSWERS = 256;
+// A disk that is still starting lists nothing.
+const EMPTY_FRESH_MS = 15000;
 
-/** Gives `remember(key, isPast, signal, ask)`. A failed or cancelled question is asked again. */
+/**
+ * Gives `remember(key, {freshMs, signal}, ask)`. `ask(hadAny)` gives a list, and is told
+ * whether the last one held anything. A failed or cancelled question is asked again.
+ */
 export const createAnswerMemory = timers => {
   const answers = new Map();
 
-  return (key, isPast, signal, ask) => {
+  const isUsable = ({state, signal, answeredAt, hasAny}, freshMs) =>
+    state === 'asking'
+      ? !signal.aborted
+      : state === 'answered' &&
+        timers.steadyNow() - answeredAt <
+          Math.min(freshMs, hasAny ? Infinity : EMPTY_FRESH_MS);
+
+  return (key, {freshMs, signal}, ask) => {
     const known = answers.get(key);
-    if (known && !known.signal?.aborted && timers.now() < known.staleAt) {
+    if (known && isUsable(known, freshMs)) {
       return known.answer;
     }
-    const entry = {signal, staleAt: Infinity};
-    entry.answer = unlessAborted(ask(), signal);
+    const entry = {state: 'asking', signal, hasAny: known?.hasAny ?? false};
+    entry.answer = unlessAborted(ask(entry.hasAny), signal);
     entry.answer.then(
-      () => {
-        entry.signal = null;
-        entry.staleAt =
-          timers.now() + (isPast ? PAST_FRESH_MS : TODAY_FRESH_MS);
-      },
-      () => {
-        entry.staleAt = 0;
-      },
+      list =>
+        Object.assign(entry, {
+          state: 'answered',
+          answeredAt: timers.steadyNow(),
+          hasAny: list.length > 0,
+        }),
+      () => Object.assign(entry, {state: 'failed'}),
     );
     answers.delete(key);
     answers.set(key, entry);
