@@ -121,6 +121,19 @@ export const createFakeClient = (overrides = {}) => {
       }));
     },
     pause: () => clock,
+    stepFrame: () => clock,
+    scrub: () => {},
+    readClock: () => ({zone: script.info.zone, skewMs: script.info.skewMs}),
+    findEvent: (time, direction, channels) => {
+      const events = recordingsOf(channels).filter(
+        ({kind}) => kind === 'event',
+      );
+      const nearest =
+        direction === 'forward'
+          ? events.find(({start}) => start > time)
+          : events.findLast(({start}) => start < time);
+      return nearest ?? null;
+    },
     reportPosition: () => {},
     reportPlayerFailure: () => {},
     ptz: () => {},

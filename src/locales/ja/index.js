@@ -4,6 +4,16 @@ import devices from './devices.json';
 import failures from './failures.json';
 import info from './info.json';
 import p2p from './p2p.json';
+import search from './search.json';
 import video from './video.json';
 
-export const ja = {addressBook, common, devices, failures, info, p2p, video};
+export const ja = {
+  addressBook,
+  common,
+  devices,
+  failures,
+  info,
+  p2p,
+  search,
+  video,
+};
