@@ -1,6 +1,7 @@
 // Dahua's reply readers on the replies of real devices.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
+import {readClock} from '../../src/families/dahua/clock.js';
 import * as read from '../../src/families/dahua/replies.js';
 import {readKeyValues} from '../../src/families/shared/keyValues.js';
 import {placeLocalSpans} from '../../src/families/shared/localSpans.js';
@@ -23,9 +24,9 @@ const device = model =>
       .join(''),
   );
 const files = name =>
-  placeLocalSpans(UTC, read.readFiles(values(name)).files).map(
-    ({channel, startMs, endMs, kind, stream}) =>
-      `${channel} ${formatLocalTime(UTC, startMs)} ${formatLocalTime(UTC, endMs)} ${kind} ${stream}`,
+  placeLocalSpans(UTC, read.readItems(values(name))).map(
+    ({index, startMs, endMs, kind, stream}) =>
+      `${index + 1} ${formatLocalTime(UTC, startMs)} ${formatLocalTime(UTC, endMs)} ${kind} ${stream}`,
   );
 
 describe('Dahua captures', {skip}, () => {
@@ -49,7 +50,7 @@ describe('Dahua captures', {skip}, () => {
       serialNumber: 'AMC00123456789ABCDEF',
     });
     assert.equal(read.readStreamPort(camera), 554);
-    const {zone, skewMs} = read.readClock(camera, NONE, 0);
+    const {zone, skewMs} = readClock({time: camera, locales: NONE, nowMs: 0});
     assert.equal(formatLocalTime(zone, skewMs), '2011-07-03T21:02:32');
     const {missingDirections, ...head} = read.readPtzAbilities(camera);
     assert.deepEqual(head, {
@@ -65,12 +66,20 @@ describe('Dahua captures', {skip}, () => {
   test('a recorder’s summer rule counts only when it is switched on', () => {
     const recorder = device('DH-NVR608H-128-4KS3');
     const nowMs = Date.parse('2026-09-09T11:24:30Z');
-    assert.deepEqual(read.readClock(recorder, recorder, nowMs), {
-      zone: fixedZone(-300),
-      skewMs: -4000,
-    });
+    assert.deepEqual(
+      readClock({time: recorder, locales: recorder, ntp: recorder, nowMs}),
+      {
+        zone: fixedZone(-300),
+        skewMs: -4000,
+      },
+    );
     recorder.set('table.Locales.DSTEnable', 'true');
-    const {zone} = read.readClock(recorder, recorder, nowMs);
+    const {zone} = readClock({
+      time: recorder,
+      locales: recorder,
+      ntp: recorder,
+      nowMs,
+    });
     assert.deepEqual(
       [nowMs, Date.parse('2026-12-01')].map(ms => offsetMinutesAt(zone, ms)),
       [-300, -360],

@@ -17,10 +17,12 @@ for (const lineEnd of ['\r\n', '\n']) {
     () => {
       test('hybrids are recorders with no serial number', () => {
         for (const model of ['HRX-1620', 'HRX-1634']) {
-          assert.deepEqual(
-            read.readIdentity(values(`${model.toLowerCase()}.deviceinfo`)),
-            {model, serialNumber: null, isRecorder: true},
-          );
+          const info = values(`${model.toLowerCase()}.deviceinfo`);
+          assert.deepEqual(read.readIdentity(info), {
+            model,
+            serialNumber: null,
+          });
+          assert.ok(read.readIsRecorder(info));
         }
       });
 

@@ -4,6 +4,11 @@ import {createServer} from 'node:http';
 import {describe, test} from 'node:test';
 import {parseXml} from '../../src/net/xml.js';
 import * as read from '../../src/families/hikvision/replies.js';
+import {
+  readDays,
+  readScales,
+  readSearchPage,
+} from '../../src/families/hikvision/searchReplies.js';
 import {placeLocalSpans} from '../../src/families/shared/localSpans.js';
 import {fixedZone, formatLocalTime} from '../../src/core/zone.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
@@ -12,7 +17,7 @@ import {driverAgainst} from '../support/scriptedDevice.js';
 const UTC = fixedZone(0);
 const text = name => String(readCapture(`hikvision/${name}`));
 const bodyOf = name => text(name).split(/\r?\n\r?\n/)[1];
-const page = name => read.readSearchPage(parseXml(text(name)));
+const page = name => readSearchPage(parseXml(text(name)));
 const spelt = ({matches}) =>
   placeLocalSpans(UTC, matches).map(
     ({startMs, endMs, kind}) =>
@@ -116,6 +121,25 @@ describe('Hikvision captures', {skip}, () => {
     );
   });
 
+  test('recorders are told from cameras by what they have, without their labels', () => {
+    const recorders = Object.keys(DEVICES).filter(name => {
+      const replies = JSON.parse(text(`device-${name}.json`));
+      const [inputs, cameras] = [
+        'System/Video/inputs',
+        'ContentMgmt/InputProxy',
+      ]
+        .map(path => replies[`GET /ISAPI/${path}/channels`].body)
+        .map(body => body && parseXml(body));
+      return read.readIsRecorder({...inputs, ...cameras});
+    });
+    assert.deepEqual(recorders, [
+      'DS-7608NXI-I2',
+      'DS-7616NI-K2',
+      'DS-7732NI-M4',
+      'iDS-7204HUHI-M1',
+    ]);
+  });
+
   test('search pages', () => {
     const more = page('search-more-camera.xml');
     const found = spelt(more);
@@ -131,6 +155,7 @@ describe('Hikvision captures', {skip}, () => {
     assert.match(more.matches[0].file, /Z&name=ch01_\d+&size=13588248$/);
     assert.deepEqual(page('search-no-matches-camera.xml'), {
       hasMore: false,
+      hasOffsets: false,
       matches: [],
     });
     const last = page('search-ok-guide.xml');
@@ -141,7 +166,7 @@ describe('Hikvision captures', {skip}, () => {
   });
 
   test('the calendar', () => {
-    const days = read.readDays(
+    const days = readDays(
       parseXml(text('daily-distribution-guide.xml')),
       '2021-08',
     );
@@ -176,7 +201,7 @@ describe('Hikvision captures', {skip}, () => {
 
   test('the speeds of a recorder', () => {
     assert.deepEqual(
-      read.readScales(text('playback-setup-guide.txt')),
+      readScales(text('playback-setup-guide.txt')),
       [-1, 0.5, 0.25, 0.125, 1, 2, 4],
     );
   });

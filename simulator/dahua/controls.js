@@ -1,5 +1,12 @@
 // Stills, PTZ and alarm outputs.
-import {BAD_REQUEST, OK, channelNamed, valuesReply} from './replies.js';
+import {PRESETS, goToPreset} from '../core/presets.js';
+import {
+  BAD_REQUEST,
+  OK,
+  channelNamed,
+  valuesReply,
+  videoChannel,
+} from './replies.js';
 
 const MOVES = {
   Up: {tilt: 1},
@@ -29,6 +36,11 @@ export const controlCalls = recorder => {
   const steer = (query, isStart) => {
     const channel = channelNamed(recorder, query.get('channel'));
     const code = query.get('code');
+    if (code === 'GotoPreset') {
+      return goToPreset(recorder, channel?.number, Number(query.get('arg2')))
+        ? OK
+        : BAD_REQUEST;
+    }
     const isDiagonal = DIAGONALS.includes(code);
     const speeds = (isDiagonal ? ['arg1', 'arg2'] : ['arg2']).map(name =>
       Number(query.get(name)),
@@ -48,7 +60,7 @@ export const controlCalls = recorder => {
 
   return {
     snapshot: ({query}) => {
-      const body = recorder.still(Number(query.get('channel') ?? 1));
+      const body = recorder.still(videoChannel(recorder, query));
       return body ? {type: 'image/jpeg', body} : BAD_REQUEST;
     },
 
@@ -72,6 +84,12 @@ export const controlCalls = recorder => {
         },
       });
     },
+    'ptz getPresets': ({query}) =>
+      channelNamed(recorder, query.get('channel'))?.ptz
+        ? valuesReply({
+            presets: PRESETS.map(({id, name}) => ({Index: id, Name: name})),
+          })
+        : BAD_REQUEST,
     'ptz start': ({query}) => steer(query, true),
     'ptz stop': ({query}) => steer(query, false),
 

@@ -1,4 +1,5 @@
 // A Dahua recorder or camera: CGI on the web port, and RTSP.
+import {faultOf} from '../core/callFaults.js';
 import {createHttpLogin} from '../core/httpLogin.js';
 import {startHttpServer} from '../core/httpServer.js';
 import {textReply} from '../core/keyValues.js';
@@ -7,7 +8,12 @@ import {startSdkPort} from '../core/sdkPort.js';
 import {controlCalls} from './controls.js';
 import {LOCK_SECONDS, deviceCalls} from './device.js';
 import {recordingCalls} from './recordings.js';
-import {BAD_REQUEST, NOT_IMPLEMENTED} from './replies.js';
+import {
+  BAD_REQUEST,
+  NO_AUTHORITY,
+  NOT_IMPLEMENTED,
+  videoChannel,
+} from './replies.js';
 
 const NOT_FOUND = {
   status: 404,
@@ -33,7 +39,7 @@ const dahuaDialect = ({quirks, localClock}, realm) => ({
   emptyStatus: 200,
   route({path, query}) {
     const source = {
-      channel: Number(query.get('channel')),
+      channel: videoChannel({quirks}, query),
       stream: Number(query.get('subtype')) ? 'sub' : 'main',
     };
     if (path !== '/cam/realmonitor' && path !== '/cam/playback') {
@@ -87,13 +93,11 @@ export const startDahua = async (recorder, {port, streamPort, tls}) => {
   };
 
   const answerCall = (name, request) => {
-    const isLacking = quirks.unsupportedCalls?.some(part =>
-      request.target.includes(part),
+    const unsupported = quirks.olderFirmware ? BAD_REQUEST : NOT_IMPLEMENTED;
+    return (
+      faultOf(recorder, request, {unsupported, forbidden: NO_AUTHORITY}) ??
+      (Object.hasOwn(calls, name) ? calls[name](request) : unsupported)
     );
-    if (Object.hasOwn(calls, name) && !isLacking) {
-      return calls[name](request);
-    }
-    return quirks.olderFirmware ? BAD_REQUEST : NOT_IMPLEMENTED;
   };
 
   const answer = async (request, response) => {
@@ -121,6 +125,9 @@ export const startDahua = async (recorder, {port, streamPort, tls}) => {
   };
 
   const startPort = quirks.sdkPort ? startSdkPort : startHttpServer;
-  const web = await startPort(recorder, {port, tls}, answer);
+  const tunnels = [
+    rtsp.overWebSocket({path: '/rtspoverwebsocket', protocol: 'binary'}),
+  ];
+  const web = await startPort(recorder, {port, tls, tunnels}, answer);
   return {port: web.port, streamPort: rtsp.port};
 };

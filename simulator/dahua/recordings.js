@@ -8,6 +8,7 @@ import {
   UNAVAILABLE,
   channelNamed,
   valuesReply,
+  videoChannel,
 } from './replies.js';
 
 const PAGE_SIZE = 100;
@@ -16,7 +17,7 @@ const FIRST_OBJECT_ID = 3021456789;
 const LONGEST_DOWNLOAD_MS = 6 * HOUR_MS;
 const OVERRUN_MS = 2000;
 
-const describeItem = ({localClock, quirks}, file, {type, stream}) => {
+const describeItem = ({localClock, quirks}, {file, type, stream}) => {
   const start = localClock.format(file.startMs);
   const end = localClock.format(
     file.endMs + (quirks.filesOverrun ? OVERRUN_MS : 0),
@@ -24,7 +25,7 @@ const describeItem = ({localClock, quirks}, file, {type, stream}) => {
   const isEvent = file.kind === 'event';
   const span = `${start.slice(11)}-${end.slice(11)}`.replaceAll(':', '.');
   return {
-    Channel: file.channel - 1,
+    Channel: file.channel - (quirks.resultsFromOne ? 0 : 1),
     EndTime: end,
     Events: isEvent ? ['VideoMotion'] : [],
     FilePath: `/mnt/dvr/${start.slice(0, 10)}/${pad(file.channel, 3)}/${type}/${start.slice(11, 13)}/${span}[${isEvent ? 'M' : 'R'}][0@0][0].${type}`,
@@ -40,14 +41,15 @@ export const recordingCalls = recorder => {
   const finders = new Map();
   let nextId = FIRST_OBJECT_ID;
 
-  const itemsOf = file =>
-    [
-      {type: 'dav', stream: 'Main'},
-      quirks.listsSubFiles && {type: 'dav', stream: 'Extra1'},
-      quirks.listsPictures && {type: 'jpg', stream: 'Main'},
-    ]
-      .filter(Boolean)
-      .map(form => describeItem(recorder, file, form));
+  const itemsOf = file => [
+    {file, type: 'dav', stream: 'Main'},
+    ...(quirks.listsSubFiles ? [{file, type: 'dav', stream: 'Extra1'}] : []),
+    ...Array(Number(quirks.listsPictures ?? 0)).fill({
+      file,
+      type: 'jpg',
+      stream: 'Main',
+    }),
+  ];
 
   const filesBetween = (channel, fromMs, untilMs) =>
     channel && fromMs < untilMs
@@ -66,27 +68,40 @@ export const recordingCalls = recorder => {
         return UNAVAILABLE;
       }
       const id = String(nextId++);
-      finders.set(id, {id, release, items: []});
+      finders.set(id, {id, release, items: [], pageCount: 0});
       return valuesReply({result: id});
     },
 
     'mediaFileFind findFile': withFinder((finder, query) => {
+      const types = [...query]
+        .filter(([key]) => key.startsWith('condition.Types['))
+        .map(([, type]) => type);
+      const isWanted = ({type}) =>
+        types.length === 0 || (types.includes(type) && !quirks.noTypeFilter);
       finder.items = filesBetween(
         channelNamed(recorder, query.get('condition.Channel')),
         localClock.parse(query.get('condition.StartTime')),
         localClock.parse(query.get('condition.EndTime')),
-      ).flatMap(itemsOf);
+      )
+        .flatMap(itemsOf)
+        .filter(isWanted);
       return finder.items.length > 0 ? OK : BAD_REQUEST;
     }),
 
     'mediaFileFind findNextFile': withFinder((finder, query) => {
-      const items = finder.items.splice(
+      const count = Number(query.get('count'));
+      if (
+        count > quirks.largestPage ||
+        finder.pageCount++ >= quirks.finderLifePages
+      ) {
+        return BAD_REQUEST;
+      }
+      const page = finder.items.slice(
         0,
-        Math.min(
-          Number(query.get('count')),
-          quirks.searchPageSize ?? PAGE_SIZE,
-        ),
+        Math.min(count, quirks.searchPageSize ?? PAGE_SIZE),
       );
+      finder.items.splice(0, quirks.ignoresSearchPosition ? 0 : page.length);
+      const items = page.map(item => describeItem(recorder, item));
       return items.length === 0 && quirks.errorEndsSearch
         ? {...BAD_REQUEST, status: 200}
         : valuesReply({found: items.length, items});
@@ -104,7 +119,7 @@ export const recordingCalls = recorder => {
     }),
 
     'loadfile startLoad': ({query, response}) => {
-      const channel = recorder.channel(Number(query.get('channel')));
+      const channel = recorder.channel(videoChannel(recorder, query));
       const stream = Number(query.get('subtype')) ? 'sub' : 'main';
       const fromMs = localClock.parse(query.get('startTime'));
       const untilMs = localClock.parse(query.get('endTime'));

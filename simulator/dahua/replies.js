@@ -13,5 +13,14 @@ export const valuesReply = values =>
 export const isCamera = ({quirks}) => quirks.form === 'camera';
 
 /** The channel that a search or a PTZ call names, if there is one. */
-export const channelNamed = (recorder, text) =>
-  recorder.channel(Number(text) + (recorder.quirks.channelsFromZero ? 1 : 0));
+export const channelNamed = ({channel, quirks}, text) =>
+  channel(
+    Math.max(
+      Number(text) + (quirks.channelsFromZero ? 1 : 0),
+      quirks.zeroMeansOne ? 1 : 0,
+    ),
+  );
+
+/** The number of the channel that a stream, a still or a download names. */
+export const videoChannel = ({quirks}, query) =>
+  Number(query.get('channel') ?? 1) + (quirks.videoFromZero ? 1 : 0);

@@ -1,22 +1,15 @@
-// What a Hanwha device says about itself, and its PTZ and alarm outputs. No real
-// reply is known for attributes, PTZ or switching: those follow client code.
+// What a Hanwha device says about itself, and its stills. No real reply is
+// known for the attributes: they follow client code.
 import {byChannelIndex} from '../core/keyValues.js';
 import {formatUtc} from '../core/localClock.js';
 import {tag} from '../onvif/soap.js';
-import {
-  INVALID_VALUE,
-  OK,
-  channelAt,
-  flag,
-  isCamera,
-  valuesReply,
-} from './replies.js';
+import {INVALID_VALUE, flag, isCamera, valuesReply} from './replies.js';
 
 const MAC_DIGITS = /^[\da-f]{12}$/i;
 const FALLBACK_MAC = 'e43022000001';
 const UNUSED_RULES = 'STWST,M3.5.0/1:00:00,M10.5.0/1:00:00';
 const SPEEDS = [1, 2, 4, 8];
-const FASTEST_PTZ = 100;
+const SPARE_SLOTS = 2;
 
 export const modelOf = recorder =>
   isCamera(recorder) ? 'XNP-6400' : 'XRN-1620SB1';
@@ -88,18 +81,6 @@ const numberedFromOne = states =>
 export const deviceCalls = recorder => {
   const {channels, alarms, quirks, serial} = recorder;
 
-  const steer = async (query, move) => {
-    const channel = channelAt(recorder, query.get('Channel'));
-    const isInRange = Object.values(move).every(
-      speed => Math.abs(speed) <= FASTEST_PTZ,
-    );
-    if (!channel?.ptz || !isInRange) {
-      return INVALID_VALUE;
-    }
-    await recorder.movePtz(channel.number, move);
-    return OK;
-  };
-
   return {
     'system/deviceinfo/view': () =>
       valuesReply({
@@ -114,14 +95,17 @@ export const deviceCalls = recorder => {
 
     'system/date/view': () => valuesReply(describeDate(recorder)),
 
-    'media/videosource/view': () =>
-      valuesReply({
-        Channel: byChannelIndex(channels, ({name}) => ({
+    'media/videosource/view': () => {
+      const last = Math.max(...channels.map(({number}) => number));
+      const length = last + (isCamera(recorder) ? 0 : SPARE_SLOTS);
+      return valuesReply({
+        Channel: Array.from({length}, (_, index) => ({
           Type: 'NTSC',
-          Name: name,
-          State: 'On',
+          Name: recorder.channel(index + 1)?.name ?? `CAM ${index + 1}`,
+          State: recorder.channel(index + 1) ? 'On' : 'Deactive',
         })),
-      }),
+      });
+    },
 
     ...(!isCamera(recorder) && {
       'media/cameraregister/view': () =>
@@ -147,32 +131,16 @@ export const deviceCalls = recorder => {
           MotionDetection: flag(false),
         })),
         AlarmInput: numberedFromOne([true, false]),
-        AlarmOutput: numberedFromOne(alarms),
+        // A recorder's buzzer follows its relays.
+        AlarmOutput: numberedFromOne(
+          isCamera(recorder) ? alarms : [...alarms, false],
+        ),
         AudioOutput: numberedFromOne([false]),
       }),
 
     'video/snapshot/view': ({query}) => {
       const body = recorder.still(Number(query.get('Channel')) + 1);
       return body ? {type: 'image/jpeg', body} : INVALID_VALUE;
-    },
-
-    'ptzcontrol/continuous/control': ({query}) =>
-      steer(query, {
-        pan: Number(query.get('Pan')),
-        tilt: Number(query.get('Tilt')),
-        zoom: Number(query.get('Zoom')),
-      }),
-    'ptzcontrol/stop/control': ({query}) => steer(query, {}),
-
-    'io/alarmoutput/control': async ({query}) => {
-      const [, number, state] =
-        /AlarmOutput\.(\d+)\.State=(On|Off)(?:&|$)/.exec(query) ?? [];
-      const asksToHold = query.has(`AlarmOutput.${number}.ManualDuration`);
-      if (!(number - 1 in alarms) || (asksToHold && quirks.noManualDuration)) {
-        return INVALID_VALUE;
-      }
-      await recorder.setAlarm(number - 1, state === 'On');
-      return OK;
     },
   };
 };

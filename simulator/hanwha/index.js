@@ -1,10 +1,12 @@
 // A Hanwha recorder or camera: SUNAPI on the web port, and RTSP.
+import {faultOf} from '../core/callFaults.js';
 import {createHttpLogin} from '../core/httpLogin.js';
 import {startHttpServer} from '../core/httpServer.js';
 import {startRtspServer} from '../core/rtspServer.js';
+import {controlCalls} from './controls.js';
 import {attributesReply, deviceCalls} from './device.js';
 import {recordingCalls} from './recordings.js';
-import {NO_SUBMENU} from './replies.js';
+import {NO_SUBMENU, NOT_AUTHORISED} from './replies.js';
 import {ACCOUNT_BLOCKED, hanwhaDialect, streamingCalls} from './streaming.js';
 
 const REALM = 'iPolis';
@@ -25,12 +27,14 @@ export const startHanwha = async (recorder, {port, streamPort, tls}) => {
   const login = createHttpLogin(recorder, {realm: REALM});
   const calls = {
     ...deviceCalls(recorder),
+    ...controlCalls(recorder),
     ...streamingCalls(recorder, rtsp),
     ...recordingCalls(recorder),
   };
 
-  const web = await startHttpServer(recorder, {port, tls}, request => {
-    const {path, query, target} = request;
+  const tunnels = [rtsp.overWebSocket({path: '/StreamingServer'})];
+  const web = await startHttpServer(recorder, {port, tls, tunnels}, request => {
+    const {path, query} = request;
     const [, file, rest] = /^\/stw-cgi\/(\w+)\.cgi(.*)/.exec(path) ?? [];
     if (!file) {
       return NOT_FOUND;
@@ -45,8 +49,12 @@ export const startHanwha = async (recorder, {port, streamPort, tls}) => {
         headers: {'WWW-Authenticate': login.challenges(verdict)},
       };
     }
-    if (quirks.unsupportedCalls?.some(part => target.includes(part))) {
-      return NO_SUBMENU;
+    const fault = faultOf(recorder, request, {
+      unsupported: NO_SUBMENU,
+      forbidden: NOT_AUTHORISED,
+    });
+    if (fault) {
+      return fault;
     }
     if (file === 'attributes') {
       return rest === '/attributes' ? attributesReply(recorder) : NOT_FOUND;

@@ -2,7 +2,7 @@
 import {byChannelIndex} from '../core/keyValues.js';
 import {formatUtc, parseUtc} from '../core/localClock.js';
 import {INVALID_VALUE, channelAt, isCamera, valuesReply} from './replies.js';
-import {isCurrentTimeline, timelineIds} from './streaming.js';
+import {filesOnTimeline, timelineIds} from './streaming.js';
 
 const CALENDAR_DIGITS = 31;
 
@@ -53,9 +53,13 @@ export const recordingCalls = recorder => {
     const format =
       quirks.utcTimes || isUtc(query.get('FromDate')) ? formatUtc : formatLocal;
     const Channel = byChannelIndex(channels, ({number}) => {
-      const files = isCurrentTimeline(recorder, query.get('OverlappedID'))
-        ? footage.files(number, fromMs, untilMs)
-        : [];
+      const files = filesOnTimeline(
+        recorder,
+        query.get('OverlappedID'),
+        number,
+        fromMs,
+        untilMs,
+      );
       const Result = files.map(({startMs, endMs, kind}) => ({
         StartTime: format(startMs),
         EndTime: format(endMs),

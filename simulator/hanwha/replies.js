@@ -7,6 +7,8 @@ const errorReply = (code, text) =>
 export const OK = textReply(['OK']);
 export const NO_SUBMENU = errorReply(600, 'Submenu Not Found');
 export const INVALID_VALUE = errorReply(604, 'Invalid Input Value(s)');
+export const NOT_IMPLEMENTED = errorReply(608, 'Feature(s) Not Implemented');
+export const NOT_AUTHORISED = errorReply(609, 'Not Authorized');
 export const NO_CONFIGURATION = errorReply(612, 'Configuration Not Found');
 
 export const valuesReply = values =>

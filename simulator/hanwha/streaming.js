@@ -5,6 +5,7 @@ import {parseUtc} from '../core/localClock.js';
 import {
   INVALID_VALUE,
   NO_CONFIGURATION,
+  OK,
   channelAt,
   isCamera,
   valuesReply,
@@ -18,12 +19,15 @@ const TOO_MANY_USERS = 560;
 const BAD_SEARCH_TIME = 702;
 export const ACCOUNT_BLOCKED = 490;
 
-/** Setting the clock back starts a new timeline. The footage is on the newest. */
+/** Setting the clock back starts a new timeline. A file is on the newest unless it names its `timeline`. */
 export const timelineIds = ({quirks}) => quirks.overlappedIds ?? [100];
 
-export const isCurrentTimeline = (recorder, id) =>
-  Number(id ?? Math.max(...timelineIds(recorder))) ===
-  Math.max(...timelineIds(recorder));
+export const filesOnTimeline = (recorder, id, ...place) => {
+  const newest = Math.max(...timelineIds(recorder));
+  return recorder.footage
+    .files(...place)
+    .filter(({timeline = newest}) => timeline === Number(id ?? newest));
+};
 
 const timeIn = (text, parse) => (text ? parse(text) : undefined);
 
@@ -33,8 +37,8 @@ const routeRecorder = (recorder, path) => {
   if (!kind) {
     return null;
   }
-  // Options follow a slash, not a question mark.
-  const options = new URLSearchParams(rest.replaceAll('/', '&'));
+  // Options follow one slash, not a question mark.
+  const options = new URLSearchParams(rest.slice(1));
   const channel = Number(index) + 1;
   if (kind === 'Live') {
     const stream = STREAMS[options.get('profile') ?? MAIN_PROFILE];
@@ -43,7 +47,17 @@ const routeRecorder = (recorder, path) => {
       ? {status: TOO_MANY_USERS}
       : stream && {channel, stream};
   }
-  if (!isCurrentTimeline(recorder, options.get('overlap'))) {
+  const [fromMs, untilMs] = ['start', 'end'].map(name =>
+    timeIn(options.get(name), parseUtc),
+  );
+  const last = filesOnTimeline(
+    recorder,
+    options.get('overlap'),
+    channel,
+    fromMs,
+    untilMs,
+  ).at(-1);
+  if (!last) {
     return {status: BAD_SEARCH_TIME};
   }
   return {
@@ -51,8 +65,11 @@ const routeRecorder = (recorder, path) => {
     stream: options.has('substream') ? 'sub' : 'main',
     keyFramesOnly: options.has('iframe'),
     playback: {
-      fromMs: timeIn(options.get('start'), parseUtc),
-      untilMs: timeIn(options.get('end'), parseUtc),
+      fromMs,
+      untilMs:
+        'timeline' in last
+          ? Math.min(untilMs ?? Infinity, last.endMs)
+          : untilMs,
     },
   };
 };
@@ -84,7 +101,16 @@ export const hanwhaDialect = (recorder, realm) => ({
   emptyStatus: BAD_SEARCH_TIME,
   route: ({path}) =>
     (isCamera(recorder) ? routeCamera : routeRecorder)(recorder, path),
-  checkPlay(play, source) {
+  // Frames carry their time only if SETUP asks for it too.
+  editReply(reply, {method, headers}, source) {
+    if (method === 'SETUP') {
+      source.isTimed = !!headers.require;
+    }
+  },
+  checkPlay(play, source, {headers}) {
+    if (!source.isTimed) {
+      delete headers.require;
+    }
     play.keyFramesOnly ||= !!source.keyFramesOnly;
   },
 });
@@ -131,7 +157,11 @@ export const streamingCalls = (recorder, rtsp) => {
       const Profile = {
         [MJPEG_PROFILE]: describeProfile(index, 'main', 'MJPEG'),
         [MAIN_PROFILE]: describeProfile(index, 'main'),
-        [SUB_PROFILE]: describeProfile(index, 'sub'),
+        [SUB_PROFILE]: describeProfile(
+          index,
+          'sub',
+          recorder.quirks.mjpegSubProfile && 'MJPEG',
+        ),
       };
       return valuesReply({Channel: {[index]: {Profile}}});
     }),
@@ -151,6 +181,15 @@ export const streamingCalls = (recorder, rtsp) => {
     'media/streamuri/view': forChannel((index, request) => {
       const path = pathOf(index, request.query);
       return path ? valuesReply({URI: rtsp.url(request, path)}) : INVALID_VALUE;
+    }),
+
+    'media/setsynchronizationpoint/control': forChannel((index, {query}) => {
+      const stream = STREAMS[query.get('Profile')];
+      if (!stream) {
+        return INVALID_VALUE;
+      }
+      recorder.requestKeyFrame(index + 1, stream);
+      return OK;
     }),
 
     ...(!isCamera(recorder) && {

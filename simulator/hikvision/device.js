@@ -1,24 +1,21 @@
-// What a Hikvision device says about itself, and its stills, PTZ and alarm outputs.
+// What a Hikvision device says about itself and its streams, and its stills.
 import {pad} from '../core/localClock.js';
-import {
-  BAD_CONTENT,
-  DEVICE_ERROR,
-  NOT_SUPPORTED,
-  OK,
-  readField,
-  xmlReply,
-} from './xml.js';
+import {BAD_CONTENT, DEVICE_ERROR, NOT_SUPPORTED, OK, xmlReply} from './xml.js';
 
 const FORMS = {
   nvr: {model: 'DS-7616NI-K2', deviceType: 'NVR', serialEnd: 'WCVU'},
   dvr: {model: 'iDS-7216HUHI-M2/S', deviceType: 'DVR', serialEnd: 'WCVU'},
+  mislabelledDvr: {
+    model: 'DS-7108HQHI-K1',
+    deviceType: 'IPC',
+    serialEnd: 'WCVU',
+  },
   camera: {model: 'DS-2CD2146G2-ISU', deviceType: 'IPCamera', serialEnd: ''},
 };
 const VIDEO_NAMES = {h264: 'H.264', h265: 'H.265'};
 const AUDIO_NAMES = {pcmu: 'G.711ulaw', pcma: 'G.711alaw', aac: 'AAC'};
 const STREAMS = {1: 'main', 2: 'sub'};
 const SPARE_SLOTS = 4;
-const FASTEST_PTZ = 100;
 
 export const isCamera = ({quirks}) => quirks.form === 'camera';
 
@@ -67,10 +64,6 @@ export const deviceRoutes = (recorder, rtsp) => {
     const source = readStreamId(recorder, id);
     return source ? answer(source, id) : NOT_SUPPORTED;
   };
-  const forPtz = answer => (request, channel) =>
-    recorder.channel(channel)?.ptz ? answer(request, channel) : NOT_SUPPORTED;
-  const forOutput = answer => (request, number) =>
-    number - 1 in alarms ? answer(request, number - 1) : NOT_SUPPORTED;
 
   const describeStream = ({channel, stream}, id) => {
     const {codec, width, height, fps} = recorder.video(channel, stream);
@@ -151,7 +144,9 @@ export const deviceRoutes = (recorder, rtsp) => {
               inputPort: number,
               name,
               videoFormat: 'PAL',
-              resDesc: recorder.hasSignal(number) ? '1080P25' : 'NO VIDEO',
+              ...(!isCamera(recorder) && {
+                resDesc: recorder.hasSignal(number) ? '1080P25' : 'NO VIDEO',
+              }),
             })),
           }),
 
@@ -175,6 +170,12 @@ export const deviceRoutes = (recorder, rtsp) => {
             {attributes: {size: networked.length + 2}},
           ),
 
+    'GET Streaming/channels': () =>
+      xmlReply('StreamingChannelList', {
+        StreamingChannel: channels.map(({number}) =>
+          describeStream({channel: number, stream: 'main'}, number * 100 + 1),
+        ),
+      }),
     'GET Streaming/channels/#': forStream((source, id) =>
       xmlReply('StreamingChannel', describeStream(source, id)),
     ),
@@ -187,38 +188,7 @@ export const deviceRoutes = (recorder, rtsp) => {
       return OK;
     }),
 
-    'GET PTZCtrl/channels/#/capabilities': forPtz(() => {
-      const range = {Min: -FASTEST_PTZ, Max: FASTEST_PTZ};
-      return xmlReply('PTZChanelCap', {
-        ContinuousPanTiltSpace: {XRange: range, YRange: range},
-        ContinuousZoomSpace: {ZRange: range},
-      });
-    }),
-    'PUT PTZCtrl/channels/#/continuous': forPtz(async ({body}, channel) => {
-      const [pan, tilt, zoom] = ['pan', 'tilt', 'zoom'].map(axis =>
-        Number(readField(body, axis) ?? 0),
-      );
-      if (!body.includes('<PTZData') || Number.isNaN(pan + tilt + zoom)) {
-        return BAD_CONTENT;
-      }
-      await recorder.movePtz(channel, {pan, tilt, zoom});
-      return OK;
-    }),
-
-    'GET System/IO/outputs/#/status': forOutput((request, index) =>
-      xmlReply('IOPortStatus', {
-        ioPortID: index + 1,
-        ioPortType: 'output',
-        ioState: alarms[index] ? 'active' : 'inactive',
-      }),
-    ),
-    'PUT System/IO/outputs/#/trigger': forOutput(async ({body}, index) => {
-      const state = readField(body, 'outputState');
-      if (state !== 'high' && state !== 'low') {
-        return BAD_CONTENT;
-      }
-      await recorder.setAlarm(index, state === 'high');
-      return OK;
-    }),
+    'GET Security/videoEncryption': () =>
+      xmlReply('VideoEncryption', {enabled: !!quirks.streamEncryption}),
   };
 };

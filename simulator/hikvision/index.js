@@ -1,16 +1,18 @@
 // A Hikvision recorder or camera: ISAPI on the web port, and RTSP.
+import {faultOf} from '../core/callFaults.js';
 import {createHttpLogin} from '../core/httpLogin.js';
 import {startHttpServer} from '../core/httpServer.js';
 import {startRtspServer} from '../core/rtspServer.js';
 import {startSdkPort} from '../core/sdkPort.js';
+import {controlRoutes} from './controls.js';
 import {deviceRoutes, isCamera} from './device.js';
 import {createIsapiTime} from './isapiTime.js';
 import {recordingRoutes} from './recordings.js';
 import {hikvisionDialect} from './streaming.js';
-import {NOT_SUPPORTED, xmlReply} from './xml.js';
+import {LOW_PRIVILEGE, NOT_SUPPORTED, xmlReply} from './xml.js';
 
 const LOCK_SECONDS = 1800;
-const NUMBER_IN_PATH = /(?<=\/)\d+(?=\/|$)/;
+const NUMBERS_IN_PATH = /(?<=\/)\d+(?=\/|$)/g;
 
 const errorPage = (status, title) => ({
   status,
@@ -49,7 +51,13 @@ export const startHikvision = async (recorder, {port, streamPort, tls}) => {
   const login = createHttpLogin(recorder, {realm: 'DS-SIMULATED'});
   const routes = {
     ...deviceRoutes(recorder, rtsp),
+    ...controlRoutes(recorder),
     ...recordingRoutes(recorder, time),
+  };
+
+  const refusals = {
+    unsupported: NOT_SUPPORTED,
+    forbidden: {...LOW_PRIVILEGE, status: quirks.forbiddenStatus ?? 403},
   };
 
   const answer = async (request, response) => {
@@ -65,18 +73,18 @@ export const startHikvision = async (recorder, {port, streamPort, tls}) => {
       };
     }
     const route =
-      routes[`${request.method} ${path.replace(NUMBER_IN_PATH, '#')}`];
-    const isLacking = quirks.unsupportedCalls?.some(part =>
-      path.includes(part),
-    );
-    const reply =
-      route && !isLacking
-        ? await route({...request, response}, Number(NUMBER_IN_PATH.exec(path)))
-        : NOT_SUPPORTED;
+      routes[`${request.method} ${path.replace(NUMBERS_IN_PATH, '#')}`];
+    const numbers = path.match(NUMBERS_IN_PATH)?.map(Number) ?? [];
+    const reply = await (faultOf(recorder, request, refusals) ??
+      (route ? route({...request, response}, ...numbers) : NOT_SUPPORTED));
     return reply && quirks.errorsUnder200 ? {...reply, status: 200} : reply;
   };
 
   const startPort = quirks.sdkPort ? startSdkPort : startHttpServer;
-  const web = await startPort(recorder, {port, tls}, answer);
+  const web = await startPort(
+    recorder,
+    {port, tls, tunnels: [rtsp.overHttp()]},
+    answer,
+  );
   return {port: web.port, streamPort: rtsp.port};
 };

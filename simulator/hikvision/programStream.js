@@ -58,7 +58,25 @@ const crc32 = bytes =>
     return crc;
   }, -1) >>> 0;
 
-const streamMap = tracks => {
+/** The maker's descriptor of the local time, laid out as in real devices' streams. */
+const timeDescriptor = ({year, month, day, hour, minute, second}, timeMs) =>
+  Buffer.concat([
+    Buffer.from('400e484b0100', 'hex'),
+    bits(
+      [8, year - 2000],
+      [4, month],
+      [5, day],
+      [5, hour],
+      [6, minute],
+      [6, second],
+      MARKER,
+      [10, Math.floor(timeMs % 1000)],
+      [3, 7],
+    ),
+    Buffer.from('00ffffff', 'hex'),
+  ]);
+
+const streamMap = (tracks, descriptors) => {
   const entries = Buffer.from(
     tracks.flatMap(([codec, streamId]) => [
       STREAM_TYPES[codec],
@@ -69,7 +87,9 @@ const streamMap = tracks => {
   );
   const map = packet(
     STREAM_MAP,
-    bits([16, 0xe0ff], [16, 0], [16, entries.length]),
+    bits([16, 0xe0ff], [16, descriptors.length]),
+    descriptors,
+    bits([16, entries.length]),
     entries,
     Buffer.alloc(4),
   );
@@ -96,7 +116,13 @@ function* videoPayloads(nals) {
   }
 }
 
-export const createProgramStream = tone => {
+export const createProgramStream = recorder => {
+  const {localClock, quirks} = recorder;
+  const tone = recorder.audio();
+  const descriptorsAt = timeMs =>
+    quirks.undatedDownloads
+      ? Buffer.alloc(0)
+      : timeDescriptor(localClock.parts(timeMs), timeMs);
   const opening = Buffer.alloc(FILE_HEADER_BYTES);
   opening.write('IMKH');
 
@@ -104,7 +130,7 @@ export const createProgramStream = tone => {
     const tracks = [[codec, VIDEO], ...(tone ? [[tone.codec, AUDIO]] : [])];
     return Buffer.concat([
       packHeader(timeMs),
-      ...(key ? [streamMap(tracks)] : []),
+      ...(key ? [streamMap(tracks, descriptorsAt(timeMs))] : []),
       ...Array.from(videoPayloads(nals), (payload, index) =>
         pes(VIDEO, payload, index === 0 ? timeMs : undefined),
       ),

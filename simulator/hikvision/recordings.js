@@ -61,13 +61,21 @@ export const recordingRoutes = (recorder, time) => {
     if (!UUID.test(field('searchID')) || !source || !(fromMs <= untilMs)) {
       return BAD_CONTENT;
     }
-    if (untilMs - fromMs >= WIDEST_SEARCH_MS) {
+    if (field('maxResults') > quirks.largestPage) {
+      return BAD_CONTENT;
+    }
+    if (
+      untilMs - fromMs >= WIDEST_SEARCH_MS ||
+      quirks.unsearchableChannels?.includes(source.channel)
+    ) {
       return DEVICE_ERROR;
     }
     const files = isRecorded(source)
-      ? footage.files(source.channel, fromMs, untilMs)
+      ? footage.files(source.channel, fromMs, untilMs).slice(0, MOST_COUNTED)
       : [];
-    const first = Number(field('searchResultPostion') ?? 0);
+    const first = quirks.ignoresSearchPosition
+      ? 0
+      : Number(field('searchResultPostion') ?? 0);
     const size = Math.min(
       Number(field('maxResults') ?? Infinity),
       quirks.searchPageSize ?? PAGE_SIZE,
@@ -78,9 +86,7 @@ export const recordingRoutes = (recorder, time) => {
       searchID: `{${field('searchID').toLowerCase()}}`,
       responseStatus: true,
       responseStatusStrg: page.length > 0 ? progress : 'NO MATCHES',
-      numOfMatches: isCamera(recorder)
-        ? page.length
-        : Math.min(files.length, MOST_COUNTED),
+      numOfMatches: isCamera(recorder) ? page.length : files.length,
       matchList: {
         searchMatchItem: page.map(file => describeFile(request, trackID, file)),
       },
@@ -135,7 +141,7 @@ export const recordingRoutes = (recorder, time) => {
     if (!hasFootage) {
       return BAD_CONTENT;
     }
-    const container = createProgramStream(recorder.audio());
+    const container = createProgramStream(recorder);
     return sendDownload(recorder, response, {...source, ...span}, container)
       ? undefined
       : BUSY;

@@ -10,7 +10,10 @@ const recorderHabits = ({quirks}) => ({
   checkPlay(play) {
     play.scale = Math.min(Math.max(play.scale, -1), FASTEST_SCALE);
   },
-  editReply(reply, {method}, source) {
+  editReply(reply, {method, target}, source) {
+    if (method === 'PLAY' && source.playback && quirks.echoesPlayPosition) {
+      reply.headers.Range = `clock=${/starttime=(\w+)/.exec(target)[1]}-`;
+    }
     if (method === 'SETUP' && source.playback) {
       const reverse = quirks.noReverse ? '' : '-1, ';
       reply.headers['Accept-Ranges'] = 'UTC';

@@ -42,6 +42,12 @@ export const NOT_SUPPORTED = statusReply(
   'Invalid Operation',
   'notSupport',
 );
+export const LOW_PRIVILEGE = statusReply(
+  403,
+  4,
+  'Invalid Operation',
+  'lowPrivilege',
+);
 export const BAD_CONTENT = statusReply(
   400,
   6,

@@ -1,4 +1,5 @@
 // Works out a recorder's zone, and how far its clock is from the phone's.
+import {RecorderError} from './RecorderError.js';
 import {fixedZone, fromLocalTime} from './zone.js';
 
 const MINUTE_MS = 60000;
@@ -66,3 +67,11 @@ export const measureClock = ({localTime, zone, utcMs, nowMs}) => {
 
 /** For a device that does not tell its time. */
 export const unknownClock = () => ({zone: UTC, skewMs: 0});
+
+export const unreadableClock = () =>
+  new RecorderError('badReply', "The recorder's clock cannot be read.", {
+    reason: 'clock',
+  });
+
+/** For what cannot be done without the recorder's time. */
+export const expectClock = clock => clock ?? Promise.reject(unreadableClock());

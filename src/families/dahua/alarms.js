@@ -1,24 +1,30 @@
-// Switches an alarm output. `Mode` is a stored setting, and "off" there would
-// disable the owner's own alarm rules. So switching off goes back to the mode that the owner had.
+// Dahua's alarm outputs, which are switched by a stored mode.
+import {chooseAlarmMode} from '../shared/alarmModes.js';
+import {orElse, orUnknown} from '../shared/facts.js';
+import {readResult} from './replies.js';
 
-const ALARM_MODES = {automatic: '0', on: '1'};
+const MODES = {automatic: '0', forcedOn: '1'};
 
-export const createAlarmSwitch = (cgi, config) => {
-  const restingModes = new Map();
-
-  return async (index, on) => {
-    const key = `AlarmOut[${index}].Mode`;
-    const mode = (await config('AlarmOut')).get(`table.${key}`);
-    if (mode !== ALARM_MODES.on) {
-      restingModes.set(index, mode);
-    }
-    const wanted = on
-      ? ALARM_MODES.on
-      : (restingModes.get(index) ?? ALARM_MODES.automatic);
-    await cgi(
-      'configManager',
-      {action: 'setConfig', [key]: wanted},
-      {mayBeForbidden: true},
+export const createAlarms = ({memory}, {cgi, device}) => ({
+  readAlarms: async () => {
+    const length = await device.alarmOutputCount();
+    const mask =
+      length > 0 && readResult(await cgi('alarm', {action: 'getOutState'}));
+    return Array.from(
+      {length},
+      (_, index) => Math.floor(mask / 2 ** index) % 2 === 1,
     );
-  };
-};
+  },
+
+  setAlarm: async (index, on) => {
+    const key = `AlarmOut[${index}].Mode`;
+    // A siren is silenced even if its mode cannot be read; it is not sounded at the cost of that mode.
+    const modes = await cgi('configManager', {
+      action: 'getConfig',
+      name: 'AlarmOut',
+    }).catch(on ? orElse(null) : orUnknown);
+    const present = modes?.get(`table.${key}`) ?? MODES.forcedOn;
+    const mode = chooseAlarmMode(memory, {index, on, present}, MODES);
+    await cgi('configManager', {action: 'setConfig', [key]: mode});
+  },
+});

@@ -3,29 +3,45 @@
 import pLimit from 'p-limit';
 import {RecorderError} from '../../core/RecorderError.js';
 import {ignore, throwIfAborted, unlessAborted} from '../../core/waiting.js';
+import {isTurnedAway} from '../shared/fallback.js';
 
-const SEARCHES_AT_ONCE = 4;
+// As many as the connections that a browser opens to the recorder's own pages.
+export const MOST_FINDERS = 6;
 // An object that has lapsed would answer as if nothing were recorded.
 const SPARE_LIFE_MS = 2000;
 
 export const createFinders = (cgi, timers) => {
-  const limit = pLimit(SEARCHES_AT_ONCE);
+  const limit = pLimit(MOST_FINDERS);
   const running = new Set();
   let handToSpare = null;
 
   const act = (action, object) => cgi('mediaFileFind', {action, object});
 
-  const create = async signal => {
-    throwIfAborted(signal);
-    // Not cancelled with the search: only its reply names the object to destroy.
+  const askForObject = async () => {
     const object = (await act('factory.create')).get('result');
-    if (!object) {
+    if (!object || object === '0') {
       throw new RecorderError(
         'busy',
         'The recorder can start no more searches.',
       );
     }
     return object;
+  };
+
+  /** Null if our other searches may hold all the objects that there are. Fewer then run at once. */
+  const create = async signal => {
+    throwIfAborted(signal);
+    const countBefore = limit.activeCount;
+    // Not cancelled with the search: only its reply names the object to destroy.
+    return askForObject().catch(error => {
+      const others = Math.max(countBefore, limit.activeCount) - 1;
+      if (others === 0 || !(error.code === 'busy' || isTurnedAway(error))) {
+        limit.concurrency = MOST_FINDERS;
+        throw error;
+      }
+      limit.concurrency = Math.max(1, Math.min(limit.concurrency - 1, others));
+      return null;
+    });
   };
 
   /** `use` gets the promise of an object, which is destroyed once `use` has settled. */
@@ -37,6 +53,7 @@ export const createFinders = (cgi, timers) => {
         use(creating),
       ]);
       if (object) {
+        // The recorder lets an object lapse that cannot be destroyed.
         await act('close', object).catch(ignore);
         await act('destroy', object).catch(ignore);
       }
@@ -45,24 +62,27 @@ export const createFinders = (cgi, timers) => {
     running.add(whole);
   };
 
+  /** Gives what `search(object)` gives, without waiting for the object's end. */
+  const run = (search, signal) =>
+    unlessAborted(
+      new Promise((resolve, reject) => {
+        const use = creating =>
+          creating
+            .then(async object =>
+              resolve(object ? await search(object) : run(search, signal)),
+            )
+            .catch(reject);
+        if (handToSpare) {
+          handToSpare(use);
+        } else {
+          lend(use, signal);
+        }
+      }),
+      signal,
+    );
+
   return {
-    /** Gives what `search(object)` gives, without waiting for the object's end. */
-    run: (search, signal) =>
-      unlessAborted(
-        new Promise(resolve => {
-          const use = creating => {
-            const result = creating.then(search);
-            resolve(result);
-            return result;
-          };
-          if (handToSpare) {
-            handToSpare(use);
-          } else {
-            lend(use, signal);
-          }
-        }),
-        signal,
-      ),
+    run,
 
     /** Creates an object for a search that is about to come. */
     prepare: () => {

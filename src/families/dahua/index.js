@@ -1,129 +1,96 @@
 // Dahua recorders and cameras, and their rebadges: CGI, with RTSP for video.
 import {createRtspClient} from '../../net/rtsp/rtspClient.js';
-import {ignore, unlessAborted} from '../../core/waiting.js';
 import {readKeyValues} from '../shared/keyValues.js';
-import {onceEach} from '../shared/onceEach.js';
-import {markPtzChannels} from '../shared/ptzChannels.js';
-import {createWebApi, orElse} from '../shared/webApi.js';
-import {createAlarmSwitch} from './alarms.js';
+import {createTunnelChoice} from '../shared/tunnels.js';
+import {createWebApi} from '../shared/webApi.js';
+import {createAlarms} from './alarms.js';
 import {cgiPath} from './cgiPath.js';
+import {createDevice} from './device.js';
 import {createFinders} from './finders.js';
+import {createNumbering} from './numbering.js';
 import {createPlayback, PLAYBACK} from './playback.js';
 import {createPtz} from './ptz.js';
 import {createRecordings} from './recordings.js';
-import * as read from './replies.js';
+import {readFailure} from './replies.js';
 
-const ONE_CAMERA = [{number: 1, name: null, ptz: false}];
-
-const listChannels = (titles, encoders) => {
-  const channels = read.readChannels(titles, encoders);
-  return channels.length > 0 ? channels : ONE_CAMERA;
+const WEB_SOCKET = {
+  kind: 'webSocket',
+  path: '/rtspoverwebsocket',
+  protocol: 'binary',
 };
 
-export const createDahuaDriver = context => {
-  const {timers} = context;
-  const web = createWebApi(context, read.readFailure);
-  const rtsp = createRtspClient(context);
-  const numbering = {first: 1};
-  let facts, segments, openPlayback;
-  let alarmOutputCount = 0;
+const livePath = (number, stream, tunnel) =>
+  `/cam/realmonitor?channel=${number}&subtype=${stream === 'sub' ? 1 : 0}` +
+  (tunnel === WEB_SOCKET ? '&proto=Private3' : '');
 
+export const createDahuaDriver = context => {
+  const web = createWebApi(context, readFailure);
+  const rtsp = createRtspClient(context);
   const cgi = async (name, query, options) =>
     readKeyValues(await web.text(cgiPath(name, query), options));
-  const ifOffered = (name, query, signal) =>
-    cgi(name, query, {signal, mayBeForbidden: true}).catch(orElse(new Map()));
-  const config = (name, signal) =>
-    ifOffered('configManager', {action: 'getConfig', name}, signal);
-  const ptz = createPtz(cgi, numbering);
-  const finders = createFinders(cgi, timers);
-  const titles = onceEach(() => config('ChannelTitle'));
-  const streamPort = onceEach(
-    async () =>
-      context.device.streamPort ?? read.readStreamPort(await config('RTSP')),
+  const takeStill = (channel, signal) =>
+    web.jpeg(cgiPath('snapshot', {channel}), signal);
+
+  const finders = createFinders(cgi, context.timers);
+  const device = createDevice(context, {web, cgi, finders});
+  const recordings = createRecordings(context, {cgi, finders, device});
+  const numbering = createNumbering(context, {device, recordings, takeStill});
+  const {markPtz, ...steering} = createPtz(context, {cgi, numbering});
+  const withTunnel = createTunnelChoice([WEB_SOCKET, {kind: 'http'}]);
+
+  const withStreamNumber = numbering.forCalls(async number =>
+    rtsp.describe({
+      path: livePath(number, 'main'),
+      reportedPort: await device.streamPort(),
+    }),
   );
-
-  const connect = async ({signal, isSearchWaiting}) => {
-    const paths = ['getSystemInfo', 'getSerialNo'].map(action =>
-      cgiPath('magicBox', {action}),
+  const openLive = async (number, {stream, tunnel, audio, signal}, sink) =>
+    rtsp.openSource(
+      {
+        path: livePath(number, stream, tunnel),
+        reportedPort: await device.streamPort(),
+        tunnel,
+        audio,
+        signal,
+      },
+      sink,
     );
-    const system = readKeyValues(
-      await web.identify(paths, /^(serialNumber|sn|deviceType)=/m, signal),
-    );
-    const asking = Promise.all([
-      config('Encode', signal),
-      ifOffered('global', {action: 'getCurrentTime'}, signal),
-      config('Locales', signal),
-    ]);
-    // One more request fits under the cap. A search needs its finder sooner than the names.
-    const searchesFirst = isSearchWaiting?.();
-    if (searchesFirst) {
-      finders.prepare();
-    } else {
-      titles().catch(ignore);
-      streamPort().catch(ignore);
-    }
-    const [encoders, time, locales] = await asking;
-    const clock = read.readClock(time, locales, timers.now());
-    // Where the encoders are not shown to this user, the titles list the channels.
-    const names =
-      searchesFirst && encoders.size > 0 ? new Map() : await titles();
-    facts = {system, clock, encoders, channels: listChannels(names, encoders)};
-    segments = createRecordings({cgi, finders, facts, numbering});
-    openPlayback = createPlayback({web, rtsp, facts, streamPort, timers});
-    return {
-      ...read.readIdentity(system),
-      channels: facts.channels,
-      clock,
-      alarmOutputCount,
-      supportsReverse: false,
-    };
-  };
 
-  const describe = async ({signal}) => {
-    const type = await ifOffered('magicBox', {action: 'getDeviceType'}, signal);
-    const slots = await ifOffered('alarm', {action: 'getOutSlots'}, signal);
-    alarmOutputCount = Number(slots.get('result')) || 0;
-    const named = listChannels(await titles(), facts.encoders);
-    return {
-      model: read.readIdentity(new Map([...facts.system, ...type])).model,
-      alarmOutputCount,
-      channels: await markPtzChannels(named, channel =>
-        ptz.canMove(channel, {
-          isAlone: channel === 1 && facts.channels.length === 1,
-          signal,
-        }),
-      ),
-    };
-  };
+  const withWebNumber = numbering.forCalls(takeStill);
 
   return {
-    connect,
-    describe,
+    connect: device.connect,
+    describe: async () => {
+      const facts = await device.describe();
+      return {...facts, channels: await markPtz(facts.channels)};
+    },
 
-    openLive: async ({channel, stream, audio, signal}, sink) =>
-      rtsp.openSource(
-        {
-          path: `/cam/realmonitor?channel=${channel}&subtype=${stream === 'sub' ? 1 : 0}`,
-          reportedPort: await unlessAborted(streamPort(), signal),
-          audio,
-          signal,
-        },
-        sink,
+    openLive: (request, sink) =>
+      withStreamNumber(request.channel, number =>
+        openLive(number, request, sink),
       ),
+    openLiveOnWebPort: (request, sink) =>
+      withTunnel(tunnel =>
+        withWebNumber(request.channel, number =>
+          openLive(number, {...request, tunnel}, sink),
+        ),
+      ),
+    // No call is known for a smaller one.
     still: ({channel, signal}) =>
-      web.jpeg(cgiPath('snapshot', {channel}), signal),
+      withWebNumber(channel, number => takeStill(number, signal)),
 
-    segments: search => segments(search),
+    segments: numbering.segments,
     playback: PLAYBACK,
-    openPlayback: (request, sink) => openPlayback(request, sink),
+    openPlayback: createPlayback(context, {
+      web,
+      rtsp,
+      device,
+      withStreamNumber,
+      withWebNumber,
+    }),
 
-    ptz: ptz.move,
-    readAlarms: async () =>
-      read.readAlarmStates(
-        await ifOffered('alarm', {action: 'getOutState'}),
-        alarmOutputCount,
-      ),
-    setAlarm: createAlarmSwitch(cgi, config),
+    ...steering,
+    ...createAlarms(context, {cgi, device}),
 
     close: async () => {
       await Promise.all([rtsp.close(), finders.close()]);

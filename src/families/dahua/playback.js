@@ -1,17 +1,15 @@
 // Plays a Dahua recording over RTSP, or over the web port where that is closed.
-import {unlessAborted} from '../../core/waiting.js';
-import {fromLocalTime, parseLocalTime} from '../../core/zone.js';
-import {openDownload} from '../shared/download.js';
-import {ifSpeedRefused, openReplay} from '../shared/replay.js';
-import {spacedLocalTime, localWindow} from '../shared/localSpans.js';
-import {isDeclined} from '../shared/webApi.js';
-import {createDhavReader} from '../../media/containers/dhav.js';
+import {RecorderError} from '../../core/RecorderError.js';
+import {openDatedDownload} from '../shared/datedDownload.js';
+import {isTurnedAway} from '../shared/fallback.js';
+import {localWindow, spacedLocalTime} from '../shared/localSpans.js';
+import {createReplay, ifSpeedRefused} from '../shared/replay.js';
+import {noticesOfTime, wholeSecond} from '../shared/statedTime.js';
 import {cgiPath} from './cgiPath.js';
 
 // A download of eight hours is refused.
 const LONGEST_WINDOW_MS = 6 * 3600000;
-const LONGEST_GOP_MS = 10000;
-const SUB_STREAM_PATIENCE_MS = 3000;
+const MUTE_SUB_STREAM_MS = 3000;
 
 // No device has confirmed `Scale`. The client measures what arrives, and steps if it is too slow.
 export const PLAYBACK = {
@@ -20,78 +18,102 @@ export const PLAYBACK = {
   crossesFiles: true,
 };
 
-export const createPlayback = ({web, rtsp, facts, streamPort, timers}) => {
-  const {zone} = facts.clock;
+export const createPlayback = (
+  {timers},
+  {web, rtsp, device, withStreamNumber, withWebNumber},
+) => {
+  const openReplay = createReplay(rtsp);
   const mainOnlyChannels = new Set();
 
-  const openCopy = async (subtype, request, sink) => {
-    const {channel, speed, audio, signal} = request;
-    const fromMs = Math.floor(request.fromMs / 1000) * 1000;
-    const window = localWindow(
-      zone,
-      fromMs,
-      Math.min(request.untilMs, fromMs + LONGEST_WINDOW_MS),
+  const stream = (place, request, sink) => {
+    const {channel, subtype, untilMs, speed, audio, signal} = request;
+    const [start, end] = localWindow(place.zone, place.fromMs, untilMs).map(
+      text => text.replace(/\D/g, '_'),
     );
-    const instant = localTime =>
-      fromLocalTime(zone, localTime, fromMs - LONGEST_GOP_MS);
-
-    const download = async () => {
-      const [startTime, endTime] = window.map(spacedLocalTime);
-      const query = {action: 'startLoad', channel, startTime, endTime, subtype};
-      const reply = await web.stream(cgiPath('loadfile', query), {signal});
-      // Frames can carry the camera's clock, which need not be the recorder's.
-      const originOf = ({localTime}) =>
-        Math.abs(instant(localTime) - fromMs) <= LONGEST_GOP_MS
-          ? instant(localTime)
-          : fromMs;
-      return openDownload(
-        reply,
-        {timers, createReader: createDhavReader, originOf},
-        request,
-        sink,
-      );
-    };
-
-    const [start, end] = window.map(text => text.replace(/\D/g, '_'));
     const copy = subtype === 1 ? '&subtype=1' : '';
-    return openReplay(
-      rtsp,
-      {
-        path: `/cam/playback?channel=${channel}${copy}&starttime=${start}&endtime=${end}`,
-        fromMs,
-        reportedPort: await unlessAborted(streamPort(), signal),
-        audio,
-        signal,
-        playHeaders: {
-          Range: 'npt=0.000-',
-          Scale: speed > 1 ? `${speed}` : undefined,
+    return withStreamNumber(channel, async number =>
+      openReplay(
+        {
+          ...place,
+          path: `/cam/playback?channel=${number}${copy}&starttime=${start}&endtime=${end}`,
+          reportedPort: await device.streamPort(),
+          audio,
+          signal,
+          playHeaders: {
+            Range: 'npt=0.000-',
+            Scale: speed > 1 ? `${speed}` : undefined,
+          },
         },
-        readTime: text => instant(parseLocalTime(text)),
-      },
-      sink,
-    )
-      .catch(ifSpeedRefused(request))
-      .catch(error =>
-        error.code === 'streamPortClosed' ? download() : Promise.reject(error),
-      );
+        sink,
+      ),
+    ).catch(ifSpeedRefused(request));
   };
 
-  /** A recorder that keeps no sub stream may refuse it, or accept and send nothing. */
+  const download = async (place, request, sink) => {
+    const {subtype, untilMs, signal} = request;
+    const [startTime, endTime] = localWindow(
+      place.zone,
+      place.fromMs,
+      untilMs,
+    ).map(spacedLocalTime);
+    const reply = await withWebNumber(request.channel, channel =>
+      web.stream(
+        cgiPath('loadfile', {
+          action: 'startLoad',
+          channel,
+          startTime,
+          endTime,
+          subtype,
+        }),
+        {signal},
+      ),
+    );
+    return openDatedDownload(reply, {...place, timers}, request, sink);
+  };
+
+  const openCopy = async (subtype, asked, sink) => {
+    const {zone} = await device.clock();
+    const fromMs = wholeSecond(asked.fromMs);
+    const untilMs = Math.min(asked.untilMs, fromMs + LONGEST_WINDOW_MS);
+    const request = {...asked, untilMs, subtype};
+    const notices = noticesOfTime(zone, fromMs);
+    const place = {zone, fromMs, segment: asked.segment, notices};
+    return stream(place, request, sink).catch(error =>
+      error.code === 'streamPortClosed'
+        ? download(place, request, sink)
+        : Promise.reject(error),
+    );
+  };
+
+  /** A recorder that keeps no sub stream may refuse it, or accept it and send nothing. */
   const openSubCopy = async (request, sink) => {
-    const openedAt = timers.steadyNow();
     let hasFrame = false;
-    const frame = each => {
-      hasFrame = true;
-      sink.frame(each);
-    };
-    const source = await openCopy(1, request, {...sink, frame});
-    const close = () => {
-      if (!hasFrame && timers.steadyNow() - openedAt > SUB_STREAM_PATIENCE_MS) {
+    const source = await openCopy(1, request, {
+      frame: frame => {
+        hasFrame = true;
+        sink.frame(frame);
+      },
+      end: error => {
+        if (hasFrame || error) {
+          sink.end(error);
+          return;
+        }
+        mainOnlyChannels.add(request.channel);
+        sink.end(
+          new RecorderError('badReply', 'The sub stream was not recorded.'),
+        );
+      },
+    });
+    const openedAt = timers.steadyNow();
+    const {close} = source;
+    source.close = options => {
+      const isMute = !source.hasHeardVideo();
+      if (isMute && timers.steadyNow() - openedAt > MUTE_SUB_STREAM_MS) {
         mainOnlyChannels.add(request.channel);
       }
-      return source.close();
+      return close(options);
     };
-    return {...source, close};
+    return source;
   };
 
   return async (request, sink) => {
@@ -99,7 +121,7 @@ export const createPlayback = ({web, rtsp, facts, streamPort, timers}) => {
       return openCopy(0, request, sink);
     }
     return openSubCopy(request, sink).catch(async error => {
-      if (!isDeclined(error) && error.code !== 'noRecording') {
+      if (!isTurnedAway(error)) {
         throw error;
       }
       const source = await openCopy(0, request, sink);

@@ -1,5 +1,7 @@
 // Dahua's PTZ: a move is a named code, and its stop names the same code.
-import {readPtzAbilities} from './replies.js';
+import {ifKnownSoon} from '../shared/facts.js';
+import {createPtzSurvey} from '../shared/ptzChannels.js';
+import {readPresets, readPtzAbilities} from './replies.js';
 
 const UNKNOWN_HEAD = readPtzAbilities(new Map());
 
@@ -28,46 +30,47 @@ const commandFor = ({pan, tilt, zoom}, head) => {
     : {code: upOrDown, arg1: 0, arg2: middle(head.tiltSpeeds)};
 };
 
-/** `numbering.first` is shared with searches, which can also find that it is 0. */
-export const createPtz = (cgi, numbering) => {
+export const createPtz = ({timers}, {cgi, numbering}) => {
   const heads = new Map();
   const lastMoves = new Map();
+  const withNumber = numbering.forCalls(channel =>
+    cgi('ptz', {action: 'getCurrentProtocolCaps', channel}),
+  );
   const call = (action, channel, query, options) =>
-    cgi(
-      'ptz',
-      {action, channel: channel - 1 + numbering.first, ...query},
-      {mayBeForbidden: true, ...options},
+    withNumber(channel, number =>
+      cgi('ptz', {action, channel: number, ...query}, options),
     );
+  const send = (action, channel, command) =>
+    call(action, channel, {...command, arg3: 0}, {urgent: true});
 
-  const askAbilities = (channel, query, signal) =>
-    call('getCurrentProtocolCaps', channel, query, {signal});
-
-  // Older cameras count from 0. On a recorder, a refusal says nothing of the kind.
-  const askLoneCamera = async signal => {
-    try {
-      return await askAbilities(1, {}, signal);
-    } catch (error) {
-      if (error.code !== 'unsupported') {
-        throw error;
-      }
-      const values = await askAbilities(1, {channel: 0}, signal);
-      numbering.first = values.size > 0 ? 0 : numbering.first;
-      return values;
-    }
+  const canMove = async channel => {
+    const head = readPtzAbilities(
+      await call('getCurrentProtocolCaps', channel),
+    );
+    heads.set(channel, head);
+    return head.pan || head.tilt || head.zoom;
   };
+  // Answers from before the firmware proved to count from 0 are about the next camera.
+  const surveyFromOne = createPtzSurvey(timers, canMove);
+  const surveyFromZero = createPtzSurvey(timers, canMove);
 
   return {
-    canMove: async (channel, {isAlone, signal}) => {
-      const head = readPtzAbilities(
-        await (isAlone
-          ? askLoneCamera(signal)
-          : askAbilities(channel, {}, signal)),
+    markPtz: async channels => {
+      if (numbering.isFromZero()) {
+        return surveyFromZero(channels);
+      }
+      const marked = await surveyFromOne(channels);
+      const refused = marked.findIndex(
+        ({number, ptz}) => ptz === false && !heads.has(number),
       );
-      heads.set(channel, head);
-      return head.pan || head.tilt || head.zoom;
+      // Firmware that counts from 0 refuses the last channel alone.
+      if (refused > 0 && refused === marked.length - 1) {
+        await ifKnownSoon(timers, numbering.settle());
+      }
+      return numbering.isFromZero() ? surveyFromZero(channels) : marked;
     },
 
-    move: ({channel, ...move}) => {
+    ptz: ({channel, ...move}) => {
       const head = heads.get(channel) ?? UNKNOWN_HEAD;
       const isStop = !move.pan && !move.tilt && !move.zoom;
       if (!isStop) {
@@ -76,12 +79,12 @@ export const createPtz = (cgi, numbering) => {
       // After a reconnection the last move is unknown; stopping any one stops the head.
       const command =
         lastMoves.get(channel) ?? commandFor({pan: 0, tilt: 1}, head);
-      return call(
-        isStop ? 'stop' : 'start',
-        channel,
-        {...command, arg3: 0},
-        {urgent: true},
-      );
+      return send(isStop ? 'stop' : 'start', channel, command);
     },
+
+    presets: async ({channel, signal}) =>
+      readPresets(await call('getPresets', channel, {}, {signal})),
+    goToPreset: ({channel, id}) =>
+      send('start', channel, {code: 'GotoPreset', arg1: 0, arg2: id}),
   };
 };

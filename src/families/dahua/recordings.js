@@ -1,81 +1,99 @@
-// Searches a Dahua disk.
-import {RecorderError} from '../../core/RecorderError.js';
-import {
-  placeLocalSpans,
-  spacedLocalTime,
-  localWindow,
-} from '../shared/localSpans.js';
-import {readFiles} from './replies.js';
+// Searches a Dahua disk. A finder gives 100 files a round trip, so a list that
+// starts with a flood of stills or of events is dropped for a quicker way.
+import {ignore, onAbort} from '../../core/waiting.js';
+import {offsetMinutesAt} from '../../core/zone.js';
+import {orElse} from '../shared/facts.js';
+import {distinctFiles} from '../shared/paging.js';
+import {MOST_FINDERS} from './finders.js';
+import {createListing} from './listing.js';
 
-const PAGE_SIZE = 100;
-const MAX_PAGES = 2000;
+const LONGEST_DAY_MS = 25 * 3600000;
+// Starting and ending a finder costs four requests.
+const CROWDED_PAGES = 4 * MOST_FINDERS;
 
-/** An empty window and the end of the results both come as refusals. */
-const orNothing = error => {
-  if (error.code !== 'unsupported') {
-    throw error;
-  }
-  return null;
+/** As `list(search)`, unless `judge(page)` gives a function: then the list is dropped, and that answers. */
+const listUnless = async (list, search, judge) => {
+  const listing = new AbortController();
+  const stopListening = onAbort(search.signal, () => listing.abort());
+  let instead = null;
+  const onPage = page => {
+    search.onPage(page);
+    instead ||= judge(page);
+    if (instead) {
+      listing.abort();
+    }
+  };
+  return list({...search, signal: listing.signal, onPage})
+    .finally(stopListening)
+    .catch(error => (instead ? instead(search) : Promise.reject(error)));
 };
 
-/** `numbering.first` is 1, or 0 once this firmware has shown that it counts so. */
-export const createRecordings = ({cgi, finders, facts, numbering}) => {
-  const {zone} = facts.clock;
+export const createRecordings = ({timers}, services) => {
+  const list = createListing(services);
+  let takesTypes = false;
 
-  const toSegments = files => {
-    const hasMain = files.some(({stream}) => stream === 'main');
-    return placeLocalSpans(
-      zone,
-      files.filter(({stream}) => stream === 'main' || !hasMain),
-    );
+  /** Firmware that refuses the filter answers as it does for an empty day. */
+  const listByType = async search => {
+    const files = await list({...search, videoOnly: true}).catch(orElse([]));
+    takesTypes ||= files.length > 0;
+    return files.length > 0 ? files : list(search);
   };
 
-  const list = async (object, search, first) => {
-    const {channel, startMs, endMs, signal, onPage} = search;
-    const ask = (action, query) =>
-      cgi('mediaFileFind', {action, object, ...query}, {signal}).catch(
-        orNothing,
-      );
-    const [start, end] = localWindow(zone, startMs, endMs).map(spacedLocalTime);
-    const started = await ask('findFile', {
-      'condition.Channel': channel - 1 + first,
-      'condition.StartTime': start,
-      'condition.EndTime': end,
+  const listVideo = search =>
+    takesTypes
+      ? list({...search, videoOnly: true})
+      : listUnless(
+          list,
+          search,
+          ({files, stillCount, isFull, isFirst}) =>
+            (isFull || !isFirst) && stillCount > files.length && listByType,
+        );
+
+  /**
+   * Cuts the range evenly between `fromMs` and `untilMs`, where its files are expected.
+   * The parts take every finder, so crowded rows become whole one after another.
+   */
+  const listInParts = async (search, fromMs, untilMs) => {
+    const stepMs = Math.ceil((untilMs - fromMs) / MOST_FINDERS / 1000) * 1000;
+    const starts = Array.from({length: MOST_FINDERS}, (_, index) =>
+      index === 0 ? search.startMs : fromMs + index * stepMs,
+    );
+    const parts = await Promise.all(
+      starts.map((startMs, index) => {
+        const endMs = starts[index + 1] ?? search.endMs;
+        return listVideo({...search, startMs, endMs, urgent: true});
+      }),
+    );
+    return distinctFiles(parts.flat());
+  };
+
+  const listFiles = async search => {
+    const {startMs, endMs} = search;
+    const {zone, skewMs} = await services.device.clock();
+    const untilMs = Math.min(endMs, timers.now() + skewMs);
+    // Only the order of one whole list tells the two of a repeated hour apart.
+    const canCut =
+      endMs - startMs <= LONGEST_DAY_MS &&
+      offsetMinutesAt(zone, startMs) <= offsetMinutesAt(zone, endMs);
+
+    return listUnless(listVideo, search, ({files, isFull, isFirst}) => {
+      if (!canCut || !isFull || !isFirst || files.length < 2) {
+        return null;
+      }
+      const fromMs = Math.max(startMs, files[0].startMs);
+      const pageMs = files[files.length - 1].startMs - fromMs;
+      const isCrowded = pageMs > 0 && untilMs - fromMs > CROWDED_PAGES * pageMs;
+      return isCrowded && (() => listInParts(search, fromMs, untilMs));
     });
-    const found = [];
-    for (let page = 0; started; page++) {
-      const {count, files} = readFiles(
-        (await ask('findNextFile', {count: PAGE_SIZE})) ?? new Map(),
-      );
-      if (count === 0) {
-        break;
-      }
-      if (page === MAX_PAGES) {
-        throw new RecorderError('badReply', 'The search never ends.');
-      }
-      found.push(...files);
-      // After a short page the whole answer is likely one round trip away.
-      if (count >= PAGE_SIZE || page > 0) {
-        onPage?.(toSegments(files.filter(file => file.channel === channel)));
-      }
-    }
-    return found;
   };
 
-  const find = (search, first) =>
-    finders.run(object => list(object, search, first), search.signal);
-
-  return async search => {
-    const {first} = numbering;
-    let files = await find(search, first);
-    const isNextChannel = files.some(
-      ({channel}) => channel === search.channel + 1,
+  /** Some of the files in a range, from its first page with video. */
+  const sample = search =>
+    listUnless(
+      listVideo,
+      {...search, onPage: ignore},
+      ({files}) => files.length > 0 && (() => files),
     );
-    const isEmptyCamera = files.length === 0 && facts.channels.length === 1;
-    if (first === 1 && (isNextChannel || isEmptyCamera)) {
-      files = await find(search, 0);
-      numbering.first = files.length > 0 || isNextChannel ? 0 : 1;
-    }
-    return toSegments(files);
-  };
+
+  return {listFiles, sample};
 };

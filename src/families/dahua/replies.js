@@ -1,15 +1,8 @@
 // Reads the replies of Dahua's CGI into plain data.
 import {RecorderError} from '../../core/RecorderError.js';
-import {measureClock, unknownClock} from '../../core/recorderClock.js';
-import {
-  fixedZone,
-  fromLocalTime,
-  offsetMinutesAt,
-  parseLocalTime,
-} from '../../core/zone.js';
+import {parseLocalTime} from '../../core/zone.js';
 import {isTrue, readRows} from '../shared/keyValues.js';
-
-const SUMMER_SHIFT_MINUTES = 60;
+import {expectTimes} from '../shared/localSpans.js';
 
 /** The failure that a reply stands for, or null. Errors also come under HTTP 200. */
 export const readFailure = (status, text) => {
@@ -22,7 +15,7 @@ export const readFailure = (status, text) => {
   if (status === 401) {
     return new RecorderError('authFailed', 'The login was refused.');
   }
-  if (status === 403) {
+  if (status === 403 || /^(Error\s+Invalid )?Authority\b/.test(text)) {
     return new RecorderError('forbidden', 'This user may not do that.');
   }
   if (status === 503) {
@@ -32,7 +25,10 @@ export const readFailure = (status, text) => {
     [400, 404, 501].includes(status) ||
     (status === 200 && text.startsWith('Error'))
   ) {
-    return new RecorderError('unsupported', 'The recorder refused the call.');
+    return new RecorderError('unsupported', 'The recorder refused the call.', {
+      isBadRequest:
+        status <= 400 && !/Not Implemented|Unavailable|Internal/i.test(text),
+    });
   }
   return status === 200
     ? null
@@ -58,48 +54,19 @@ export const readChannels = (titles, encoders) => {
   return (inUse.length > 0 ? inUse : [...names]).map(([index]) => ({
     number: index + 1,
     name: names.get(index)?.get('Name') || null,
-    ptz: false,
+    ptz: null,
   }));
 };
 
 export const readStreamPort = values =>
   Number(values.get('table.RTSP.Port')) || undefined;
 
-/** `Week` is 1 to 4, or -1 for the last; with 0, `Day` is a date and not a weekday. */
-const readChange = (locales, name) => {
-  const field = key => Number(locales.get(`table.Locales.${name}.${key}`) ?? 0);
-  const [month, week, day] = ['Month', 'Week', 'Day'].map(field);
-  const minutes = field('Hour') * 60 + field('Minute');
-  return week === 0
-    ? {month, day, minutes}
-    : {month, week: week < 0 ? 5 : week, weekday: day % 7, minutes};
-};
-
-/** The zone's index is the maker's own, so the offset is measured and only the summer rule is read. */
-export const readClock = (time, locales, nowMs) => {
-  const localTime = parseLocalTime(time.get('result'));
-  if (!localTime) {
-    return unknownClock();
+/** The number that `getOutSlots` and the like answer with. */
+export const readResult = values => {
+  if (!/^\d+$/.test(values.get('result'))) {
+    throw new RecorderError('badReply', 'The reply holds no result.');
   }
-  const measured = measureClock({localTime, nowMs});
-  const start = readChange(locales, 'DSTStart');
-  const end = readChange(locales, 'DSTEnd');
-  if (
-    !isTrue(locales.get('table.Locales.DSTEnable')) ||
-    !(start.month && end.month)
-  ) {
-    return measured;
-  }
-  const withRule = offsetMinutes => ({
-    offsetMinutes,
-    summer: {offsetMinutes: offsetMinutes + SUMMER_SHIFT_MINUTES, start, end},
-  });
-  const present = measured.zone.offsetMinutes;
-  const instant = fromLocalTime(fixedZone(present), localTime);
-  const zone = [present, present - SUMMER_SHIFT_MINUTES]
-    .map(withRule)
-    .find(candidate => offsetMinutesAt(candidate, instant) === present);
-  return zone ? {zone, skewMs: measured.skewMs} : measured;
+  return Number(values.get('result'));
 };
 
 const valuesUnder = (fields, prefix) =>
@@ -107,25 +74,27 @@ const valuesUnder = (fields, prefix) =>
 
 const readKind = fields =>
   valuesUnder(fields, 'Flags[').includes('Event') ||
+  (!fields.has('Flags[0]') && fields.has('Events[0]')) ||
   /\[[MA]]/.test(fields.get('FilePath') ?? '')
     ? 'event'
     : 'normal';
 
-/** One page of a search. `count` includes the snapshots, which `files` leaves out. */
-export const readFiles = values => {
-  const items = readRows(values, /^items\[(\d+)]\.(.+)/).map(([, row]) => row);
-  return {
-    count: items.length,
-    files: items
-      .filter(fields => fields.get('Type') !== 'jpg')
-      .map(fields => ({
-        start: parseLocalTime(fields.get('StartTime')),
-        end: parseLocalTime(fields.get('EndTime')),
-        channel: Number(fields.get('Channel')) + 1,
-        kind: readKind(fields),
-        stream: /^Extra/.test(fields.get('VideoStream')) ? 'sub' : 'main',
-      })),
-  };
+/** One page of a search. `index` is the channel as the results count. */
+export const readItems = values => {
+  const rows = readRows(values, /^items\[(\d+)]\.(.+)/);
+  if (rows.length === 0 && values.get('found') !== '0') {
+    throw new RecorderError('badReply', 'The reply is no list of files.');
+  }
+  return expectTimes(
+    rows.map(([, fields]) => ({
+      start: parseLocalTime(fields.get('StartTime')),
+      end: parseLocalTime(fields.get('EndTime')),
+      index: Number(fields.get('Channel')),
+      kind: readKind(fields),
+      stream: /^Extra/.test(fields.get('VideoStream')) ? 'sub' : 'main',
+      isStill: fields.get('Type') === 'jpg',
+    })),
+  );
 };
 
 export const readPtzAbilities = values => {
@@ -144,9 +113,12 @@ export const readPtzAbilities = values => {
   };
 };
 
-export const readAlarmStates = (values, count) => {
-  const mask = Number(values.get('result') || NaN);
-  return Array.from({length: count}, (_, index) =>
-    Number.isNaN(mask) ? null : Math.floor(mask / 2 ** index) % 2 === 1,
-  );
-};
+/** Some firmware puts `presets.` before each key. */
+export const readPresets = values =>
+  readRows(values, /presets\[(\d+)]\.(.+)/)
+    .filter(([, fields]) => fields.get('Enable') !== 'false')
+    .map(([, fields]) => ({
+      id: Number(fields.get('Index')),
+      name: fields.get('Name') || null,
+    }))
+    .filter(({id}) => id > 0);

@@ -1,27 +1,39 @@
-// Reads the replies of Hanwha's SUNAPI into plain data. Its channels count
-// from 0 and ours from 1.
+// Reads what Hanwha's SUNAPI says of the device into plain data. Its channels
+// count from 0 and ours from 1.
 import {RecorderError} from '../../core/RecorderError.js';
 import {asList, parseXml} from '../../net/xml.js';
-import {measureClock, unknownClock} from '../../core/recorderClock.js';
+import {measureClock, unreadableClock} from '../../core/recorderClock.js';
 import {
   fixedZone,
   fromLocalTime,
   parsePosixZone,
   parseLocalTime,
 } from '../../core/zone.js';
-import {markedDates} from '../shared/calendar.js';
 import {isTrue, readRows} from '../shared/keyValues.js';
-import {placeLocalSpans} from '../shared/localSpans.js';
 
 const UTC = fixedZone(0);
 const ACCOUNT_BLOCKED = 490;
-const NOT_AUTHORISED = 609;
+// An unknown call, parameter or value; not implemented; not authorised; not configured.
+// Any other code is a fault that may pass.
+const DECLINED_CODES = {
+  600: 'unsupported',
+  601: 'unsupported',
+  602: 'unsupported',
+  603: 'unsupported',
+  604: 'unsupported',
+  608: 'unsupported',
+  609: 'forbidden',
+  612: 'unsupported',
+};
+const EMPTY_SLOT = /^(Off|Deactiv)/i;
 const CHANNEL_KEY = /^Channel\.(\d+)\.(.+)/;
 const HTTP_FAILURES = {
+  400: ['unsupported', 'The recorder refused the call.'],
   401: ['authFailed', 'The login was refused.'],
   403: ['forbidden', 'This user may not do that.'],
   404: ['unsupported', 'The recorder does not know the call.'],
   [ACCOUNT_BLOCKED]: ['lockedOut', 'The account is blocked.'],
+  501: ['unsupported', 'The recorder does not know the call.'],
   503: ['busy', 'The recorder is busy.'],
 };
 
@@ -41,33 +53,37 @@ export const readFailure = (status, text) => {
   const deviceCode = Number(/Error Code\s*:\s*(\d+)/.exec(text)?.[1] ?? 0);
   const reason = /Error Details\s*:\s*(.{1,80})/.exec(text)?.[1].trim();
   return new RecorderError(
-    deviceCode === NOT_AUTHORISED ? 'forbidden' : 'unsupported',
+    DECLINED_CODES[deviceCode] ?? 'badReply',
     `The recorder refused the call: ${reason ?? 'no reason given'}.`,
     {deviceCode},
   );
 };
 
 export const readIdentity = values => ({
-  model: values.get('Model'),
+  model: values.get('Model') || 'Hanwha',
   serialNumber: values.get('SerialNumber') || null,
-  isRecorder: /NVR|DVR|Hybrid/i.test(values.get('DeviceType')),
 });
+
+/** The maker's recorders are named as XRN-2010, SRD-1694 and HRX-1620 are. */
+export const readIsRecorder = values =>
+  /NVR|DVR|Hybrid/i.test(values.get('DeviceType')) ||
+  /^[A-Z]R[NDX]-/.test(values.get('Model'));
 
 /** From the video sources or the camera register. Its `Status` stays wrong on working cameras. */
 export const readChannels = values =>
   readRows(values, CHANNEL_KEY)
-    .filter(([, fields]) => fields.get('State') !== 'Off')
+    .filter(([, fields]) => !EMPTY_SLOT.test(fields.get('State')))
     .map(([index, fields]) => ({
       number: index + 1,
       name: fields.get('Name') || fields.get('Title') || null,
-      ptz: false,
+      ptz: null,
     }));
 
 export const readClock = (values, nowMs) => {
   const localTime = parseLocalTime(values.get('LocalTime'));
   const utc = parseLocalTime(values.get('UTCTime'));
   if (!localTime) {
-    return unknownClock();
+    throw unreadableClock();
   }
   // The zone lists a summer rule even while it is switched off.
   const zone = isTrue(values.get('DSTEnable'))
@@ -81,10 +97,17 @@ export const readClock = (values, nowMs) => {
   });
 };
 
-export const readAlarmStates = values => {
-  const outputs = readRows(values, /^AlarmOutput\.(\d+)()$/);
-  return outputs.map(([, fields]) => isTrue(fields.get('')));
-};
+/** A recorder lists its buzzer after its `relayCount` relays. */
+export const readAlarmStates = (values, relayCount) =>
+  readRows(values, /^AlarmOutput\.(\d+)()$/)
+    .map(([, fields]) => isTrue(fields.get('')))
+    .slice(0, relayCount);
+
+export const readPresets = values =>
+  readRows(values, /(?:^|\.)Preset\.(\d+)\.(.+)/).map(([id, fields]) => ({
+    id,
+    name: fields.get('Name') || null,
+  }));
 
 /** Profile numbers are not fixed: main is the largest picture and sub the smallest. */
 export const chooseProfiles = (profiles, policy) => {
@@ -104,77 +127,30 @@ export const chooseProfiles = (profiles, policy) => {
   return {main: choice[0]?.number, sub: choice[choice.length - 1]?.number};
 };
 
-export const readDays = (values, channel, month) => {
-  const marks = values.get(`Channel.${channel - 1}.Result`) ?? '';
-  return markedDates(month, day => marks[day - 1] === '1');
-};
-
-export const readOverlapIds = values =>
-  (values.get('OverlappedIDList')?.match(/-?\d+/g) ?? [])
-    .map(Number)
-    .sort((a, b) => a - b);
-
-/** The zone that a time's suffix fixes, or null for a bare local time. */
-const zoneBySuffix = (zone, text) => {
-  if (text.endsWith('Z')) {
-    return UTC;
-  }
-  return text.endsWith('DST') && zone.summer
-    ? fixedZone(zone.summer.offsetMinutes)
-    : null;
-};
-
-export const readSegments = (values, zone) => {
-  const items = readRows(values, /^Channel\.\d+\.Result\.(\d+)\.(.+)/).map(
-    ([, fields]) => ({
-      texts: [fields.get('StartTime') ?? '', fields.get('EndTime') ?? ''],
-      kind: /Normal|Manual|Continuous/.test(fields.get('Type') ?? 'Normal')
-        ? 'normal'
-        : 'event',
-    }),
-  );
-  const hasSuffixes = items.some(({texts}) =>
-    texts.some(text => zoneBySuffix(zone, text)),
-  );
-  if (!hasSuffixes) {
-    return placeLocalSpans(
-      zone,
-      items.map(({texts: [start, end], kind}) => ({
-        start: parseLocalTime(start),
-        end: parseLocalTime(end),
-        kind,
-      })),
-    );
-  }
-  // Where summer time is marked, an unmarked time in the repeated hour is the second.
-  const instant = text => {
-    const localTime = parseLocalTime(text);
-    const own = zoneBySuffix(zone, text) ?? zone;
-    return localTime
-      ? fromLocalTime(own, localTime, fromLocalTime(own, localTime) + 1)
-      : NaN;
+/** `ptzChannels` are those that name a continuous move. `relayCount` is undefined if not stated. */
+export const readAbilities = xml => {
+  const groups = asList(parseXml(xml).attributes?.group);
+  const categoriesOf = name =>
+    groups
+      .filter(group => group['@name'] === name)
+      .flatMap(group => asList(group.category));
+  const relays = categoriesOf('IO')
+    .flatMap(category => asList(category.attribute))
+    .find(attribute => attribute['@name'] === 'MaxAlarmOutput');
+  return {
+    relayCount: /^\d+$/.test(relays?.['@value'])
+      ? Number(relays['@value'])
+      : undefined,
+    ptzChannels: categoriesOf('PTZSupport')
+      // A camera lists its one channel's attributes with no channel around them.
+      .flatMap(category => asList(category.channel ?? category))
+      .filter(channel =>
+        asList(channel.attribute).some(
+          attribute =>
+            /^Continuous\.(Pan|Tilt|Zoom)$/.test(attribute['@name']) &&
+            isTrue(attribute['@value']),
+        ),
+      )
+      .map(channel => Number(channel['@number'] ?? 0) + 1),
   };
-  return items
-    .map(({texts: [start, end], kind}) => ({
-      startMs: instant(start),
-      endMs: instant(end),
-      kind,
-    }))
-    .filter(({startMs, endMs}) => endMs > startMs);
 };
-
-/** The channels whose attributes name a continuous move. */
-export const readPtzChannels = xml =>
-  asList(parseXml(xml).attributes?.group)
-    .filter(group => group['@name'] === 'PTZSupport')
-    .flatMap(group => asList(group.category))
-    // A camera lists its one channel's attributes with no channel around them.
-    .flatMap(category => asList(category.channel ?? category))
-    .filter(channel =>
-      asList(channel.attribute).some(
-        attribute =>
-          /^Continuous\.(Pan|Tilt|Zoom)$/.test(attribute['@name']) &&
-          isTrue(attribute['@value']),
-      ),
-    )
-    .map(channel => Number(channel['@number'] ?? 0) + 1);

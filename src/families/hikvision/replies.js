@@ -1,11 +1,11 @@
-// Reads the replies of Hikvision's ISAPI into plain data.
+// Reads what Hikvision's ISAPI says of the device into plain data.
 import {RecorderError} from '../../core/RecorderError.js';
 import {asList, textOf} from '../../net/xml.js';
-import {measureClock, unknownClock} from '../../core/recorderClock.js';
+import {measureClock, unreadableClock} from '../../core/recorderClock.js';
 import {parsePosixZone, parseLocalTime} from '../../core/zone.js';
-import {markedDates} from '../shared/calendar.js';
 
 const LABEL_SERIAL_LENGTH = 9;
+const RECORDER_SERIAL_END = /WC?VU$/;
 const STATUS_CODES_OK = ['0', '1'];
 const STATUS_CODE_BUSY = '2';
 
@@ -50,17 +50,27 @@ export const readFailure = (status, text) => {
 
 /** The nine characters on the label. A recorder's long serial adds a suffix to them. */
 const labelSerial = longSerial =>
-  longSerial.replace(/WC?VU$/, '').slice(-LABEL_SERIAL_LENGTH);
+  longSerial.replace(RECORDER_SERIAL_END, '').slice(-LABEL_SERIAL_LENGTH);
 
 export const readIdentity = ({DeviceInfo: info}) => ({
-  model: textOf(info?.model),
+  model: textOf(info?.model) || 'Hikvision',
   serialNumber:
     textOf(info?.subSerialNumber) ||
     labelSerial(textOf(info?.serialNumber) ?? '') ||
     null,
   longSerial: textOf(info?.serialNumber),
-  isRecorder: /DVR|NVR|HVR|XVR/i.test(textOf(info?.deviceType)),
 });
+
+/** Some recorders call themselves `IPC`. No camera has other cameras attached, or several analogue inputs. */
+export const readIsRecorder = ({
+  DeviceInfo: info,
+  VideoInputChannelList: inputs,
+  InputProxyChannelList: cameras,
+}) =>
+  /[DNHX]VR/i.test(textOf(info?.deviceType)) ||
+  RECORDER_SERIAL_END.test(textOf(info?.serialNumber)) ||
+  asList(cameras?.InputProxyChannel).length > 0 ||
+  asList(inputs?.VideoInputChannel).filter(input => input.resDesc).length > 1;
 
 /** Analogue inputs or lenses, then IP cameras. The lists' own `size` is wrong. */
 export const readChannels = (inputs, cameras) => {
@@ -94,9 +104,6 @@ export const readStreamChannels = ({StreamingChannelList: list}) => {
 export const readAlarmOutputCount = ({DeviceCap: abilities}) =>
   Number(textOf(abilities?.SysCap?.IOCap?.IOOutputPortNums)) || 0;
 
-export const readAlarmState = ({IOPortStatus: output}) =>
-  ({active: true, inactive: false})[textOf(output?.ioState)] ?? null;
-
 export const readStreamPort = ({AdminAccessProtocolList: list}) => {
   const rtsp = asList(list?.AdminAccessProtocol).find(
     entry => textOf(entry.protocol) === 'RTSP',
@@ -104,18 +111,17 @@ export const readStreamPort = ({AdminAccessProtocolList: list}) => {
   return Number(textOf(rtsp?.portNo)) || undefined;
 };
 
-/** The digits of `localTime` are right, but its offset stays the winter one. */
-export const readClock = ({Time: time, DeviceStatus: status}, nowMs) => {
+/** The digits of `localTime` are right, but its offset stays the winter one. Null for no reply. */
+export const readClock = (reply, nowMs) => {
+  const {Time: time, DeviceStatus: status} = reply;
   const localTime = parseLocalTime(
     textOf(time?.localTime ?? status?.currentDeviceTime),
   );
-  return localTime
-    ? measureClock({
-        localTime,
-        zone: parsePosixZone(textOf(time?.timeZone)),
-        nowMs,
-      })
-    : unknownClock();
+  if (!localTime && Object.keys(reply).length > 0) {
+    throw unreadableClock();
+  }
+  const zone = parsePosixZone(textOf(time?.timeZone));
+  return localTime && measureClock({localTime, zone, nowMs});
 };
 
 /** Recorders answer for fixed cameras too, so the reply must name some movement. */
@@ -123,42 +129,3 @@ export const readHasPtz = ({PTZChanelCap, PTZChannelCap}) =>
   Object.keys(PTZChanelCap ?? PTZChannelCap ?? {}).some(name =>
     /^(Continuous|Absolute|Relative|Momentary).*Space$/.test(name),
   );
-
-export const readDays = ({trackDailyDistribution: reply}, month) => {
-  if (reply === undefined) {
-    throw new RecorderError('unsupported', 'The recorder has no calendar.');
-  }
-  const recorded = asList(reply.dayList?.day)
-    .filter(day => textOf(day.record) === 'true')
-    .map(day => Number(textOf(day.dayOfMonth)));
-  return markedDates(month, day => recorded.includes(day));
-};
-
-const readKind = descriptor =>
-  /(?:timing|manual|CMR|continuous)$/i.test(descriptor ?? 'timing')
-    ? 'normal'
-    : 'event';
-
-/** One page of a search, with its times as bare digits. `numOfMatches` differs by device. */
-export const readSearchPage = ({CMSearchResult: result}) => {
-  const state = textOf(result?.responseStatusStrg);
-  if (!state || /FAIL|INVALID|ERROR|TIMEOUT/i.test(state)) {
-    throw new RecorderError('badReply', 'The recorder could not search.');
-  }
-  return {
-    hasMore: state === 'MORE',
-    matches: asList(result.matchList?.searchMatchItem).map(item => ({
-      start: parseLocalTime(textOf(item.timeSpan?.startTime)),
-      end: parseLocalTime(textOf(item.timeSpan?.endTime)),
-      kind: readKind(textOf(item.metadataMatches?.metadataDescriptor)),
-      file: textOf(item.mediaSegmentDescriptor?.playbackURI),
-    })),
-  };
-};
-
-/** The speeds in a SETUP reply's `Media-Properties`, which holds a stray colon. */
-export const readScales = properties =>
-  /Scales="([^"]*)"/
-    .exec(properties ?? '')?.[1]
-    .match(/-?\d+(?:\.\d+)?/g)
-    ?.map(Number) ?? [];

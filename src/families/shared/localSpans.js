@@ -1,5 +1,6 @@
 // Recordings listed by the local time, as instants. When summer time ends an hour
 // of it occurs twice, and only the order of the list tells which is meant.
+import {RecorderError} from '../../core/RecorderError.js';
 import {
   formatLocalTime,
   fromLocalTime,
@@ -19,6 +20,17 @@ const goesBackBetween = (zone, earlierMs, laterMs) =>
 /** Whether another instant has the same local time. */
 export const isRepeatedTime = (zone, ms) =>
   goesBackBetween(zone, ms - summerShiftMs(zone), ms + summerShiftMs(zone));
+
+/** A list in which no time can be read is not an empty one. */
+export const expectTimes = spans => {
+  if (spans.length > 0 && !spans.some(({start, end}) => start && end)) {
+    throw new RecorderError(
+      'badReply',
+      "The recordings' times cannot be read.",
+    );
+  }
+  return spans;
+};
 
 /**
  * `spans` are `{start, end, kind, ...}` with local-time parts, oldest first.

@@ -1,9 +1,9 @@
 // Asks a recorder each question once. A failure is not remembered.
 
-/** `ask(key)` gives a promise. Without a key there is only the one answer. */
+/** `ask(key)` gives a promise. Without a key there is only the one answer. `forget(key)` has it asked again. */
 export const onceEach = ask => {
   const answers = new Map();
-  return key => {
+  const once = key => {
     if (!answers.has(key)) {
       const answer = ask(key);
       answers.set(key, answer);
@@ -11,4 +11,5 @@ export const onceEach = ask => {
     }
     return answers.get(key);
   };
+  return Object.assign(once, {forget: key => answers.delete(key)});
 };

@@ -15,7 +15,15 @@ const TRAILER_BYTES = 8;
 const VIDEO_TYPES = [0xfd, 0xfc];
 const AUDIO_TYPE = 0xf0;
 const VIDEO_CODECS = {0x02: 'h264', 0x04: 'h264', 0x08: 'h264', 0x0c: 'h265'};
-const AUDIO_CODECS = {0x0a: 'pcmu', 0x16: 'pcmu', 0x0e: 'pcma', 0x1a: 'aac'};
+const AUDIO_CODECS = {
+  0x07: 'pcm8signed',
+  0x0a: 'pcmu',
+  0x0c: 'pcm16le',
+  0x0e: 'pcma',
+  0x10: 'pcm16le',
+  0x16: 'pcmu',
+  0x1a: 'aac',
+};
 const SAMPLE_RATES = [
   8000, 4000, 8000, 11025, 16000, 20000, 22050, 32000, 44100, 48000,
 ];
@@ -53,13 +61,15 @@ export const createDhavReader = frames => {
   const queue = new ByteQueue();
   const clock = createStampClock(2 ** 16);
   const formats = {};
-  let framer = null;
+  // One download can hold files from before and after a change of codec.
+  const framers = {};
 
   const readVideo = (payload, stampMs, localTime) => {
-    if (!VIDEO_CODECS[formats.video]) {
+    const codec = VIDEO_CODECS[formats.video];
+    if (!codec) {
       throw unknownCodec();
     }
-    framer ??= createVideoFramer(VIDEO_CODECS[formats.video]);
+    const framer = (framers[codec] ??= createVideoFramer(codec));
     const frame = framer.frame(splitAnnexB(payload), clock.video(stampMs));
     if (frame) {
       frames.video({...frame, localTime});

@@ -1,0 +1,35 @@
+// Models differ in how they want to be asked, and only a refusal shows it.
+
+const ABOUT_THE_REQUEST = [
+  'unsupported',
+  'badReply',
+  'noRecording',
+  'noSignal',
+];
+
+/** Whether the recorder answered, and might take the same thing asked another way. */
+export const isTurnedAway = error => ABOUT_THE_REQUEST.includes(error.code);
+
+/**
+ * Gives a function that runs `attempt(way)` for each way until one is taken, and
+ * starts with that one next time. If none is, it rejects as the first did.
+ */
+export const createFallback = ways => {
+  let usual = ways[0];
+  return async attempt => {
+    let refusal;
+    for (const way of new Set([usual, ...ways])) {
+      try {
+        const answer = await attempt(way);
+        usual = way;
+        return answer;
+      } catch (error) {
+        if (!isTurnedAway(error)) {
+          throw error;
+        }
+        refusal ??= error;
+      }
+    }
+    throw refusal;
+  };
+};
