@@ -58,6 +58,7 @@ export const checkEnrolment = async ({
   const trust = {...device.trust};
   const direct = openAddressRoute({sockets, device});
   let streamPort = device.streamPort ?? null;
+  let mediaPort;
   let reported = null;
   const route = {
     ...direct,
@@ -68,6 +69,9 @@ export const checkEnrolment = async ({
       if (service === 'stream') {
         streamPort = streamPortOf(device, options.reportedPort);
         throw cancelled();
+      }
+      if (service === 'media') {
+        mediaPort = options.reportedPort;
       }
       return direct.dial(service, options);
     },
@@ -89,7 +93,17 @@ export const checkEnrolment = async ({
     const tls = Boolean(device.tls);
     const {peerKey} = trust;
     return {
-      recorder: {serial, type, model, host, port, tls, peerKey, streamPort},
+      recorder: {
+        serial,
+        type,
+        model,
+        host,
+        port,
+        tls,
+        peerKey,
+        streamPort,
+        mediaPort,
+      },
       login: {userId, secret: loginSecret({serial, userId, password})},
     };
   } finally {
