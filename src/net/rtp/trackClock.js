@@ -52,14 +52,16 @@ export const createLiveClock = (clockRate, start, timers) => {
 };
 
 /** Uniview writes whole Unix seconds where ONVIF has NTP time, and other data after them. */
-const readStamp = ({seconds, fraction, isLast}, countedAt) => {
+const readStamp = ({seconds, fraction, isLast}, countedAt, isFirst) => {
   // Unsigned, so that the count's wrap in 2036 reads as 2036.
   const ntpMs = Math.round(
     (((seconds - NTP_TO_UNIX_SECONDS) >>> 0) + fraction) * 1000,
   );
   const unixMs = seconds * 1000;
+  // Started late in its second, the count would stand still at that second's end.
+  const latestMs = isFirst ? unixMs : unixMs + 999;
   return Math.abs(unixMs - countedAt) < Math.abs(ntpMs - countedAt)
-    ? {recordedAt: Math.min(Math.max(countedAt, unixMs), unixMs + 999)}
+    ? {recordedAt: Math.min(Math.max(countedAt, unixMs), latestMs)}
     : {recordedAt: ntpMs, isLast};
 };
 
@@ -79,7 +81,7 @@ export const createReplayClock = (clockRate, start, rtpScale = 1) => {
     const timeMs = startMs + ticks / ticksPerMs;
     let recordedAt = anchoredAt + (timeMs - anchorMs) * rtpScale;
     if (stamp) {
-      const own = readStamp(stamp, recordedAt);
+      const own = readStamp(stamp, recordedAt, ticks === 0);
       anchorMs = timeMs;
       anchoredAt = recordedAt = own.recordedAt;
       // The flag can be on the last frame's first packet alone.
