@@ -21,6 +21,7 @@ export const createNodeEngine = options =>
     // Its libraries are a third of a command's start-up time.
     loadSerialRouter: async () =>
       (await import('../src/p2p/serialRouter.js')).createSerialRouter,
+    loadSealedBox: () => import('../src/credentials/sealedBox.js'),
     keystore: createMemoryKeystore(),
     mediaOptions: {format: 'mp4'},
     ...options,

@@ -2,6 +2,7 @@
 import {Platform} from 'react-native';
 // Metro builds it from src/player each time it starts.
 import playerScript from '../../../dist/player/script.json';
+import * as sealedBox from '../../credentials/sealedBox';
 import {createSerialRouter} from '../../p2p/serialRouter';
 import {createEngine} from '../../recorder/engine';
 import {phoneKeystore} from './keystore';
@@ -14,6 +15,7 @@ export const engine = createEngine({
   udp: phoneUdp,
   loadPeerConnection: loadPhonePeerConnection,
   loadSerialRouter: () => createSerialRouter,
+  loadSealedBox: () => sealedBox,
   keystore: phoneKeystore,
   // AVPlayer cannot play an endless MP4.
   mediaOptions: {format: Platform.OS === 'ios' ? 'hls' : 'mp4', playerScript},
