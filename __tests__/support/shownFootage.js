@@ -8,7 +8,7 @@ import {readStamps} from '../../simulator/frameStamp.js';
  * `window.sound` counts the packets that were played and were not silent.
  */
 export const followFrames = () => {
-  const STAMP_WITHIN_BYTES = 400;
+  const STAMP_WITHIN_BYTES = 4000;
   const heads = new WeakMap();
   let canvasCount = 0;
   window.sound = {packets: 0};
