@@ -79,7 +79,7 @@ export const createRecorderClient = ({
     [...streams.keys()].forEach(closeStream);
     footage.cancel();
     media.close();
-    await footage.endSaves?.();
+    await footage.endSaves();
     await Promise.all([stopping, sources.released()]);
   };
 

@@ -8,8 +8,6 @@ import {
   FIRST_KEY_FRAME_MS,
 } from './patience.js';
 
-export {SILENCE_MS} from './patience.js';
-
 const WATCH_INTERVAL_MS = 250;
 
 /**
