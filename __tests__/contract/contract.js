@@ -11,14 +11,25 @@ import {steadinessContract} from './steadinessContract.js';
 // The tests wait on video in real time, so they run side by side.
 const CONCURRENCY = 8;
 
-/** With `reach` (see `openRecorder`), the parts that hold on any route run over that one. */
-export const describeContract = (type, {reach} = {}) =>
-  describe(`${type} contract`, {concurrency: CONCURRENCY}, () => {
-    const open = (t, options) => openRecorder(t, {type, reach, ...options});
+/**
+ * With `reach` (see `openRecorder`), the parts that hold on any route run over that one.
+ * A family's second protocol goes by its own `name`, with the simulator's `settings` for it.
+ */
+export const describeContract = (type, {reach, name = type, settings} = {}) =>
+  describe(`${name} contract`, {concurrency: CONCURRENCY}, () => {
+    const open = (t, {quirks, device, ...options} = {}) =>
+      openRecorder(t, {
+        type,
+        reach,
+        ...settings,
+        ...options,
+        quirks: {...settings?.quirks, ...quirks},
+        device: device?.type === name ? {...device, type} : device,
+      });
     const parts = [
       ...(reach ? [] : [steadinessContract, networkContract, loginContract]),
       ...(FAMILIES[type].liveOnly ? [] : [playbackContract, searchContract]),
       liveContract,
     ];
-    parts.forEach(part => part({type, open}));
+    parts.forEach(part => part({type: name, open}));
   });

@@ -5,8 +5,8 @@ import {text} from 'node:stream/consumers';
 import {describe, test} from 'node:test';
 import {inspect} from 'node:util';
 import {systemTimers} from '../../src/core/timers.js';
-import {ptzParam} from '../../src/families/reolink/ptz.js';
-import {kindOfFile} from '../../src/families/reolink/recordings.js';
+import {ptzMove} from '../../src/families/reolink/ptz.js';
+import {kindOfFile} from '../../src/families/reolink/fileNames.js';
 import {skipWithout} from '../support/needs.js';
 import {H264, INDEX_FIRST, encodeFile} from '../support/recordingFiles.js';
 import {collectingSink, driverAgainst} from '../support/scriptedDevice.js';
@@ -109,22 +109,23 @@ describe('Reolink login', {concurrency: true}, () => {
     [
       'without TLS or consent',
       {context: {trust: {}}},
-      {code: 'consentNeeded', details: {reason: 'basic'}},
+      {code: 'consentNeeded', reason: 'basic'},
     ],
     [
       'to a router’s page',
       {intercept: (request, response) => response.end('<html>Sign in</html>')},
-      {code: 'wrongType', details: {reason: 'webPage'}},
+      {code: 'wrongType', reason: 'webPage'},
     ],
     [
       'when it is too long',
       {password: PASSWORD.padEnd(32)},
-      {code: 'badInput', details: {reason: 'password'}},
+      {code: 'badInput', reason: 'password'},
     ],
   ]) {
     test(`the password is not sent ${what}`, async t => {
       const {driver, heard} = await start(t, {...options, connect: false});
-      await assert.rejects(driver.connect(), expected);
+      const {code, details} = await driver.connect().catch(thrown => thrown);
+      assert.deepEqual({code, reason: details.reason}, expected);
       await driver.close();
       assert.doesNotMatch(JSON.stringify(heard), /Marker|Logout/);
     });
@@ -191,32 +192,39 @@ describe('Reolink login', {concurrency: true}, () => {
   });
 });
 
-test('a hub’s second name version has motion one bit later', () => {
-  const name =
-    'Mp4Record/2024-08-27/RecM02_DST20240827_090302_090334_0_800_800_0000008_61B6F0.mp4';
-  assert.deepEqual(
-    [
-      kindOfFile(name, false),
-      kindOfFile(name, true),
-      kindOfFile('1-0-0120', false),
-    ],
-    ['event', 'normal', 'normal'],
+test('every trigger in a file name is an event, and a hub’s second version has them one bit later', () => {
+  const eventBits = (opening, digits) =>
+    Array.from({length: digits * 4}, (_, bit) => bit)
+      .filter(bit => {
+        const flags = (1n << BigInt(digits * 4 - 1 - bit)).toString(16);
+        const name = `Mp4Record/2024-08-27/${opening}_${flags.padStart(digits, '0')}_61B6F0.mp4`;
+        return kindOfFile(name) === 'event';
+      })
+      .join(' ');
+  const camera = '17 18 19 20 24 25 26 27';
+  assert.equal(eventBits('RecM03_20240827_090302_090334', 7), camera);
+  assert.equal(eventBits('RecS0A_DST20240827_090302_090334_0', 14), camera);
+  assert.equal(
+    eventBits('RecM01_20240827_090302_090334_0_800_800', 10),
+    `${camera} 35 36 37`,
   );
+  assert.equal(
+    eventBits('RecM04_DST20240827_090302_090334_0_800_800', 10),
+    '17 18 19 20 21 22 25 26 27 35 36 37',
+  );
+  assert.equal(kindOfFile('1-0-0120'), 'normal');
 });
 
 test('PTZ sends a speed only where it is taken, and no diagonal to a four-way camera', () => {
-  const move = {channel: 3, pan: 1, tilt: -1, zoom: 0};
-  assert.deepEqual(ptzParam(move, {takesSpeed: true}), {
-    channel: 2,
+  const move = {pan: 1, tilt: -1, zoom: 0};
+  assert.deepEqual(ptzMove(move, {takesSpeed: true}), {
     op: 'RightDown',
     speed: 32,
   });
-  assert.deepEqual(ptzParam(move, {hasDiagonals: false}), {
-    channel: 2,
+  assert.deepEqual(ptzMove(move, {hasDiagonals: false}), {
     op: 'Right',
   });
-  assert.deepEqual(ptzParam({...move, pan: 0, tilt: 0}, {takesSpeed: true}), {
-    channel: 2,
+  assert.deepEqual(ptzMove({...move, pan: 0, tilt: 0}, {takesSpeed: true}), {
     op: 'Stop',
   });
 });
@@ -259,6 +267,7 @@ describe(
         });
         const {source, firstMs} = await play(driver, {audio: true});
         assert.deepEqual([source.audio.codec, firstMs], ['aac', 60000]);
+        assert.deepEqual(source.notices, options ? [] : ['timeEstimated']);
         assert.match(
           heard.at(-1).url,
           /&channel=1&type=0&start=20260416235957&seek=60&source=20260416215957&playbackTime=20260416215957&token=/,
@@ -278,7 +287,7 @@ describe(
       assert.equal(names().filter(name => name === 'Playback').length, 1);
       assert.ok(
         heard
-          .at(-1)
+          .findLast(({name}) => name === '/flv')
           .url.endsWith(
             `&start=20260416215957&seek=60&user=admin&password=${PASSWORD}`,
           ),

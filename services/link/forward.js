@@ -1,12 +1,14 @@
 // Joins a phone's channel to the enrolled recorder. The channel's label picks
-// one of two ports; nothing that the phone sends names a host or a port.
+// one of its ports; nothing that the phone sends names a host or a port.
 import {nodeSockets} from '../../node/sockets.js';
 
-const targetOf = ({host, port, tls, streamPort}, label) => {
+const targetOf = ({host, port, tls, streamPort, mediaPort}, label) => {
   if (label === 'control') {
     return {host, port, tls};
   }
-  return label === 'stream' && streamPort ? {host, port: streamPort} : null;
+  const other =
+    label === 'media' ? mediaPort : label === 'stream' && streamPort;
+  return other ? {host, port: other} : null;
 };
 
 const pipe = (from, to) => {

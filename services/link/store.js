@@ -31,7 +31,7 @@ const jsonFile = (path, whenMissing) => ({
 
 /**
  * A recorder is `{serial, type, model, host, port, tls, peerKey, streamPort,
- * enrolmentId, logins: [{userId, secret, pairingSeed}]}`.
+ * mediaPort?, enrolmentId, logins: [{userId, secret, pairingSeed}]}`.
  */
 export const openLinkStore = dataDir => {
   const file = (name, whenMissing) =>

@@ -6,12 +6,38 @@ const PAN_TILT_ZOOM = 2;
 const PTZ_OP = /^(?:(Left|Right)?(Up|Down)?|Zoom(Inc|Dec))$/;
 const PTZ_SIGNS = {Left: -1, Right: 1, Down: -1, Up: 1, Dec: -1, Inc: 1};
 
-export const isCamera = ({quirks}) => quirks.form === 'camera';
+export const MODELS = {
+  nvr: 'RLN16-410',
+  hub: 'Reolink Home Hub',
+  camera: 'RLC-411WS',
+};
+export const PRESETS = [
+  {id: 0, name: 'Gate'},
+  {id: 5, name: 'Yard & shed'},
+];
+const TYPES = {nvr: 'NVR', hub: 'HOMEHUB', camera: 'IPC'};
 
-const slots = recorder =>
+export const formOf = ({quirks}) => quirks.form ?? 'nvr';
+export const isCamera = recorder => formOf(recorder) === 'camera';
+
+/** The first cameras' sirens are the alarm outputs. */
+export const hasSiren = ({channels, alarms}, channel) =>
+  channels.slice(0, alarms.length).includes(channel);
+
+export const hasSecondLens = ({quirks}, channel) =>
+  Boolean(quirks.secondLenses?.[channel?.number]);
+
+export const slots = recorder =>
   Array.from(
     {length: Math.max(...recorder.channels.map(({number}) => number))},
     (_, index) => recorder.channel(index + 1),
+  );
+
+/** A TrackMix tells the HTTP API of one channel, though its second lens answers as the next. */
+const listedSlots = recorder =>
+  slots(recorder).slice(
+    0,
+    isCamera(recorder) && recorder.quirks.secondLenses ? 1 : Infinity,
   );
 
 export const apiTime = ({year, month, day, hour, minute, second}) => ({
@@ -32,7 +58,7 @@ export const livePath = (recorder, channel, stream) => {
 const ability = ver => ({permit: ver ? 6 : 0, ver: Number(ver)});
 
 const channelAbilities = (recorder, channel) => ({
-  alarmAudio: ability(1),
+  alarmAudio: ability(hasSiren(recorder, channel)),
   alarmIoOut: ability(0),
   live: ability(2),
   mainEncType: ability(
@@ -44,6 +70,7 @@ const channelAbilities = (recorder, channel) => ({
   recDownload: ability(1),
   recReplay: ability(1),
   snap: ability(1),
+  supportAutoTrackStream: ability(hasSecondLens(recorder, channel)),
   supportPtzSpeed: ability(!!channel?.ptz),
 });
 
@@ -77,19 +104,19 @@ const FACTS = {
     DevInfo: {
       IOInputNum: 0,
       IOOutputNum: 0,
-      channelNum: slots(recorder).length,
+      channelNum: listedSlots(recorder).length,
       firmVer: 'v3.0.0.59_20080734',
       name: 'Simulator',
       serial: '00000000000000',
-      ...(isCamera(recorder)
-        ? {model: 'RLC-411WS', type: 'IPC'}
-        : {model: 'RLN16-410', type: 'NVR', exactType: 'NVR'}),
+      model: MODELS[formOf(recorder)],
+      type: TYPES[formOf(recorder)],
+      ...(!isCamera(recorder) && {exactType: TYPES[formOf(recorder)]}),
     },
   }),
   GetP2p: ({recorder}) => ({P2p: {enable: 1, uid: recorder.serial}}),
   GetChannelstatus: ({recorder}) => ({
-    count: slots(recorder).length,
-    status: slots(recorder).map((channel, index) => ({
+    count: listedSlots(recorder).length,
+    status: listedSlots(recorder).map((channel, index) => ({
       channel: index,
       name: channel?.name ?? '',
       online: Number(recorder.hasSignal(index + 1)),
@@ -98,16 +125,18 @@ const FACTS = {
   }),
   GetAbility: ({recorder}) => ({
     Ability: {
-      abilityChn: slots(recorder).map(each => channelAbilities(recorder, each)),
+      abilityChn: listedSlots(recorder).map(each =>
+        channelAbilities(recorder, each),
+      ),
     },
   }),
-  GetNetPort: ({recorder: {quirks}, rtsp}) => ({
+  GetNetPort: ({recorder: {quirks}, rtsp, mediaPort}) => ({
     NetPort: {
       httpEnable: 1,
       httpPort: 80,
       httpsEnable: 1,
       httpsPort: 443,
-      mediaPort: 9000,
+      mediaPort,
       onvifPort: 8000,
       rtmpEnable: quirks.rtmpOff ? 0 : 1,
       rtmpPort: 1935,
@@ -141,20 +170,41 @@ const getRtspUrl = ({recorder, rtsp, request}, channel) => {
   return {value: {rtspUrl: {channel: channel - 1, ...streams}}};
 };
 
-const ptzCtrl = async ({recorder}, channel, {op}) => {
+/** False if the camera has no such move. */
+export const movePtz = async (recorder, channel, op) => {
   const words = op === 'Stop' ? [] : op && PTZ_OP.exec(op)?.slice(1);
-  if (!words) {
-    return BAD_PARAMETER;
-  }
-  const [pan, tilt, zoom] = words.map(word => PTZ_SIGNS[word] ?? 0);
-  if (
-    !recorder.channel(channel).ptz ||
-    (pan && tilt && recorder.quirks.noDiagonals)
-  ) {
-    return NO_ABILITY;
+  const [pan, tilt, zoom] = (words || []).map(word => PTZ_SIGNS[word] ?? 0);
+  if (!words || (pan && tilt && recorder.quirks.noDiagonals)) {
+    return false;
   }
   await recorder.movePtz(channel, {pan, tilt, zoom});
+  return true;
+};
+
+const ptzCtrl = async ({recorder}, channel, {op, id}) => {
+  if (!recorder.channel(channel).ptz) {
+    return NO_ABILITY;
+  }
+  if (op === 'ToPos') {
+    recorder.ptzLog.push({channel, preset: id});
+  } else if (!(await movePtz(recorder, channel, op))) {
+    return BAD_PARAMETER;
+  }
   return {value: {rspCode: 200}};
+};
+
+/** Every place is listed, set or not. */
+const getPresets = ({recorder}, channel) => {
+  const PtzPreset = Array.from({length: 64}, (_, id) => {
+    const name = PRESETS.find(preset => preset.id === id)?.name;
+    return {
+      channel: channel - 1,
+      enable: name ? 1 : 0,
+      id,
+      name: name ?? `pos${id + 1}`,
+    };
+  });
+  return recorder.channel(channel).ptz ? {value: {PtzPreset}} : NO_ABILITY;
 };
 
 /** A command of one channel gets our number for it, from 1. */
@@ -171,6 +221,7 @@ export const DEVICE_COMMANDS = {
     ]),
   ),
   GetEnc: ofChannel(getEnc),
+  GetPtzPreset: ofChannel(getPresets),
   GetRtspUrl: ofChannel(getRtspUrl),
   PtzCtrl: ofChannel(ptzCtrl),
 };

@@ -21,15 +21,20 @@ const tag = (type, timeMs, parts) => {
   return Buffer.concat([header, data, number(header.length + data.length, 4)]);
 };
 
-const videoConfiguration = ([sps, pps], timeMs) =>
-  tag(VIDEO_TAG, timeMs, [
-    [AVC_KEY, CONFIGURATION, 0, 0, 0],
-    [1, ...sps.subarray(1, 4), 0xff, 0xe1],
+export const avcRecordOf = ([sps, pps]) =>
+  Buffer.concat([
+    Buffer.from([1, ...sps.subarray(1, 4), 0xff, 0xe1]),
     number(sps.length, 2),
     sps,
-    [1],
+    number(1, 1),
     number(pps.length, 2),
     pps,
+  ]);
+
+const videoConfiguration = (nals, timeMs) =>
+  tag(VIDEO_TAG, timeMs, [
+    [AVC_KEY, CONFIGURATION, 0, 0, 0],
+    avcRecordOf(nals),
   ]);
 
 /** Starts the reply and gives `write(frame)`. Times count from `originMs`, or the first picture. */

@@ -1,14 +1,16 @@
-// A Reolink recorder or camera: its JSON API and FLV on the web port, and RTSP.
+// A Reolink recorder or camera: its JSON API and FLV on the web port, RTSP, and Baichuan.
 import {randomBytes} from 'node:crypto';
 import {startHttpServer} from '../core/httpServer.js';
 import {startRtspServer} from '../core/rtspServer.js';
+import {startBaichuan} from './baichuan/index.js';
 import {DEVICE_COMMANDS, livePath} from './device.js';
-import {playByCommand, search, serveFlv} from './recordings.js';
+import {downloadFile, playByCommand, search, serveFlv} from './recordings.js';
 import {
   BAD_PARAMETER,
   LOGIN_FIRST,
   MAX_SESSION,
   NOT_SUPPORTED,
+  NO_ABILITY,
   OFFLINE,
   TIMEOUT,
   jsonReply,
@@ -16,6 +18,7 @@ import {
 } from './refusals.js';
 
 const API_PATHS = ['/cgi-bin/api.cgi', '/api.cgi'];
+const BAICHUAN_PORT = 9000;
 const LEASE_SECONDS = 3600;
 const LOCK_SECONDS = 300;
 
@@ -58,10 +61,18 @@ const run = (caller, {cmd, param = {}}) => {
   if (!isLoggedIn(caller)) {
     return LOGIN_FIRST;
   }
-  const isKnown =
-    Object.hasOwn(COMMANDS, cmd) &&
-    !caller.recorder.quirks.unsupportedCalls?.includes(cmd);
-  return isKnown ? COMMANDS[cmd](caller, param) : NOT_SUPPORTED;
+  const {unsupportedCalls, deniedCalls, failingCalls, forbiddenChannels} =
+    caller.recorder.quirks;
+  if (!Object.hasOwn(COMMANDS, cmd) || unsupportedCalls?.includes(cmd)) {
+    return NOT_SUPPORTED;
+  }
+  if (
+    deniedCalls?.includes(cmd) ||
+    forbiddenChannels?.includes((param.Search ?? param).channel + 1)
+  ) {
+    return NO_ABILITY;
+  }
+  return failingCalls?.includes(cmd) ? TIMEOUT : COMMANDS[cmd](caller, param);
 };
 
 const readBatch = ({body}) => {
@@ -89,18 +100,29 @@ const runBatch = async caller => {
 };
 
 const snap = (recorder, response, query) => {
-  const body = recorder.still(Number(query.get('channel')) + 1);
+  const channel = Number(query.get('channel')) + 1;
+  const body = recorder.still(channel);
+  recorder.emit('still', {
+    channel,
+    small: query.get('snapType') === 'sub' && query.has('width'),
+  });
   return body ? {type: 'image/jpeg', body} : jsonReply([['Snap', OFFLINE]]);
 };
 
 const DOWNLOADS = new Map([
   ['Snap', snap],
   ['Playback', playByCommand],
+  ['Download', downloadFile],
 ]);
 
 const routeRtsp = (recorder, {path}) => {
-  const [, digits, stream] = /Preview_(\d\d)_(main|sub)$/.exec(path) ?? [];
+  const [, digits, stream] =
+    /Preview_(\d\d)_(main|sub|autotrack)$/.exec(path) ?? [];
   const channel = Number(digits);
+  if (stream === 'autotrack') {
+    const lens = recorder.quirks.secondLenses?.[channel];
+    return lens ? {channel: lens, stream: 'main'} : null;
+  }
   return stream && path === livePath(recorder, channel, stream)
     ? {channel, stream}
     : null;
@@ -110,8 +132,16 @@ export const startReolink = async (recorder, {port, streamPort, tls}) => {
   const {quirks} = recorder;
   recorder.serial ??= '9527000SIMULATED';
   recorder.tokens = new Set();
-  // The API has no command that switches a relay.
-  recorder.alarms = [];
+  const {baichuan = port === BAICHUAN_PORT && !tls ? 'only' : 'off'} = quirks;
+  // No call switches a relay, and only Baichuan reports a siren.
+  recorder.alarms.splice(baichuan === 'off' ? 0 : recorder.channels.length);
+  if (baichuan === 'only') {
+    return {port: (await startBaichuan(recorder, {port})).port};
+  }
+  const mediaPort =
+    baichuan === 'beside'
+      ? (await startBaichuan(recorder, {port: 0})).port
+      : undefined;
   quirks.streamPortClosed ||= quirks.rtspOff;
   let requestCount = 0;
 
@@ -124,7 +154,7 @@ export const startReolink = async (recorder, {port, streamPort, tls}) => {
     {port, tls},
     (request, response) => {
       const {path, query} = request;
-      const caller = {recorder, rtsp, request};
+      const caller = {recorder, rtsp, request, mediaPort};
       const cmd = query.get('cmd');
       if (path === '/flv') {
         return serveFlv(recorder, response, request);
@@ -132,7 +162,7 @@ export const startReolink = async (recorder, {port, streamPort, tls}) => {
       if (!API_PATHS.includes(path)) {
         return {status: 404, type: 'text/html', body: '<h1>Not Found</h1>'};
       }
-      if (++requestCount % quirks.badGatewayEvery === 0) {
+      if (quirks.apiStarting || ++requestCount % quirks.badGatewayEvery === 0) {
         return {status: 502, type: 'text/html', body: '<h1>Bad Gateway</h1>'};
       }
       if (!DOWNLOADS.has(cmd)) {
@@ -143,5 +173,5 @@ export const startReolink = async (recorder, {port, streamPort, tls}) => {
         : jsonReply([[cmd, LOGIN_FIRST]]);
     },
   );
-  return {port: web.port, streamPort: rtsp.port};
+  return {port: web.port, streamPort: rtsp.port, mediaPort};
 };

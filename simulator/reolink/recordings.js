@@ -1,11 +1,15 @@
 // A Reolink device's search, and its FLV over the web port.
 import {formatUtc, utcParts} from '../core/localClock.js';
-import {apiTime, isCamera, ofChannel} from './device.js';
+import {apiTime, formOf, isCamera, ofChannel} from './device.js';
 import {carriesAudio, startFlv} from './flv.js';
+import {startMp4} from './mp4.js';
 import {BAD_PARAMETER} from './refusals.js';
 
 const BYTES_A_MS = 32;
-const TRIGGER_FLAGS = {normal: '6D28810', event: '6D28808'};
+const TRIGGER_FLAGS = {
+  camera: {schedule: '6D28810', motion: '6D28808', doorbell: '6D28802'},
+  hub: {schedule: '033C808000', motion: '033C804000', doorbell: '033C801000'},
+};
 const STREAMS = ['main', 'sub'];
 
 const digitsOf = text => text.replace(/\D/g, '');
@@ -20,8 +24,9 @@ const playbackId = ({localClock, quirks}, file) =>
   );
 
 /** A recorder's files have no name, and go by their playback time. */
-const nameOf = (recorder, file, stream) => {
-  if (!isCamera(recorder)) {
+export const nameOf = (recorder, file, stream) => {
+  const form = formOf(recorder);
+  if (form === 'nvr') {
     return playbackId(recorder, file);
   }
   const [start, end] = [file.startMs, file.endMs].map(
@@ -31,7 +36,11 @@ const nameOf = (recorder, file, stream) => {
     (text, index) => digitsOf(index ? text.slice(11) : text),
   );
   const size = sizeOf(file).toString(16).toUpperCase();
-  return `Mp4Record/${start.slice(0, 10)}/Rec${stream === 'sub' ? 'S' : 'M'}01_${date}_${from}_${until}_${TRIGGER_FLAGS[file.kind]}_${size}.mp4`;
+  const trigger =
+    file.kind === 'event' ? (recorder.quirks.trigger ?? 'motion') : 'schedule';
+  const flags =
+    (form === 'hub' ? '0_800_800_' : '') + TRIGGER_FLAGS[form][trigger];
+  return `Mp4Record/${start.slice(0, 10)}/Rec${stream === 'sub' ? 'S' : 'M'}02_${date}_${from}_${until}_${flags}_${size}.mp4`;
 };
 
 const describeFile = (recorder, file, stream) => ({
@@ -41,7 +50,7 @@ const describeFile = (recorder, file, stream) => ({
   height: 0,
   width: 0,
   type: stream,
-  ...(isCamera(recorder)
+  ...(formOf(recorder) !== 'nvr'
     ? {name: nameOf(recorder, file, stream), size: sizeOf(file)}
     : {
         PlaybackTime: apiTime(playbackParts(recorder, file)),
@@ -61,9 +70,14 @@ const monthTables = ({footage}, channel, first, last) => {
   }).filter(({table}) => table.includes('1'));
 };
 
-const searchChannel = ({recorder}, channel, query) => {
+/** The channel whose pictures are meant: a recorder's second lens has another's. */
+const lensOf = ({quirks}, channel, isSecond) =>
+  isSecond ? quirks.secondLenses?.[channel] : channel;
+
+const searchChannel = ({recorder}, asked, query) => {
+  const channel = lensOf(recorder, asked, query.iLogicChannel);
   const {StartTime, EndTime, streamType, onlyStatus} = query;
-  if (!StartTime || !EndTime || !STREAMS.includes(streamType)) {
+  if (!channel || !StartTime || !EndTime || !STREAMS.includes(streamType)) {
     return BAD_PARAMETER;
   }
   const [fromMs, lastMs] = [StartTime, EndTime].map(
@@ -86,7 +100,7 @@ const searchChannel = ({recorder}, channel, query) => {
   // An empty list is left out.
   const found = Object.entries(lists).filter(([, list]) => list.length > 0);
   return {
-    value: {SearchResult: {channel: channel - 1, ...Object.fromEntries(found)}},
+    value: {SearchResult: {channel: asked - 1, ...Object.fromEntries(found)}},
   };
 };
 
@@ -100,12 +114,24 @@ const hangUp = response => {
 const fitsFlv = (recorder, channel, stream) =>
   recorder.video(channel, stream).codec === 'h264';
 
-/** One whole file, from `seek` seconds in, at real time. */
-const playFile = (recorder, response, query, isWanted) => {
-  const channel = Number(query.get('channel')) + 1;
-  const stream = STREAMS[query.get('type')];
+/** Under `cutAfterFrames`, a body of no stated length whose connection is then closed. */
+const cutShort = ({quirks}, response, write) => {
+  let framesLeft = quirks.cutAfterFrames;
+  quirks.cutAfterFrames = undefined;
+  return frame => (framesLeft-- <= 0 ? response.socket?.end() : write(frame));
+};
+
+/** One file: as FLV at real time from `seek` seconds in, or whole as an MP4. */
+const playFile = (recorder, response, query, isWanted, isMp4) => {
+  const {quirks} = recorder;
+  const asked = Number(query.get('channel')) + 1;
+  const type = isMp4
+    ? Number(/RecS/.test(query.get('source')))
+    : query.get('type');
+  const channel = recorder.channel(asked) && lensOf(recorder, asked, type >= 2);
+  const stream = STREAMS[type % 2];
   const file =
-    recorder.channel(channel) &&
+    channel &&
     stream &&
     recorder.recordedStream(stream) === stream &&
     recorder.footage.files(channel).find(each => isWanted(each, stream));
@@ -120,28 +146,46 @@ const playFile = (recorder, response, query, isWanted) => {
     return hangUp(response);
   }
   response.on('close', release);
+  response.useChunkedEncodingByDefault &&= !quirks.cutAfterFrames;
+  const originMs = quirks.timesFromFileStart ? file.startMs : undefined;
   recorder.openPlayback(
     {
       channel,
       stream,
-      fromMs: file.startMs + Number(query.get('seek')) * 1000,
+      fromMs: file.startMs + (isMp4 ? 0 : Number(query.get('seek')) * 1000),
       untilMs: file.endMs,
+      speed: isMp4 ? Infinity : 1,
       audio: carriesAudio(recorder),
       outlet: response,
     },
-    startFlv(recorder, response, {
-      originMs: recorder.quirks.timesFromFileStart ? file.startMs : undefined,
-    }),
+    cutShort(
+      recorder,
+      response,
+      isMp4 ? startMp4(response) : startFlv(recorder, response, {originMs}),
+    ),
     () => response.end(),
   );
 };
+
+/** A camera's file, by the command that `mp4Command` names. */
+export const downloadFile = (recorder, response, query) =>
+  recorder.quirks.mp4Command === query.get('cmd')
+    ? playFile(
+        recorder,
+        response,
+        query,
+        (file, stream) =>
+          query.get('source') === nameOf(recorder, file, stream),
+        true,
+      )
+    : {status: 404};
 
 /** `cmd=Playback`. A recorder needs every parameter. */
 export const playByCommand = (recorder, response, query) =>
   recorder.quirks.playbackRoute === 'flv' ||
   isCamera(recorder) ||
   !query.has('seek')
-    ? {status: 404}
+    ? downloadFile(recorder, response, query)
     : playFile(
         recorder,
         response,
@@ -158,13 +202,16 @@ export const serveFlv = (recorder, response, {target, query}) => {
   const {quirks} = recorder;
   // The password is compared as it stands in the address, not decoded.
   const given = /[?&]password=([^&]*)/.exec(target)?.[1];
-  if (
-    quirks.rtmpOff ||
-    recorder.login(query.get('user'), password => password === given) !== 'ok'
-  ) {
+  const isRecorded = query.get('stream') === 'playback.bcs';
+  const isAdmitted = () =>
+    query.has('token')
+      ? !isRecorded && recorder.tokens.has(query.get('token'))
+      : recorder.login(query.get('user'), password => password === given) ===
+        'ok';
+  if (quirks.rtmpOff || (quirks.noTunnel && !isRecorded) || !isAdmitted()) {
     return hangUp(response);
   }
-  if (query.get('stream') === 'playback.bcs') {
+  if (isRecorded) {
     return quirks.playbackRoute === 'flv' || isCamera(recorder)
       ? playFile(
           recorder,
@@ -175,10 +222,12 @@ export const serveFlv = (recorder, response, {target, query}) => {
         )
       : hangUp(response);
   }
-  const [, index, stream] =
-    /^channel(\d+)_(main|sub)\.bcs$/.exec(query.get('stream')) ?? [];
-  const channel = Number(index) + 1;
-  if (!recorder.hasSignal(channel) || !fitsFlv(recorder, channel, stream)) {
+  const [, index, lens, stream] =
+    /^channel(\d+)_(autotrack_)?(main|sub)\.bcs$/.exec(query.get('stream')) ??
+    [];
+  const asked = Number(index) + 1;
+  const channel = recorder.hasSignal(asked) && lensOf(recorder, asked, lens);
+  if (!channel || !fitsFlv(recorder, channel, stream)) {
     return hangUp(response);
   }
   recorder.openLive(

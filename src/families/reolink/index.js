@@ -1,87 +1,117 @@
-// Reolink recorders, hubs and cameras: the HTTP API, with RTSP for live view.
-import {createRtspClient} from '../../net/rtsp/rtspClient.js';
-import {createApi} from './api.js';
-import {identify, readAbilities} from './identity.js';
-import {createLiveOpener} from './live.js';
-import {createPlayback} from './playback.js';
-import {ptzParam} from './ptz.js';
-import {searchDays, searchSegments} from './recordings.js';
+// Reolink recorders, hubs and cameras. The saved port may be the web port or
+// Baichuan's, so each protocol is tried, with no login, until one is answered.
+import {RecorderError} from '../../core/RecorderError.js';
+import {throwIfAborted} from '../../core/waiting.js';
+import {createBaichuanDriver} from './baichuan/index.js';
+import {createWebDriver} from './web/index.js';
+import {onMediaPort} from './web/mediaPort.js';
+
+export {speaksBaichuan} from './baichuan/login.js';
+export const BAICHUAN_PORT = 9000;
+
+const USUAL_WEB_PORTS = [80, 443];
+const CLOSED_PORT_REASONS = ['refused', 'behindLink'];
+// Either protocol may meet the other with silence.
+const HEAD_START_MS = 1500;
+const CALLS = [
+  'describe',
+  'openLive',
+  'openLiveOnWebPort',
+  'still',
+  'days',
+  'segments',
+  'eventPeriods',
+  'openPlayback',
+  'ptz',
+  'presets',
+  'goToPreset',
+  'readAlarms',
+  'setAlarm',
+];
+
+const firstOf = (preferred, other) =>
+  Promise.race([
+    preferred.catch(error => other.catch(() => Promise.reject(error))),
+    other.catch(() => preferred),
+  ]);
 
 export const createReolinkDriver = context => {
-  const api = createApi(context);
-  const rtsp = createRtspClient(context);
-  const playback = createPlayback(api, context);
-  const mainCodecs = new Map();
-  let facts = null;
-  let abilities = [];
-  let openLive = null;
+  const {device, trust, memory, timers} = context;
+  const closing = new AbortController();
+  const tried = new Set();
+  let chosen = null;
 
-  const mainIsH265 = async ({channel, signal}) => {
-    if (!mainCodecs.has(channel)) {
-      const command = {cmd: 'GetEnc', param: {channel: channel - 1}};
-      const [encoder] = await api.values([command], {signal});
-      mainCodecs.set(channel, encoder?.Enc?.mainStream?.vType);
-    }
-    const codec = mainCodecs.get(channel);
-    return codec ? codec === 'h265' : abilities[channel - 1]?.mainIsH265;
+  const attempt = async (createDriver, itsContext = context) => {
+    throwIfAborted(closing.signal);
+    const driver = createDriver(itsContext);
+    tried.add(driver);
+    await driver.recognise();
+    return {driver, isBaichuan: createDriver === createBaichuanDriver};
   };
 
+  const onSavedPort = async () => {
+    if (device.tls) {
+      return attempt(createWebDriver);
+    }
+    const [first, second] =
+      (memory.isBaichuan ?? device.port === BAICHUAN_PORT)
+        ? [createBaichuanDriver, createWebDriver]
+        : [createWebDriver, createBaichuanDriver];
+    const preferred = attempt(first);
+    const isSettled = await timers
+      .withDeadline(preferred, HEAD_START_MS, () => null)
+      .catch(error => error && error.details?.reason !== 'otherProtocol');
+    return isSettled ? preferred : firstOf(preferred, attempt(second));
+  };
+
+  // Some models ship with the web port off. Once that port has been seen, its
+  // being closed is an outage, and no reason to send a login elsewhere.
+  const mayHaveWebOff = error =>
+    CLOSED_PORT_REASONS.includes(error.details?.reason) &&
+    (device.connectionMethod === 'p2p' ||
+      USUAL_WEB_PORTS.includes(device.port)) &&
+    !trust.peerKey &&
+    !trust.allowBasic &&
+    memory.isBaichuan !== false;
+
+  const recognise = () =>
+    onSavedPort().catch(error => {
+      if (!mayHaveWebOff(error)) {
+        throw error;
+      }
+      return attempt(
+        createBaichuanDriver,
+        onMediaPort(context, BAICHUAN_PORT),
+      ).catch(() => Promise.reject(error));
+    });
+
+  const delegate =
+    name =>
+    async (...args) => {
+      if (!chosen[name]) {
+        throw new RecorderError('unsupported', `This device has no ${name}`);
+      }
+      return chosen[name](...args);
+    };
+
   return {
+    ...Object.fromEntries(CALLS.map(name => [name, delegate(name)])),
     searchesOneDay: true,
-    playback: playback.abilities,
-
-    async connect({signal} = {}) {
-      facts = await identify(api, context.timers.now, signal);
-      openLive = createLiveOpener(api, rtsp, facts);
-      const {model, serialNumber, channels, clock} = facts;
-      // The API has no command that switches a relay, whatever outputs a model has.
-      return {
-        model,
-        serialNumber,
-        channels,
-        clock,
-        alarmOutputCount: 0,
-        supportsReverse: false,
-      };
+    get playback() {
+      return chosen?.playback;
     },
 
-    async describe({signal} = {}) {
-      const User = {userName: context.login.userId};
-      abilities = readAbilities(
-        await api.call({cmd: 'GetAbility', param: {User}}, {signal}),
-      );
-      const abilityOf = ({number}) => abilities[number - 1];
-      return {
-        channels: facts.channels.map(channel => ({
-          ...channel,
-          ptz: abilityOf(channel)?.ptz ?? false,
-        })),
-        supportsPlayback: facts.channels.some(
-          channel => abilityOf(channel)?.hasPlayback ?? true,
-        ),
-      };
+    async connect(options) {
+      const {driver, isBaichuan} = await recognise();
+      chosen = driver;
+      memory.isBaichuan = isBaichuan;
+      tried.forEach(each => each === driver || each.close());
+      return driver.connect(options);
     },
-
-    openLive: (request, sink) => openLive(request, sink),
-    still: api.still,
-    days: search => searchDays(api, facts, search),
-    segments: search => searchSegments(api, facts, search),
-
-    async openPlayback(request, sink) {
-      const prefersSub =
-        request.stream === 'sub' || (await mainIsH265(request));
-      return playback.open(facts, request, prefersSub, sink);
-    },
-
-    async ptz(move) {
-      const param = ptzParam(move, abilities[move.channel - 1]);
-      await api.callAtOnce({cmd: 'PtzCtrl', param});
-    },
-
-    readAlarms: async () => [],
 
     async close() {
-      await Promise.all([rtsp.close(), api.close()]);
+      closing.abort();
+      await Promise.all([...tried].map(driver => driver.close()));
     },
   };
 };

@@ -1,16 +1,20 @@
-// Pan, tilt and zoom.
+// Pan, tilt, zoom and presets, in the words that both protocols use.
 
-const SPEED = 32;
+export const PTZ_SPEED = 32;
 
-/** The `param` of PtzCtrl. A camera without diagonals takes the sideways part. */
-export const ptzParam = ({channel, pan, tilt, zoom}, ability) => {
+/** `{op, speed?}`. A camera without diagonals takes the sideways part. */
+export const ptzMove = ({pan, tilt, zoom}, ability) => {
   const {takesSpeed = false, hasDiagonals = true} = ability ?? {};
   const sideways = ['Left', '', 'Right'][pan + 1];
   const upright = sideways && !hasDiagonals ? '' : ['Down', '', 'Up'][tilt + 1];
   const op = sideways + upright || ['ZoomDec', 'Stop', 'ZoomInc'][zoom + 1];
-  return {
-    channel: channel - 1,
-    op,
-    ...(takesSpeed && op !== 'Stop' && {speed: SPEED}),
-  };
+  return {op, ...(takesSpeed && op !== 'Stop' && {speed: PTZ_SPEED})};
 };
+
+export const readPresets = presets =>
+  presets
+    .map(({id, name}) => ({
+      id: parseInt(id, 10),
+      name: (typeof name === 'string' && name.trim()) || null,
+    }))
+    .filter(({id}) => id >= 0);

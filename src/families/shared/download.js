@@ -42,6 +42,7 @@ export const openDownload = (
   const reader = createContainerReader({
     video: frame => {
       if (lastMs === null && !frame.key) {
+        output.heardVideo();
         return;
       }
       offsetMs ??= originOf && originOf(frame, reader.name()) - frame.timeMs;

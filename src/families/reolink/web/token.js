@@ -1,16 +1,16 @@
 // The one token that a device is asked for. Sessions are few, and a token that
 // is not logged out holds its place for an hour.
-import {wrongType} from '../../net/http/httpFailures.js';
-import {RecorderError} from '../../core/RecorderError.js';
-import {cancelled, ignore} from '../../core/waiting.js';
+import {wrongType} from '../../../net/http/httpFailures.js';
+import {RecorderError} from '../../../core/RecorderError.js';
+import {cancelled, ignore} from '../../../core/waiting.js';
 import {NOT_LOGGED_IN, parseResults, valueOf} from './replies.js';
-import {resultsOf} from './transport.js';
+import {isStarting, resultsOf, stillStarting} from './transport.js';
 
 const LONGEST_FIELD = 31;
 const USUAL_LEASE_SECONDS = 3600;
 const RENEW_EARLY_MS = 5 * 60000;
 const LOGOUT_TIMEOUT_MS = 1000;
-const OVERLOADED = [502, 503];
+const UNAVAILABLE = 503;
 
 const checkLength = (text, reason, label) => {
   if ([...text].length > LONGEST_FIELD) {
@@ -30,22 +30,21 @@ export const readToken = result => {
   return {name, leaseMs: (Number(leaseTime) || USUAL_LEASE_SECONDS) * 1000};
 };
 
-export const createTokenKeeper = (transport, {login, timers}) => {
+export const createTokenKeeper = (transport, {login, loginGuard, timers}) => {
   let token = null;
   let renewing = null;
-  let isReolink = false;
+  let loggingIn = null;
   let isClosed = false;
 
   // The login holds the password itself, which a router's page must not get.
   const recognise = async () => {
     const reply = await transport.post([{cmd: 'GetDevInfo'}]);
-    if (OVERLOADED.includes(reply.status)) {
-      throw new RecorderError('busy', 'The device is overloaded.');
+    if (isStarting(reply) || reply.status === UNAVAILABLE) {
+      throw stillStarting(reply);
     }
     if (!parseResults(reply.text)) {
       throw wrongType(reply);
     }
-    isReolink = true;
   };
 
   // Without a token, a logout makes some firmware refuse the next one.
@@ -53,6 +52,7 @@ export const createTokenKeeper = (transport, {login, timers}) => {
     const name = token?.name;
     token = null;
     if (name) {
+      // A token that cannot be given back expires by itself.
       await transport
         .post([{cmd: 'Logout'}], {token: name, timeoutMs: LOGOUT_TIMEOUT_MS})
         .catch(ignore);
@@ -72,19 +72,22 @@ export const createTokenKeeper = (transport, {login, timers}) => {
     return name;
   };
 
+  const logInAfresh = () => {
+    loggingIn = logOut().then(() =>
+      isClosed ? Promise.reject(cancelled()) : logIn(),
+    );
+    return loggingIn;
+  };
+
   const renew = async () => {
     checkLength(login.userId, 'userId', 'user ID');
     checkLength(login.password, 'password', 'password');
-    await (isReolink ? logOut() : recognise());
     transport.checkConsent();
-    if (isClosed) {
-      throw cancelled();
-    }
-    return transport.guard.run(logIn);
+    return loginGuard.run(logInAfresh, {isLogin: true, recheck: logInAfresh});
   };
 
   const current = async () => {
-    transport.guard.throwIfRefused();
+    loginGuard.throwIfRefused();
     if (isClosed) {
       throw cancelled();
     }
@@ -98,6 +101,8 @@ export const createTokenKeeper = (transport, {login, timers}) => {
   };
 
   return {
+    recognise,
+
     /** Runs `act(token)`, and once more if the device has forgotten that token. */
     async withToken(act) {
       const name = await current();
@@ -115,7 +120,7 @@ export const createTokenKeeper = (transport, {login, timers}) => {
     async close() {
       isClosed = true;
       // A login in flight is about to take a session, which must be given back.
-      await (isReolink && renewing?.catch(ignore));
+      await loggingIn?.catch(ignore);
       await logOut();
     },
   };

@@ -1,5 +1,5 @@
 // Reolink's replies: a list of results, whose errors come under HTTP 200.
-import {RecorderError} from '../../core/RecorderError.js';
+import {RecorderError} from '../../../core/RecorderError.js';
 
 export const NOT_LOGGED_IN = -6;
 
@@ -9,11 +9,8 @@ const FAILURES = [
   [[-5], 'busy', 'The device has no session free.'],
   [[-8], 'busy', 'The device took too long over the request.'],
   [[NOT_LOGGED_IN], 'forbidden', 'The device does not honour its own login.'],
-  [
-    [-9, -26],
-    'unsupported',
-    'The device lacks this call, or denies it to this user.',
-  ],
+  [[-9], 'unsupported', 'The device lacks this call.'],
+  [[-26], 'forbidden', 'The device denies this call to this user.'],
   [[-49, -99], 'noSignal', 'The camera on this channel is not connected.'],
 ];
 
@@ -29,7 +26,7 @@ export const parseResults = text => {
 };
 
 /** The device's own `detail` is left out, as it can repeat the request. */
-export const failureOf = ({error}) => {
+export const failureOf = ({cmd, error}) => {
   const rspCode = Number(error?.rspCode);
   const warning = error?.auth_warning_info;
   if (warning?.unlock_time > 0 || warning?.remain_times === 0) {
@@ -48,9 +45,13 @@ export const failureOf = ({error}) => {
   ) ?? [[], 'badReply', `The device refused the request (${rspCode}).`];
   return new RecorderError(code, message, {
     rspCode,
+    ...(/^\w{1,40}$/.test(cmd ?? '') && {asked: cmd}),
+    got: `rspCode ${rspCode}`,
     ...(warning && {triesLeft: Number(warning.remain_times)}),
   });
 };
+
+export const listOf = value => (Array.isArray(value) ? value : []);
 
 export const isRefusal = result => Number(result.code) !== 0;
 

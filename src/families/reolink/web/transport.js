@@ -1,12 +1,13 @@
 // Commands over HTTP, and the rule for when the password itself may be sent.
-import {createHttpClient} from '../../net/http/httpClient.js';
-import {httpFailure} from '../../net/http/httpFailures.js';
-import {basicNeedsConsent} from '../../net/login/authenticator.js';
-import {RecorderError} from '../../core/RecorderError.js';
+import {createHttpClient} from '../../../net/http/httpClient.js';
+import {httpFailure} from '../../../net/http/httpFailures.js';
+import {basicNeedsConsent} from '../../../net/login/authenticator.js';
+import {RecorderError} from '../../../core/RecorderError.js';
 import {parseResults} from './replies.js';
 
 // A recorder under load answers this now and then.
 const BAD_GATEWAY = 502;
+const GATEWAY_FAILURES = [BAD_GATEWAY, 504];
 const RETRY_PAUSES_MS = [100, 500];
 
 export const commandPath = (cmd, fields) =>
@@ -18,7 +19,21 @@ export const commandPath = (cmd, fields) =>
     )
     .join('')}`;
 
+/** The web server of a recorder that is restarting answers before the API behind it. */
+export const isStarting = ({status}) => GATEWAY_FAILURES.includes(status);
+
+export const stillStarting = ({status}) =>
+  new RecorderError('unreachable', 'The device is not ready to answer.', {
+    got: `HTTP ${status}`,
+  });
+
+/** A device closes a route that it lacks without a byte. */
+export const isHangUp = error => error.details?.reason === 'closed';
+
 export const resultsOf = reply => {
+  if (isStarting(reply)) {
+    throw stillStarting(reply);
+  }
   const results = reply.status === 200 && parseResults(reply.text);
   if (results) {
     return results;
@@ -52,7 +67,6 @@ export const createTransport = context => {
   const request = retrying(http.request);
 
   return {
-    guard: http.guard,
     close: http.close,
     request,
     stream: retrying(http.stream),

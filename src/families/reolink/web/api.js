@@ -1,7 +1,7 @@
 // Logged-in commands, singly or in batches, one request at a time.
 import pLimit from 'p-limit';
-import {expectJpeg} from '../../net/http/httpFailures.js';
-import {throwIfAborted, unlessAborted} from '../../core/waiting.js';
+import {expectJpeg} from '../../../net/http/httpFailures.js';
+import {throwIfAborted, unlessAborted} from '../../../core/waiting.js';
 import {
   NOT_LOGGED_IN,
   failureOf,
@@ -17,7 +17,8 @@ const LONGEST_ERROR_BYTES = 1024;
 
 export const createApi = context => {
   const transport = createTransport(context);
-  const {withToken, close: logOut} = createTokenKeeper(transport, context);
+  const tokens = createTokenKeeper(transport, context);
+  const {withToken} = tokens;
   const inTurn = pLimit(1);
 
   const send = (commands, {signal, timeoutMs}) =>
@@ -63,6 +64,7 @@ export const createApi = context => {
   return {
     transport,
     withToken,
+    recognise: tokens.recognise,
     batch,
     call: async (command, options) =>
       valueOf((await batch([command], options))[0]),
@@ -74,10 +76,10 @@ export const createApi = context => {
     /** Skips the queue, so that a camera is not left turning behind a slow search. */
     callAtOnce: async command => valueOf((await send([command], {}))[0]),
 
-    still: ({channel, signal}) =>
+    still: (fields, signal) =>
       withToken(async token => {
         const path = commandPath('Snap', {
-          channel: channel - 1,
+          ...fields,
           // The guide asks for a changing value here, against caches.
           rs: context.timers.now(),
           token,
@@ -90,7 +92,7 @@ export const createApi = context => {
       }),
 
     async close() {
-      await logOut();
+      await tokens.close();
       transport.close();
     },
   };
