@@ -27,7 +27,16 @@ test('they name the font and every library of the app and the command, with its 
     ),
     [],
   );
-  assert.match(noticeOf('Lato').terms, /SIL OPEN FONT LICENSE/);
+  assert.deepEqual(
+    notices.filter(({terms}) => terms.length < 200),
+    [],
+  );
+  const words = text =>
+    text.slice(text.indexOf('PREAMBLE')).trim().split(/\s+/);
+  assert.deepEqual(
+    words(noticeOf('Lato').terms),
+    words(read('assets/fonts/OFL.txt')),
+  );
   assert.match(noticeOf('react').terms, /Permission is hereby granted/);
   assert.match(noticeOf('react').copyrights.join(), /Meta Platforms/);
 });
