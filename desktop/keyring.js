@@ -4,12 +4,16 @@ const SERVICE = 'dvr-viewer';
 // Linux's other store, the kernel keyring, is emptied at logout and cannot be listed.
 const ENTRY_OPTIONS = {linux: {store: 'secret-service'}};
 
+// A computer offers no unlock to ask for. The page has shown the launch's token.
+const confirmOwner = async () => {};
+
 /** Holds its entries until the process ends. */
 export const createMemoryKeystore = () => {
   const entries = new Map();
   return {
     shared: true,
     persistent: false,
+    confirmOwner,
     get: async name => entries.get(name) ?? null,
     set: async (name, value) => entries.set(name, value),
     remove: async name => entries.delete(name),
@@ -23,6 +27,7 @@ const openSystemKeyring = async () => {
   const keystore = {
     shared: true,
     persistent: true,
+    confirmOwner,
     get: async name => (await entry(name).getPassword()) ?? null,
     set: async (name, value) => entry(name).setPassword(value),
     remove: async name => entry(name).deleteCredential(),

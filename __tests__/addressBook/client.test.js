@@ -154,6 +154,12 @@ describe('against a server that is not well', () => {
     ],
     ["a proxy's size limit", 413, '<html>Too large</html>', {code: 'tooLarge'}],
     [
+      'a lock',
+      429,
+      '{"code": "tooManyTries", "message": "Wait"}',
+      {details: {secondsLeft: 840}},
+    ],
+    [
       'a refusal with a new code',
       403,
       '{"code": "unpaid", "message": "Call us"}',
@@ -165,7 +171,11 @@ describe('against a server that is not well', () => {
       const {url} = await serve(t, (request, response) => {
         paths.push(request.url);
         response
-          .writeHead(status, {ETag: '"1"', Location: '/elsewhere'})
+          .writeHead(status, {
+            ETag: '"1"',
+            Location: '/elsewhere',
+            'Retry-After': 840,
+          })
           .end(body);
       });
       await assert.rejects(addressBookClient.download(url, 'token'), expected);

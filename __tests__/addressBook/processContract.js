@@ -33,7 +33,13 @@ export const processContract = (createDatabase, {startTogether}) => {
       headers: {'X-Forwarded-For': from},
     });
 
-  test('guesses are limited across processes, and lock only the guesser out', async () => {
+  const reset = address =>
+    dvrViewer(
+      ['address-book', 'reset-password', address, '--database', database],
+      {DVR_PASSWORD: 'a new password'},
+    );
+
+  test('guesses are limited across processes, and lock only the guesser out, until a reset', async () => {
     const {email} = await signUp(servers[0].url);
     const limit = LIMITS.loginsToAccountFromNetwork;
     // The proxy appends the true address to whatever the client claims.
@@ -50,6 +56,12 @@ export const processContract = (createDatabase, {startTogether}) => {
     assert.equal(held.body.code, 'tooManyTries');
     assert.ok(Number(held.headers.get('Retry-After')) > 0);
     assert.equal((await signIn(1, email, PASSWORD)).status, 200);
+
+    await reset(email);
+    assert.equal(
+      (await signIn(0, email, 'a new password', '192.0.2.66')).status,
+      200,
+    );
   });
 
   test('each limit holds, spares logins that succeed, and ends with its window', async t => {
@@ -92,11 +104,6 @@ export const processContract = (createDatabase, {startTogether}) => {
 
   test('reset-password sets the password and signs the account out', async () => {
     const {email, token} = await signUp(servers[0].url);
-    const reset = address =>
-      dvrViewer(
-        ['address-book', 'reset-password', address, '--database', database],
-        {DVR_PASSWORD: 'a new password'},
-      );
     assert.deepEqual((await reset(email.toUpperCase())).json, {
       email,
     });

@@ -8,7 +8,7 @@ import {readQrPayload, writeQrPayload} from '../../src/devices/qrPayload.js';
 
 export const run = ({entries, query, server}) => {
   const groups = [{id: GENERAL_GROUP_ID, name: 'General'}];
-  const {list, skipped} = planMerge({groups, devices: []}, entries);
+  const {list, skipped} = planMerge({groups, devices: []}, {entries});
   return {
     entries: entriesOf(list),
     skipped,

@@ -1,14 +1,24 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
-import {mkdtempSync, readFileSync, rmSync, statSync} from 'node:fs';
+import {
+  copyFileSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
 import {Agent} from 'node:https';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {after, describe, test} from 'node:test';
+import {DatabaseSync} from '@photostructure/sqlite';
 import axios from 'axios';
 import {addressBookClient} from '../../src/addressBook/client.js';
+import {manyEntries} from '../support/bookEntries.js';
 import {
+  call,
   PASSWORD,
+  signUp,
   spawnBookServer,
   writeCertificate,
 } from '../support/bookServer.js';
@@ -42,7 +52,7 @@ test(
     t.after(() => stop());
     const login = {email: 'owner@example.com', password: PASSWORD};
     await assert.rejects(addressBookClient.signUp(url, login), {
-      code: 'unreachable',
+      code: 'untrustedCertificate',
     });
     const httpsAgent = new Agent({ca: readFileSync(cert)});
     assert.equal(
@@ -53,6 +63,33 @@ test(
     assert.deepEqual(await stop(), [0, null]);
   },
 );
+
+test('after a write lock outlasts an upload, later ones are committed, and a stop leaves one whole file', async t => {
+  const [database, copy] = [newFile(), newFile()];
+  const {url, stop} = await spawnBookServer('--database', database);
+  t.after(() => stop());
+  const {token} = await signUp(url);
+  const upload = async count =>
+    (
+      await call(url, 'PUT /addressbook', {
+        token,
+        body: {entries: manyEntries(count)},
+      })
+    ).status;
+  const entriesIn = opened =>
+    JSON.parse(opened.prepare('SELECT json FROM books').get().json).entries;
+
+  const other = new DatabaseSync(database);
+  other.exec('BEGIN IMMEDIATE');
+  assert.equal(await upload(5), 500);
+  other.exec('COMMIT');
+  assert.equal(await upload(30), 200);
+  assert.equal(entriesIn(other).length, 30);
+
+  await stop('SIGTERM');
+  copyFileSync(database, copy);
+  assert.equal(entriesIn(new DatabaseSync(copy)).length, 30);
+});
 
 test('the command says what is wrong with its options', async () => {
   for (const [args, message] of [

@@ -76,7 +76,10 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
     const phone = await openApp(browser, options);
     phones.push(phone);
     if (entries) {
-      await showList(phone.page, planReplace(createEmptyList(), entries).list);
+      await showList(
+        phone.page,
+        planReplace(createEmptyList(), {entries}).list,
+      );
     }
     return phone;
   };

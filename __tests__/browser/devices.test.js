@@ -211,6 +211,7 @@ describe('devices', {skip: skipWithout('chromium', 'ffmpeg')}, () => {
       ),
       ['dahua', 'shop.example', '8080', '관리자'],
     );
+    await until(async () => (await centreOf(field('Password'))).y < 500);
   });
 
   test('acceptance 5: typing "gar" leaves only Garage', async t => {
@@ -259,6 +260,101 @@ describe('devices', {skip: skipWithout('chromium', 'ffmpeg')}, () => {
     await until(async () =>
       (await storedNames(page)).endsWith('Site 56,Site 58,Site 57,Site 59'),
     );
+  });
+
+  test('after a scroll, a held handle changes nothing, and a drag lands where it is dropped', async t => {
+    const names = Array.from({length: 16}, (_, number) => `Site ${number}`);
+    const app = await open(t, {list: listOf(...names)});
+    const {page, touch} = app;
+    const handle = number =>
+      page.getByLabel(`Reorder Site ${number}`, {exact: true});
+    await handle(7).waitFor();
+    const swipe = [
+      {x: 150, y: 500},
+      {x: 150, y: 300},
+    ];
+    await touch.down(swipe[0]);
+    await touch.move([swipe]);
+    // A finger that rests before it lifts flings nothing.
+    await touch.move([[swipe[1], {x: 150, y: 298}]], 20);
+    await touch.up();
+    const before = await restingCentre(handle(7));
+    for (const number of [7, 2]) {
+      await touch.down(await centreOf(handle(number)));
+      await page.waitForTimeout(400);
+      await touch.up();
+      assert.deepEqual(await restingCentre(handle(7)), before);
+    }
+    await dragOver(app, 'Site 7', 'Site 5');
+    const expected = names.toSpliced(5, 3, 'Site 7', 'Site 5', 'Site 6').join();
+    let stored;
+    await until(
+      async () => (stored = await storedNames(page)) === expected,
+      () => stored,
+    );
+  });
+
+  test('a row dragged into another group moves there', async t => {
+    const app = await open(t, {list: longList(2, at => ({name: 'AB'[at]}))});
+    await dragOver(app, 'A', 'B');
+    await app.page.getByLabel('Site 0, devices: 2').waitFor();
+    await app.shows(['B', 'A']);
+  });
+
+  test('the second tap of a double tap reaches neither the next sheet nor the screen', async t => {
+    const list = longList(4, at => ({name: `Shop ${at}`}));
+    list.devices.forEach(device => (device.groupId = list.groups[1].id));
+    const {page, touch, tap, field, see, shows} = await open(t, {list});
+    // By the page's own clock, so that a busy machine cannot stretch the 200 ms.
+    const doubleTap = async name => {
+      const button = page.getByRole('button', {name, exact: true}).last();
+      await button.tap({trial: true});
+      return button.evaluate(node => {
+        const {x, y, height} = node.getBoundingClientRect();
+        const under = () => document.elementFromPoint(x + 60, y + height / 2);
+        const second = new Promise(resolve =>
+          setTimeout(
+            () => resolve(under().closest('button, a')?.outerHTML),
+            200,
+          ),
+        );
+        under().click();
+        return second;
+      });
+    };
+    await field('Filter by name').fill('2');
+    await shows(['Shop 2']);
+    await touch.down(await centreOf(page.getByText('Site 0')));
+    await see('Rename');
+    await touch.up();
+    assert.equal(await doubleTap('Delete'), undefined);
+    await see('It holds 4 devices: Shop 0, Shop 1, Shop 2, Shop 3');
+    assert.equal(await doubleTap('Cancel'), undefined);
+    await tap('Clear the filter');
+    await shows(list.devices.map(({name}) => name));
+  });
+
+  test('a group added under a filter, and a device added under a fold, come into view', async t => {
+    const names = Array.from({length: 60}, (_, number) => `Site ${number}`);
+    const {page, tap, field} = await open(t, {list: listOf(...names)});
+    const isInView = async text => {
+      const {y} = await centreOf(page.getByText(text, {exact: true}));
+      return y > 0 && y < TAB_BAR_TOP;
+    };
+    await field('Filter by name').fill('59');
+    await tap('Add');
+    await tap('Add group');
+    await field('Group name').fill('Homes');
+    await tap('Save');
+    await until(() => isInView('Homes'));
+
+    await tap('Homes, devices: 0');
+    await tap('Add');
+    await tap('Add device');
+    await field('Group').selectOption({label: 'Homes'});
+    await field('Host').fill('home.example');
+    await tap('Save');
+    await until(() => isInView('home.example'));
   });
 
   test('a long press moves a device, and a name clash loses nothing', async t => {

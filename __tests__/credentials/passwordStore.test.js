@@ -75,6 +75,13 @@ test('the screens can copy a password but not read one, even as a token', async 
     'saveToken',
     'readToken',
     'forgetToken',
+    'startSending',
+    'addToSend',
+    'finishSending',
+    'startReceiving',
+    'openReceived',
+    'saveReceived',
+    'endHandover',
   ]);
 });
 

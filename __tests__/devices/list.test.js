@@ -12,9 +12,10 @@ import {
   reorderDevice,
   updateDevice,
 } from '../../src/devices/listEdits.js';
-import {listRows, positionInGroup} from '../../src/devices/listRows.js';
+import {listRows, placeAt} from '../../src/devices/listRows.js';
 import {filterByName} from '../../src/devices/nameFilter.js';
-import {nameKey, parseName} from '../../src/devices/names.js';
+import {GENERAL_NAMES, nameKey, parseName} from '../../src/devices/names.js';
+import {read} from '../support/projectFiles.js';
 import {SHOP} from '../support/sampleDevices.js';
 
 const pick = (items, number) => items[number % items.length];
@@ -100,18 +101,48 @@ test('deleting a group moves its devices to General, or deletes them', () => {
   assert.deepEqual(without(false), ['General', 'Shop', 'Office']);
 });
 
-test('a row dropped in another group goes to the near end of its own', () => {
+test('a dropped row belongs under the heading above it', () => {
   const list = twoGroups();
-  const [general, shop, ...rest] = listRows(list, {query: '', collapsed: {}});
-  const position = positionInGroup([general, ...rest, shop], shop.device);
-  assert.deepEqual(shown(reorderDevice(list, shop.key, position)), [
-    'General',
-    'Office',
-    'Shop',
-    'Home',
-    'Garage',
-    'shop',
+  const [general, home] = list.groups.map(({id}) => id);
+  const [heading, shop, ...rest] = listRows(list, {query: '', collapsed: {}});
+  const places = [0, 1, 2, 3, 5].map(index =>
+    Object.values(placeAt([heading, ...rest].toSpliced(index, 0, shop), index)),
+  );
+  assert.deepEqual(places, [
+    [general, 0],
+    [general, 0],
+    [general, 1],
+    [home, 0],
+    [home, 2],
   ]);
+});
+
+test("no group takes General's name in any language", () => {
+  const labels = ['en', 'ko', 'ja'].map(
+    language =>
+      JSON.parse(read(`src/locales/${language}/devices.json`)).general,
+  );
+  assert.deepEqual(labels, GENERAL_NAMES);
+  assert.deepEqual(shown(labels.reduce(addGroup, createEmptyList())), [
+    'General',
+    'General (2)',
+    '일반 (2)',
+    '一般 (2)',
+  ]);
+});
+
+test('spaces count in the filter, except beside Korean or Japanese letters', () => {
+  const devices = ['Garage', 'Parking  Area', '지하 주차장', '正面玄関'].map(
+    name => ({name}),
+  );
+  for (const [query, at] of [
+    ['gar', 0],
+    ['g ar', 1],
+    ['하주', 2],
+    ['正面　玄', 3],
+  ]) {
+    assert.deepEqual(filterByName(devices, query), [devices[at]], query);
+  }
 });
 
 test('the filter opens folded groups and hides those with no match', () => {

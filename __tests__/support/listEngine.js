@@ -1,11 +1,15 @@
 // The engine for tests of the list and its screens: the real password store on
 // the phone's keystore, and scripted recorders that note each login they get.
 import {createPasswordStore} from '../../src/credentials/passwordStore';
+import * as sealedBox from '../../src/credentials/sealedBox';
 import {RecorderError} from '../../src/core/RecorderError';
 import {phoneKeystore} from '../../src/platform/engine/keystore';
 import {createFakeClient, fakeInfo} from './fakeClient';
 
-export const passwordStore = createPasswordStore(phoneKeystore);
+export const passwordStore = createPasswordStore(
+  phoneKeystore,
+  () => sealedBox,
+);
 
 export const recorders = {
   reset: () =>

@@ -17,6 +17,8 @@ export const createNativeKeychain = platform => {
         calls: [],
         /** iOS only: Android's entries are not tied to the lock screen. */
         locked: false,
+        /** What comes of asking for the unlock: 'given', 'cancelled' or 'noLock'. */
+        unlock: 'given',
         /** Awaited before each call takes effect; may wait, or throw. */
         beforeCall: async () => {},
       }),
@@ -55,6 +57,13 @@ export const createNativeKeychain = platform => {
         if (isAndroid && !(username && password)) {
           throw nativeError('E_INVALID_PARAMETERS');
         }
+        if (
+          options.accessControl &&
+          keychain.unlock === 'noLock' &&
+          !isAndroid
+        ) {
+          throw nativeError('E_PASSCODE_NOT_SET');
+        }
         keychain.entries.set(service, {username, password, options});
         return {service};
       }).catch(error => {
@@ -71,9 +80,23 @@ export const createNativeKeychain = platform => {
           entry.failedReads--;
           throw nativeError('E_INTERNAL_ERROR');
         }
-        return entry
-          ? {service, username: entry.username, password: entry.password}
-          : false;
+        if (!entry) {
+          return false;
+        }
+        // With no lock, Android has picked a cipher that asks for none.
+        const isGuarded =
+          entry.options?.accessControl && keychain.unlock !== 'noLock';
+        if (isGuarded && keychain.unlock === 'cancelled') {
+          throw nativeError('E_AUTH_CANCELED');
+        }
+        const cipher = isGuarded ? 'KeystoreAESGCM' : 'KeystoreAESGCM_NoAuth';
+        const {username, password} = entry;
+        return {
+          service,
+          username,
+          password,
+          storage: isAndroid ? cipher : 'keychain',
+        };
       }),
     resetGenericPasswordForOptions: options =>
       call('remove', options, service => {

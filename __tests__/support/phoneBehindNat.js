@@ -59,7 +59,7 @@ const summary = ({text, tiles}) => ({
 });
 
 const first = await openProfile('Sign up', page =>
-  showList(page, planReplace(createEmptyList(), [entry]).list),
+  showList(page, planReplace(createEmptyList(), {entries: [entry]}).list),
 );
 await tap(first.page, 'Upload');
 await first.page.getByText('List uploaded').waitFor();

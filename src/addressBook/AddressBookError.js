@@ -17,7 +17,7 @@ export const REFUSALS = {
   serverFailed: [500, 'The server failed. Try again later'],
 };
 
-/** The client adds the codes `unreachable`, `notAddressBook` and `refused`. */
+/** The client adds `unreachable`, `untrustedCertificate`, `notAddressBook` and `refused`. */
 export class AddressBookError extends Error {
   constructor(code, message = REFUSALS[code]?.[1] ?? code, details = {}) {
     super(message);

@@ -3,18 +3,18 @@
 import {ignore} from '../core/waiting.js';
 import {parseEmail} from './accountRules.js';
 import {AddressBookError} from './AddressBookError.js';
-import {contentsOf, isEmptyBook} from './entries.js';
+import {contentsOf, isEmptyBook, withoutLateFields} from './entries.js';
+import {
+  NEVER_SEEN,
+  readLastSeen,
+  seenAsUploaded,
+  writeLastSeen,
+} from './lastSeen.js';
 
 const SETTINGS_KEY = 'addressBook';
 const SETTINGS_VERSION = 1;
-const NEVER_SYNCED = {uid: null, etag: null, sharedIds: []};
 const SIGNED_OUT = {accountUid: null, lastUploadAt: null, entryCount: null};
-const FIRST_SETTINGS = {
-  server: '',
-  email: '',
-  ...SIGNED_OUT,
-  synced: NEVER_SYNCED,
-};
+const FIRST_SETTINGS = {server: '', email: '', ...SIGNED_OUT};
 
 const textOf = ({entries, groups}) => JSON.stringify([entries, groups]);
 
@@ -96,7 +96,6 @@ export const openAccount = async ({
       server,
       email: parseEmail(login.email),
       accountUid: uid,
-      synced: settings.synced.uid === uid ? settings.synced : NEVER_SYNCED,
     });
   };
 
@@ -109,10 +108,21 @@ export const openAccount = async ({
     return book;
   };
 
-  const markSynced = (etag, sharedIds) =>
-    change({synced: {uid: settings.accountUid, etag, sharedIds}});
+  const lastSeen = async () => {
+    const {accountUid, synced} = settings;
+    // The first release kept only this much, among the settings.
+    const inSettings =
+      synced?.uid === accountUid
+        ? {...NEVER_SEEN, etag: synced.etag, ids: synced.sharedIds}
+        : NEVER_SEEN;
+    return (await readLastSeen(storage, accountUid)) ?? inSettings;
+  };
 
-  const concernAbout = (contents, book) => {
+  // Losing this write costs questions at the next upload or merge, and no data.
+  const markSeen = seen =>
+    writeLastSeen(storage, settings.accountUid, seen).catch(ignore);
+
+  const concernAbout = async (contents, book) => {
     if (isEmptyBook(book)) {
       return null;
     }
@@ -121,32 +131,36 @@ export const openAccount = async ({
     }
     // An upload that timed out may still have landed; then nothing would be lost.
     const isKnown =
-      book.etag === settings.synced.etag || textOf(book) === textOf(contents);
+      book.etag === (await lastSeen()).etag ||
+      textOf(book) === textOf(contents);
     return isKnown ? null : 'bookChanged';
   };
 
-  const upload = async (list, agreedBook) => {
-    const contents = contentsOf(list);
+  const put = (contents, etag) =>
+    callWithToken('upload', contents, etag).catch(async error => {
+      const plainer = withoutLateFields(contents);
+      if (error.code !== 'badEntry' || textOf(plainer) === textOf(contents)) {
+        throw error;
+      }
+      return {...(await put(plainer, etag)), isServerOld: true};
+    });
+
+  const upload = async (readList, agreedBook) => {
     const book = agreedBook ?? (await download());
-    const concern = !agreedBook && concernAbout(contents, book);
+    const list = await readList();
+    const contents = contentsOf(list);
+    const concern = !agreedBook && (await concernAbout(contents, book));
     if (concern) {
       return {concern, book};
     }
     try {
-      const {uploadedAt, etag} = await callWithToken(
-        'upload',
-        contents,
-        book.etag,
-      );
+      const {uploadedAt, etag, isServerOld} = await put(contents, book.etag);
+      await markSeen(seenAsUploaded(list, etag));
       await change({
         lastUploadAt: uploadedAt,
         entryCount: contents.entries.length,
       });
-      await markSynced(
-        etag,
-        list.devices.map(device => device.id),
-      );
-      return null;
+      return {concern: null, isServerOld};
     } catch (error) {
       if (error.code !== 'bookChanged') {
         throw error;
@@ -175,22 +189,21 @@ export const openAccount = async ({
     deleteAccount: async password => {
       await callWithToken('deleteAccount', password);
       await leave();
-      await change({email: '', synced: NEVER_SYNCED});
+      await change({email: ''});
+      await markSeen(NEVER_SEEN);
     },
 
     download,
 
     /**
-     * Gives null once uploaded. If entries in the book could be lost, it sends
-     * nothing and gives `{concern: 'emptyList' | 'bookChanged', book}`. To
-     * overwrite exactly that book, call again with it as `agreedBook`.
+     * Uploads the list that `readList()` gives. If entries in the book could be
+     * lost, it sends nothing and gives `{concern: 'emptyList' | 'bookChanged',
+     * book}`; to overwrite exactly that book, call again with it as `agreedBook`.
+     * `isServerOld` says that fields had to be left out.
      */
     upload,
 
-    sharedIds: () => settings.synced.sharedIds,
-
-    /** Skipped entries are only in the book, so the next upload still has to ask. */
-    markApplied: (book, plan) =>
-      markSynced(plan.skipped.length > 0 ? null : book.etag, plan.sharedIds),
+    lastSeen,
+    markSeen,
   };
 };

@@ -22,7 +22,7 @@ const isDate = value => isText(value) && !Number.isNaN(Date.parse(value));
 // A proxy that compresses a reply marks its ETag as weak.
 const strong = etag => etag.replace(/^W\//, '');
 
-const refusalOf = ({status, data}, hadToken) => {
+const refusalOf = ({status, data, headers}, hadToken) => {
   if (status === 401 && hadToken) {
     return new AddressBookError('signedOut');
   }
@@ -41,8 +41,21 @@ const refusalOf = ({status, data}, hadToken) => {
   return new AddressBookError(
     Object.keys(REFUSALS).includes(data.code) ? data.code : 'refused',
     data.message.slice(0, MAX_MESSAGE_LENGTH),
+    {secondsLeft: Number(headers['retry-after'])},
   );
 };
+
+// As Node, OkHttp and iOS put it; iOS in the app's language.
+const CERTIFICATE_FAULT = /certificat|CertPath|not verified|인증서|証明書/i;
+
+// axios's error is dropped: it holds the request, password and all.
+const outageOf = ({message, request}) =>
+  // React Native leaves the system's reason where the reply would be.
+  new AddressBookError(
+    CERTIFICATE_FAULT.test(`${message} ${request?.responseText}`)
+      ? 'untrustedCertificate'
+      : 'unreachable',
+  );
 
 const send = async (server, {token, headers, ...request}) => {
   if (parseServer(server) !== server) {
@@ -60,9 +73,8 @@ const send = async (server, {token, headers, ...request}) => {
       onDownloadProgress: ({loaded}) =>
         loaded > MAX_REPLY_BYTES && limit.abort(),
     })
-    .catch(() => {
-      // axios's error is dropped: it holds the request, password and all.
-      throw new AddressBookError('unreachable');
+    .catch(error => {
+      throw outageOf(error);
     })
     .finally(() => clearTimeout(timer));
   if (reply.status >= 300) {

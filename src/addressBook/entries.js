@@ -1,17 +1,23 @@
-// The list as an address book, and the check that the server makes of one.
-import {parseName} from '../devices/names.js';
+// The list as an address book, and the checks that the app and the server make of one.
+import {GENERAL_NAMES, parseName} from '../devices/names.js';
 import {
   connectionOf,
   describeErrors,
   ENTRY_FIELDS,
+  LATE_FIELDS,
   MAX_DEVICES,
   readEntry,
   RULES,
+  typedChannelCount,
 } from '../devices/rules.js';
 import {AddressBookError} from './AddressBookError.js';
 
 export const MAX_BOOK_BYTES = 4 * 1024 * 1024;
-export const MAX_BOOK_GROUPS = 2 * MAX_DEVICES;
+const MAX_BOOK_GROUPS = 2 * MAX_DEVICES;
+
+// A count of one goes without saying, unless the path could serve more.
+const sharesChannelCount = device =>
+  typedChannelCount(device) > (device.mainPath?.includes('{channel}') ? 0 : 1);
 
 /** Built from named fields, so that nothing else of a device can leave the phone. */
 export const entryOf = (device, groupName) => ({
@@ -19,19 +25,21 @@ export const entryOf = (device, groupName) => ({
   groupName,
   ...connectionOf(device),
   streamType: device.streamType,
+  ...(sharesChannelCount(device) && {channelCount: device.channelCount}),
 });
 
-/** In display order, group by group: the order of entries is the list's order. */
-export const entriesOf = ({groups, devices}) => {
-  const byGroup = new Map(
-    groups.map(({id, name}) => [id, {name, entries: []}]),
-  );
+/** `convert(device, groupName)` of each device, group by group. */
+export const inDisplayOrder = ({groups, devices}, convert) => {
+  const byGroup = new Map(groups.map(({id, name}) => [id, {name, items: []}]));
   for (const device of devices) {
-    const {name, entries} = byGroup.get(device.groupId);
-    entries.push(entryOf(device, name));
+    const {name, items} = byGroup.get(device.groupId);
+    items.push(convert(device, name));
   }
-  return [...byGroup.values()].flatMap(group => group.entries);
+  return [...byGroup.values()].flatMap(group => group.items);
 };
+
+/** The order of entries is the list's order. */
+export const entriesOf = list => inDisplayOrder(list, entryOf);
 
 /**
  * `{entries, groups?}`. Entries name their own groups, so `groups`, the names of
@@ -48,6 +56,43 @@ export const contentsOf = list => {
 
 export const isEmptyBook = ({entries, groups = []}) =>
   entries.length + groups.length === 0;
+
+/** For a server of the first release, which refuses the fields that came later. */
+export const withoutLateFields = contents => ({
+  ...contents,
+  entries: contents.entries.map(entry =>
+    Object.fromEntries(
+      Object.entries(entry).filter(([field]) => !LATE_FIELDS.includes(field)),
+    ),
+  ),
+});
+
+/**
+ * A download is read as untrusted, since a newer app may have written it. Gives
+ * `{entries, groups, skipped}`: unknown fields are dropped, `groups` names every
+ * group, and a skipped entry's `reason` is the rule that it breaks.
+ */
+export const readBook = downloaded => {
+  const entries = [];
+  const skipped = [];
+  for (const raw of downloaded.entries) {
+    const {value, errors} = readEntry(raw);
+    if (errors) {
+      skipped.push({
+        name: parseName(raw?.name),
+        reason: Object.values(errors)[0],
+      });
+    } else {
+      entries.push(value);
+    }
+  }
+  const names = new Set([
+    GENERAL_NAMES[0],
+    ...(downloaded.groups ?? []).slice(0, MAX_BOOK_GROUPS).map(parseName),
+    ...entries.map(entry => entry.groupName),
+  ]);
+  return {entries, groups: [...names].filter(Boolean), skipped};
+};
 
 const checkEntry = (raw, index) => {
   const refusal = why =>

@@ -3,206 +3,234 @@
 import {sameTarget} from '../credentials/target.js';
 import {
   createDevice,
-  createGroup,
   GENERAL_GROUP_ID,
   withoutConnection,
 } from '../devices/listEdits.js';
-import {createNamer, nameKey, parseName} from '../devices/names.js';
-import {connectionOf, MAX_DEVICES, readEntry} from '../devices/rules.js';
-import {entryOf, MAX_BOOK_GROUPS} from './entries.js';
-import {isNumbered, pairEntries, settingsOf} from './pairing.js';
-
-// A download is read as untrusted, since a newer app may have written it. Unknown
-// fields are dropped. `reason` is the rule that the entry breaks.
-const readEntries = downloaded => {
-  const entries = [];
-  const skipped = [];
-  for (const raw of downloaded) {
-    const {value, errors} = readEntry(raw);
-    if (errors) {
-      skipped.push({
-        name: parseName(raw?.name),
-        reason: Object.values(errors)[0],
-      });
-    } else {
-      entries.push(value);
-    }
-  }
-  return {entries, skipped};
-};
-
-/** Adds the book's groups that the list lacks, the empty ones too, in their order. */
-const withGroups = (list, downloaded) => {
-  const taken = new Set(list.groups.map(group => nameKey(group.name)));
-  const added = [];
-  for (const name of downloaded.slice(0, MAX_BOOK_GROUPS).map(parseName)) {
-    if (name !== null && !taken.has(nameKey(name))) {
-      taken.add(nameKey(name));
-      added.push(createGroup(name));
-    }
-  }
-  return added.length > 0
-    ? {...list, groups: [...list.groups, ...added]}
-    : list;
-};
-
-const asEntries = ({groups, devices}, sharedIds) => {
-  const groupNames = new Map(groups.map(({id, name}) => [id, name]));
-  const shared = new Set(sharedIds);
-  return devices.map(device =>
-    Object.assign(entryOf(device, groupNames.get(device.groupId)), {
-      device,
-      isShared: shared.has(device.id),
-    }),
-  );
-};
+import {groupKey} from '../devices/names.js';
+import {connectionOf, MAX_DEVICES} from '../devices/rules.js';
+import {arrange} from './arrange.js';
+import {entryOf, readBook} from './entries.js';
+import {NEVER_SEEN} from './lastSeen.js';
+import {differences, differingFields, mergeEntry} from './mergeEntry.js';
+import {lineUp} from './versions.js';
 
 /**
- * Sets `name` on each of one group's placements. A device that already has the
- * wanted name keeps it, free names go next, and only then are numbers given out.
+ * @typedef {{field: string, phone: *, book: *}} Difference
+ *
+ * @typedef {object} Change
+ * @property {string} kind 'added', 'updated', 'replaced', or a key of USUAL_SIDES.
+ * @property {string} key Names it in `choices`.
+ * @property {string} [name] The device's, or else it has:
+ * @property {object} [group]
+ * @property {Difference[]} differences
+ * @property {'phone' | 'book' | 'both'} [side] Who has their way, if there is a choice.
+ * @property {boolean} [losesPassword]
+ *
+ * @typedef {object} Plan
+ * @property {object} list
+ * @property {Change[]} changes
+ * @property {{name: string | null, reason: string}[]} skipped
+ * @property {{added, updated, unchanged, removed, passwordsLost}} counts
+ * @property {import('./lastSeen.js').LastSeen} lastSeen To keep once the list is saved.
  */
-const giveNames = (placements, otherNames) => {
-  const taken = new Set(otherNames.map(nameKey));
-  const offer = nameFor => {
-    for (const placement of placements) {
-      const name = placement.name
-        ? null
-        : nameFor(placement.entry.name, placement.heldName);
-      if (name && !taken.has(nameKey(name))) {
-        placement.name = name;
-        taken.add(nameKey(name));
-      }
-    }
-  };
-  offer((wanted, held) => held === wanted && held);
-  offer(wanted => wanted);
-  offer((wanted, held) => held && isNumbered(held, wanted) && held);
-  const clashing = placements.filter(placement => !placement.name);
-  const freeName = createNamer(clashing.length > 0 ? [...taken] : []);
-  for (const placement of clashing) {
-    placement.name = freeName(placement.entry.name);
-  }
+
+/** Who has their way until the user says otherwise. No conflict deletes by default. */
+const USUAL_SIDES = {
+  editedHere: 'phone',
+  deletedHere: 'phone',
+  deletedThere: 'book',
+  reordered: 'book',
+  editedOnBoth: 'phone',
+  addedOnBoth: 'book',
+  editedButDeleted: 'phone',
+  deletedButEdited: 'book',
+  reorderedOnBoth: 'phone',
 };
 
-/** Gives each entry its group, made if need be, and a name that is free there. */
-const place = (list, entries, pairs) => {
-  const slotFor = group => ({group, placements: [], otherNames: []});
-  const slots = new Map(
-    list.groups.map(group => [nameKey(group.name), slotFor(group)]),
+const isSameBook = (book, {entries, groups}) =>
+  book.entries.length === entries?.length &&
+  book.groups.length === groups.length &&
+  entries.every(
+    (was, at) => differingFields(was, book.entries[at]).length === 0,
   );
-  const placements = entries.map(entry => {
-    const key = nameKey(entry.groupName);
-    if (!slots.has(key)) {
-      slots.set(key, slotFor(createGroup(entry.groupName)));
-    }
-    const {group, placements: inGroup} = slots.get(key);
-    const before = pairs.get(entry)?.device;
-    const heldName = before?.groupId === group.id ? before.name : null;
-    const placement = {entry, before, groupId: group.id, heldName, name: null};
-    inGroup.push(placement);
-    return placement;
-  });
 
-  const paired = new Set(placements.map(({before}) => before));
-  const slotsById = new Map(
-    [...slots.values()].map(slot => [slot.group.id, slot]),
-  );
-  for (const device of list.devices.filter(one => !paired.has(one))) {
-    slotsById.get(device.groupId).otherNames.push(device.name);
-  }
-  slots.forEach(slot => giveNames(slot.placements, slot.otherNames));
-  return {groups: [...slots.values()].map(slot => slot.group), placements};
-};
-
-const deviceFor = ({entry, before, groupId, heldName, name}, updatedAt) => {
-  if (name === heldName && settingsOf(before) === settingsOf(entry)) {
-    return before;
-  }
-  const {streamType} = entry;
-  const fields = Object.assign(connectionOf(entry), {
-    name,
-    groupId,
+const deviceFor = (before, entry, placed) => {
+  const {streamType, channelCount} = entry;
+  const fields = Object.assign(connectionOf(entry), placed, {
     streamType,
-    updatedAt,
+    ...(channelCount && {channelCount}),
   });
   return before
     ? Object.assign(withoutConnection(before), fields)
     : createDevice(fields);
 };
 
-/**
- * Gives `{list, sharedIds, added, updated, unchanged, removed, passwordsLost,
- * skipped: [{name, reason}]}`. `sharedIds` names the devices that are in the book:
- * as this phone last knew going in, and as of this download coming out.
- */
-export const planMerge = (
-  saved,
-  downloaded,
-  sharedIds = [],
-  groupNames = [],
-) => {
-  const list = withGroups(saved, groupNames);
-  const {entries, skipped} = readEntries(downloaded);
-  const pairs = pairEntries(entries, asEntries(list, sharedIds));
-  let room = MAX_DEVICES - list.devices.length;
-  const fitting = [];
-  for (const entry of entries) {
-    if (pairs.has(entry) || room-- > 0) {
-      fitting.push(entry);
+/** A Map from each device's Versions to its entry, or to null if it has none. */
+const mergeAll = (lined, ask, skipped) => {
+  // An entry that this app cannot read has not been deleted.
+  const unreadNames = new Set(skipped.map(({name}) => name));
+  const merged = new Map();
+  const merge = (versions, key) => {
+    const {name} = versions.phone ?? versions.book;
+    let side;
+    const entry = mergeEntry(versions, (kind, found) => {
+      side = ask({kind, key, name, differences: found});
+      return side;
+    });
+    merged.set(versions, entry);
+    return side;
+  };
+  lined.book.forEach((versions, at) => {
+    if (merge(versions, `entry ${at}`) === 'both') {
+      lined.book[at] = {book: versions.book};
+      merged.set(lined.book[at], versions.book);
+    }
+  });
+  for (const versions of lined.phone.filter(({book}) => !book)) {
+    if (unreadNames.has(versions.was?.name)) {
+      merged.set(versions, versions.phone);
     } else {
-      skipped.push({name: entry.name, reason: 'listFull'});
+      merge(versions, versions.phone.device.id);
     }
   }
 
-  const {groups, placements} = place(list, fitting, pairs);
-  const updatedAt = new Date().toISOString();
-  const plan = {
-    sharedIds: [],
-    added: 0,
-    updated: 0,
-    unchanged: 0,
-    removed: 0,
-    passwordsLost: 0,
-    skipped,
-  };
-  // A device keeps its position, unless it is new to its group: then it goes last.
-  const devices = new Map(list.devices.map(device => [device.id, device]));
-  for (const placement of placements) {
-    const {before} = placement;
-    const device = deviceFor(placement, updatedAt);
-    if (!before) {
-      plan.added++;
-    } else if (device === before) {
-      plan.unchanged++;
-    } else {
-      plan.updated++;
-      plan.passwordsLost +=
-        before.passwordRef && !sameTarget(before, device) ? 1 : 0;
+  let room = MAX_DEVICES - lined.phone.filter(one => merged.get(one)).length;
+  for (const versions of lined.book.filter(({phone}) => !phone)) {
+    if (merged.get(versions) && room-- <= 0) {
+      merged.delete(versions);
+      skipped.push({name: versions.book.name, reason: 'listFull'});
     }
-    if (before?.groupId !== device.groupId) {
-      devices.delete(device.id);
-    }
-    devices.set(device.id, device);
-    plan.sharedIds.push(device.id);
   }
-  const isChanged = plan.added + plan.updated > 0;
+  return merged;
+};
+
+const isSameArray = (one, other) =>
+  one.length === other.length && one.every((item, at) => item === other[at]);
+
+const countPasswords = devices => devices.filter(one => one.passwordRef).length;
+
+/**
+ * A three-way merge of the list and a downloaded book, against `lastSeen`.
+ * `choices` maps a Change's key, or a whole kind, to a side.
+ * @returns {Plan}
+ */
+export const planMerge = (
+  list,
+  downloaded,
+  lastSeen = NEVER_SEEN,
+  choices = {},
+) => {
+  const {skipped, ...book} = readBook(downloaded);
+  const changes = [];
+  // A book with no news is merged only to get back what was deleted.
+  const usual = isSameBook(book, lastSeen)
+    ? {...USUAL_SIDES, deletedHere: 'book'}
+    : USUAL_SIDES;
+  const ask = ({kind, ...change}) => {
+    const key = `${kind} ${change.key}`;
+    const side = choices[key] ?? choices[kind] ?? usual[kind];
+    changes.push({differences: [], ...change, kind, key, side});
+    return side;
+  };
+
+  const lined = lineUp(list, book.entries, lastSeen);
+  const merged = mergeAll(lined, ask, skipped);
+  const sections = arrange({
+    list,
+    lined,
+    merged,
+    groupNames: {was: lastSeen.groups, book: book.groups},
+    ask: (kind, group) => ask({kind, key: groupKey(group.name), group}),
+  });
+
+  const updatedAt = new Date().toISOString();
+  const settle = ({versions, name}, group) => {
+    const {phone} = versions;
+    const entry = merged.get(versions);
+    if (entry === phone && name === phone.name) {
+      return phone.device;
+    }
+    const before = phone?.device;
+    const device = deviceFor(before, entry, {
+      name,
+      groupId: group.id,
+      updatedAt,
+    });
+    const found = phone ? differences(phone, entryOf(device, group.name)) : [];
+    if (phone && found.length === 0) {
+      return before;
+    }
+    changes.push({
+      kind: phone ? 'updated' : 'added',
+      key: device.id,
+      name: phone?.name ?? name,
+      differences: found,
+      losesPassword:
+        Boolean(before?.passwordRef) && !sameTarget(before, device),
+    });
+    return device;
+  };
+  const deviceOf = new Map(
+    sections.flatMap(({group, places}) =>
+      places.map(place => [place.versions, settle(place, group)]),
+    ),
+  );
+
+  const groups = sections.map(({group}) => group);
+  const devices = [...deviceOf.values()];
+  const devicesIn = all => all.map(({phone}) => phone.device);
+  const removed = devicesIn(lined.phone.filter(one => !deviceOf.has(one)));
+  const [added, updated] = ['added', 'updated'].map(
+    kind => changes.filter(change => change.kind === kind).length,
+  );
+  const takenIn = lined.book.filter(versions => merged.has(versions));
   return {
-    ...plan,
-    list: isChanged ? {groups, devices: [...devices.values()]} : list,
+    list:
+      isSameArray(groups, list.groups) &&
+      isSameArray(devices, devicesIn(lined.phone))
+        ? list
+        : {groups, devices},
+    changes,
+    skipped,
+    counts: {
+      added,
+      updated,
+      unchanged: devices.length - added - updated,
+      removed: removed.length,
+      passwordsLost:
+        countPasswords(removed) +
+        changes.filter(one => one.losesPassword).length,
+    },
+    lastSeen: {
+      // Skipped entries are only in the book, so the next upload still has to ask.
+      etag: skipped.length > 0 ? null : downloaded.etag,
+      groups: book.groups,
+      entries: takenIn.map(versions => versions.book),
+      ids: takenIn.map(versions => deviceOf.get(versions)?.id ?? null),
+    },
   };
 };
 
-/** The same for Replace. Every device is new, so no password carries over. */
-export const planReplace = (list, downloaded, groupNames) => ({
-  ...planMerge(
-    {
-      groups: list.groups.filter(({id}) => id === GENERAL_GROUP_ID),
-      devices: [],
+/**
+ * The same for Replace. Every device is new, so no password carries over.
+ * @returns {Plan}
+ */
+export const planReplace = ({groups, devices}, downloaded) => {
+  const general = groups.filter(({id}) => id === GENERAL_GROUP_ID);
+  const plan = planMerge({groups: general, devices: []}, downloaded);
+  const replaced = devices.map(({id, name}) => ({
+    kind: 'replaced',
+    key: id,
+    name,
+    differences: [],
+  }));
+  return {
+    ...plan,
+    changes: [...replaced, ...plan.changes],
+    counts: {
+      ...plan.counts,
+      removed: devices.length,
+      passwordsLost: countPasswords(devices),
     },
-    downloaded,
-    [],
-    groupNames,
-  ),
-  removed: list.devices.length,
-  passwordsLost: list.devices.filter(device => device.passwordRef).length,
-});
+  };
+};

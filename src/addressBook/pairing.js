@@ -1,80 +1,79 @@
-// Decides which saved device, if any, each downloaded entry stands for.
-//
-// Candidates share a type and a serial number, or, by IP, a type and host:port.
-// Many sites use one private address, so each pass below pairs what is left, one
-// to one, on weaker evidence than the pass before. Every pass is linear.
+// Decides which entries stand for the same device. Entries carry no id, so this
+// goes by what they hold, and many sites use one private address. Each pass pairs
+// what is left, one to one, on weaker evidence than the last. Every pass is linear.
 import {targetOf} from '../credentials/target.js';
-import {nameKey, withSuffix} from '../devices/names.js';
-
-const NUMBER_SUFFIX = / \(\d+\)$/;
-const MASKS = [' (0)', ' (00)', ' (000)', ' (0000)'];
-
-/** Equal for two entries that differ at most in name and group. */
-export const settingsOf = entry =>
-  `${targetOf(entry)} ${entry.serialNumber} ${entry.mainPath} ${entry.subPath} ${entry.streamType}`;
-
-const suffixOf = name => NUMBER_SUFFIX.exec(name)?.[0] ?? '';
-
-/** Whether `given` is what a clash makes of `wanted`, as "Shop (2)" of "Shop". */
-export const isNumbered = (given, wanted) =>
-  suffixOf(given) !== '' && withSuffix(wanted, suffixOf(given)) === given;
+import {parseSerial} from '../devices/address.js';
+import {groupKey, nameKey} from '../devices/names.js';
 
 /** The parts that keys are made of. One that is null pairs nothing. */
 const candidateOf = entry => {
-  const {type, connectionMethod, host, port, serialNumber, name} = entry;
-  const suffix = suffixOf(name);
+  const {type, connectionMethod, host, port, serialNumber, device} = entry;
+  const byIp = connectionMethod === 'ipPort';
+  const path = entry.mainPath ?? entry.subPath;
+  const target = targetOf(entry);
   return {
     entry,
     partner: null,
+    target,
     serial: serialNumber ? `${type} ${serialNumber}` : null,
-    address: connectionMethod === 'ipPort' ? `${type} ${host} ${port}` : null,
-    settings: settingsOf(entry),
-    group: nameKey(entry.groupName),
-    name: nameKey(name),
-    mask: suffix && suffix.replace(/\d/g, '0'),
+    site: byIp ? `${type} ${host} ${path}` : null,
+    address: byIp ? `${type} ${host} ${port} ${path}` : null,
+    connection: `${target} ${serialNumber} ${path}`,
+    group: groupKey(entry.groupName),
+    name: nameKey(entry.name),
+    serialAtAddress:
+      byIp && (serialNumber ?? parseSerial(device?.trust?.serialNumber)),
   };
 };
 
-const by = keyOf => ({deviceKey: keyOf, entryKey: keyOf});
+// A label may show only part of the serial number that a recorder reports.
+const mayBeOneRecorder = ({serialAtAddress: one}, {serialAtAddress: other}) =>
+  !one || !other || one.includes(other) || other.includes(one);
 
-// These pair only when no other device or entry, paired or not, has the same key.
-const aloneBy = keyOf => ({...by(keyOf), mustBeAlone: true});
-
-const sharedBy = keyOf => ({
-  deviceKey: one => one.entry.isShared && keyOf(one),
-  entryKey: keyOf,
+/** Pairs in order, where as many on each side share these parts. */
+const by = (first, second, third) => ({
+  keyOf: one => one[first] && `${one[first]}\n${one[second]}\n${one[third]}`,
 });
 
-// The device got a number at an earlier merge. A long name loses as many
-// characters as the number takes, so each width is a pass.
-const numberedBy = part =>
-  MASKS.map(mask => {
-    const keyOf = (one, name) =>
-      one[part] && `${one[part]}\n${one.group}\n${name}`;
-    return {
-      deviceKey: one =>
-        one.mask === mask &&
-        keyOf(one, one.entry.name.slice(0, -mask.length) + mask),
-      entryKey: one => keyOf(one, withSuffix(one.entry.name, mask)),
-    };
-  });
+/** Pairs only where nothing else, paired or not, shares these parts. */
+const aloneBy = (...parts) => ({...by(...parts), mustBeAlone: true});
 
-const PASSES = [
-  // What an earlier merge left must pair first, or a second would change it.
-  by(one => `${one.settings}\n${one.group}\n${one.entry.name}`),
-  ...numberedBy('settings'),
-  by(one => one.serial && `${one.serial}\n${one.group}\n${one.name}`),
-  by(one => one.serial && `${one.serial}\n${targetOf(one.entry)}`),
-  by(one => one.address && `${one.address}\n${one.group}\n${one.name}`),
-  by(one => one.serial),
-  ...numberedBy('address'),
-  aloneBy(one => one.address && `${one.address}\n${one.name}`),
-  aloneBy(one => one.address && `${one.address}\n${one.group}`),
-  aloneBy(one => one.address),
-  // A device that was in the book, and is no longer under that name, was renamed
-  // there. One that never was is another site, which the book must not overwrite.
-  sharedBy(one => one.address && `${one.address}\n${one.group}`),
-  sharedBy(one => one.address),
+/** The same recorder under the same name. */
+export const AS_IT_WAS = [
+  by('connection', 'group', 'name'),
+  by('serial', 'group', 'name'),
+  by('address', 'group', 'name'),
+];
+
+/** An entry of one book, and what it has become in a later one. */
+export const AS_EDITED = [
+  by('connection', 'group', 'name'),
+  aloneBy('connection'),
+  ...AS_IT_WAS.slice(1),
+  by('connection', 'name'),
+  by('serial'),
+  by('group', 'name'),
+  by('site', 'name'),
+  aloneBy('address'),
+  by('address', 'group'),
+  aloneBy('site'),
+];
+
+/** A device and an entry with no past in common: the same serial number or address. */
+export const AS_STRANGERS = [
+  ...AS_IT_WAS,
+  by('serial', 'connection'),
+  by('serial'),
+  aloneBy('address', 'name'),
+  aloneBy('address', 'group'),
+  aloneBy('address'),
+];
+
+/** A device that is beyond doubt the one for which an entry's password was typed. */
+export const AT_ONE_TARGET = [
+  by('target', 'group', 'name'),
+  aloneBy('target', 'name'),
+  aloneBy('target', 'connection'),
 ];
 
 const indexBy = (candidates, keyOf) => {
@@ -90,45 +89,51 @@ const indexBy = (candidates, keyOf) => {
   return index;
 };
 
-const runPass = ({deviceKey, entryKey, mustBeAlone}, entries, devices) => {
-  const devicesByKey = indexBy(devices, deviceKey);
-  if (devicesByKey.size === 0) {
-    return;
-  }
-  indexBy(entries, entryKey).forEach((rivals, key) => {
-    const matches = devicesByKey.get(key);
-    if (!matches || (mustBeAlone && rivals.length + matches.length > 2)) {
+const isFree = one => !one.partner;
+
+const runPass = ({keyOf, mustBeAlone}, left, right) => {
+  const rightByKey = indexBy(right, keyOf);
+  indexBy(left, keyOf).forEach((rivals, key) => {
+    const matches = rightByKey.get(key);
+    if (
+      matches?.length !== rivals.length ||
+      (mustBeAlone && rivals.length > 1)
+    ) {
       return;
     }
-    rivals.forEach((entry, at) => {
-      const device = matches[at];
-      if (device && !device.partner && !entry.partner) {
-        entry.partner = device;
-        device.partner = entry;
+    rivals.forEach((one, at) => {
+      const other = matches[at];
+      if (isFree(one) && isFree(other) && mayBeOneRecorder(one, other)) {
+        one.partner = other.entry;
+        other.partner = one.entry;
       }
     });
   });
 };
 
-const isFree = one => !one.partner;
-
 /**
- * `saved` holds the devices in the form of entries, each with `isShared` if it
- * was in the book when this phone last read or wrote it. Gives a Map from entry
- * to its element of `saved`.
+ * Gives a Map from entries of `left` to entries of `right`, with the `known`
+ * pairs in it. An entry may have the `device` that it stands for.
  */
-export const pairEntries = (entries, saved) => {
-  const everyone = [entries, saved].map(side => side.map(candidateOf));
+export const pairUp = (passes, left, right, known = new Map()) => {
+  if (known.size === Math.min(left.length, right.length)) {
+    return known;
+  }
+  const everyone = [left, right].map(side => side.map(candidateOf));
+  const partners = new Map(known);
+  known.forEach((other, one) => partners.set(other, one));
+  everyone.flat().forEach(one => {
+    one.partner = partners.get(one.entry);
+  });
+
   let free = everyone;
-  for (const pass of PASSES) {
+  for (const pass of passes) {
+    free = free.map(side => side.filter(isFree));
     if (free.every(side => side.length > 0)) {
       runPass(pass, ...(pass.mustBeAlone ? everyone : free));
-      free = free.map(side => side.filter(isFree));
     }
   }
-  const pairs = new Map();
-  everyone[0].forEach(
-    ({entry, partner}) => partner && pairs.set(entry, partner.entry),
+  return new Map(
+    everyone[0].filter(one => one.partner).map(one => [one.entry, one.partner]),
   );
-  return pairs;
 };

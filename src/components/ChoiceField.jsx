@@ -2,8 +2,15 @@
 import {Pressable, StyleSheet, View} from 'react-native';
 import {Icon, Text, useTheme} from 'react-native-paper';
 
-/** `options` are `{value, label, disabled?}`. */
-export const ChoiceField = ({label, hint, value, options, onChange}) => {
+/** `options` are `{value, label, disabled?}`. Without a `label`, give an `aria-label`. */
+export const ChoiceField = ({
+  label,
+  'aria-label': spokenLabel = label,
+  hint,
+  value,
+  options,
+  onChange,
+}) => {
   const {colors} = useTheme();
 
   const choice = option => {
@@ -37,10 +44,12 @@ export const ChoiceField = ({label, hint, value, options, onChange}) => {
 
   return (
     <View style={styles.field}>
-      <Text variant="labelLarge" style={styles.caption}>
-        {label}
-      </Text>
-      <View role="radiogroup" aria-label={label} style={styles.row}>
+      {Boolean(label) && (
+        <Text variant="labelLarge" style={styles.caption}>
+          {label}
+        </Text>
+      )}
+      <View role="radiogroup" aria-label={spokenLabel} style={styles.row}>
         {options.map(choice)}
       </View>
       {Boolean(hint) && (

@@ -6,6 +6,7 @@
 // and `<profile>.<id>` is a device's `passwordRef`.
 import {bytesToHex, randomBytes} from '@noble/hashes/utils.js';
 import {RecorderError} from '../core/RecorderError.js';
+import {createHandover} from './handover.js';
 import {hasPaths, refusePasswordInPath} from './pathPassword.js';
 import {targetOf} from './target.js';
 import {createVault} from './vault.js';
@@ -14,7 +15,8 @@ const REF_BYTES = 12;
 
 const entryName = (kind, key) => `${kind}.${key}`;
 
-export const createPasswordStore = keystore => {
+/** `loadSealedBox()` gives `sealedBox.js`, which a host may load late. */
+export const createPasswordStore = (keystore, loadSealedBox) => {
   const vault = createVault(keystore);
   // A link pairs during the first login, before that password has a reference.
   const pairingsAwaitingRef = new Map();
@@ -100,6 +102,12 @@ export const createPasswordStore = keystore => {
       /** After a 401, pass the token that was sent: a newer one is then kept. */
       forgetToken: (profile, server, token) =>
         vault.remove(entryName('token', profile), server, token ?? undefined),
+      ...createHandover({
+        keystore,
+        read: device => readBound('password', device),
+        save,
+        loadSealedBox,
+      }),
     },
   };
 };

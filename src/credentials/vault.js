@@ -1,8 +1,9 @@
 // Secrets in a keystore, each stored beside the one target it may be given to.
 //
 // A keystore is `{get(name) -> string | null, set(name, value), remove(name),
-// list() -> names, shared}`. It rejects with the code `keystoreLocked` while it
-// is locked, and is `shared` when several browser profiles use it at once.
+// list() -> names, confirmOwner(words), shared}`. It rejects with the code
+// `keystoreLocked` while it is locked, and is `shared` when several browser
+// profiles use it at once.
 import pLimit from 'p-limit';
 import {RecorderError} from '../core/RecorderError.js';
 

@@ -1,11 +1,10 @@
 // The list, `{groups, devices}`, and its edits as pure functions. Both arrays
 // are in display order. A name that clashes gets a number, so nothing is lost.
 import {v4 as uuid} from 'uuid';
-import {createNamer} from './names.js';
+import {createNamer, GENERAL_NAMES} from './names.js';
 import {CONNECTION_FIELDS} from './rules.js';
 
 export const GENERAL_GROUP_ID = '00000000-0000-4000-8000-000000000000';
-const GENERAL_GROUP_NAME = 'General';
 
 const timestamp = () => new Date().toISOString();
 
@@ -13,7 +12,7 @@ export const createGroup = name => ({id: uuid(), name, createdAt: timestamp()});
 
 export const createEmptyList = () => ({
   groups: [
-    {...createGroup(GENERAL_GROUP_NAME), id: GENERAL_GROUP_ID, sortOrder: 0},
+    {...createGroup(GENERAL_NAMES[0]), id: GENERAL_GROUP_ID, sortOrder: 0},
   ],
   devices: [],
 });
@@ -52,8 +51,11 @@ export const namesInGroup = (list, groupId, exceptId) =>
     .filter(device => device.groupId === groupId && device.id !== exceptId)
     .map(device => device.name);
 
-const groupNames = (list, exceptId) =>
-  list.groups.filter(group => group.id !== exceptId).map(group => group.name);
+/** The names that a group other than `exceptId` has, in any language. */
+export const groupNames = (list, exceptId) => [
+  ...GENERAL_NAMES,
+  ...list.groups.filter(({id}) => id !== exceptId).map(({name}) => name),
+];
 
 export const addGroup = (list, name) => ({
   ...list,
@@ -68,6 +70,14 @@ export const renameGroup = (list, id, name) => ({
       : group,
   ),
 });
+
+/** The first release let a group take General's name in another language. */
+export const withOneGeneral = list =>
+  list.groups
+    .filter(
+      ({id, name}) => id !== GENERAL_GROUP_ID && GENERAL_NAMES.includes(name),
+    )
+    .reduce((now, {id, name}) => renameGroup(now, id, name), list);
 
 export const deleteGroup = (list, id, {keepDevices}) => {
   if (id === GENERAL_GROUP_ID) {

@@ -5,7 +5,7 @@
 // read one of more than 2 MB, and is written with its header in one transaction.
 import {RecorderError} from '../core/RecorderError.js';
 import {ignore} from '../core/waiting.js';
-import {GENERAL_GROUP_ID} from './listEdits.js';
+import {GENERAL_GROUP_ID, withOneGeneral} from './listEdits.js';
 import {MAX_DEVICES} from './rules.js';
 
 const FORMAT_VERSION = 1;
@@ -15,16 +15,30 @@ const DEVICES_PER_VALUE = 250;
 // At three bytes a character, still under Android's limit.
 const MAX_VALUE_LENGTH = 650_000;
 
-const slotKeys = revision => {
-  const slot = `${HEADER_KEY}.${revision % 2 ? 'b' : 'a'}`;
-  return [
-    `${slot}.groups`,
-    ...Array.from(
-      {length: MAX_DEVICES / DEVICES_PER_VALUE},
-      (_, part) => `${slot}.devices.${part}`,
-    ),
-  ];
-};
+/** The keys of the values that hold up to MAX_DEVICES records between them. */
+export const partKeys = prefix =>
+  Array.from(
+    {length: MAX_DEVICES / DEVICES_PER_VALUE},
+    (_, part) => `${prefix}.${part}`,
+  );
+
+export const inParts = (prefix, records) =>
+  Object.fromEntries(
+    partKeys(prefix).map((key, part) => {
+      const start = part * DEVICES_PER_VALUE;
+      return [
+        key,
+        JSON.stringify(records.slice(start, start + DEVICES_PER_VALUE)),
+      ];
+    }),
+  );
+
+const slotOf = revision => `${HEADER_KEY}.${revision % 2 ? 'b' : 'a'}`;
+
+const slotKeys = revision => [
+  `${slotOf(revision)}.groups`,
+  ...partKeys(`${slotOf(revision)}.devices`),
+];
 
 const damaged = () =>
   new RecorderError('listDamaged', 'The saved list is damaged.');
@@ -84,21 +98,16 @@ export const readList = async (storage, revision) => {
   ) {
     throw damaged();
   }
-  return {groups, devices};
+  return withOneGeneral({groups, devices});
 };
 
 export const writeList = async (storage, header, {groups, devices}) => {
-  const [groupsKey, ...deviceKeys] = slotKeys(header.revision);
+  const slot = slotOf(header.revision);
   const values = {
     [HEADER_KEY]: JSON.stringify({version: FORMAT_VERSION, ...header}),
-    [groupsKey]: JSON.stringify(groups),
+    [`${slot}.groups`]: JSON.stringify(groups),
+    ...inParts(`${slot}.devices`, devices),
   };
-  deviceKeys.forEach((key, part) => {
-    const start = part * DEVICES_PER_VALUE;
-    values[key] = JSON.stringify(
-      devices.slice(start, start + DEVICES_PER_VALUE),
-    );
-  });
   if (
     devices.length > MAX_DEVICES ||
     Object.values(values).some(value => value.length > MAX_VALUE_LENGTH)

@@ -1,4 +1,5 @@
 // The list as the Devices tab draws it: each group's row, then its devices.
+import {GENERAL_GROUP_ID} from './listEdits.js';
 import {filterByName} from './nameFilter.js';
 
 /**
@@ -23,8 +24,13 @@ export const listRows = (list, {query, collapsed}) => {
   });
 };
 
-/** Its place among its own group in `rows`: a drop outside it goes to that end. */
-export const positionInGroup = (rows, device) =>
-  rows
-    .filter(row => row.device?.groupId === device.groupId)
-    .findIndex(row => row.key === device.id);
+/** `{groupId, position}` for the row dropped at `index`: under the heading above it. */
+export const placeAt = (rows, index) => {
+  const heading = rows
+    .slice(0, index)
+    .map(row => Boolean(row.group))
+    .lastIndexOf(true);
+  return heading < 0
+    ? {groupId: GENERAL_GROUP_ID, position: 0}
+    : {groupId: rows[heading].group.id, position: index - heading - 1};
+};

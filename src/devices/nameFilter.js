@@ -8,6 +8,9 @@ const COMPOSED =
   'ㅘㅗㅏ ㅙㅗㅐ ㅚㅗㅣ ㅝㅜㅓ ㅞㅜㅔ ㅟㅜㅣ ㅢㅡㅣ ' +
   'ぁあ ぃい ぅう ぇえ ぉお っつ ゃや ゅゆ ょよ';
 const KATAKANA_TO_HIRAGANA = 0x60;
+// Korean and Japanese are spaced as the writer pleases.
+const LETTER = '[\\u1100-\\u11ff\\u3005\\u3040-\\u30ff\\u3400-\\u9fff]';
+const LOOSE_SPACE = new RegExp(`(${LETTER}) | (?=${LETTER})`, 'g');
 
 const KEYSTROKES = new Map([
   ...FINALS.normalize('NFKD')
@@ -23,7 +26,7 @@ const foldLetter = letter =>
   letter
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\s\u0300-\u036f\u3099\u309a]/g, '')
+    .replace(/[\u0300-\u036f\u3099\u309a]/g, '')
     .replace(/[ァ-ヶ]/g, kana =>
       String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA),
     )
@@ -39,7 +42,7 @@ const fold = text => {
     }
     folded += foldedLetters.get(letter);
   }
-  return folded;
+  return folded.replace(/\s+/g, ' ').replace(LOOSE_SPACE, '$1');
 };
 
 // Devices are immutable, so each name is folded once and not at every keystroke.

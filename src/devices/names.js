@@ -25,6 +25,12 @@ export const parseName = text => {
 /** Equal for two stored names that count as the same. */
 export const nameKey = name => name.toLowerCase();
 
+/** The default group's stored name, and its label in each of the app's languages. */
+export const GENERAL_NAMES = ['General', '일반', '一般'];
+
+export const groupKey = name =>
+  nameKey(GENERAL_NAMES.includes(name) ? GENERAL_NAMES[0] : name);
+
 export const withSuffix = (name, suffix) =>
   cut(name, MAX_NAME_LENGTH - suffix.length).trimEnd() + suffix;
 

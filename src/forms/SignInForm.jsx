@@ -1,6 +1,6 @@
 // Signs in to an address-book server, or makes an account there.
-import {FORM_ERROR} from 'final-form';
-import {useRef, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
 import {Field, Form} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
@@ -18,13 +18,16 @@ import {TextField} from '../components/TextField';
 import {Warning} from '../components/Warning';
 import {selectAddressBook, signIn, signUp} from '../store/addressBookSlice';
 
-const FormField = ({name, as: Input = TextField, ...props}) => (
+const FormField = ({name, as: Input = TextField, onEdit, ...props}) => (
   <Field name={name}>
     {({input, meta}) => (
       <Input
         value={input.value}
         error={meta.submitFailed && meta.error}
-        onChangeText={input.onChange}
+        onChangeText={text => {
+          onEdit();
+          input.onChange(text);
+        }}
         {...props}
       />
     )}
@@ -36,6 +39,10 @@ export const SignInForm = ({offline}) => {
   const dispatch = useDispatch();
   const saved = useSelector(selectAddressBook);
   const [isNew, setIsNew] = useState(false);
+  const [refusal, setRefusal] = useState(null);
+  const isFocused = useIsFocused();
+  const forgetRefusal = () => setRefusal(null);
+  useEffect(forgetRefusal, [offline, isFocused]);
   const inputs = {
     server: useRef(null),
     email: useRef(null),
@@ -53,15 +60,22 @@ export const SignInForm = ({offline}) => {
   const submit = async ({server, email, password}) => {
     Keyboard.dismiss();
     const enter = isNew ? signUp : signIn;
-    return dispatch(enter(parseServer(server), {email, password})).catch(
-      error => ({[FORM_ERROR]: bookErrorText(t, error)}),
+    await dispatch(enter(parseServer(server), {email, password})).catch(
+      setRefusal,
     );
   };
 
   const send = form => {
+    forgetRefusal();
     form.submit();
     const [firstBadField] = Object.keys(form.getState().errors);
     inputs[firstBadField]?.current.focus();
+  };
+
+  const switchMode = form => {
+    forgetRefusal();
+    form.reset(form.getState().values);
+    setIsNew(!isNew);
   };
 
   return (
@@ -70,12 +84,13 @@ export const SignInForm = ({offline}) => {
       keepDirtyOnReinitialize
       validate={validate}
       onSubmit={submit}>
-      {({form, submitting, submitError, dirtySinceLastSubmit}) => (
+      {({form, submitting}) => (
         <>
           <Text variant="bodyLarge">{t('addressBook.form.intro')}</Text>
           <FormField
             name="server"
             ref={inputs.server}
+            onEdit={forgetRefusal}
             label={t('addressBook.form.server')}
             hint={!saved.server && t('addressBook.form.serverHint')}
             placeholder="https://"
@@ -86,6 +101,7 @@ export const SignInForm = ({offline}) => {
           <FormField
             name="email"
             ref={inputs.email}
+            onEdit={forgetRefusal}
             label={t('addressBook.form.email')}
             inputMode="email"
             autoComplete="email"
@@ -96,6 +112,7 @@ export const SignInForm = ({offline}) => {
             name="password"
             as={PasswordField}
             ref={inputs.password}
+            onEdit={forgetRefusal}
             label={t('addressBook.form.password')}
             hint={
               isNew
@@ -106,9 +123,7 @@ export const SignInForm = ({offline}) => {
             enterKeyHint="go"
             onSubmitEditing={() => !offline && send(form)}
           />
-          {Boolean(submitError) && !dirtySinceLastSubmit && (
-            <Warning text={submitError} />
-          )}
+          {refusal && <Warning text={bookErrorText(t, refusal)} />}
           <PillButton
             label={
               isNew
@@ -127,7 +142,7 @@ export const SignInForm = ({offline}) => {
                 : t('addressBook.form.toSignUp')
             }
             disabled={submitting}
-            onPress={() => setIsNew(!isNew)}
+            onPress={() => switchMode(form)}
           />
         </>
       )}

@@ -1,7 +1,7 @@
 // The user's tries at logging in with one client, and the questions between
 // them. A typed password waits here, outside React and Redux, until the
 // recorder accepts it.
-import {isOffline, isRefusal} from '../core/failures';
+import {isRefusal, policyOf} from '../core/failures';
 import {toFailure} from '../core/RecorderError';
 import {refusalOf} from '../devices/refusal';
 
@@ -79,8 +79,8 @@ export const createLoginAttempts = ({
     const password = typedPassword;
     typedPassword = undefined;
     wasPrompted = false;
-    // After a change of network the client may find a lost recorder by itself.
-    if (lastFailure && isOffline(lastFailure)) {
+    // The client goes on trying by itself after such a failure.
+    if (lastFailure && policyOf(lastFailure).isRetried) {
       lastFailure = null;
       onChange({prompt: null});
     }

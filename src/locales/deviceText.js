@@ -3,6 +3,8 @@ import {formatAddress} from '../devices/address';
 import {GENERAL_GROUP_ID} from '../devices/listEdits';
 import {FAMILIES} from '../families';
 
+const NAMES_SHOWN = 20;
+
 export const groupLabel = (t, group) =>
   group.id === GENERAL_GROUP_ID ? t('devices.general') : group.name;
 
@@ -14,3 +16,8 @@ export const addressLabel = (t, device) =>
   t(`devices.addressBy.${device.connectionMethod}`, {
     address: formatAddress(device),
   });
+
+/** As many names as leave room for the buttons that follow them. */
+export const someOf = names =>
+  names.slice(0, NAMES_SHOWN).join(', ') +
+  (names.length > NAMES_SHOWN ? ', …' : '');

@@ -12,8 +12,8 @@ export const BookModals = ({actions}) => {
   const asked = kind => (question?.kind === kind ? question : null);
   const preview = useLastShown(asked('preview'));
   const emptyList = useLastShown(asked('emptyList'));
-  // A modal can still be pressed while it slides away.
-  const answer = (kind, action) => () => asked(kind) && action();
+  // A key can still press a modal's button while it slides away.
+  const answer = (kind, action) => value => asked(kind) && action(value);
 
   return (
     <>
@@ -77,7 +77,10 @@ export const BookModals = ({actions}) => {
           danger={preview.mode === 'replace'}
           onConfirm={answer('preview', actions.apply)}
           onCancel={dismiss}>
-          <PlanSummary plan={preview.plan} />
+          <PlanSummary
+            plan={preview.plan}
+            onChoose={answer('preview', actions.choose)}
+          />
         </ConfirmModal>
       )}
     </>

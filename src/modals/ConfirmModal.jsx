@@ -5,12 +5,16 @@ import {Text, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CARD_RADIUS, GUTTER} from '../../assets/styles/themes';
 import {PillButton} from '../components/PillButton';
+import {ignore} from '../core/waiting';
 import {ModalFrame} from './ModalFrame';
 
 // On a phone held sideways, width makes up for the missing height.
 const SHORT_SCREEN = 480;
 
-/** `children`, such as a field, go between the message and the buttons. */
+/**
+ * `children`, such as a field, go between the message and the buttons. Once
+ * `busy`, the answer is on its way, so there is no cancelling it.
+ */
 export const ConfirmModal = ({
   visible,
   title,
@@ -32,7 +36,7 @@ export const ConfirmModal = ({
   return (
     <ModalFrame
       visible={visible}
-      onClose={onCancel}
+      onClose={busy ? ignore : onCancel}
       animationIn="fadeIn"
       animationOut="fadeOut"
       style={styles.frame}>
@@ -55,6 +59,7 @@ export const ConfirmModal = ({
           <PillButton
             mode="outlined"
             label={cancelLabel ?? t('common.cancel')}
+            disabled={busy}
             style={styles.button}
             onPress={onCancel}
           />

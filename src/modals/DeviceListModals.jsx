@@ -1,14 +1,16 @@
 // The sheets and dialogs of the Devices tab.
 import {useTranslation} from 'react-i18next';
 import {Text} from 'react-native-paper';
+import {DeviceCode} from '../components/devices/DeviceCode';
 import {useListEdit} from '../components/devices/useListEdit';
 import {
   deleteDevice,
   deleteGroup,
   GENERAL_GROUP_ID,
+  namesInGroup,
   updateDevice,
 } from '../devices/listEdits';
-import {groupLabel} from '../locales/deviceText';
+import {groupLabel, someOf} from '../locales/deviceText';
 import {ConfirmModal} from './ConfirmModal';
 import {GroupNameModal} from './GroupNameModal';
 import {SheetChoice, SheetModal} from './SheetModal';
@@ -59,6 +61,15 @@ export const DeviceListModals = ({list, request, onAsk, onAddDevice}) => {
     </>
   );
 
+  const askToDelete = group => {
+    const names = namesInGroup(list, group.id);
+    if (names.length > 0) {
+      onAsk({kind: 'deleteGroup', group, names});
+    } else {
+      commit(now => deleteGroup(now, group.id, {keepDevices: true}));
+    }
+  };
+
   const groupChoices = ({group}) =>
     group.id === GENERAL_GROUP_ID ? (
       <Text variant="bodyLarge">{t('devices.generalIsFixed')}</Text>
@@ -73,17 +84,16 @@ export const DeviceListModals = ({list, request, onAsk, onAddDevice}) => {
           icon="trash-can-outline"
           label={t('common.delete')}
           danger
-          onPress={() =>
-            list.devices.some(device => device.groupId === group.id)
-              ? onAsk({kind: 'deleteGroup', group})
-              : commit(now => deleteGroup(now, group.id, {keepDevices: true}))
-          }
+          onPress={() => askToDelete(group)}
         />
       </>
     );
 
-  const deleteGroupChoices = ({group}) => (
+  const deleteGroupChoices = ({group, names}) => (
     <>
+      <Text variant="bodyLarge">
+        {t('devices.groupHolds', {count: names.length, names: someOf(names)})}
+      </Text>
       <SheetChoice
         icon="folder-move-outline"
         label={t('devices.keepDevices')}
@@ -110,6 +120,11 @@ export const DeviceListModals = ({list, request, onAsk, onAddDevice}) => {
         icon="folder-move-outline"
         label={t('devices.moveToGroup')}
         onPress={() => onAsk({kind: 'moveDevice', device})}
+      />
+      <SheetChoice
+        icon="qrcode"
+        label={t('devices.showQr')}
+        onPress={() => onAsk({kind: 'deviceCode', device})}
       />
       <SheetChoice
         icon="trash-can-outline"
@@ -149,12 +164,19 @@ export const DeviceListModals = ({list, request, onAsk, onAddDevice}) => {
       )}
       {sheet('deviceMenu', ({device}) => device.name, deviceChoices)}
       {sheet('moveDevice', () => t('devices.moveToGroup'), moveChoices)}
+      {sheet(
+        'deviceCode',
+        ({device}) => device.name,
+        ({device}) => (
+          <DeviceCode device={device} onDone={close} />
+        ),
+      )}
       <Dialog kind="groupName" request={request}>
         {(shown, visible) => (
           <GroupNameModal
             visible={visible}
             request={shown}
-            groups={list.groups}
+            list={list}
             onClose={close}
           />
         )}

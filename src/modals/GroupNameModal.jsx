@@ -3,15 +3,14 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {TextField} from '../components/TextField';
-import {addGroup, renameGroup} from '../devices/listEdits';
+import {addGroup, groupNames, renameGroup} from '../devices/listEdits';
 import {nameKey, parseName} from '../devices/names';
-import {groupLabel} from '../locales/deviceText';
 import {failureText} from '../locales/failureText';
 import {editList} from '../store/devicesSlice';
 import {ConfirmModal} from './ConfirmModal';
 
 /** `request` is a new `{group?}` each time that the dialog opens. */
-export const GroupNameModal = ({visible, request, groups, onClose}) => {
+export const GroupNameModal = ({visible, request, list, onClose}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const {group} = request;
@@ -23,10 +22,7 @@ export const GroupNameModal = ({visible, request, groups, onClose}) => {
   } = draft?.request === request ? draft : {};
 
   const isTaken = name =>
-    groups
-      .filter(other => other.id !== group?.id)
-      .flatMap(other => [other.name, groupLabel(t, other)])
-      .some(other => nameKey(other) === nameKey(name));
+    groupNames(list, group?.id).some(other => nameKey(other) === nameKey(name));
 
   const save = async () => {
     const show = state => setDraft({request, text, ...state});

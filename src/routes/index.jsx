@@ -5,6 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {DeviceFormScreen} from '../screens/DeviceFormScreen';
+import {ReceivePasswordsScreen} from '../screens/handover/ReceivePasswordsScreen';
+import {SendPasswordsScreen} from '../screens/handover/SendPasswordsScreen';
 import {LiveScreen} from '../screens/LiveScreen';
 import {NoticesScreen} from '../screens/NoticesScreen';
 import {PrivacyPolicyScreen} from '../screens/PrivacyPolicyScreen';
@@ -66,6 +68,16 @@ export const Routes = () => {
             name="QrScanner"
             component={QrScannerScreen}
             options={{title: t('devices.scan.title')}}
+          />
+          <Stack.Screen
+            name="SendPasswords"
+            component={SendPasswordsScreen}
+            options={{title: t('devices.handover.send')}}
+          />
+          <Stack.Screen
+            name="ReceivePasswords"
+            component={ReceivePasswordsScreen}
+            options={{title: t('devices.handover.receive')}}
           />
         </Stack.Group>
       </Stack.Navigator>

@@ -5,6 +5,7 @@ import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {useDispatch, useSelector} from 'react-redux';
 import {AccountPanel} from './addressBook/AccountPanel';
+import {HandoverCard} from './handover/HandoverCard';
 import {FormScreen} from '../components/FormScreen';
 import {Notice} from '../components/Notice';
 import {Warning} from '../components/Warning';
@@ -53,6 +54,7 @@ export const AddressBookScreen = ({navigation}) => {
       ) : (
         <SignInForm offline={offline} />
       )}
+      <HandoverCard />
     </FormScreen>
   );
 };

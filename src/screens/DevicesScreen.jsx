@@ -1,5 +1,5 @@
 // The Devices tab: the saved recorders, in groups.
-import {useDeferredValue, useLayoutEffect, useState} from 'react';
+import {useDeferredValue, useEffect, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ActivityIndicator, IconButton, useTheme} from 'react-native-paper';
@@ -7,6 +7,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {useDispatch, useSelector} from 'react-redux';
 import {CONTENT_WIDTH, GUTTER, TOUCH_SIZE} from '../../assets/styles/themes';
 import {DeviceList} from '../components/devices/DeviceList';
+import {useNewcomers} from '../components/devices/useNewcomers';
 import {Notice} from '../components/Notice';
 import {PillButton} from '../components/PillButton';
 import {TextField} from '../components/TextField';
@@ -92,6 +93,10 @@ export const DevicesScreen = ({navigation}) => {
   const [request, setRequest] = useState(null);
   const isEmpty = list.devices.length === 0;
 
+  // What was just added must not be hidden by an old filter.
+  const newcomers = useNewcomers(list);
+  useEffect(() => setFilter(''), [newcomers]);
+
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight:
@@ -113,11 +118,7 @@ export const DevicesScreen = ({navigation}) => {
     );
   }
 
-  const addDevice = () => {
-    // The new device must not be hidden by an old filter.
-    setFilter('');
-    navigation.navigate('DeviceForm');
-  };
+  const addDevice = () => navigation.navigate('DeviceForm');
 
   return (
     <SafeAreaView edges={['left', 'right']} style={styles.fill}>
@@ -129,6 +130,7 @@ export const DevicesScreen = ({navigation}) => {
       <DeviceList
         list={list}
         query={query}
+        newcomers={newcomers}
         onAsk={setRequest}
         noMatch={
           query ? (

@@ -6,7 +6,7 @@ import {openAccount} from '../addressBook/account';
 import {addressBookClient} from '../addressBook/client';
 import {planMerge, planReplace} from '../addressBook/merge';
 import {storage} from '../platform/storage';
-import {editList, selectList} from './devicesSlice';
+import {editList, readCurrentList} from './devicesSlice';
 import {engine} from '../platform/engine';
 
 const slice = createSlice({
@@ -52,27 +52,27 @@ export const signOut = () => () => account.signOut();
 export const deleteAccount = password => () => account.deleteAccount(password);
 export const downloadBook = () => () => account.download();
 
-export const uploadList = agreedBook => (dispatch, getState) =>
-  account.upload(selectList(getState()), agreedBook);
+export const uploadList = agreedBook => dispatch =>
+  account.upload(() => dispatch(readCurrentList()), agreedBook);
 
-const planFor = (mode, list, book) =>
-  mode === 'replace'
-    ? planReplace(list, book.entries, book.groups)
-    : planMerge(list, book.entries, account.sharedIds(), book.groups);
+const PLANNERS = {merge: planMerge, replace: planReplace};
 
-/** `mode` is 'merge' or 'replace'. Says what `applyBook` would do. */
-export const previewBook = (mode, book) => (dispatch, getState) =>
-  planFor(mode, selectList(getState()), book);
+/** `mode` is 'merge' or 'replace'. Gives `planWith(choices)`: what `applyBook` would do. */
+export const previewBook = (mode, book) => async dispatch => {
+  const list = await dispatch(readCurrentList());
+  const lastSeen = await account.lastSeen();
+  return choices => PLANNERS[mode](list, book, lastSeen, choices);
+};
 
 /** If it rejects, the list and its passwords are as they were. */
-export const applyBook = (mode, book) => async dispatch => {
+export const applyBook = (mode, book, choices) => async dispatch => {
   let plan;
   // Planned afresh, since a recorder or another tab may have changed the list.
   await dispatch(
-    editList(list => {
-      plan = planFor(mode, list, book);
+    editList(async list => {
+      plan = PLANNERS[mode](list, book, await account.lastSeen(), choices);
       return plan.list;
     }),
   );
-  await account.markApplied(book, plan);
+  await account.markSeen(plan.lastSeen);
 };

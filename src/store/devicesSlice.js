@@ -83,8 +83,11 @@ export const editList = edit => async dispatch => {
   dispatch(listSaved(await savedList.commit(edit)));
 };
 
-/** Takes in what another browser tab has saved. */
-export const refreshList = () => editList(list => list);
+/** The list with whatever another browser tab has saved. */
+export const readCurrentList = () => async (dispatch, getState) => {
+  await dispatch(editList(list => list));
+  return selectList(getState());
+};
 
 /**
  * Adds a device, or with `fields.id` edits one, and gives it. `login` is

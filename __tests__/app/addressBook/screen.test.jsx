@@ -1,13 +1,17 @@
 // The Address Book tab, against the stand-in.
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AddressBookError} from '../../../src/addressBook/AddressBookError';
 import {addressBookClient as client} from '../../../src/addressBook/client';
+import {deleteDevice, updateDevice} from '../../../src/devices/listEdits';
 import {AddressBookScreen} from '../../../src/screens/AddressBookScreen';
 import {openAddressBook, signIn} from '../../../src/store/addressBookSlice';
+import {editList, saveDevice} from '../../../src/store/devicesSlice';
 import {storage} from '../../../src/platform/storage';
 import {ipEntry} from '../../support/bookEntries';
 import {LOGIN, SERVER, startAfresh} from '../../support/bookPhone';
+import {passwordStore} from '../../support/listEngine';
 import {renderScreen, setOffline} from '../../support/renderScreen';
+import {SHOP} from '../../support/sampleDevices';
 import {startApp} from '../../support/savedPhone';
 
 jest.mock('../../../src/platform/engine', () =>
@@ -75,6 +79,14 @@ test("a refusal shows on the form, in the server's words if the app has none", a
   );
   await press('Sign in');
   await sees('Call the office');
+  client.signIn.mockRejectedValueOnce(
+    new AddressBookError('tooManyTries', 'Wait', {secondsLeft: 830}),
+  );
+  await press('Sign in');
+  await sees('Too many tries. Try again in 14 min.');
+  await press('Create an account');
+  expect(screen.queryAllByRole('alert').length).toBe(0);
+  await press('I already have an account');
   type('Account password', LOGIN.password);
   await press('Sign in');
   await sees('Nothing uploaded yet');
@@ -115,8 +127,50 @@ test('a download says what it will do and why it skips, and Cancel changes nothi
   }
   await sees('Skipped: this version of the app lacks their type');
   await sees('Future');
+  await sees(
+    'Shop · Name: Shop → Store · User ID: admin → guest · password removed',
+  );
+  await sees('New');
   await press('Cancel');
   expect(listNames()).toEqual(['Shop']);
+});
+
+test('"Merge, then upload" keeps the changes of both sides, and asks where they clash', async () => {
+  const home = {host: 'home.example'};
+  const [shop, old] = [
+    await app.add('Shop', 'secret'),
+    await app.add('Old', null, {port: 81}),
+  ];
+  const {id} = await app.add('Home', null, home);
+  await openSignedIn();
+  await press('Upload');
+  await sees('Devices: 3 in the book, 3 on this phone');
+  await world.uploadElsewhere([
+    ipEntry('Shop', SHOP),
+    ipEntry('Old', {...SHOP, port: 81}),
+    ipEntry('House', {...SHOP, ...home}),
+    ipEntry('New'),
+  ]);
+  await act(async () => {
+    await app.dispatch(
+      saveDevice({...shop, name: 'Store', port: 8080}, {copyFrom: shop}),
+    );
+    await app.dispatch(
+      editList(list =>
+        updateDevice(deleteDevice(list, old.id), id, {name: 'Flat'}),
+      ),
+    );
+  });
+
+  await press('Upload');
+  await press('Merge, then upload');
+  await sees('1 choice to make');
+  await sees(/Name: Flat here, House in the book/);
+  await press('The book');
+  await press('Merge');
+  await waitFor(() => expect(client.upload).toHaveBeenCalledTimes(2));
+  expect(await world.bookNames()).toEqual(['Store', 'House', 'New']);
+  expect(await passwordStore.read(app.device('Store'))).toBe('secret');
 });
 
 test('Replace warns that passwords go, and shows a failed save', async () => {
@@ -212,7 +266,15 @@ test('deleting the account needs its password', async () => {
   await press('Delete');
   await sees('Wrong password');
   type('Account password', LOGIN.password);
+  const send = client.deleteAccount.getMockImplementation();
+  const slow = new Promise(resolve =>
+    client.deleteAccount.mockImplementationOnce((...args) =>
+      new Promise(resolve).then(() => send(...args)),
+    ),
+  );
   await press('Delete');
+  expect(button('Cancel')).toBeDisabled();
+  (await slow)();
   await sees('Account deleted');
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('');
   await expect(client.signIn(SERVER, LOGIN)).rejects.toMatchObject({

@@ -218,11 +218,13 @@ describe('the secure store', () => {
 describe('a failure at any step, then a restart', () => {
   const download = list => {
     const [shop, , garage] = entriesOf(list);
-    return [
-      shop,
-      {...garage, userId: 'other'},
-      {...shop, name: 'New', port: 81},
-    ];
+    return {
+      entries: [
+        shop,
+        {...garage, userId: 'other'},
+        {...shop, name: 'New', port: 81},
+      ],
+    };
   };
   const CHANGES = {
     add: app => app.add('New', 'new'),

@@ -1,11 +1,11 @@
 // Groups and devices as one virtualised list, reordered by dragging.
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import {CONTENT_WIDTH, GUTTER} from '../../../assets/styles/themes';
-import {reorderDevice} from '../../devices/listEdits';
-import {listRows, positionInGroup} from '../../devices/listRows';
+import {reorderDevice, updateDevice} from '../../devices/listEdits';
+import {listRows, placeAt} from '../../devices/listRows';
 import {DeviceRow} from './DeviceRow';
 import {GroupRow} from './GroupRow';
 import {useListEdit} from './useListEdit';
@@ -14,11 +14,22 @@ import {useReveal} from './useReveal';
 const DRAG_START_DISTANCE = 10;
 const rowKey = row => row.key;
 
-/** `onAsk({kind, group | device})` opens a dialog; `footer` follows the rows. */
-export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
+/**
+ * `onAsk({kind, group | device})` opens a dialog; `footer` follows the rows.
+ * `newcomers`, devices or groups, are brought into view.
+ */
+export const DeviceList = ({
+  list,
+  query,
+  newcomers,
+  footer,
+  noMatch,
+  onAsk,
+}) => {
   const navigation = useNavigation();
   const edit = useListEdit();
-  const {frameRef, listRef, reveal, onScroll} = useReveal(Boolean(query));
+  const {frameRef, listRef, reveal, revealRow, onRowNotReady, onScroll} =
+    useReveal(Boolean(query));
   const justSelected = useRef(false);
   const [collapsed, setCollapsed] = useState({});
   const [selectedId, setSelectedId] = useState(null);
@@ -28,6 +39,21 @@ export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
     () => listRows(list, {query, collapsed}),
     [list, query, collapsed],
   );
+
+  const isFocused = useIsFocused();
+  const shownNewcomers = useRef(newcomers);
+  useEffect(() => {
+    if (shownNewcomers.current === newcomers || !isFocused || query) {
+      return;
+    }
+    const folded = newcomers.find(({groupId}) => collapsed[groupId]);
+    if (folded) {
+      setCollapsed({...collapsed, [folded.groupId]: false});
+    } else {
+      shownNewcomers.current = newcomers;
+      revealRow(rows.find(row => row.key === newcomers[0].id));
+    }
+  }, [newcomers, isFocused, query, collapsed, rows, revealRow]);
 
   const actions = useMemo(
     () => ({
@@ -71,8 +97,16 @@ export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
   const drop = async ({data, from, to}) => {
     if (from !== to) {
       const {device} = data[to];
+      const {groupId, position} = placeAt(data, to);
       setDroppedRows(data);
-      await actions.reorder(device, positionInGroup(data, device));
+      await edit(now =>
+        reorderDevice(
+          updateDevice(now, device.id, {groupId}),
+          device.id,
+          position,
+        ),
+      );
+      setCollapsed(now => ({...now, [groupId]: false}));
       setDroppedRows(null);
     }
   };
@@ -84,6 +118,7 @@ export const DeviceList = ({list, query, footer, noMatch, onAsk}) => {
     keyExtractor: rowKey,
     initialNumToRender: 8,
     windowSize: 5,
+    onScrollToIndexFailed: onRowNotReady,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: styles.content,
   };

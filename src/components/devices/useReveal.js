@@ -1,9 +1,11 @@
 import {useEffect, useMemo, useRef} from 'react';
 
 const MARGIN = 8;
+const ROW_RENDER_MS = 100;
 
 /**
  * `reveal(view)` scrolls a list just far enough to show the foot of `view`.
+ * `revealRow(item)` centres a row, with `onRowNotReady` as onScrollToIndexFailed.
  * `frameRef` goes on the view around the list, and `listRef` on the list.
  * `listKey` changes when another list, scrolled to its top, takes its place.
  */
@@ -30,9 +32,20 @@ export const useReveal = listKey => {
         });
       }
     };
+    let wantedRow;
+    const revealRow = item => {
+      wantedRow = item;
+      listRef.current?.scrollToItem({item, viewPosition: 0.5});
+    };
+    // A far row is drawn, and so measured, only once the list has come near it.
+    const onRowNotReady = ({index, averageItemLength}) => {
+      const offset = index * averageItemLength;
+      listRef.current.scrollToOffset({offset, animated: false});
+      setTimeout(() => revealRow(wantedRow), ROW_RENDER_MS);
+    };
     const onScroll = offset => {
       scrolled.current = offset;
     };
-    return {frameRef, listRef, reveal, onScroll};
+    return {frameRef, listRef, reveal, revealRow, onRowNotReady, onScroll};
   }, []);
 };

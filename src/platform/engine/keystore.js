@@ -1,5 +1,5 @@
 // The phone's secure store: Keychain on iOS, Keystore-encrypted on Android.
-import {AppState} from 'react-native';
+import {AppState, Platform} from 'react-native';
 import * as Keychain from 'react-native-keychain';
 import {RecorderError} from '../../core/RecorderError';
 
@@ -43,8 +43,49 @@ const whenUnlocked = async (call, isRetry = false) => {
 
 const entry = name => ({service: SERVICE_PREFIX + name});
 
+const ownerCheck = async () => {
+  const {ACCESS_CONTROL} = Keychain;
+  if (Platform.OS === 'ios') {
+    return ACCESS_CONTROL.DEVICE_PASSCODE;
+  }
+  // Before Android 11, the library can ask only for a fingerprint.
+  return (await Keychain.isPasscodeAuthAvailable())
+    ? ACCESS_CONTROL.BIOMETRY_ANY_OR_DEVICE_PASSCODE
+    : ACCESS_CONTROL.BIOMETRY_ANY;
+};
+
+const notUnlocked = reason =>
+  new RecorderError('unlockFailed', 'The phone was not unlocked.', {reason});
+
+/** The library asks for the phone's unlock only to open an entry that demands it. */
+const confirmOwner = async authenticationPrompt => {
+  const {ERROR_CODE, STORAGE_TYPE} = Keychain;
+  const guarded = {
+    ...entry('unlock'),
+    accessible: Keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+    accessControl: await ownerCheck(),
+    authenticationPrompt,
+  };
+  const opened = await Keychain.setGenericPassword(ACCOUNT, ACCOUNT, guarded)
+    .then(() => Keychain.getGenericPassword(guarded))
+    .finally(() => Keychain.resetGenericPassword(guarded))
+    .catch(({code}) => {
+      const hasNoLock = [
+        ERROR_CODE.PASSCODE_NOT_SET,
+        ERROR_CODE.BIOMETRIC_NOT_ENROLLED,
+      ].includes(code);
+      throw notUnlocked(hasNoLock ? 'noLock' : undefined);
+    });
+  // With no lock to use, Android stores the entry unguarded and asks nothing.
+  const unguarded = [STORAGE_TYPE.AES_GCM_NO_AUTH, STORAGE_TYPE.AES_CBC];
+  if (!opened || unguarded.includes(opened.storage)) {
+    throw notUnlocked(opened ? 'noLock' : undefined);
+  }
+};
+
 export const phoneKeystore = {
   shared: false,
+  confirmOwner,
   get: async name => {
     const found = await whenUnlocked(() =>
       Keychain.getGenericPassword(entry(name)),

@@ -73,6 +73,7 @@ export const AccountPanel = ({offline}) => {
           }
         />
         <PillButton
+          mode={deviceCount > 0 ? 'filled' : 'outlined'}
           icon="cloud-upload-outline"
           label={t('addressBook.upload')}
           busy={busy === 'upload'}
@@ -80,7 +81,7 @@ export const AccountPanel = ({offline}) => {
           onPress={actions.upload}
         />
         <PillButton
-          mode="outlined"
+          mode={deviceCount > 0 ? 'outlined' : 'filled'}
           icon="cloud-download-outline"
           label={t('addressBook.download')}
           busy={busy === 'download'}

@@ -67,17 +67,35 @@ export const useBookActions = offline => {
   };
 
   const send = async agreedBook => {
-    const held = await dispatch(uploadList(agreedBook));
-    if (held) {
-      setQuestion({kind: held.concern, book: held.book});
+    const {concern, book, isServerOld} = await dispatch(uploadList(agreedBook));
+    if (concern) {
+      setQuestion({kind: concern, book});
+    } else if (isServerOld) {
+      showError(t('addressBook.uploadedInPart'));
     } else {
       showSuccess(t('addressBook.uploaded'));
     }
   };
 
-  const preview = (mode, book, thenUpload = false) => {
-    const plan = dispatch(previewBook(mode, book));
-    setQuestion({kind: 'preview', mode, book, plan, thenUpload});
+  const preview = async (mode, book, thenUpload = false) => {
+    const planWith = await dispatch(previewBook(mode, book));
+    // Whoever set out to upload means this phone's version, unless they say otherwise.
+    const choices = thenUpload ? {addedOnBoth: 'phone'} : {};
+    const plan = planWith(choices);
+    setQuestion({
+      kind: 'preview',
+      mode,
+      book,
+      thenUpload,
+      planWith,
+      choices,
+      plan,
+    });
+  };
+
+  const choose = sides => {
+    const choices = {...question.choices, ...sides};
+    setQuestion({...question, choices, plan: question.planWith(choices)});
   };
 
   const download = async mode => {
@@ -85,12 +103,12 @@ export const useBookActions = offline => {
     if (isEmptyBook(book)) {
       showError(t('addressBook.nothingToDownload'));
     } else {
-      preview(mode, book);
+      await preview(mode, book);
     }
   };
 
   const apply = async () => {
-    await dispatch(applyBook(question.mode, question.book));
+    await dispatch(applyBook(question.mode, question.book, question.choices));
     if (question.thenUpload) {
       await send();
     } else {
@@ -107,7 +125,8 @@ export const useBookActions = offline => {
     dismiss: () => setQuestion(null),
     upload: step('upload', () => send()),
     overwrite: step('upload', () => send(question.book)),
-    mergeFirst: () => preview('merge', question.book, true),
+    mergeFirst: step('upload', () => preview('merge', question.book, true)),
+    choose,
     askMode: () => setQuestion({kind: 'mode'}),
     download: step('download', download),
     apply: step(question?.thenUpload ? 'upload' : 'download', apply),
