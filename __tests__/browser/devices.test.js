@@ -278,12 +278,12 @@ describe('devices', {skip: skipWithout('chromium', 'ffmpeg')}, () => {
     // A finger that rests before it lifts flings nothing.
     await touch.move([[swipe[1], {x: 150, y: 298}]], 20);
     await touch.up();
-    const before = await restingCentre(handle(7));
+    const place = await restingCentre(handle(7));
     for (const number of [7, 2]) {
       await touch.down(await centreOf(handle(number)));
       await page.waitForTimeout(400);
       await touch.up();
-      assert.deepEqual(await restingCentre(handle(7)), before);
+      assert.deepEqual(await restingCentre(handle(7)), place);
     }
     await dragOver(app, 'Site 7', 'Site 5');
     const expected = names.toSpliced(5, 3, 'Site 7', 'Site 5', 'Site 6').join();

@@ -49,13 +49,19 @@ const refusalOf = ({status, data, headers}, hadToken) => {
 const CERTIFICATE_FAULT = /certificat|CertPath|not verified|인증서|証明書/i;
 
 // axios's error is dropped: it holds the request, password and all.
-const outageOf = ({message, request}) =>
+const outageOf = ({code, message, request}, server) => {
   // React Native leaves the system's reason where the reply would be.
-  new AddressBookError(
-    CERTIFICATE_FAULT.test(`${message} ${request?.responseText}`)
-      ? 'untrustedCertificate'
-      : 'unreachable',
-  );
+  const reason = request?.responseText;
+  if (CERTIFICATE_FAULT.test(`${message} ${reason}`)) {
+    return new AddressBookError('untrustedCertificate');
+  }
+  // A browser gives none, so there a certificate cannot be ruled out.
+  const mayBeCertificate =
+    code === 'ERR_NETWORK' && reason === '' && server.startsWith('https:');
+  return new AddressBookError('unreachable', undefined, {
+    ...(mayBeCertificate && {reason: 'mayBeCertificate'}),
+  });
+};
 
 const send = async (server, {token, headers, ...request}) => {
   if (parseServer(server) !== server) {
@@ -74,7 +80,7 @@ const send = async (server, {token, headers, ...request}) => {
         loaded > MAX_REPLY_BYTES && limit.abort(),
     })
     .catch(error => {
-      throw outageOf(error);
+      throw outageOf(error, server);
     })
     .finally(() => clearTimeout(timer));
   if (reply.status >= 300) {

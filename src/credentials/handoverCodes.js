@@ -4,7 +4,7 @@ import {sha256} from '@noble/hashes/sha2.js';
 import {toBytes, toText, viewOf} from '../net/bytes.js';
 
 // About 73 modules a side, which one phone reads off another's small screen.
-const PART_LENGTH = 400;
+const MAX_PART_LENGTH = 400;
 const BOX_ID_LENGTH = 8;
 const KEY_CODE = /^DVRKEY1:([A-Za-z0-9+/]{43}=)$/;
 const PART_CODE = /^DVRBOX1:(.{8}):([1-9]\d{0,3})\/([1-9]\d{0,3}):(.+)$/;
@@ -22,13 +22,14 @@ export const readKeyCode = text => {
 export const checkNumberOf = keyCode =>
   String(viewOf(sha256(toBytes(keyCode))).getUint32(0) % 1e6)
     .padStart(6, '0')
-    .replace(/.../, '$& ');
+    .replace(/.../, '$&\u00a0');
 
 export const writePartCodes = box => {
   const text = toText(box, 'base64');
-  const count = Math.ceil(text.length / PART_LENGTH);
+  const count = Math.ceil(text.length / MAX_PART_LENGTH);
+  const startOf = at => Math.floor((at * text.length) / count);
   return Array.from({length: count}, (_, at) => {
-    const part = text.slice(at * PART_LENGTH, (at + 1) * PART_LENGTH);
+    const part = text.slice(startOf(at), startOf(at + 1));
     return `DVRBOX1:${text.slice(0, BOX_ID_LENGTH)}:${at + 1}/${count}:${part}`;
   });
 };

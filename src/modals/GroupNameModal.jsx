@@ -36,8 +36,8 @@ export const GroupNameModal = ({visible, request, list, onClose}) => {
     show({busy: true});
     try {
       await dispatch(
-        editList(list =>
-          group ? renameGroup(list, group.id, name) : addGroup(list, name),
+        editList(now =>
+          group ? renameGroup(now, group.id, name) : addGroup(now, name),
         ),
       );
       onClose();

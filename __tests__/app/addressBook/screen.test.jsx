@@ -165,7 +165,7 @@ test('"Merge, then upload" keeps the changes of both sides, and asks where they 
   await press('Upload');
   await press('Merge, then upload');
   await sees('1 choice to make');
-  await sees(/Name: Flat here, House in the book/);
+  await sees(/Name: “Flat” on this phone, “House” in the book/);
   await press('The book');
   await press('Merge');
   await waitFor(() => expect(client.upload).toHaveBeenCalledTimes(2));

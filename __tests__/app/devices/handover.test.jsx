@@ -50,7 +50,7 @@ test('the old phone reads no password until it has been unlocked', async () => {
   const unlock = async answer => {
     keychain.unlock = answer;
     await showCode(keyCode);
-    await see(new RegExp(checkNumberOf(keyCode)));
+    await see(`Does your new phone show ${checkNumberOf(keyCode)}?`);
     await press('Unlock and send');
   };
   for (const [answer, text] of [

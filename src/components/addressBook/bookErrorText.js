@@ -11,7 +11,7 @@ export const bookErrorText = (t, error) => {
   const minutes = Math.ceil(error.details.secondsLeft / 60);
   return t(`addressBook.errors.${error.code}`, {
     defaultValue: error.message,
-    context: minutes > 0 ? 'timed' : undefined,
+    context: minutes > 0 ? 'timed' : error.details.reason,
     minutes,
   });
 };
