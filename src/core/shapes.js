@@ -86,6 +86,7 @@
  * @property {Channel[]} channels
  * @property {{zone: object, skewMs: number}} clock See `recorderClock.js`.
  * @property {number | null} alarmOutputCount
+ * @property {number[]} [alarmOutputChannels] Where the outputs are cameras' sirens, each one's channel.
  * @property {boolean} supportsReverse
  * @property {boolean} [supportsPlayback]
  *
@@ -135,6 +136,8 @@
  *   Every recording that overlaps. It may pass each page of a long list to `onPage`.
  * @property {(request: {channel, month, signal}) => Promise<string[]>} [days]
  *   Without it, dates come from `segments`: a day at a time if `searchesOneDay` is set.
+ * @property {(request: {channel, startMs, endMs, signal}) => Promise<Segment[]>} [eventPeriods]
+ *   Events inside the recordings, where they need a search of their own. Shown, and never played from.
  * @property {boolean} [searchesOneDay]
  * @property {{speeds: number[], reverseSpeeds: number[], crossesFiles: boolean}} [playback] What the recorder does by itself.
  * @property {(request: PlaybackRequest, sink: Sink) => Promise<Source>} [openPlayback]
