@@ -15,7 +15,7 @@ import {
 } from '../../src/families/xiongmai/identity.js';
 import {readLogin} from '../../src/families/xiongmai/login.js';
 import {createPacketReader} from '../../src/families/xiongmai/packets.js';
-import {playbackPlan} from '../../src/families/xiongmai/playback.js';
+import {playbackValue} from '../../src/families/xiongmai/playback.js';
 import {
   readDays,
   readSegments,
@@ -109,13 +109,13 @@ describe('Xiongmai captures', {skip}, () => {
     for (const {Action, StartTime, EndTime, Parameter} of requests) {
       const {IntelligentPlayBackEvent, IntelligentPlayBackSpeed, ...ours} =
         Parameter;
-      const segment = {
-        file: {name: Parameter.FileName, begin: StartTime, end: EndTime},
-      };
-      assert.deepEqual(
-        playbackPlan(UTC, {segment}).value(Action, {level: Parameter.Value}),
-        {Action, StartTime, EndTime, Parameter: ours},
-      );
+      const file = {name: Parameter.FileName, begin: StartTime, end: EndTime};
+      assert.deepEqual(playbackValue(file, Action, {level: Parameter.Value}), {
+        Action,
+        StartTime,
+        EndTime,
+        Parameter: ours,
+      });
     }
   });
 

@@ -4,6 +4,7 @@ import {createServer as createHttpServer} from 'node:http';
 import {createServer} from 'node:net';
 import {describe, test} from 'node:test';
 import {inspect} from 'node:util';
+import {toAnnexB, videoClip} from '../../simulator/core/clips.js';
 import {hashPassword} from '../../src/families/xiongmai/login.js';
 import {
   createPacketReader,
@@ -14,6 +15,7 @@ import {collectingSink, driverAgainst} from '../support/scriptedDevice.js';
 import {until} from '../support/until.js';
 
 const FIVE = Date.parse('2026-11-03T05:00Z');
+const CLIP = videoClip({h265: 'main'}, 1, 'main');
 const hex = text => Buffer.from(text, 'hex');
 const localTime = ms =>
   new Date(ms).toISOString().slice(0, 19).replace('T', ' ');
@@ -39,12 +41,10 @@ const keyFrame = seconds => {
   stamp.writeUInt32LE(
     0x6ac63100 + (Math.floor(seconds / 60) << 6) + (seconds % 60),
   );
-  const units = ['40010c', '420101', '4401c0', '2601af'].map(
-    nal => `00000001${nal}`,
-  );
-  return frame(`000001fc0319f087${stamp.toString('hex')}`, hex(units.join('')));
+  const units = [...CLIP.parameterSets, ...CLIP.pictures[0].slices];
+  return frame(`000001fc0319f087${stamp.toString('hex')}`, toAnnexB(units));
 };
-const DELTA = frame('000001fd', hex('000000010201d0'));
+const DELTA = frame('000001fd', toAnnexB(CLIP.pictures[1].slices));
 const NOT_VIDEO = frame('000001fd', hex('00000001110178'));
 const SOUND = Buffer.concat([hex('000001fa0a024001'), Buffer.alloc(320)]);
 
@@ -142,10 +142,8 @@ describe('Xiongmai driver', {concurrency: true}, () => {
       {Login: ({socket}) => socket.write(packet(1001, hex('8f3aa1')))},
       {connect: false},
     );
-    await assert.rejects(driver.connect(), {
-      code: 'unsupported',
-      details: {reason: 'firmware'},
-    });
+    const {code, details} = await driver.connect().catch(error => error);
+    assert.deepEqual([code, details.reason], ['unsupported', 'firmware']);
   });
 
   test('connect outlives a setting that is never answered, and joins a reply in parts', async t => {

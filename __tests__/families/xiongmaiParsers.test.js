@@ -15,7 +15,8 @@ import {
   parsePayload,
 } from '../../src/families/xiongmai/packets.js';
 import {readDays} from '../../src/families/xiongmai/recordings.js';
-import {offsetMinutesAt} from '../../src/core/zone.js';
+import {createSeek} from '../../src/families/xiongmai/seek.js';
+import {fixedZone, offsetMinutesAt, toLocalTime} from '../../src/core/zone.js';
 import {feedInPieces, pieceSizes} from '../support/splits.js';
 
 const SEEDED = {seed: 34567, numRuns: 200};
@@ -141,7 +142,7 @@ test('a frame that a seek cuts short does not swallow the next key frame', () =>
 test('damaged media gives frames that start on a key frame, or a named failure', () => {
   const key = packFrame({
     kind: 'key',
-    data: Buffer.from('00000001674200000000000168ce00000001658800ff', 'hex'),
+    data: Buffer.from('000000016742001eda0000000168ce00000001658884ff', 'hex'),
   });
   const delta = packFrame({
     kind: 'delta',
@@ -155,7 +156,11 @@ test('damaged media gives frames that start on a key frame, or a named failure',
     const bytes = Buffer.from(clean);
     changes.forEach(([at, value]) => bytes.writeUInt8(value, at));
     const frames = [];
-    const output = {video: frame => frames.push(frame), audio: () => {}};
+    const output = {
+      video: frame => frames.push(frame),
+      audio: () => {},
+      heardVideo: () => {},
+    };
     try {
       feedInPieces(
         bytes,
@@ -179,12 +184,12 @@ test('frame times follow the stamps, whatever frame rate is stated', () => {
     fc.nat(31),
     fc.integer({min: 1, max: 4}),
     fc.nat(999),
-    (fps, statedFps, groupSeconds, phaseMs) => {
+    (fps, statedFps, gopSeconds, phaseMs) => {
       const clock = createFrameClock();
       const times = Array.from({length: fps * 240}, (_, index) => {
         const trueMs = phaseMs + (index * 1000) / fps;
         const time =
-          index % (fps * groupSeconds)
+          index % (fps * gopSeconds)
             ? clock.delta()
             : clock.key(Math.floor(trueMs / 1000) * 1000, statedFps);
         return {...time, trueMs};
@@ -219,6 +224,68 @@ test('a camera clock that is set leaves no jump in frame times', () => {
     [0, 40, 80, 120],
   );
   assert.equal(times[3].recordedAt, 40);
+});
+
+test('frame times hold over a GOP of a minute, and after frames are lost', () => {
+  check(
+    fc.integer({min: 1, max: 30}),
+    fc.integer({min: 1, max: 60}),
+    fc.nat(50),
+    (fps, gopSeconds, lostSeconds) => {
+      const clock = createFrameClock(() =>
+        assert.fail('the rate is as stated'),
+      );
+      for (let gop = 0; gop < 4; gop++) {
+        const keyMs =
+          (gop * gopSeconds + (gop > 0 ? lostSeconds * 2 : 0)) * 1000;
+        for (let index = 0; index < fps * gopSeconds; index++) {
+          const {recordedAt} = index ? clock.delta() : clock.key(keyMs, fps);
+          assert.ok(Math.abs(recordedAt - keyMs - (index * 1000) / fps) < 1);
+        }
+      }
+    },
+  );
+});
+
+test('a seek starts at the GOP of its target, whatever the GOPs and however much of the start was sent', () => {
+  const gops = fc.array(fc.integer({min: 1, max: 60}), {minLength: 1});
+  check(gops, fc.nat(), fc.nat(), (lengths, targetSeed, staleSeed) => {
+    const seconds = lengths.flatMap(length =>
+      Array.from({length}, (_, at) => at === 0),
+    );
+    const target = targetSeed % seconds.length;
+    const landing = seconds.lastIndexOf(true, target);
+    const passed = [];
+    let isSeeking;
+    const seek = createSeek(
+      fixedZone(0),
+      {segment: {startMs: 0}, fromMs: target * 1000},
+      {
+        onFirstKey: ({seeks}) => (isSeeking = seeks),
+        onFrame: frame => passed.push(frame),
+      },
+    );
+    let isDecodable;
+    const send = (from, to) =>
+      seconds.slice(from, to).forEach((key, at) => {
+        const recordedAt = (from + at) * 1000;
+        isDecodable = key
+          ? seek.placeKey(toLocalTime(fixedZone(0), recordedAt)) !== null
+          : isDecodable;
+        if (isDecodable) {
+          seek.pass({key, recordedAt});
+        }
+      });
+    const staleCount = 1 + (staleSeed % Math.max(landing, 1));
+    send(0, staleCount);
+    send(isSeeking ? landing : staleCount);
+    const shown = passed.map(({recordedAt}) => recordedAt / 1000);
+    assert.ok(passed[0].key && target - shown[0] <= 60);
+    assert.deepEqual(
+      shown.filter(second => second >= landing),
+      seconds.map((_, at) => at).slice(landing),
+    );
+  });
 });
 
 test('summer time comes out the same whether or not the stated offset includes it', () => {

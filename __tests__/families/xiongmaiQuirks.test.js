@@ -32,6 +32,16 @@ describe('Xiongmai quirks', {concurrency: 6}, () => {
     await until(() => count('playing') === 9 && count('busy') === 7);
   });
 
+  test('an output that is switched on, and off after the background, gets the owner’s mode back', async t => {
+    const {client, recorder} = await open(t, {}, {alarmOutputs: 1});
+    const owners = [{AlarmOutType: 'AUTO', AlarmOutStatus: 'CLOSE'}];
+    recorder.alarmSettings = owners;
+    await client.setAlarm(0, true);
+    await client.suspend();
+    await client.setAlarm(0, false);
+    assert.deepEqual(recorder.alarmSettings, owners);
+  });
+
   test('of five playbacks four play', async t => {
     const {play, tile, until} = await open(t, {}, {channels: 5});
     const ids = await play(NOON + 10000, {channels: [1, 2, 3, 4, 5]});

@@ -2,7 +2,7 @@
 import {toAnnexB} from '../core/clips.js';
 import {packDate} from '../core/localClock.js';
 
-const [INFO, AUDIO, KEY, DELTA] = [0xf9, 0xfa, 0xfc, 0xfd];
+const [INFO, AUDIO, KEY, DELTA, PICTURE] = [0xf9, 0xfa, 0xfc, 0xfd, 0xfe];
 const VIDEO_CODECS = {h264: 2, h265: 3};
 const AUDIO_CODECS = {pcma: 0x0e, pcmu: 0x0a};
 const RATE_8000 = 2;
@@ -26,10 +26,10 @@ const deltaFrame = data => {
   return [header, data];
 };
 
-const keyFrame = ({codec, width, height, fps}, localParts, data) => {
+const keyFrame = (mark, {codec, width, height, fps}, localParts, data) => {
   const [across, down] = [width >> 3, height >> 3];
   const type = VIDEO_CODECS[codec] | ((across >> 8) << 4) | ((down >> 8) << 6);
-  const header = headerOf(KEY, 16);
+  const header = headerOf(mark, 16);
   header.set([type, fps, across & 0xff, down & 0xff], 4);
   header.writeUInt32LE(packDate(localParts), 8);
   header.writeUInt32LE(data.length, 12);
@@ -58,7 +58,7 @@ export const packFrame = ({localClock, quirks}, frame) => {
     frame.timeMs + (quirks.cameraClockMs ?? 0),
   );
   return Buffer.concat([
-    ...keyFrame(frame, cameraTime, data),
+    ...keyFrame(quirks.keysAsPictures ? PICTURE : KEY, frame, cameraTime, data),
     ...withShortLength(INFO, [1, 0], Buffer.alloc(8)),
     ...(quirks.privateBlocks && frame.codec === 'h265' ? privateBlock() : []),
   ]);

@@ -1,7 +1,14 @@
 // A Xiongmai recorder: DVRIP on one TCP port, for control and video alike.
 import {createHash} from 'node:crypto';
+import {goToPreset} from '../core/presets.js';
 import {startTcpServer} from '../core/tcpServer.js';
-import {RET, readRequests, writeMedia, writeReply} from './packets.js';
+import {
+  RET,
+  readRequests,
+  writeEmpty,
+  writeMedia,
+  writeReply,
+} from './packets.js';
 import {queryCalendar, queryFiles} from './recordings.js';
 import {
   READERS,
@@ -32,6 +39,13 @@ const hashPassword = password => {
 /** A move runs until the same command comes with another preset. */
 const steerPtz = async ({recorder, session}, {Command, Parameter = {}}) => {
   const channel = Parameter.Channel + 1;
+  if (Command === 'GotoPreset') {
+    return {
+      Ret: goToPreset(recorder, channel, Parameter.Preset)
+        ? RET.ok
+        : RET.illegalRequest,
+    };
+  }
   const words = PTZ_COMMAND.exec(Command)?.slice(1);
   if (!words?.some(Boolean)) {
     return {Ret: RET.illegalRequest};
@@ -81,6 +95,10 @@ const COMMANDS = {
 const answer = (caller, {id, body}) => {
   const {recorder} = caller;
   const {Name} = body;
+  const Ret = recorder.quirks.refusedCalls?.[body[Name]?.Action ?? Name];
+  if (Ret) {
+    return {Ret};
+  }
   if (id in READERS) {
     const value =
       !recorder.quirks.unsupportedCalls?.includes(Name) &&
@@ -185,6 +203,8 @@ export const startXiongmai = async (recorder, {port}) => {
     } else if (id === LOGOUT) {
       reply(sessionId, {Name: '', Ret: RET.ok});
       session.end();
+    } else if (quirks.encryptedFirmware) {
+      writeEmpty(socket, {id: id + 1, sessionId, channel: 1}, false);
     } else {
       session.hear();
       const fields = await answer({recorder, session, socket}, request);

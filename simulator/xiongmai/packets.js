@@ -7,6 +7,7 @@ const MEDIA_PACKET_BYTES = 8192;
 
 export const RET = {
   ok: 100,
+  unknownError: 101,
   unsupportedVersion: 102,
   illegalRequest: 103,
   notLoggedIn: 105,

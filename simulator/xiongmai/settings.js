@@ -1,4 +1,5 @@
 // What a Xiongmai device says about itself, and its alarm outputs.
+import {PRESETS} from '../core/presets.js';
 import {RET, hex} from './packets.js';
 
 const STATUS_SLOTS = 32;
@@ -98,6 +99,17 @@ export const READERS = {
     }),
     'System.TimeZone': timeZone,
     'General.Location': location,
+    'Simplify.Encode': recorder =>
+      slots(recorder).map(() => ({
+        MainFormat: {VideoEnable: true},
+        ExtraFormat: {VideoEnable: !recorder.quirks.subStreamOff},
+      })),
+    'Uart.PTZPreset': recorder =>
+      slots(recorder).map(channel =>
+        channel?.ptz
+          ? PRESETS.map(({id, name}) => ({Id: id, PresetName: name}))
+          : null,
+      ),
     'Alarm.AlarmOut': ({alarmSettings}) => alarmSettings,
   },
   1048: {

@@ -69,7 +69,8 @@ export const steerLive = (caller, request) => {
       each.stream === stream &&
       isStart === !each.feed,
   );
-  if (claim && isStart) {
+  const isOff = stream === 'sub' && recorder.quirks.subStreamOff;
+  if (claim && isStart && !isOff) {
     const address = {id: LIVE_DATA, sessionId: session.id, channel};
     const outlet = claim.socket;
     openStream(recorder, outlet, address);
@@ -109,8 +110,9 @@ export const claimPlayback = (caller, request) => {
 
 const announceEnd = ({quirks}, socket, address) => {
   const ending = quirks.fileEnd ?? 'flag';
-  if (ending === 'message') {
-    writeReply(socket, {...address, id: PLAYBACK_END}, {...OK, Name: ''});
+  const Ret = {message: RET.ok, error: RET.unknownError}[ending];
+  if (Ret) {
+    writeReply(socket, {...address, id: PLAYBACK_END}, {Ret, Name: ''});
   } else if (ending !== 'silence') {
     writeEmpty(socket, address, ending === 'flag');
   }

@@ -1,68 +1,59 @@
-// Alarm outputs. Their mode is a stored setting, so switching one off hands it
-// back to the owner's own alarm rules instead of forcing it off.
+// Alarm outputs, whose mode is a stored setting.
 import pLimit from 'p-limit';
 import {RecorderError} from '../../core/RecorderError.js';
+import {chooseAlarmMode} from '../shared/alarmModes.js';
+import {orElse, orUnknown} from '../shared/facts.js';
 import {MESSAGE} from './packets.js';
 
-const CONFIG = 'Alarm.AlarmOut';
-const FORCED_ON = {AlarmOutType: 'MANUAL', AlarmOutStatus: 'OPEN'};
-const AUTOMATIC = {AlarmOutType: 'AUTO', AlarmOutStatus: 'OPEN'};
+const OUTPUTS = {id: MESSAGE.readConfig, name: 'Alarm.AlarmOut'};
+const WORK_STATE = {id: MESSAGE.systemInfo, name: 'WorkState'};
+const MODES = {forcedOn: 'MANUAL OPEN', automatic: 'AUTO OPEN'};
+const SWITCH_PATIENCE_MS = 5000;
 
-const isForcedOn = output =>
-  output?.AlarmOutType === FORCED_ON.AlarmOutType &&
-  output.AlarmOutStatus === FORCED_ON.AlarmOutStatus;
+const modeOf = output => `${output?.AlarmOutType} ${output?.AlarmOutStatus}`;
 
-/** `WorkState` may not follow a manual switch, so the setting counts too. */
+/** `WorkState` may not follow a manual switch, so the setting counts too. It is null if unknown. */
 export const readAlarmStates = (count, outputs, workState) => {
   const mask = Number(workState?.AlarmState?.AlarmOut);
+  const isKnown = !Number.isNaN(mask) && outputs !== null;
   return Array.from({length: count}, (_, index) => {
-    if (isForcedOn(outputs?.[index])) {
-      return true;
-    }
-    return Number.isNaN(mask) ? null : ((mask >>> index) & 1) === 1;
+    const isOn =
+      modeOf(outputs?.[index]) === MODES.forcedOn || ((mask >>> index) & 1) > 0;
+    return isOn || isKnown ? isOn : null;
   });
 };
 
-export const createAlarms = session => {
+export const createAlarms = (session, memory) => {
   const inTurn = pLimit(1);
-  const ownersSettings = new Map();
-  const readOutputs = () => session.ask({id: MESSAGE.readConfig, name: CONFIG});
-
-  const unlessRefused = error => {
-    if (!error.details?.ret) {
-      throw error;
-    }
-  };
 
   const read = async count => {
     if (count === 0) {
       return [];
     }
-    const outputs = await readOutputs().catch(unlessRefused);
-    const workState = await session
-      .ask({id: MESSAGE.systemInfo, name: 'WorkState'})
-      .catch(unlessRefused);
-    return readAlarmStates(count, outputs, workState);
+    await session.current();
+    const ask = setting =>
+      session.askSetting(setting).catch(orElse(undefined)).catch(orUnknown);
+    return readAlarmStates(count, await ask(OUTPUTS), await ask(WORK_STATE));
   };
 
   const set = async (index, on) => {
-    const outputs = await readOutputs();
+    const outputs = await session.askSetting(OUTPUTS);
     if (!Array.isArray(outputs) || !outputs[index]) {
       throw new RecorderError('unsupported', 'There is no such alarm output.');
     }
-    if (isForcedOn(outputs[index]) === on) {
+    const present = modeOf(outputs[index]);
+    const mode = chooseAlarmMode(memory, {index, on, present}, MODES);
+    if (mode === present) {
       return;
     }
-    if (on) {
-      ownersSettings.set(index, outputs[index]);
-    }
-    const setting = on ? FORCED_ON : (ownersSettings.get(index) ?? AUTOMATIC);
+    const [AlarmOutType, AlarmOutStatus] = mode.split(' ');
     await session.request({
       id: MESSAGE.writeConfig,
-      name: CONFIG,
+      name: OUTPUTS.name,
       value: outputs.map((output, at) =>
-        at === index ? {...output, ...setting} : output,
+        at === index ? {...output, AlarmOutType, AlarmOutStatus} : output,
       ),
+      patienceMs: SWITCH_PATIENCE_MS,
     });
   };
 

@@ -1,5 +1,5 @@
 // A Xiongmai device's zone and clock, from its time, time zone and location settings.
-import {measureClock, unknownClock} from '../../core/recorderClock.js';
+import {measureClock} from '../../core/recorderClock.js';
 import {fixedZone, offsetMinutesAt, parseLocalTime} from '../../core/zone.js';
 
 const SUMMER_SHIFT_MINUTES = 60;
@@ -47,8 +47,8 @@ export const readZone = (offsetMinutes, location, thisYear) =>
 
 export const readClock = ({time, timeZone, location, nowMs}) => {
   const localTime = parseLocalTime(time);
-  if (!localTime) {
-    return unknownClock();
+  if (!localTime?.year) {
+    return null;
   }
   const isStated = Number.isFinite(timeZone?.timeMin);
   const offsetMinutes = isStated

@@ -1,26 +1,17 @@
 // One DVRIP socket. Replies pair with requests by message id alone, because
 // devices do not echo sequence numbers.
 import {concatBytes} from '../../net/bytes.js';
-import {MAX_REPLY_BYTES, REPLY_TIMEOUT_MS} from '../../core/limits.js';
+import {MAX_REPLY_BYTES} from '../../core/limits.js';
 import {connectionLost, noAnswer} from '../../net/messages.js';
 import {RecorderError} from '../../core/RecorderError.js';
-import {
-  END_OF_FILE_ID,
-  MEDIA_IDS,
-  createPacketReader,
-  encodePacket,
-} from './packets.js';
+import {createPacketReader, encodePacket} from './packets.js';
 
-export const createConnection = (socket, {timers, onMedia, onClose}) => {
+/** `onUnasked(packet)` gets the media, and any reply for which nothing waits. */
+export const createConnection = (socket, {timers, onUnasked, onClose}) => {
   let waiters = [];
   let sequence = 0;
   let failure = null;
   const unansweredIds = new Set();
-
-  const forget = waiter => {
-    waiter.stopTimer();
-    waiters = waiters.filter(other => other !== waiter);
-  };
 
   const close = (error = connectionLost()) => {
     if (failure) {
@@ -28,35 +19,17 @@ export const createConnection = (socket, {timers, onMedia, onClose}) => {
     }
     failure = error;
     socket.destroy();
-    for (const waiter of waiters) {
-      forget(waiter);
-      waiter.reject(error);
-    }
+    waiters.forEach(waiter => waiter.fail(error));
     onClose(error);
   };
 
-  const receiveReply = packet => {
+  const read = createPacketReader(packet => {
     unansweredIds.delete(packet.id - 1);
     const waiter = waiters.find(({id}) => id === packet.id - 1);
-    if (!waiter) {
-      return;
-    }
-    waiter.parts.push(packet.payload);
-    waiter.length += packet.length;
-    if (waiter.length > MAX_REPLY_BYTES) {
-      throw new RecorderError('badReply', 'The reply is too large.');
-    }
-    if (waiter.isWhole?.(waiter) ?? packet.isLastPart) {
-      forget(waiter);
-      waiter.resolve(concatBytes(waiter.parts));
-    }
-  };
-
-  const read = createPacketReader(packet => {
-    if (MEDIA_IDS.includes(packet.id) || packet.id === END_OF_FILE_ID) {
-      onMedia?.(packet);
+    if (waiter) {
+      waiter.take(packet);
     } else {
-      receiveReply(packet);
+      onUnasked?.(packet);
     }
   });
   socket.on('data', bytes => {
@@ -68,46 +41,69 @@ export const createConnection = (socket, {timers, onMedia, onClose}) => {
   });
   socket.on('close', () => close());
 
-  const exchange = (message, {timeoutMs, onTimeout, isWhole}) =>
-    new Promise((resolve, reject) => {
-      if (failure) {
-        throw failure;
+  /**
+   * Gives `{reply, fail(error), answer(payload)}`. `isWhole({parts, length})` finds the end
+   * of a reply that does not count its parts; `isStale(payload)` knows one to an earlier request.
+   */
+  const send = (message, {isWhole, isStale} = {}) => {
+    const waiter = {id: message.id};
+    waiter.reply = new Promise((resolve, reject) => {
+      const settling = settle => value => {
+        waiters = waiters.filter(other => other !== waiter);
+        settle(value);
+      };
+      waiter.answer = settling(resolve);
+      waiter.fail = settling(reject);
+    });
+    let received = {parts: [], length: 0};
+    waiter.take = packet => {
+      received.parts.push(packet.payload);
+      received.length += packet.length;
+      if (received.length > MAX_REPLY_BYTES) {
+        throw new RecorderError('badReply', 'The reply is too large.');
       }
-      const {id} = message;
-      const waiter = {id, resolve, reject, isWhole, parts: [], length: 0};
-      waiter.stopTimer = timers.after(timeoutMs, () => onTimeout(waiter));
+      if (isWhole?.(received) ?? packet.isLastPart) {
+        const payload = concatBytes(received.parts);
+        received = {parts: [], length: 0};
+        if (!isStale?.(payload)) {
+          waiter.answer(payload);
+        }
+      }
+    };
+    if (failure) {
+      waiter.fail(failure);
+    } else {
       waiters.push(waiter);
       socket.write(encodePacket({...message, sequence: sequence++}));
-    });
+    }
+    return waiter;
+  };
 
   return {
     close,
+    send,
     isOpen: () => !failure,
 
-    /**
-     * The reply's payload. Silence closes the connection, since a late reply
-     * would be taken for the next one. `isWhole({parts, length})` finds the end
-     * of a reply that does not count its parts.
-     */
-    request: (message, {timeoutMs = REPLY_TIMEOUT_MS, isWhole} = {}) =>
-      exchange(message, {
-        timeoutMs,
-        isWhole,
-        onTimeout: () => close(noAnswer()),
-      }),
+    /** The reply's payload, for a request without which the socket is of no use. */
+    requestOrClose: (message, timeoutMs) =>
+      send(message).reply.finally(
+        timers.after(timeoutMs, () =>
+          close(noAnswer(message.body.Name ?? 'Login')),
+        ),
+      ),
 
     /**
      * For messages that some firmware never answers: the payload, or null after
      * `patienceMs`, and at once if the last of its kind is still unanswered.
      */
-    command: (message, patienceMs) =>
-      exchange(message, {
-        timeoutMs: unansweredIds.has(message.id) ? 0 : patienceMs,
-        onTimeout: waiter => {
+    command: (message, patienceMs) => {
+      const waiter = send(message);
+      return waiter.reply.finally(
+        timers.after(unansweredIds.has(message.id) ? 0 : patienceMs, () => {
           unansweredIds.add(message.id);
-          forget(waiter);
-          waiter.resolve(null);
-        },
-      }),
+          waiter.answer(null);
+        }),
+      );
+    },
   };
 };

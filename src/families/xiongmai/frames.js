@@ -6,18 +6,21 @@ import {readPackedTime} from '../../media/containers/packedTime.js';
 import {skipToMark} from '../../media/containers/resync.js';
 
 const KEY = 0xfc;
+const PICTURE = 0xfe;
 const KINDS = {
   [KEY]: {kind: 'key', headerBytes: 16},
   0xfd: {kind: 'delta', headerBytes: 8},
   0xfa: {kind: 'audio', headerBytes: 8, shortLength: true},
   0xf9: {kind: 'info', headerBytes: 8, shortLength: true},
-  0xfe: {kind: 'picture', headerBytes: 16},
+  [PICTURE]: {kind: 'jpeg', headerBytes: 16},
 };
 const START_CODE = [0, 0, 1];
 const MARK_BYTES = 4;
 const VIDEO_CODECS = {2: 'h264', 3: 'h265'};
 const AUDIO_CODECS = {0x0e: 'pcma', 0x0a: 'pcmu'};
-const SAMPLE_RATES = {2: 8000, 4: 16000};
+const SAMPLE_RATES = [
+  4000, 8000, 11025, 16000, 20000, 22050, 32000, 44100, 48000,
+];
 
 const markAt = bytes =>
   START_CODE.every((byte, at) => bytes[at] === byte) ? bytes[3] : undefined;
@@ -35,8 +38,13 @@ export const readFrameHeader = bytes => {
   const header = {kind, headerBytes, length};
   if (kind === 'audio') {
     header.codec = AUDIO_CODECS[bytes[4]] ?? null;
-    header.sampleRate = SAMPLE_RATES[bytes[5]] ?? 8000;
-  } else if (kind === 'key') {
+    header.sampleRate = SAMPLE_RATES[bytes[5] - 1] ?? 8000;
+  } else if (
+    kind === 'key' ||
+    (kind === 'jpeg' && VIDEO_CODECS[bytes[4] & 15])
+  ) {
+    // Some cameras send their key frames under the mark of a JPEG.
+    header.kind = 'key';
     header.codec = VIDEO_CODECS[bytes[4] & 15] ?? null;
     header.fps = bytes[5] & 31;
     header.width = (((bytes[4] >> 4) & 3) * 256 + bytes[6]) * 8;
@@ -83,8 +91,9 @@ export const createFrameReader = onFrame => {
   };
 
   return payload => {
-    // A seek can cut a frame short. No NAL unit starts with this mark.
-    if (header && header.kind !== 'audio' && markAt(payload) === KEY) {
+    // A seek can cut a frame short. No NAL unit starts with these marks.
+    const startsAnew = [KEY, PICTURE].includes(markAt(payload));
+    if (header && header.kind !== 'audio' && startsAnew) {
       queue.skip(queue.length);
       header = null;
       onFrame({kind: 'gap'});

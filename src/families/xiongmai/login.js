@@ -32,27 +32,29 @@ const notDvrip = finding =>
     {reason: 'otherProtocol'},
   );
 
+/** Such firmware encrypts its messages. It refuses the plain login, or takes it and answers nothing else. */
+export const newerFirmware = ({details: {asked, got}}) =>
+  new RecorderError(
+    'unsupported',
+    'This Xiongmai firmware takes only encrypted requests. Try the ONVIF type, usually on port 8899.',
+    {reason: 'firmware', asked, got},
+  );
+
+const STRANGERS = {
+  closed: 'This port hung up on a Xiongmai login, or has no connection free.',
+  timeout: 'This port does not answer a Xiongmai login.',
+};
+
 const explain = (error, isKnownDevice) => {
-  const {reason, ret} = error.details ?? {};
+  const {reason} = error.details ?? {};
   if (reason === 'framing') {
     return notDvrip('This port answers in another protocol.');
   }
-  if (reason === 'encoding' || (ret && error.code === 'unsupported')) {
-    return new RecorderError(
-      'unsupported',
-      'This Xiongmai firmware does not accept the plain login.',
-      {reason: 'firmware'},
-    );
+  if (reason === 'encoding' || error.code === 'unsupported') {
+    return newerFirmware(error);
   }
-  if (reason === 'closed') {
-    return isKnownDevice
-      ? new RecorderError('busy', 'The recorder has no connection free.')
-      : notDvrip(
-          'This port hung up on a Xiongmai login, or has no connection free.',
-        );
-  }
-  return reason === 'timeout' && !isKnownDevice
-    ? notDvrip('This port does not answer a Xiongmai login.')
+  return STRANGERS[reason] && !isKnownDevice
+    ? notDvrip(STRANGERS[reason])
     : error;
 };
 
@@ -65,11 +67,11 @@ export const logIn = async (connection, {userId, password}, isKnownDevice) => {
     PassWord: hashPassword(password),
   };
   try {
-    const payload = await connection.request(
+    const payload = await connection.requestOrClose(
       {id: MESSAGE.login, session: 0, body},
-      {timeoutMs: LOGIN_TIMEOUT_MS},
+      LOGIN_TIMEOUT_MS,
     );
-    return readLogin(readReply(payload));
+    return readLogin(readReply(payload, 'Login'));
   } catch (error) {
     connection.close();
     throw explain(error, isKnownDevice);

@@ -1,5 +1,7 @@
-// Pan, tilt and zoom. There is no stop command: a move ends when the same
-// command is sent again with another preset.
+// Pan, tilt, zoom and presets. There is no stop command: a move ends when the
+// same command is sent again with another preset.
+import {orElse} from '../shared/facts.js';
+import {nameOf} from '../shared/names.js';
 import {MESSAGE} from './packets.js';
 
 const START = 65535;
@@ -7,6 +9,19 @@ const STOP = -1;
 const SPEED = 5;
 // Long enough to hear a refusal, and short enough not to hold up the stop.
 const PATIENCE_MS = 300;
+const PRESETS = {id: MESSAGE.readConfig, name: 'Uart.PTZPreset'};
+
+/** `lists` has one for each channel, or null. A camera may give its own alone. */
+export const readPresets = (lists, channel) => {
+  const isOneList = channel === 1 && lists?.[0]?.Id !== undefined;
+  return [isOneList ? lists : lists?.[channel - 1]]
+    .flat()
+    .filter(preset => Number.isInteger(preset?.Id))
+    .map(({Id, PresetName, Name}) => ({
+      id: Id,
+      name: nameOf(PresetName) ?? nameOf(Name),
+    }));
+};
 
 const commandFor = ({pan, tilt, zoom}) => {
   const direction =
@@ -39,7 +54,7 @@ export const createPtz = session => {
       patienceMs: PATIENCE_MS,
     });
 
-  return async ({channel, ...move}) => {
+  const ptz = async ({channel, ...move}) => {
     const command = commandFor(move);
     const previous = running.get(channel);
     if (!command || (previous && previous !== command)) {
@@ -50,5 +65,17 @@ export const createPtz = session => {
       running.set(channel, command);
       await send(channel, command, START);
     }
+  };
+
+  return {
+    ptz,
+    presets: async ({channel, signal}) =>
+      readPresets(
+        await session.askSetting(PRESETS, signal).catch(orElse([])),
+        channel,
+      ),
+    goToPreset: async ({channel, id}) => {
+      await send(channel, 'GotoPreset', Number(id));
+    },
   };
 };

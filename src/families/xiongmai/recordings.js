@@ -1,5 +1,7 @@
 // Days with recordings, and the files of a time range.
+import pLimit from 'p-limit';
 import {RecorderError} from '../../core/RecorderError.js';
+import {unlessAborted} from '../../core/waiting.js';
 import {parseLocalTime} from '../../core/zone.js';
 import {markedDates} from '../shared/calendar.js';
 import {
@@ -7,6 +9,7 @@ import {
   spacedLocalTime,
   localWindow,
 } from '../shared/localSpans.js';
+import {wasPassedOver} from './link.js';
 import {MESSAGE} from './packets.js';
 import {SEARCH_PARTIAL} from './results.js';
 
@@ -14,8 +17,9 @@ const PAGE_SIZE = 64;
 const MOST_FILES = 50000;
 // Some recorders list only the files that begin in the range.
 const LONGEST_FILE_MS = 2 * 3600000;
-const CALENDAR_TIMEOUT_MS = 5000;
-const EVENT_NAME = /\[[MA]\]/;
+const CALENDAR_PATIENCE_MS = 5000;
+// R is by schedule and H by hand. Every other letter is a kind of event.
+const EVENT_NAME = /\[(?![RH])[A-Z]\]/;
 
 export const readDays = (month, calendar) => {
   const mask = Number(calendar?.Mask);
@@ -43,29 +47,47 @@ const unlessEmpty = (error, empty) => {
   return empty;
 };
 
-export const searchDays = async (session, {channel, month, signal}) => {
-  const localTime = parseLocalTime(`${month}-01`);
-  const calendar = await session
-    .ask({
-      id: MESSAGE.calendar,
-      name: 'OPSCalendar',
-      value: {
-        Channel: channel - 1,
-        Event: '*',
-        FileType: 'h264',
-        Year: localTime.year,
-        Month: localTime.month,
-        Rev: '',
-      },
-      timeoutMs: CALENDAR_TIMEOUT_MS,
-      isOptional: true,
-      signal,
-    })
-    .catch(error =>
-      error.code === 'badReply' ? null : unlessEmpty(error, {Mask: 0}),
-    );
-  return readDays(month, calendar);
+/** Gives a driver's `days`. Where it is `unsupported`, the dates come from the files. */
+export const createCalendar = session => {
+  // A reply names no month, so after one that is overdue none can be trusted.
+  let isUsable = true;
+
+  const ask = ({channel, month}) => {
+    const localTime = parseLocalTime(`${month}-01`);
+    return session
+      .ask({
+        id: MESSAGE.calendar,
+        name: 'OPSCalendar',
+        value: {
+          Channel: channel - 1,
+          Event: '*',
+          FileType: 'h264',
+          Year: localTime.year,
+          Month: localTime.month,
+          Rev: '',
+        },
+        patienceMs: CALENDAR_PATIENCE_MS,
+      })
+      .catch(error => {
+        isUsable &&= !wasPassedOver(error);
+        return !isUsable || error.code === 'badReply'
+          ? null
+          : unlessEmpty(error, {Mask: 0});
+      });
+  };
+
+  const inTurn = pLimit(1);
+  return async search => {
+    const asking = inTurn(() => (isUsable ? ask(search) : null));
+    return readDays(search.month, await unlessAborted(asking, search.signal));
+  };
 };
+
+const badList = got =>
+  new RecorderError('badReply', `The list of files has ${got}.`, {
+    asked: 'OPFileQuery',
+    got,
+  });
 
 const searchPage = async (session, {channel, signal}, begin, end) => {
   const reply = await session
@@ -81,15 +103,19 @@ const searchPage = async (session, {channel, signal}, begin, end) => {
         StreamType: '0x00000000',
         Type: 'h264',
       },
+      closesIfPassedOver: true,
       signal,
     })
     .catch(error => unlessEmpty(error, {}));
-  const entries = Array.isArray(reply.OPFileQuery) ? reply.OPFileQuery : [];
+  // An empty list can come as one entry with no name.
+  const entries = [reply.OPFileQuery].flat().filter(entry => entry?.FileName);
+  if (!entries.every(entry => parseLocalTime(entry.BeginTime))) {
+    throw badList('a time that cannot be read');
+  }
   return {
-    entries: entries.filter(
-      entry => entry?.FileName && parseLocalTime(entry.BeginTime),
-    ),
-    isFull: entries.length >= PAGE_SIZE || reply.Ret === SEARCH_PARTIAL,
+    entries,
+    isFull: entries.length >= PAGE_SIZE,
+    isPartial: reply.Ret === SEARCH_PARTIAL && entries.length > 0,
   };
 };
 
@@ -99,20 +125,26 @@ export const searchSegments = async (session, zone, search) => {
     spacedLocalTime,
   );
   const files = new Map();
+  const begins = new Set();
   // There is no cursor: the next page starts at the last file of this one.
   let begin = first;
   while (begin) {
-    const {entries, isFull} = await searchPage(session, search, begin, end);
-    const knownCount = files.size;
+    begins.add(begin);
+    const {entries, isFull, isPartial} = await searchPage(
+      session,
+      search,
+      begin,
+      end,
+    );
     entries.forEach(entry => files.set(entry.FileName, entry));
-    if (files.size > MOST_FILES) {
-      throw new RecorderError('badReply', 'The list of files does not end.');
+    const next = entries[entries.length - 1]?.BeginTime;
+    if (files.size > MOST_FILES || (isFull && begins.has(next))) {
+      throw badList('pages that do not end');
     }
-    const hasMore = isFull && files.size > knownCount;
-    if (hasMore) {
+    begin = (isFull || isPartial) && !begins.has(next) ? next : null;
+    if (begin) {
       onPage?.(readSegments(zone, entries));
     }
-    begin = hasMore ? entries[entries.length - 1].BeginTime : null;
   }
   return readSegments(zone, [...files.values()]).filter(
     segment => segment.endMs > startMs && segment.startMs < endMs,

@@ -1,92 +1,31 @@
-// The control socket. Every stream and request shares its one login, which is
-// made again when the socket drops and never after a refusal.
-import pLimit from 'p-limit';
-import {RecorderError} from '../../core/RecorderError.js';
-import {
-  cancelled,
-  ignore,
-  throwIfAborted,
-  unlessAborted,
-} from '../../core/waiting.js';
+// The one login that every stream and request shares, made again when its socket drops.
+import {cancelled, ignore, unlessAborted} from '../../core/waiting.js';
+import {checkReplayConsent} from '../../credentials/replayConsent.js';
 import {createConnection} from './connection.js';
+import {openLink} from './link.js';
 import {logIn} from './login.js';
 import {MESSAGE} from './packets.js';
-import {SESSION_LOST, readReply} from './results.js';
+import {SESSION_LOST} from './results.js';
 
-const REFUSALS = ['authFailed', 'lockedOut'];
 const KEEP_ALIVE_SHARE = 0.5;
 const LOGOUT_PATIENCE_MS = 300;
-
-const lacking = () =>
-  new RecorderError('unsupported', 'The recorder does not answer this call.');
-
-const openLink = (connection, login) => {
-  const inTurn = pLimit(1);
-  const hex = login.session.toString(16).toUpperCase().padStart(8, '0');
-
-  const message = (id, name, value) => ({
-    id,
-    session: login.session,
-    body: {Name: name, SessionID: `0x${hex}`, [name]: value},
-  });
-
-  const read = payload => {
-    try {
-      return readReply(payload);
-    } catch (error) {
-      if (SESSION_LOST.includes(error.details.ret)) {
-        connection.close(error);
-      }
-      throw error;
-    }
-  };
-
-  return {
-    ...login,
-    message,
-    read,
-    isOpen: connection.isOpen,
-    close: connection.close,
-    /** The payload, or null if the socket closed before this request's turn. */
-    request: ({id, name, value, signal, ...options}) =>
-      inTurn(() => {
-        throwIfAborted(signal);
-        return connection.isOpen()
-          ? connection.request(message(id, name, value), options)
-          : null;
-      }),
-    /** Goes out at once, so that a stop never waits behind a search. */
-    command: async ({id, name, value, patienceMs}) => {
-      const payload = await connection.command(
-        message(id, name, value),
-        patienceMs,
-      );
-      return payload && read(payload);
-    },
-  };
-};
+// A name that the firmware does not know can get no answer at all.
+const SETTING_PATIENCE_MS = 1000;
 
 export const createSession = context => {
-  const {timers} = context;
+  const {timers, loginGuard} = context;
   let linking = null;
   let connection = null;
   let link = null;
-  let refusal = null;
-  const answers = new Map();
-
-  const keepAlive = async own => {
-    const payload = await own.request({
-      id: MESSAGE.keepAlive,
-      name: 'KeepAlive',
-    });
-    return payload && own.read(payload);
-  };
+  let isClosed = false;
 
   const connect = async () => {
+    loginGuard.throwIfRefused();
+    checkReplayConsent(context);
     const socket = await context.dial('control');
-    if (refusal) {
+    if (isClosed) {
       socket.destroy();
-      throw refusal;
+      throw cancelled();
     }
     let stopKeepAlive;
     connection = createConnection(socket, {
@@ -94,12 +33,15 @@ export const createSession = context => {
       onClose: () => stopKeepAlive?.(),
     });
     const isKnownDevice = Boolean(link ?? context.trust.serialNumber);
-    const login = await logIn(connection, context.login, isKnownDevice);
-    const own = openLink(connection, login);
+    const login = await loginGuard.run(
+      () => logIn(connection, context.login, isKnownDevice),
+      {isLogin: true},
+    );
+    const own = openLink(connection, login, timers);
     if (own.isOpen()) {
       // A failure closes the socket, and the next call logs in again.
       stopKeepAlive = timers.every(login.aliveMs * KEEP_ALIVE_SHARE, () =>
-        keepAlive(own).catch(ignore),
+        own.keepAlive().catch(ignore),
       );
     }
     link = own;
@@ -108,59 +50,28 @@ export const createSession = context => {
 
   /** The logged-in control socket. */
   const current = async () => {
-    if (refusal) {
-      throw refusal;
+    if (isClosed) {
+      throw cancelled();
     }
     if (link?.isOpen()) {
       return link;
     }
-    linking ??= connect()
-      .catch(error => {
-        refusal ??= REFUSALS.includes(error.code) ? error : null;
-        throw error;
-      })
-      .finally(() => {
-        linking = null;
-      });
+    linking ??= connect().finally(() => {
+      linking = null;
+    });
     return linking;
   };
 
-  // Silence costs the socket and its streams, so it is risked once for each
-  // call that some firmware lacks. One that has ever answered is merely slow.
-  const send = async (own, call) => {
-    if (answers.get(call.name) === false) {
-      throw lacking();
-    }
-    try {
-      const payload = await own.request(call);
-      if (payload) {
-        answers.set(call.name, true);
-      }
-      return payload;
-    } catch (error) {
-      const isLacking =
-        call.isOptional &&
-        error.details?.reason === 'timeout' &&
-        !answers.get(call.name);
-      if (!isLacking) {
-        throw error;
-      }
-      answers.set(call.name, false);
-      throw lacking();
-    }
-  };
-
-  /** `call` is `{id, name, value, signal, timeoutMs, isOptional, isWhole, read}`. */
+  /** `call` is `{id, name, value, signal, patienceMs, closesIfPassedOver, isWhole, read}`. */
   const request = async (call, isRepeat = false) => {
     const own = await current();
-    const payload = await send(own, call);
-    if (!payload) {
-      return request(call, isRepeat);
-    }
     try {
-      return call.read?.(payload) ?? own.read(payload);
+      const payload = await own.request(call);
+      return payload
+        ? (call.read?.(payload) ?? own.read(payload, call.name))
+        : request(call, isRepeat);
     } catch (error) {
-      if (isRepeat || !SESSION_LOST.includes(error.details?.ret)) {
+      if (isRepeat || !SESSION_LOST.includes(error.details?.fault)) {
         throw error;
       }
       return request(call, true);
@@ -169,14 +80,20 @@ export const createSession = context => {
 
   const cancellable = call => unlessAborted(request(call), call.signal);
 
+  /** The value that the reply holds under the call's name. */
+  const ask = async call => (await cancellable(call))[call.name];
+
   return {
     current,
     request: cancellable,
-    /** The value that the reply holds under the call's name. */
-    ask: async call => (await cancellable(call))[call.name],
+    ask,
+    /** For what the recorder has in memory, and so answers at once. */
+    askSetting: (setting, signal) =>
+      ask({...setting, signal, patienceMs: SETTING_PATIENCE_MS}),
     async close() {
-      refusal = cancelled();
+      isClosed = true;
       if (link?.isOpen()) {
+        // The session ends with the socket anyway.
         await link
           .command({
             id: MESSAGE.logout,
@@ -185,7 +102,7 @@ export const createSession = context => {
           })
           .catch(ignore);
       }
-      connection?.close(refusal);
+      connection?.close(cancelled());
     },
   };
 };
