@@ -95,7 +95,7 @@ describe('ONVIF driver', {concurrency: 4}, () => {
 
   test('tokens follow a clock that jumps after connect', async t => {
     let jumpMs = 0;
-    const context = {now: () => Date.now() + jumpMs};
+    const context = {timers: {...systemTimers, now: () => Date.now() + jumpMs}};
     const {driver} = await open(t, {soapLogin: 'token'}, {context});
     jumpMs = HOUR_MS;
     assert.match(
@@ -110,6 +110,7 @@ describe('ONVIF driver', {concurrency: 4}, () => {
     {mediaVersion: 1},
     {mediaVersion: 2},
     {brokenMedia2: true},
+    {brokenMedia2: 'streams'},
     {noGetServices: true},
     {bareProfiles: true},
   ]) {

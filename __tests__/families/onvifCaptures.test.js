@@ -1,13 +1,15 @@
 // Replies of real ONVIF devices give the values noted beside them.
 import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
+import {readClocks} from '../../src/families/onvif/clock.js';
 import {
   readCapabilities,
-  readClock,
   readIdentity,
   readServices,
-} from '../../src/families/onvif/deviceFacts.js';
-import {faultError, readEnvelope} from '../../src/families/onvif/envelope.js';
+} from '../../src/families/onvif/deviceReplies.js';
+import {onvifProbe} from '../../src/families/onvif/discovery.js';
+import {readEnvelope} from '../../src/families/onvif/envelope.js';
+import {faultError} from '../../src/families/onvif/faults.js';
 import {readUri} from '../../src/families/onvif/media.js';
 import {readChannels} from '../../src/families/onvif/profiles.js';
 import {readNodes} from '../../src/families/onvif/ptz.js';
@@ -31,10 +33,10 @@ const streamsOf = ({number, main, sub, ptz}) => [number, main, sub, ptz];
 
 describe('ONVIF replies of real devices', {skip: skipWithoutCaptures}, () => {
   capture('dvc-nvr.GetServices', response => {
-    const {paths, relayCount, supportsReverse} = readServices(response);
+    const {paths, relayCount, playsInReverse} = readServices(response);
     assert.equal(response.Service.length, 11);
     assert.deepEqual(
-      [paths.tr2, paths.trt, paths.tse, relayCount, supportsReverse],
+      [paths.tr2, paths.trt, paths.tse, relayCount, playsInReverse],
       ['/onvif/Media2', undefined, '/onvif/SearchRecording', 11, false],
     );
   });
@@ -65,6 +67,7 @@ describe('ONVIF replies of real devices', {skip: skipWithoutCaptures}, () => {
     assert.deepEqual(readUri(response), {
       path: '/chID=11&streamType=main&linkType=tcp',
       port: 554,
+      isRtsp: true,
       reusable: true,
     }),
   );
@@ -73,6 +76,7 @@ describe('ONVIF replies of real devices', {skip: skipWithoutCaptures}, () => {
     assert.deepEqual(readUri(response), {
       path: '/cam/realmonitor?channel=1&subtype=1&unicast=true&proto=Onvif',
       port: 554,
+      isRtsp: true,
       reusable: false,
     }),
   );
@@ -91,6 +95,12 @@ describe('ONVIF replies of real devices', {skip: skipWithoutCaptures}, () => {
     assert.equal(fault.notAuthorized, false);
     assert.equal(faultError(fault, 'GetReplayUri').code, 'noRecording');
   });
+
+  test('dvc-nvr.ProbeMatches', () =>
+    assert.deepEqual(
+      onvifProbe.readReply(readCapture('onvif/dvc-nvr.ProbeMatches.xml')),
+      {serialNumber: undefined, model: 'DRN-3282R', port: 80},
+    ));
 
   capture('dvc-nvr.GetRelayOutputs', response => {
     const tokens = readRelayTokens(response);
@@ -114,7 +124,6 @@ describe('ONVIF replies of real devices', {skip: skipWithoutCaptures}, () => {
         tmd: '/onvif/deviceIO_service',
       },
       relayCount: 1,
-      supportsReverse: false,
     }),
   );
 
@@ -126,9 +135,8 @@ describe('ONVIF replies of real devices', {skip: skipWithoutCaptures}, () => {
   );
 
   capture('camera.GetSystemDateAndTime', response =>
-    assert.deepEqual(readClock(response, Date.parse('2024-07-09T19:49:00Z')), {
-      zone: {offsetMinutes: -180, summer: null},
-      skewMs: 6000,
+    assert.deepEqual(readClocks(response, Date.parse('2024-07-09T19:49:00Z')), {
+      stated: {zone: {offsetMinutes: -180, summer: null}, skewMs: 6000},
     }),
   );
 

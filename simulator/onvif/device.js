@@ -1,5 +1,6 @@
 // The device service: clock, identity and the list of the other services.
 import {utcParts} from '../core/localClock.js';
+import {INSIDE_HOST} from '../core/tcpServer.js';
 import {fields, NAMESPACES, notSupported, tag} from './soap.js';
 
 const SERVICE_PATHS = {
@@ -12,6 +13,10 @@ const SERVICE_PATHS = {
   trc: '/onvif/Recording',
   tse: '/onvif/SearchRecording',
   trp: '/onvif/Replay',
+};
+export const WEB_SOCKET = {
+  path: '/rtsp-over-websocket',
+  protocol: 'rtsp.onvif.org',
 };
 const RECORDING_SERVICES = ['trc', 'tse', 'trp'];
 
@@ -37,7 +42,11 @@ export const deviceCalls = recorder => {
   const capabilities = prefix =>
     tag(
       `${prefix}:Capabilities`,
-      '',
+      prefix === 'tr2'
+        ? tag('tr2:StreamingCapabilities', '', {
+            RTSPWebSocketUri: `ws://${INSIDE_HOST}${WEB_SOCKET.path}`,
+          })
+        : '',
       {
         trt: {SnapshotUri: true},
         tr2: {SnapshotUri: true},
@@ -54,13 +63,20 @@ export const deviceCalls = recorder => {
   return {
     'tds:GetSystemDateAndTime': () => {
       const now = recorder.now();
+      const offset = localClock.offsetMinutes(now);
+      const {standardMinutes} = localClock.rule(now);
+      const mistakeMinutes =
+        {zone: offset, summer: offset - standardMinutes}[quirks.utcIncludes] ??
+        0;
       return tag(
         'tds:SystemDateAndTime',
         fields('tt', {
           DateTimeType: 'NTP',
           DaylightSavings: !!localClock.rule(now).summer,
           TimeZone: {TZ: localClock.posix(now)},
-          ...(!quirks.noUtcTime && {UTCDateTime: dateTime(utcParts(now))}),
+          ...(!quirks.noUtcTime && {
+            UTCDateTime: dateTime(utcParts(now + mistakeMinutes * 60000)),
+          }),
           ...(!quirks.noLocalTime && {
             LocalDateTime: dateTime(localClock.parts(now)),
           }),

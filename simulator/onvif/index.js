@@ -1,7 +1,7 @@
 // An ONVIF recorder with Profiles S, T and G.
 import {startHttpServer} from '../core/httpServer.js';
 import {startRtspServer} from '../core/rtspServer.js';
-import {deviceCalls, servicePaths} from './device.js';
+import {deviceCalls, servicePaths, WEB_SOCKET} from './device.js';
 import {createGate} from './login.js';
 import {mediaCalls, SNAPSHOT_PATH} from './media.js';
 import {ptzCalls} from './ptz.js';
@@ -55,14 +55,33 @@ export const startOnvif = async (recorder, {port, streamPort, tls}) => {
     const {header, call} = readEnvelope(request.body);
     const prefix = prefixOf(call);
     const name = `${prefix}:${call.name}`;
+    const namesAction = request.headers['content-type']?.includes('action=');
+    if (namesAction && quirks.soapAction === 'refused') {
+      throw new SoapFault(
+        'The [action] cannot be processed at the receiver.',
+        'ActionNotSupported',
+      );
+    }
+    if (!namesAction && quirks.soapAction === 'needed') {
+      return {body: ''};
+    }
     const isOpen =
-      name === 'tds:GetSystemDateAndTime' && !quirks.clockNeedsLogin;
-    const refusal = isOpen ? null : gate.refuseSoap(request, header);
+      (name === 'tds:GetSystemDateAndTime' && !quirks.clockNeedsLogin) ||
+      quirks.openCalls?.includes(call.name);
+    const isForbidden = quirks.forbiddenCalls?.some(part =>
+      request.body.includes(part),
+    );
+    const refusal = isOpen
+      ? null
+      : gate.refuseSoap(request, header, isForbidden);
     if (refusal) {
       return refusal;
     }
     if (!calls[name] || !pathsFor(prefix, call.name).includes(request.path)) {
       throw notSupported();
+    }
+    if (quirks.failingCalls?.includes(call.name)) {
+      throw new SoapFault('Internal error', 'Action');
     }
     return soapReply(
       tag(`${name}Response`, await calls[name]({call, header, request})),
@@ -74,21 +93,32 @@ export const startOnvif = async (recorder, {port, streamPort, tls}) => {
     return body ? {type: 'image/jpeg', body} : NOT_FOUND;
   };
 
-  const web = await startHttpServer(recorder, {port, tls}, async request => {
-    if (request.path === SNAPSHOT_PATH) {
-      return gate.refuseHttp(request) ?? answerSnapshot(request);
-    }
-    if (request.method !== 'POST' || !request.path.startsWith('/onvif/')) {
-      return NOT_FOUND;
-    }
-    try {
-      return await answerCall(request);
-    } catch (error) {
-      if (error instanceof SoapFault) {
-        return faultReply(error);
+  const tunnels = [
+    ...(quirks.webSocketOnly ? [] : [rtsp.overHttp()]),
+    rtsp.overWebSocket(WEB_SOCKET),
+  ];
+  const web = await startHttpServer(
+    recorder,
+    {port, tls, tunnels},
+    async request => {
+      if (request.path === SNAPSHOT_PATH) {
+        return (
+          gate.refuseHttp(request, quirks.stillsHaveOwnUsers) ??
+          answerSnapshot(request)
+        );
       }
-      throw error;
-    }
-  });
+      if (request.method !== 'POST' || !request.path.startsWith('/onvif/')) {
+        return NOT_FOUND;
+      }
+      try {
+        return await answerCall(request);
+      } catch (error) {
+        if (error instanceof SoapFault) {
+          return faultReply(error);
+        }
+        throw error;
+      }
+    },
+  );
   return {port: web.port, streamPort: rtsp.port};
 };

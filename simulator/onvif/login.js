@@ -8,7 +8,10 @@ const CREATED_TOLERANCE_MS = 30_000;
 const notAuthorized = () =>
   faultReply(new SoapFault('Sender not authorized', 'NotAuthorized'));
 
-/** Each method gives the reply that refuses a request, or null to let it in. */
+/**
+ * Each method gives the reply that refuses a request, or null to let it in.
+ * What the user may not do is refused as a wrong password is.
+ */
 export const createGate = recorder => {
   const {quirks} = recorder;
   const algorithms = quirks.offersSha256 ? ['MD5', 'SHA-256'] : ['MD5'];
@@ -34,9 +37,9 @@ export const createGate = recorder => {
     );
   };
 
-  const refuseHttp = request => {
+  const refuseHttp = (request, isForbidden) => {
     const verdict = httpLogin.check(request);
-    return verdict === 'ok'
+    return verdict === 'ok' && !isForbidden
       ? null
       : {
           status: 401,
@@ -46,16 +49,18 @@ export const createGate = recorder => {
         };
   };
 
-  const refuseSoap = (request, header) => {
+  const refuseSoap = (request, header, isForbidden) => {
     const token = header?.find('UsernameToken');
     const prefersToken = token && !request.headers.authorization;
     const method =
       quirks.soapLogin ??
       (prefersToken && !quirks.basicOnly ? 'token' : 'digest');
     if (method === 'digest') {
-      return refuseHttp(request);
+      return refuseHttp(request, isForbidden);
     }
-    return token && checkToken(token) === 'ok' ? null : notAuthorized();
+    return token && checkToken(token) === 'ok' && !isForbidden
+      ? null
+      : notAuthorized();
   };
 
   return {refuseHttp, refuseSoap};

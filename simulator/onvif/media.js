@@ -86,6 +86,9 @@ export const mediaCalls = (recorder, rtsp) => {
 
   const streamUri = ({call, request}) => {
     const {channel, stream} = profileIn(recorder, call);
+    if (stream === 'sub' && quirks.noSubAddress) {
+      throw invalidArgument('IncompleteConfiguration');
+    }
     return rtsp.url(request, `/live?channel=${channel}&stream=${stream}`);
   };
   const snapshotUri = ({call, request}) =>
@@ -124,7 +127,7 @@ export const mediaCalls = (recorder, rtsp) => {
     'trt:SetSynchronizationPoint': synchronize,
 
     'tr2:GetProfiles': ({call}) => {
-      if (quirks.brokenMedia2) {
+      if (quirks.brokenMedia2 === true) {
         throw notSupported();
       }
       return profilesOf(recorder).map(profile =>
@@ -139,7 +142,12 @@ export const mediaCalls = (recorder, rtsp) => {
         ),
       );
     },
-    'tr2:GetStreamUri': asked => fields('tr2', {Uri: streamUri(asked)}),
+    'tr2:GetStreamUri': asked => {
+      if (quirks.brokenMedia2) {
+        throw notSupported();
+      }
+      return fields('tr2', {Uri: streamUri(asked)});
+    },
     'tr2:GetSnapshotUri': asked => fields('tr2', {Uri: snapshotUri(asked)}),
     'tr2:SetSynchronizationPoint': synchronize,
   };

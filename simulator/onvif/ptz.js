@@ -1,10 +1,12 @@
-// The PTZ service: continuous moves and their stop.
+// The PTZ service: continuous moves, their stop, and presets.
+import {goToPreset, PRESETS} from '../core/presets.js';
 import {fields, invalidArgument, notSupported, tag} from './soap.js';
 import {profileIn} from './tokens.js';
 
 const SPACES = 'http://www.onvif.org/ver10/tptz';
 const PAN_TILT_SPACE = `${SPACES}/PanTiltSpaces/VelocityGenericSpace`;
 const ZOOM_SPACE = `${SPACES}/ZoomSpaces/VelocityGenericSpace`;
+const PRESET_PLACES = 300;
 const FULL_RANGE = {Min: -1, Max: 1};
 
 const turns = (quirks, channel) => !quirks.zoomOnlyChannels?.includes(channel);
@@ -61,7 +63,7 @@ export const ptzCalls = recorder => {
                   XRange: FULL_RANGE,
                 },
               },
-              MaximumNumberOfPresets: 0,
+              MaximumNumberOfPresets: PRESET_PLACES,
               HomeSupported: false,
             }),
             {token: nodeToken(number)},
@@ -86,6 +88,31 @@ export const ptzCalls = recorder => {
         throw invalidArgument('InvalidVelocity');
       }
       return change(channel, axes);
+    },
+
+    'tptz:GetPresets': ({call}) => {
+      channelIn(call);
+      const places = quirks.listsUnusedPresets
+        ? Array.from(
+            {length: PRESET_PLACES},
+            (_, at) => PRESETS.find(({id}) => id === at + 1) ?? {id: at + 1},
+          )
+        : PRESETS;
+      return places.map(({id, name}) =>
+        tag('tptz:Preset', name ? fields('tt', {Name: name}) : '', {token: id}),
+      );
+    },
+
+    'tptz:GotoPreset': ({call}) => {
+      if (
+        !goToPreset(
+          recorder,
+          channelIn(call),
+          Number(call.value('PresetToken')),
+        )
+      ) {
+        throw invalidArgument('NoToken');
+      }
     },
 
     'tptz:Stop': async ({call}) => {

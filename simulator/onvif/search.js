@@ -134,6 +134,9 @@ export const searchCalls = recorder => {
   const nextPage = ({call}) => {
     const search = searchIn(call);
     keepAlive(search);
+    if (call.value('MaxResults') > quirks.largestPage) {
+      throw invalidArgument('InvalidArgs');
+    }
     if (search.isQueued) {
       search.isQueued = false;
       return tag('tse:ResultList', fields('tt', {SearchState: 'Queued'}));
@@ -158,7 +161,12 @@ export const searchCalls = recorder => {
     const named = call
       .all('IncludedRecordings')
       .map(({text}) => lookUp(all, text.trim(), 'InvalidToken'));
-    return named.length > 0 ? named : all;
+    const source =
+      !quirks.ignoresSourceScope &&
+      call.find('IncludedSources')?.value('Token');
+    return (named.length > 0 ? named : all).filter(
+      ({channel}) => !source || source === sourceToken(channel),
+    );
   };
 
   const findEvents = ({call}) => {

@@ -24,7 +24,8 @@ export const profilesOf = recorder =>
 export const recordingsOf = recorder => {
   const {mainOnlyRecording, recordingLink = 'profile'} = recorder.quirks;
   const listsSub = !mainOnlyRecording && recordingLink === 'profile';
-  return profilesOf(recorder)
+  const profiles = profilesOf(recorder);
+  return (recorder.quirks.recordingsReversed ? profiles.reverse() : profiles)
     .filter(({stream}) => listsSub || stream === 'main')
     .map(profile => ({
       ...profile,

@@ -1,10 +1,10 @@
-// Writes SOAP 1.2 requests, and reads replies and faults.
+// Writes SOAP 1.2 requests, and reads replies.
 import {sha1} from '@noble/hashes/legacy.js';
 import {randomBytes} from '@noble/hashes/utils.js';
 import {XMLBuilder} from 'fast-xml-parser';
 import {concatBytes, toBytes, toText} from '../../net/bytes.js';
-import {RecorderError} from '../../core/RecorderError.js';
-import {parseXml, textOf} from '../../net/xml.js';
+import {parseXml} from '../../net/xml.js';
+import {readFault} from './faults.js';
 
 const ONVIF = 'http://www.onvif.org/';
 const WSS = 'http://docs.oasis-open.org/wss/2004/01/oasis-200401-wss-';
@@ -31,14 +31,17 @@ const NAMESPACES = {
   wsse: `${WSS}wssecurity-secext-1.0.xsd`,
   wsu: `${WSS}wssecurity-utility-1.0.xsd`,
 };
-const FAULT_CODES = [
-  [/NotSupported|NotImplemented|NoSuchService|Filter|Topic/, 'unsupported'],
-  [/NoRecording/, 'noRecording'],
-  [/ResourceProblem|TooMany|OutofMemory/, 'busy'],
-  [/NoProfile|NoSource|NoVideoSource|IncompleteConfiguration/, 'noSignal'],
-];
-const NOT_AUTHORIZED =
-  /Not ?Authori[sz]ed|Unauthori[sz]ed|FailedAuthentication|InvalidSecurity/i;
+const EVENT_ACTIONS = {
+  'tev:CreatePullPointSubscription': `${SERVICE_NAMESPACES.tev}/EventPortType/CreatePullPointSubscriptionRequest`,
+  'tev:PullMessages': `${SERVICE_NAMESPACES.tev}/PullPointSubscription/PullMessagesRequest`,
+  'wsnt:Unsubscribe':
+    'http://docs.oasis-open.org/wsn/bw-2/SubscriptionManager/UnsubscribeRequest',
+};
+
+export const actionOf = operation => {
+  const [prefix, name] = operation.split(':');
+  return EVENT_ACTIONS[operation] ?? `${NAMESPACES[prefix]}/${name}`;
+};
 
 const builder = new XMLBuilder({
   ignoreAttributes: false,
@@ -87,22 +90,7 @@ export const topicFilter = topics => ({
   },
 });
 
-const innermostCode = code =>
-  code?.Subcode ? innermostCode(code.Subcode) : textOf(code?.Value);
-
-const readFault = fault => {
-  const code = innermostCode(fault.Code) ?? textOf(fault.faultcode) ?? 'Fault';
-  const reason = textOf(fault.Reason?.Text ?? fault.faultstring) ?? '';
-  const name = /\w{0,64}$/.exec(code.slice(-64))[0];
-  const notAuthorized = NOT_AUTHORIZED.test(`${name} ${reason}`);
-  return {
-    name,
-    notAuthorized,
-    locked: notAuthorized && /\blocked\b/i.test(reason),
-  };
-};
-
-/** `{response}` or `{fault: {name, notAuthorized, locked}}`; null if it is not SOAP. */
+/** `{response}` or `{fault}`; null if it is not SOAP. */
 export const readEnvelope = text => {
   if (!/<([\w.-]{1,32}:)?Envelope[\s>]/.test(text)) {
     return null;
@@ -113,21 +101,4 @@ export const readEnvelope = text => {
   }
   const name = Object.keys(body ?? {}).find(key => key.endsWith('Response'));
   return {response: (name && body[name]) || {}};
-};
-
-export const faultError = ({name}, operation) =>
-  new RecorderError(
-    FAULT_CODES.find(([pattern]) => pattern.test(name))?.[1] ?? 'badReply',
-    `The recorder refused ${operation} (${name})`,
-    {fault: name},
-  );
-
-/** For `.catch`: where the device declines this one call, `fallback` answers instead. */
-export const ifDeclined = fallback => error => {
-  if (
-    !['unsupported', 'badReply', 'forbidden', 'noSignal'].includes(error.code)
-  ) {
-    throw error;
-  }
-  return fallback(error);
 };

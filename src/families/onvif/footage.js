@@ -2,17 +2,17 @@
 import {RecorderError} from '../../core/RecorderError.js';
 import {formatClock} from '../../net/rtsp/rtspClient.js';
 import {unlessAborted} from '../../core/waiting.js';
-import {ifDeclined, topicFilter} from './envelope.js';
-import {STREAM_SETUP, readUri} from './media.js';
+import {fixedZone} from '../../core/zone.js';
+import {askTwice} from '../shared/askTwice.js';
+import {orElse} from '../shared/facts.js';
+import {overlayEvents} from '../shared/overlayEvents.js';
+import {createReplay, ifSpeedRefused} from '../shared/replay.js';
+import {topicFilter} from './envelope.js';
+import {orInstead} from './faults.js';
+import {readUri, streamSetup} from './media.js';
 import {createRecordings} from './recordings.js';
 import {createSearchSessions} from './searchSessions.js';
-import {
-  MOTION_ITEMS,
-  TRACK_TOPIC,
-  overlayMotion,
-  readEvents,
-  spansOf,
-} from './spans.js';
+import {MOTION_ITEMS, TRACK_TOPIC, readEvents, spansOf} from './spans.js';
 
 const SPEEDS = [1, 2, 4, 8];
 const REQUIRE = {Require: 'onvif-replay'};
@@ -38,14 +38,21 @@ const replayHeaders = ({
   Frames: keyFramesOnly || reverse ? 'intra' : undefined,
 });
 
-export const createFootage = (context, {soap, rtsp, channels}) => {
+export const createFootage = (context, {soap, rtsp, facts}) => {
   const search = createSearchSessions(context, soap);
   const {prepare, ofChannel: recordingsOf} = createRecordings(context, {
     soap,
     search,
-    channels,
+    facts,
   });
-  const playback = {speeds: SPEEDS, reverseSpeeds: SPEEDS, crossesFiles: true};
+  const playback = {
+    speeds: SPEEDS,
+    get reverseSpeeds() {
+      return facts.services().playsInReverse ? SPEEDS : [];
+    },
+    crossesFiles: true,
+  };
+  const openReplay = createReplay(rtsp);
   let storesMotion = true;
 
   const findEvents = async (topics, recordings, {startMs, endMs, signal}) => {
@@ -84,18 +91,18 @@ export const createFootage = (context, {soap, rtsp, channels}) => {
     );
   };
 
-  const findMotion = (recordings, range) =>
-    findEvents(Object.keys(MOTION_ITEMS), recordings, range).catch(
-      ifDeclined(error => {
-        storesMotion = error.code !== 'unsupported';
-        return [];
-      }),
-    );
+  const findMotion = async (recordings, range) => {
+    const events = await askTwice(() =>
+      findEvents(Object.keys(MOTION_ITEMS), recordings, range),
+    ).catch(orElse(null));
+    storesMotion = events !== null;
+    return events ?? [];
+  };
 
   const segments = async ({channel, startMs, endMs, signal}, withMotion) => {
     const {main} = await unlessAborted(recordingsOf(channel), signal);
     // Footage that is still being written ends now; a later end could keep the search open.
-    const nowMs = Math.floor(soap.nowMs() / 1000) * 1000;
+    const nowMs = Math.floor(soap.clock.nowMs() / 1000) * 1000;
     const range = {startMs, endMs: Math.min(endMs, nowMs), signal};
     if (main.length === 0 || range.endMs <= startMs) {
       return [];
@@ -106,19 +113,19 @@ export const createFootage = (context, {soap, rtsp, channels}) => {
       findEvents([TRACK_TOPIC], main, range),
       withMotion && storesMotion ? findMotion(main, range) : [],
     ]);
-    return overlayMotion(spansOf(footage, range), spansOf(motion, range));
+    return overlayEvents(spansOf(footage, range), spansOf(motion, range));
   };
 
-  const replay = async (token, request, sink) => {
+  const replay = async ({token, isAssumed}, request, sink) => {
     const {fromMs, audio, signal} = request;
     const {path, port} = readUri(
       await soap.call(
         'trp:GetReplayUri',
-        {'trp:StreamSetup': STREAM_SETUP, 'trp:RecordingToken': token},
+        {'trp:StreamSetup': streamSetup('RTSP'), 'trp:RecordingToken': token},
         {signal},
       ),
     );
-    return rtsp.openSource(
+    return openReplay(
       {
         path,
         reportedPort: port,
@@ -126,25 +133,34 @@ export const createFootage = (context, {soap, rtsp, channels}) => {
         signal,
         setupHeaders: REQUIRE,
         playHeaders: replayHeaders(request),
-        replay: {fromMs},
+        fromMs,
+        // Segments are cut at midnight and at motion, so none is known to open with a key frame.
+        segment: {},
+        zone: fixedZone(0),
+        notices: [
+          isAssumed && 'cameraAssumed',
+          soap.clock.isInDoubt() && 'timeEstimated',
+        ].filter(Boolean),
       },
       sink,
-    );
+    ).catch(ifSpeedRefused(request));
   };
 
   const openPlayback = async (request, sink) => {
     const {channel, stream, segment, signal} = request;
     const {main, sub} = await unlessAborted(recordingsOf(channel), signal);
-    const token = segment?.file ?? main[0]?.token;
-    if (!token) {
+    const recording = segment?.file
+      ? main.find(({token}) => token === segment.file)
+      : main[0];
+    if (!recording) {
       throw new RecorderError('noRecording', 'This channel has no recording');
     }
-    const replayMain = () => replay(token, request, sink);
+    const replayMain = () => replay(recording, request, sink);
     return stream === 'sub' && sub.length === 1
-      ? replay(sub[0].token, request, sink).catch(error =>
+      ? replay(sub[0], request, sink).catch(error =>
           error.code === 'noRecording'
             ? replayMain()
-            : ifDeclined(replayMain)(error),
+            : orInstead(replayMain)(error),
         )
       : replayMain();
   };

@@ -1,139 +1,78 @@
 // ONVIF devices: Profile S or T for live video, and Profile G for recordings.
 import {RecorderError} from '../../core/RecorderError.js';
 import {createRtspClient} from '../../net/rtsp/rtspClient.js';
-import {ignore} from '../../core/waiting.js';
 import {datesWithFootage} from '../../core/segments.js';
 import {monthBounds} from '../../core/zone.js';
-import {isTrue} from '../shared/keyValues.js';
-import {readCapabilities, readIdentity, readServices} from './deviceFacts.js';
-import {ifDeclined} from './envelope.js';
+import {createFacts} from './facts.js';
 import {createFootage} from './footage.js';
 import {createMedia} from './media.js';
 import {createPtz} from './ptz.js';
 import {createRelays} from './relays.js';
 import {createSoapClient} from './soapClient.js';
+import {createStills} from './stills.js';
 
-const findServices = async (soap, signal) => {
-  const listed = await soap
-    .call('tds:GetServices', {'tds:IncludeCapability': true}, {signal})
-    .then(readServices, ifDeclined(ignore));
-  return listed?.paths.tr2 || listed?.paths.trt
-    ? listed
-    : readCapabilities(
-        await soap.call(
-          'tds:GetCapabilities',
-          {'tds:Category': 'All'},
-          {signal},
-        ),
-      );
-};
+/** A recorder lists a sub profile even for a camera that has none. */
+const asNoSubStream = error =>
+  error.details?.fault && error.code !== 'busy'
+    ? new RecorderError('unsupported', error.message, error.details)
+    : error;
 
 export const createOnvifDriver = context => {
   const soap = createSoapClient(context);
   const rtsp = createRtspClient(context);
-  let channels = [];
-  let facts;
-  const media = createMedia(context, {soap, rtsp});
-  const footage = createFootage(context, {
-    soap,
-    rtsp,
-    channels: () => channels,
-  });
+  const media = createMedia({soap, rtsp});
+  const stills = createStills(context, media);
   const ptz = createPtz(soap);
   const relays = createRelays(soap);
+  const facts = createFacts(context, {soap, media, ptz, relays});
+  const footage = createFootage(context, {soap, rtsp, facts});
 
   const channelOf = number => {
-    const channel = channels.find(each => each.number === number);
+    const channel = facts.channels().find(each => each.number === number);
     if (!channel) {
       throw new RecorderError('badInput', `There is no channel ${number}`);
     }
     return channel;
   };
 
-  const listChannels = () =>
-    channels.map(({number, ptz: head}) => ({
-      number,
-      name: null,
-      ptz: Boolean(head) && soap.has('tptz'),
-    }));
-
-  const connect = async ({signal, isSearchWaiting}) => {
-    const [clock, services] = await Promise.all([
-      soap.syncClock(signal),
-      findServices(soap, signal),
-    ]);
-    soap.addServices(services.paths);
-    const supportsPlayback = soap.has('tse') && soap.has('trp');
-    // Until the password is accepted, a call that this user may not make would look like a wrong one.
-    const prepareSearch = () => {
-      if (supportsPlayback && isSearchWaiting?.() && soap.isLoggedIn()) {
-        footage.prepare();
-      }
-    };
-    const asking = Promise.all([
-      soap
-        .call('tds:GetDeviceInformation', null, {signal})
-        .catch(ifDeclined(() => ({})))
-        .finally(prepareSearch),
-      media.loadChannels(signal),
-    ]);
-    prepareSearch();
-    const [identity, loaded] = await asking;
-    channels = loaded;
-    facts = {
-      ...readIdentity(identity),
-      channels: listChannels(),
-      clock,
-      alarmOutputCount: services.relayCount,
-      supportsPlayback,
-      supportsReverse: supportsPlayback && services.supportsReverse,
-    };
-    return facts;
+  const headOf = channel => {
+    const head = channelOf(channel).ptz;
+    if (!head) {
+      throw new RecorderError('unsupported', 'This channel has no PTZ');
+    }
+    return head;
   };
 
-  /** What the list of services may have left out. */
-  const describe = async ({signal}) => {
-    const asksReverse = facts.supportsPlayback && !facts.supportsReverse;
-    const [completed, relayTokens, replay] = await Promise.all(
-      [
-        ptz.completeAxes(channels, signal),
-        facts.alarmOutputCount === 0 && relays.list(signal),
-        asksReverse && soap.call('trp:GetServiceCapabilities', null, {signal}),
-      ].map(asked => Promise.resolve(asked).catch(ignore)),
-    );
-    channels = completed ?? channels;
-    return {
-      channels: listChannels(),
-      alarmOutputCount: relayTokens?.length ?? facts.alarmOutputCount,
-      supportsReverse:
-        facts.supportsReverse ||
-        isTrue(replay?.Capabilities?.['@ReversePlayback']),
-    };
-  };
-
-  /** A recorder lists a sub profile even for a camera that has none. */
-  const openLive = async (request, sink) => {
+  const liveBy = open => async (request, sink) => {
     const {main, [request.stream]: wanted} = channelOf(request.channel);
-    return media.openLive(wanted, request, sink).catch(error => {
-      if (wanted === main || !error.details?.fault) {
-        throw error;
-      }
-      return media.openLive(main, request, sink);
+    return open(wanted, request, sink).catch(error => {
+      throw wanted === main ? error : asNoSubStream(error);
     });
   };
 
   return {
-    connect,
-    describe,
-    openLive,
-    still: async ({channel, signal}) =>
-      media.still(channelOf(channel).sub, signal),
+    connect: ({signal, isSearchWaiting}) =>
+      facts.connect(signal, () => {
+        if (facts.hasRecordings() && isSearchWaiting?.()) {
+          footage.prepare();
+        }
+      }),
+    describe: facts.describe,
+
+    openLive: liveBy(media.openLive),
+    openLiveOnWebPort: liveBy((...args) =>
+      media.openOnWebPort(facts.services().webSocketPath, ...args),
+    ),
+    still: async ({channel, small, signal}) => {
+      const {main, sub} = channelOf(channel);
+      return stills.take(small ? [sub, main] : [main, sub], signal);
+    },
     requestKeyFrame: async ({channel, stream}) =>
       media.requestKeyFrame(channelOf(channel)[stream]),
 
     // There is no calendar call: a month is one search, without the motion.
     days: async ({channel, month, signal}) => {
-      const {zone} = facts.clock;
+      const {zone} = soap.clock.current();
       const bounds = monthBounds(zone, month);
       const found = await footage.segments({channel, ...bounds, signal}, false);
       return datesWithFootage(found, zone, bounds);
@@ -142,19 +81,15 @@ export const createOnvifDriver = context => {
     playback: footage.playback,
     openPlayback: footage.openPlayback,
 
-    ptz: async ({channel, ...velocity}) => {
-      const head = channelOf(channel).ptz;
-      if (!head) {
-        throw new RecorderError('unsupported', 'This channel has no PTZ');
-      }
-      await ptz.move(head, velocity);
-    },
+    ptz: async ({channel, ...velocity}) => ptz.move(headOf(channel), velocity),
+    presets: async ({channel, signal}) => ptz.presets(headOf(channel), signal),
+    goToPreset: async ({channel, id}) => ptz.goToPreset(headOf(channel), id),
     readAlarms: relays.read,
     setAlarm: relays.set,
 
     close: async () => {
-      media.close();
-      await Promise.all([rtsp.close(), footage.close()]);
+      stills.close();
+      await Promise.all([rtsp.close(), footage.close(), relays.close()]);
       soap.close();
     },
   };

@@ -29,7 +29,8 @@ const readProfile = profile => {
 };
 
 /** Those that pass, unless none does. */
-const prefer = (list, test) => (list.some(test) ? list.filter(test) : list);
+export const prefer = (list, test) =>
+  list.some(test) ? list.filter(test) : list;
 
 const chooseStreams = profiles => {
   // With no sizes to go by, they are the first and second listed.

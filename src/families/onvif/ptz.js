@@ -1,9 +1,11 @@
-// Continuous pan, tilt and zoom.
-import {asList} from '../../net/xml.js';
-import {ifDeclined} from './envelope.js';
+// Continuous pan, tilt and zoom, and presets.
+import {asList, textOf} from '../../net/xml.js';
+import {orElse} from '../shared/facts.js';
+import {orInstead} from './faults.js';
+import {prefer} from './profiles.js';
 
 const SPEED = 0.5;
-const OPTIONS = {urgent: true, mayBeForbidden: true};
+const OPTIONS = {urgent: true};
 
 /** Node token to the axes that it can move continuously. */
 export const readNodes = ({PTZNode}) =>
@@ -19,7 +21,15 @@ export const readNodes = ({PTZNode}) =>
     ]),
   );
 
+/** Some cameras list all 300 of their places, the unused ones as bare tokens. */
+export const readPresets = ({Preset}) =>
+  prefer(
+    asList(Preset).filter(preset => preset['@token']),
+    ({Name, PTZPosition}) => textOf(Name) || PTZPosition,
+  ).map(preset => ({id: preset['@token'], name: textOf(preset.Name) || null}));
+
 const namesAxes = head => head.panTilt || head.zoom;
+const BOTH_AXES = {panTilt: true, zoom: true};
 
 export const createPtz = soap => {
   const lastMoves = new Map();
@@ -31,10 +41,11 @@ export const createPtz = soap => {
       return channels;
     }
     const nodes = readNodes(
-      await soap.call('tptz:GetNodes', null, {signal, mayBeForbidden: true}),
+      await soap.call('tptz:GetNodes', null, {signal}).catch(orElse({})),
     );
     return channels.map(channel => {
-      const axes = isVague(channel) && nodes.get(channel.ptz.node);
+      const axes =
+        isVague(channel) && (nodes.get(channel.ptz.node) ?? BOTH_AXES);
       return axes
         ? {...channel, ptz: namesAxes(axes) ? {...channel.ptz, ...axes} : null}
         : channel;
@@ -60,7 +71,7 @@ export const createPtz = soap => {
     } else if (parts.length === 2) {
       // Some cameras refuse both in one request.
       await send({...parts[0], ...parts[1]}).catch(
-        ifDeclined(() => send(parts[0]).then(() => send(parts[1]))),
+        orInstead(() => send(parts[0]).then(() => send(parts[1]))),
       );
     }
   };
@@ -85,11 +96,11 @@ export const createPtz = soap => {
       )
       .then(
         () => null,
-        ifDeclined(error => error),
+        orInstead(error => error),
       );
-    const axes = last || !refusal ? axesOf(last) : {panTilt: true, zoom: true};
+    const axes = last || !refusal ? axesOf(last) : BOTH_AXES;
     await setVelocity(head, still, axes).catch(
-      ifDeclined(error => refusal && Promise.reject(error)),
+      orInstead(error => refusal && Promise.reject(error)),
     );
     lastMoves.delete(head.profile);
   };
@@ -104,5 +115,22 @@ export const createPtz = soap => {
     return setVelocity(head, velocity, axes);
   };
 
-  return {completeAxes, move};
+  return {
+    completeAxes,
+    move,
+    /** Null until `completeAxes` has told. */
+    canMove: head =>
+      Boolean(head) && soap.has('tptz') && (namesAxes(head) || null),
+    presets: ({profile}, signal) =>
+      soap
+        .call('tptz:GetPresets', {'tptz:ProfileToken': profile}, {signal})
+        .then(readPresets, orElse([])),
+    goToPreset: async ({profile}, id) => {
+      await soap.call(
+        'tptz:GotoPreset',
+        {'tptz:ProfileToken': profile, 'tptz:PresetToken': id},
+        OPTIONS,
+      );
+    },
+  };
 };

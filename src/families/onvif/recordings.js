@@ -1,8 +1,11 @@
-// Which recordings belong to which channel. The standard links them through
-// recording jobs; devices without jobs are matched by the next best sign.
+// The device's recordings, by channel.
 import {RecorderError} from '../../core/RecorderError.js';
 import {asList, textOf} from '../../net/xml.js';
-import {ifDeclined} from './envelope.js';
+import {askTwice} from '../shared/askTwice.js';
+import {orElse} from '../shared/facts.js';
+import {onceEach} from '../shared/onceEach.js';
+import {orInstead} from './faults.js';
+import {linkByGuess, linkByJobs} from './recordingLinks.js';
 
 // Some cameras start a new recording for each event.
 const FRESH_MS = 60000;
@@ -37,73 +40,65 @@ export const readJobs = ({JobItem}) =>
     })),
   );
 
-/** As many recordings, or sources of them, as channels: they are taken to be in one order. */
-const linkByOrder = (recordings, channels) => {
-  for (const keyOf of [each => each.token, each => each.sources.join()]) {
-    const keys = [...new Set(recordings.map(keyOf))];
-    if (keys.length === channels.length) {
-      return recordings.map(each => ({
-        ...each,
-        channel: channels[keys.indexOf(keyOf(each))].number,
-      }));
-    }
-  }
-  return recordings;
-};
-
-/** Adds `channel` (a number, where it can be told) and `stream` to each recording. */
-const linkRecordings = (recordings, jobs, channels) => {
-  const linked = recordings.map(recording => {
-    const names = jobs
-      .filter(job => job.recording === recording.token)
-      .map(job => job.source)
-      .concat(recording.sources);
-    const channel = names
-      .map(name => channels.find(({tokens}) => tokens.includes(name)))
-      .find(Boolean);
-    const isSub =
-      channel && !names.includes(channel.main) && names.includes(channel.sub);
-    return {
-      ...recording,
-      channel: channel?.number,
-      stream: isSub ? 'sub' : 'main',
-    };
-  });
-  if (channels.length === 1) {
-    return linked.map(each => ({...each, channel: channels[0].number}));
-  }
-  return linked.some(each => each.channel)
-    ? linked
-    : linkByOrder(linked, channels);
-};
-
-export const createRecordings = (context, {soap, search, channels}) => {
+export const createRecordings = ({timers}, {soap, search, facts}) => {
   let loading = null;
   let loadedAt = 0;
 
-  const findRecordings = () =>
+  const findRecordings = (scope = '') =>
     search.run({
-      start: ['tse:FindRecordings', {'tse:Scope': ''}],
+      start: ['tse:FindRecordings', {'tse:Scope': scope}],
       page: 'tse:GetRecordingSearchResults',
       read: readFoundRecordings,
     });
 
+  /** A search can be narrowed to one video source, on a device that heeds the scope. */
+  const linkBySearch = async recordings => {
+    const owners = new Map();
+    for (const {number, tokens} of facts.channels()) {
+      const scope = {'tt:IncludedSources': {'tt:Token': tokens[0]}};
+      const found = await askTwice(() => findRecordings(scope)).catch(
+        orElse(null),
+      );
+      if (!found || found.some(({token}) => owners.has(token))) {
+        return recordings;
+      }
+      found.forEach(({token}) => owners.set(token, number));
+    }
+    return recordings.map(each => ({
+      ...each,
+      channel: each.channel ?? owners.get(each.token),
+    }));
+  };
+
+  const link = async (recordings, jobs) => {
+    const linked = linkByJobs(recordings, jobs, facts.channels());
+    return linked.every(({channel}) => channel)
+      ? linked
+      : linkByGuess(await linkBySearch(linked), facts.channels());
+  };
+
+  /** Gives the way to link them, since the lists may be asked for before the channels are known. */
   const load = async () => {
+    await (facts.hasRecordings() || facts.listServices());
     const [recordings, jobs] = await Promise.all([
-      soap
-        .call('trc:GetRecordings')
-        .then(readRecordings, ifDeclined(findRecordings)),
-      soap.call('trc:GetRecordingJobs', null, {mayBeForbidden: true}).then(
+      soap.call('trc:GetRecordings').then(
+        readRecordings,
+        orInstead(() => findRecordings()),
+      ),
+      askTwice(() => soap.call('trc:GetRecordingJobs')).then(
         readJobs,
-        ifDeclined(() => []),
+        orElse([]),
       ),
     ]);
-    return {recordings: recordings.filter(({token}) => token), jobs};
+    const named = recordings.filter(({token}) => token);
+    // A disk that has not started yet lists nothing.
+    loadedAt = named.length > 0 ? loadedAt : -Infinity;
+    return onceEach(() => link(named, jobs));
   };
 
   const current = () => {
-    if (!loading || context.timers.now() - loadedAt > FRESH_MS) {
-      loadedAt = context.timers.now();
+    if (!loading || timers.steadyNow() - loadedAt > FRESH_MS) {
+      loadedAt = timers.steadyNow();
       loading = load();
       loading.catch(() => {
         loading = null;
@@ -114,17 +109,17 @@ export const createRecordings = (context, {soap, search, channels}) => {
 
   /** `{main, sub}`, each a list. A channel that records only its sub stream has it as main. */
   const ofChannel = async channel => {
-    const {recordings, jobs} = await current();
-    const all = linkRecordings(recordings, jobs, channels());
-    if (all.length > 0 && !all.some(recording => recording.channel)) {
-      throw new RecorderError(
-        'unsupported',
-        'The recorder does not say which channel its recordings are from',
-      );
-    }
+    const all = await (await current())();
     const [main, sub] = ['main', 'sub'].map(stream =>
       all.filter(each => each.channel === channel && each.stream === stream),
     );
+    if (main.length + sub.length === 0 && all.some(each => !each.channel)) {
+      throw new RecorderError(
+        'unsupported',
+        'The recorder does not say which channel its recordings are from',
+        {reason: 'recordingLink'},
+      );
+    }
     return main.length > 0 ? {main, sub} : {main: sub, sub: []};
   };
 

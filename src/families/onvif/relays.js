@@ -4,22 +4,15 @@ import {splitUrl} from '../../net/messages.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {ignore} from '../../core/waiting.js';
 import {asList, textOf} from '../../net/xml.js';
-import {
-  SERVICE_NAMESPACES,
-  ifDeclined,
-  toXml,
-  topicFilter,
-} from './envelope.js';
+import {orElse, orUnknown} from '../shared/facts.js';
+import {onceEach} from '../shared/onceEach.js';
+import {actionOf, toXml, topicFilter} from './envelope.js';
 import {readNotification} from './events.js';
 
 const RELAY_TOPIC = 'Device/Trigger/Relay';
 const MAX_PULLS = 6;
-const ACTIONS = {
-  'tev:CreatePullPointSubscription': `${SERVICE_NAMESPACES.tev}/EventPortType/CreatePullPointSubscriptionRequest`,
-  'tev:PullMessages': `${SERVICE_NAMESPACES.tev}/PullPointSubscription/PullMessagesRequest`,
-  'wsnt:Unsubscribe':
-    'http://docs.oasis-open.org/wsn/bw-2/SubscriptionManager/UnsubscribeRequest',
-};
+// Each costs a device that tells no state a second of waiting.
+const MOST_FRUITLESS_READS = 3;
 
 export const readRelayTokens = ({RelayOutputs}) =>
   asList(RelayOutputs)
@@ -30,7 +23,7 @@ export const readRelayTokens = ({RelayOutputs}) =>
 export const readRelayStates = ({NotificationMessage}) =>
   asList(NotificationMessage)
     .map(readNotification)
-    .filter(({topic}) => topic === RELAY_TOPIC)
+    .filter(({topic, data}) => topic === RELAY_TOPIC && data.LogicalState)
     .map(({source, data}) => [
       source.RelayToken,
       /^(active|true)$/i.test(data.LogicalState),
@@ -52,31 +45,30 @@ const referenceParametersOf = text => {
 
 export const createRelays = soap => {
   let tokens = null;
+  let fruitlessReads = 0;
+  let lastRead = null;
 
   // These calls keep the device namespace at the DeviceIO address too.
-  const callDevice = (operation, content, signal) => {
-    const options = {signal, mayBeForbidden: true};
-    return soap.call(operation, content, options).catch(error => {
+  const callDevice = (operation, content) =>
+    soap.call(operation, content, {urgent: true}).catch(error => {
       if (error.code !== 'unsupported' || !soap.has('tmd')) {
         throw error;
       }
-      return soap.call(operation, content, {...options, service: 'tmd'});
+      return soap.call(operation, content, {urgent: true, service: 'tmd'});
     });
-  };
 
-  const list = async signal => {
-    tokens ??= readRelayTokens(
-      await callDevice('tds:GetRelayOutputs', null, signal),
+  const list = onceEach(async () => {
+    tokens = await callDevice('tds:GetRelayOutputs').then(
+      readRelayTokens,
+      orElse([]),
     );
     return tokens;
-  };
+  });
 
   const callEvents = (operation, content, {headerXml = '', ...options}) =>
     soap.call(operation, content, {
       ...options,
-      action: ACTIONS[operation],
-      headerXml: toXml({'wsa:Action': ACTIONS[operation]}) + headerXml,
-      mayBeForbidden: true,
+      headerXml: toXml({'wsa:Action': actionOf(operation)}) + headerXml,
     });
 
   const subscribe = async () => {
@@ -121,16 +113,22 @@ export const createRelays = soap => {
         }
       }
     } finally {
+      // One that cannot be ended runs out by itself.
       await callEvents('wsnt:Unsubscribe', null, subscription).catch(ignore);
     }
   };
 
   const read = async () => {
     const states = new Map();
-    if ((await list().catch(ifDeclined(() => []))).length === 0) {
-      return [];
+    if ((await list()).length > 0 && fruitlessReads < MOST_FRUITLESS_READS) {
+      lastRead = pullStates(states)
+        .then(
+          () => (states.size > 0 ? 0 : fruitlessReads + 1),
+          orElse(MOST_FRUITLESS_READS),
+        )
+        .catch(orUnknown);
+      fruitlessReads = (await lastRead) ?? fruitlessReads;
     }
-    await pullStates(states).catch(ifDeclined(ignore));
     return tokens.map(token => states.get(token) ?? null);
   };
 
@@ -139,11 +137,19 @@ export const createRelays = soap => {
     if (!token) {
       throw new RecorderError('badInput', 'There is no such alarm output');
     }
+    fruitlessReads = 0;
     await callDevice('tds:SetRelayOutputState', {
       'tds:RelayOutputToken': token,
       'tds:LogicalState': on ? 'active' : 'inactive',
     });
   };
 
-  return {list, read, set};
+  return {
+    list,
+    read,
+    set,
+    count: () => tokens?.length,
+    /** Lets a subscription end, as a device has few. Its reader hears of any failure. */
+    close: () => lastRead?.catch(ignore),
+  };
 };

@@ -1,6 +1,5 @@
 // Runs a search to its last page, and ends it at the device on error or cancel.
 import pLimit from 'p-limit';
-import {noAnswer} from '../../net/messages.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {
   ignore,
@@ -16,38 +15,62 @@ const MAX_RESULTS = 200000;
 const EMPTY_PAGE_PAUSE_MS = 100;
 const NO_PROGRESS_MS = 30000;
 
-export const createSearchSessions = (context, soap) => {
+const unusable = (asked, got) =>
+  new RecorderError('badReply', `The recorder's search gave ${got}`, {
+    asked,
+    got,
+  });
+
+export const createSearchSessions = ({timers}, soap) => {
   const limit = pLimit(SEARCHES_AT_ONCE);
   const running = new Map();
+  let pageSize = {'tse:MaxResults': PAGE_SIZE};
+
+  const askPage = async (token, page, signal) => {
+    const ask = size =>
+      soap.call(
+        page,
+        {'tse:SearchToken': token, ...size, 'tse:WaitTime': 'PT2S'},
+        {signal},
+      );
+    const tried = pageSize;
+    return ask(tried).catch(async error => {
+      if (!tried || error.code !== 'unsupported') {
+        throw error;
+      }
+      const response = await ask(null);
+      pageSize = null;
+      return response;
+    });
+  };
 
   const readPages = async (token, {page, read}, signal) => {
     const results = [];
-    let progressAt = context.timers.now();
+    let lastPage = null;
+    let progressAt = timers.steadyNow();
     for (;;) {
-      const {ResultList: list} = await soap.call(
-        page,
-        {
-          'tse:SearchToken': token,
-          'tse:MaxResults': PAGE_SIZE,
-          'tse:WaitTime': 'PT2S',
-        },
-        {signal},
-      );
+      const {ResultList: list} = await askPage(token, page, signal);
       const state = textOf(list?.SearchState);
       const found = state ? read(list) : [];
       found.forEach(result => results.push(result));
-      if (!state || results.length > MAX_RESULTS) {
-        throw new RecorderError('badReply', 'The search results are unusable');
-      }
       if (state === 'Completed') {
         return results;
       }
+      const thisPage = JSON.stringify(found);
+      const isRepeated = found.length > 0 && thisPage === lastPage;
+      if (!state || isRepeated || results.length > MAX_RESULTS) {
+        throw unusable(
+          page,
+          state ? 'pages that do not end' : 'no search state',
+        );
+      }
+      lastPage = thisPage;
       if (found.length > 0) {
-        progressAt = context.timers.now();
-      } else if (context.timers.now() - progressAt > NO_PROGRESS_MS) {
-        throw noAnswer();
+        progressAt = timers.steadyNow();
+      } else if (timers.steadyNow() - progressAt > NO_PROGRESS_MS) {
+        throw unusable(page, 'a search that does not end');
       } else {
-        await context.timers.sleep(EMPTY_PAGE_PAUSE_MS, signal);
+        await timers.sleep(EMPTY_PAGE_PAUSE_MS, signal);
       }
     }
   };
@@ -62,11 +85,12 @@ export const createSearchSessions = (context, soap) => {
     });
     const token = textOf(SearchToken);
     if (!token) {
-      throw new RecorderError('badReply', 'The search has no token');
+      throw unusable(operation, 'no token');
     }
     try {
       return await readPages(token, search, signal);
     } catch (error) {
+      // One that cannot be ended runs out in ten seconds.
       await soap
         .call('tse:EndSearch', {'tse:SearchToken': token}, {urgent: true})
         .catch(ignore);

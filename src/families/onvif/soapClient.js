@@ -1,147 +1,110 @@
-// Calls a device's services, with whichever login it asks for: HTTP digest or a
-// UsernameToken. It is asked without a password first, so only one is ever tried.
+// Calls a device's services.
 import pLimit from 'p-limit';
 import {createHttpClient} from '../../net/http/httpClient.js';
 import {httpFailure, wrongType} from '../../net/http/httpFailures.js';
 import {isSuccess} from '../../net/http/replies.js';
-import {basicNeedsConsent, challengeOf} from '../../net/login/authenticator.js';
-import {loginRefused, notPermitted} from '../../net/login/loginGuard.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {unlessAborted} from '../../core/waiting.js';
-import {readClock} from './deviceFacts.js';
-import {
-  faultError,
-  formatEnvelope,
-  ifDeclined,
-  readEnvelope,
-  toXml,
-  usernameToken,
-} from './envelope.js';
+import {ifKnownSoon} from '../shared/facts.js';
+import {createDeviceClock} from './clock.js';
+import {actionOf, formatEnvelope, readEnvelope, toXml} from './envelope.js';
+import {faultError} from './faults.js';
+import {asksForLogin, createLogin} from './login.js';
 
 const MAX_IN_FLIGHT = 4;
-const CLOCK_CALL = 'tds:GetSystemDateAndTime';
-// Devices allow a token about five seconds either way.
-const CLOCK_JUMP_MS = 3000;
-
-const readReply = reply => {
-  Object.assign(reply, {soap: readEnvelope(reply.text)});
-  if (reply.soap?.fault?.locked) {
-    throw new RecorderError('lockedOut', 'The account is locked');
-  }
-};
-
-const asksForLogin = reply =>
-  reply.status === 401 || Boolean(reply.soap?.fault?.notAuthorized);
+export const DEVICE_PATH = '/onvif/device_service';
+export const CLOCK_CALL = 'tds:GetSystemDateAndTime';
+// With these, and no SOAP, devices answer a request whose form they do not take.
+const FORM_STATUSES = [200, 400, 415, 500];
+const BAD_GATEWAY = 502;
 
 export const createSoapClient = context => {
+  const limit = pLimit(MAX_IN_FLIGHT);
+  const clock = createDeviceClock(context);
+  const paths = {tds: DEVICE_PATH};
+  let speaksSoap = false;
+  let namesAction = true;
+  let isFormProven = false;
+  let clockReading = null;
+
   // The cap is kept here, so that a token is made, or withheld, only when it can go.
   const http = createHttpClient(context, {
     maxInFlight: Infinity,
     openAhead: MAX_IN_FLIGHT,
-    inspect: readReply,
+    inspect: reply => {
+      Object.assign(reply, {soap: readEnvelope(reply.text)});
+      speaksSoap ||= Boolean(reply.soap);
+      if (reply.soap?.fault?.locked) {
+        throw new RecorderError('lockedOut', 'The account is locked');
+      }
+    },
   });
-  const {guard} = http;
-  const limit = pLimit(MAX_IN_FLIGHT);
-  const paths = {tds: '/onvif/device_service'};
-  let usesToken = false;
-  let speaksSoap = false;
-  let skewMs = null;
-  let clockReading = null;
 
-  const nowMs = () => context.timers.now() + (skewMs ?? 0);
-
-  const post = (request, token) => {
-    const {operation, content, headerXml = '', action, ...options} = request;
-    return http.request({
-      ...options,
+  const post = async (request, {token = '', anonymous}) => {
+    const {operation, content, headerXml = '', action, path, signal} = request;
+    const reply = await http.request({
       method: 'POST',
+      path,
+      signal,
       headers: {
         'Content-Type': `application/soap+xml; charset=utf-8${action ? `; action="${action}"` : ''}`,
       },
       body: formatEnvelope(
-        (token ?? '') + headerXml,
+        token + headerXml,
         toXml({[operation]: content ?? ''}),
       ),
-      anonymous: usesToken,
+      anonymous,
       hasOwnLogin: true,
+      isRefusal: asksForLogin,
     });
+    if (operation === CLOCK_CALL) {
+      clock.follow(reply);
+    }
+    return Object.assign(reply, {asked: operation.split(':')[1]});
   };
 
-  const refusalOf = (request, reply) => {
-    if (request.mayBeForbidden && guard.isProven()) {
-      return notPermitted();
-    }
-    const wantsBasic = challengeOf(reply)?.scheme === 'basic';
-    return wantsBasic && !guard.isProven()
-      ? basicNeedsConsent(context.trust)
-      : loginRefused();
-  };
+  const inForm = (request, withAction) => ({
+    ...request,
+    action: withAction ? actionOf(request.operation) : undefined,
+  });
 
-  const followClock = response => {
-    const clock = readClock(response, context.timers.now());
-    skewMs = clock.skewMs;
-    return clock;
-  };
+  const postLoggedIn = createLogin(context, {
+    post,
+    clock,
+    askClock: () =>
+      post(inForm({operation: CLOCK_CALL, path: DEVICE_PATH}, namesAction), {
+        anonymous: true,
+      }),
+    clockRead: ({operation}) => operation !== CLOCK_CALL && clockReading,
+    speaksSoap: () => speaksSoap,
+  });
 
-  /** A device that has set its clock refuses tokens dated by the old one. */
-  const clockHasJumped = async (signal, signedSkewMs) => {
-    const reply = await post({operation: CLOCK_CALL, path: paths.tds, signal});
-    if (reply.soap?.response) {
-      followClock(reply.soap.response);
-    }
-    return Math.abs(skewMs - signedSkewMs) > CLOCK_JUMP_MS;
-  };
+  const mayBeWrongForm = ({soap, status}) =>
+    soap
+      ? soap.fault && (soap.fault.blamesAction || !isFormProven)
+      : FORM_STATUSES.includes(status);
 
-  const postWithToken = async request => {
-    const sign = () => post(request, usernameToken(context.login, nowMs()));
-    const signedSkewMs = skewMs;
-    let reply = await sign();
-    if (
-      asksForLogin(reply) &&
-      guard.isProven() &&
-      (await clockHasJumped(request.signal, signedSkewMs))
-    ) {
-      reply = await sign();
+  /** Pelco's cameras need the action named in Content-Type, and Illustra's refuse it there. */
+  const postInEitherForm = async request => {
+    const tried = namesAction;
+    const reply = await postLoggedIn(inForm(request, tried));
+    isFormProven ||= Boolean(reply.soap?.response);
+    const other =
+      mayBeWrongForm(reply) && (await postLoggedIn(inForm(request, !tried)));
+    if (!other?.soap?.response) {
+      return reply;
     }
-    if (asksForLogin(reply)) {
-      throw refusalOf(request, reply);
-    }
-    return reply;
-  };
-
-  const postLoggedIn = async request => {
-    if (!usesToken) {
-      const reply = await post(request);
-      // A call may set out beside the clock's, which tells what this port is and dates the token.
-      await (request.operation !== CLOCK_CALL && clockReading);
-      if (!asksForLogin(reply)) {
-        return reply;
-      }
-      if (reply.signed) {
-        // Some devices refuse a digest with a fault and not with 401.
-        return guard.run(() => Promise.reject(refusalOf(request, reply)));
-      }
-      if (!speaksSoap && !reply.soap && challengeOf(reply)) {
-        throw basicNeedsConsent(context.trust);
-      }
-      usesToken = true;
-      // For a device that wants a login even for its clock.
-      skewMs ??= Date.parse(reply.headers.date) - context.timers.now() || 0;
-    }
-    const send = () => postWithToken(request);
-    return guard.isProven()
-      ? guard.run(send)
-      : guard.runInTurn(send, request.signal);
+    namesAction = !tried;
+    return other;
   };
 
   const perform = async request => {
-    const reply = await postLoggedIn(request);
-    if (!reply.soap && !speaksSoap && reply.status !== 503) {
+    const reply = await postInEitherForm(request);
+    if (!speaksSoap && reply.status < BAD_GATEWAY) {
       throw wrongType(reply);
     }
-    speaksSoap = true;
     if (reply.soap?.fault) {
-      throw faultError(reply.soap.fault, request.operation.split(':')[1]);
+      throw faultError(reply.soap.fault, reply.asked);
     }
     if (!reply.soap || !isSuccess(reply)) {
       throw httpFailure(reply);
@@ -167,14 +130,15 @@ export const createSoapClient = context => {
 
   return {
     call,
-    nowMs,
-    isLoggedIn: guard.isProven,
+    clock,
     has: service => service in paths,
-    addServices: more => Object.assign(paths, more, {tds: paths.tds}),
-    syncClock: signal => {
-      clockReading = call(CLOCK_CALL, null, {signal})
-        .catch(ifDeclined(() => ({})))
-        .then(followClock);
+    addServices: more => Object.assign(paths, more, {tds: DEVICE_PATH}),
+    /** Resolves whether or not the clock could be read. */
+    readClock: signal => {
+      clockReading = ifKnownSoon(
+        context.timers,
+        call(CLOCK_CALL, null, {signal, urgent: true}),
+      );
       return clockReading;
     },
     close: http.close,

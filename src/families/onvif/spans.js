@@ -1,4 +1,5 @@
-// Recorded events to stretches of footage, and motion laid over them.
+// Recorded events to stretches of footage and of motion.
+import {RecorderError} from '../../core/RecorderError.js';
 import {asList, textOf} from '../../net/xml.js';
 import {isTrue} from '../shared/keyValues.js';
 import {readNotification} from './events.js';
@@ -19,21 +20,31 @@ const parseUtc = (text = '') =>
 export const readEvents = ({Result}) =>
   asList(Result).map(result => {
     const {topic, source, data} = readNotification(result.Event);
-    const recording = textOf(result.RecordingToken);
+    const recording = textOf(result.RecordingToken) || source.RecordingToken;
     const track = textOf(result.TrackToken) || source.Track;
     const state = data[STATE_ITEMS[topic]];
+    const timeMs = parseUtc(textOf(result.Time));
+    if (
+      topic === TRACK_TOPIC &&
+      (state === undefined || Number.isNaN(timeMs))
+    ) {
+      throw new RecorderError('badReply', 'A search result cannot be read', {
+        asked: 'GetEventSearchResults',
+        got: 'a track event without its time or state',
+      });
+    }
     return {
       topic,
       recording,
       track,
       subject: [topic, recording, track, source.Rule].join(' '),
-      timeMs: parseUtc(textOf(result.Time)),
+      timeMs,
       on: state === undefined ? undefined : isTrue(state),
       isStartState: isTrue(textOf(result.StartStateEvent)),
     };
   });
 
-/** The times within `bounds` at which each subject was on: `{startMs, endMs, recording}`. */
+/** The times within `bounds` at which each subject was on: `{startMs, endMs, file}`. */
 export const spansOf = (events, bounds) => {
   const spans = [];
   const open = new Map();
@@ -47,7 +58,7 @@ export const spansOf = (events, bounds) => {
       topic === TRACK_TOPIC && !on && !isStartState && !seen.has(subject);
     if (wasRunning || (on && !open.has(subject))) {
       const startMs = Math.max(wasRunning ? 0 : timeMs, bounds.startMs);
-      open.set(subject, {startMs, endMs: bounds.endMs, recording});
+      open.set(subject, {startMs, endMs: bounds.endMs, file: recording});
       spans.push(open.get(subject));
     }
     if (!on && open.has(subject)) {
@@ -58,23 +69,3 @@ export const spansOf = (events, bounds) => {
   }
   return spans.filter(({startMs, endMs}) => endMs > startMs);
 };
-
-/** Cuts footage into normal and event segments. `motion` is sorted by start. */
-export const overlayMotion = (footage, motion) =>
-  footage.flatMap(({startMs, endMs, recording: file}) => {
-    const segments = [];
-    let reachedMs = startMs;
-    const extendTo = (ms, kind) => {
-      const untilMs = Math.min(ms, endMs);
-      if (untilMs > reachedMs) {
-        segments.push({startMs: reachedMs, endMs: untilMs, kind, file});
-        reachedMs = untilMs;
-      }
-    };
-    for (const moving of motion) {
-      extendTo(moving.startMs, 'normal');
-      extendTo(moving.endMs, 'event');
-    }
-    extendTo(endMs, 'normal');
-    return segments;
-  });
