@@ -58,7 +58,12 @@ export const packFrame = ({localClock, quirks}, frame) => {
     frame.timeMs + (quirks.cameraClockMs ?? 0),
   );
   return Buffer.concat([
-    ...keyFrame(quirks.keysAsPictures ? PICTURE : KEY, frame, cameraTime, data),
+    ...keyFrame(
+      quirks.keysAsPictures ? PICTURE : KEY,
+      {...frame, fps: quirks.statedFps ?? frame.fps},
+      cameraTime,
+      data,
+    ),
     ...withShortLength(INFO, [1, 0], Buffer.alloc(8)),
     ...(quirks.privateBlocks && frame.codec === 'h265' ? privateBlock() : []),
   ]);
