@@ -10,6 +10,8 @@ import {startOnvif} from './onvif/index.js';
 import {reolinkPing} from './reolink/discovery.js';
 import {startReolink} from './reolink/index.js';
 import {startRtsp} from './rtsp/index.js';
+import {univiewDiscovery} from './uniview/discovery.js';
+import {startUniview} from './uniview/index.js';
 import {dvripSearch} from './xiongmai/discovery.js';
 import {startXiongmai} from './xiongmai/index.js';
 
@@ -18,6 +20,7 @@ const FAMILIES = {
   dahua: startDahua,
   xiongmai: startXiongmai,
   reolink: startReolink,
+  uniview: startUniview,
   hanwha: startHanwha,
   onvif: startOnvif,
   rtsp: startRtsp,
@@ -28,6 +31,7 @@ const DISCOVERY = {
   dahua: dhipSearch,
   xiongmai: dvripSearch,
   reolink: reolinkPing,
+  uniview: univiewDiscovery,
 };
 
 export const SIMULATED_TYPES = Object.keys(FAMILIES);

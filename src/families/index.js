@@ -10,6 +10,8 @@ import {hikvisionProbe} from './hikvision/discovery.js';
 import {createHikvisionDriver} from './hikvision/index.js';
 import {createOnvifDriver} from './onvif/index.js';
 import {createRtspDriver} from './rtsp/index.js';
+import {univiewProbe} from './uniview/discovery.js';
+import {createUniviewDriver} from './uniview/index.js';
 
 export const FAMILIES = {
   hikvision: {
@@ -40,6 +42,13 @@ export const FAMILIES = {
     defaultTls: true,
     p2p: true,
     probe: reolinkProbe,
+  },
+  uniview: {
+    label: 'Uniview, BCS Point',
+    createDriver: createUniviewDriver,
+    defaultPort: 80,
+    p2p: true,
+    probe: univiewProbe,
   },
   hanwha: {
     label: 'Hanwha Vision, Wisenet',
