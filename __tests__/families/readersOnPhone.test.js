@@ -7,7 +7,7 @@ import {H264, INDEX_FIRST, encodeFile} from '../support/recordingFiles.js';
 import {run} from './readersOnPhone.js';
 
 const KEY_THEN_DELTA =
-  '000001fc02190a0a2531c66a12000000 000001674201 00000168ce80 000001658801 000001fd06000000 000001419a55';
+  '000001fc02190a0a2531c66a14000000 0000016742001eda 00000168ce80 000001658884 000001fd06000000 000001419a55';
 
 test(
   'FLV, MP4 and Xiongmai frames in Hermes',
