@@ -7,6 +7,7 @@ import {RecorderError} from '../../src/core/RecorderError.js';
 import {createDhavReader} from '../../src/media/containers/dhav.js';
 import {createProgramStreamReader} from '../../src/media/containers/programStream.js';
 import {createStampClock} from '../../src/media/containers/stampClock.js';
+import {readStreamMap} from '../../src/media/containers/streamMap.js';
 import {
   skipWithoutClients as skip,
   startForClients,
@@ -125,6 +126,59 @@ for (const [type, {createReader, request}] of Object.entries(CONTAINERS)) {
     });
   });
 }
+
+test('one picture in 16 seconds keeps its spacing', () => {
+  const times = [0, 16000, 32000, 48000, 64000, 80000];
+  const clock = createStampClock(2 ** 16);
+  assert.deepEqual(
+    times.map(ms => clock.video(ms % 2 ** 16)),
+    times,
+  );
+});
+
+test('a stream map gives the time, and G.726 or PCM with its rate', () => {
+  const time = '400e484b0100134ed23d632700ffffff';
+  const mapWith = (type, rates) =>
+    readStreamMap(
+      Buffer.from(
+        `000001bc002ae0ff0010${time}0010${type}c0000c430a0140fe${rates}ff00000000`,
+        'hex',
+      ),
+    );
+  assert.deepEqual(mapWith('90', '007d0303e803').localTime, {
+    year: 2019,
+    month: 4,
+    day: 29,
+    hour: 20,
+    minute: 35,
+    second: 53,
+    millisecond: 100,
+  });
+  assert.deepEqual(
+    [
+      ['96', '007d0300fa03'],
+      ['9c', '00fa030fa003'],
+      ['92', '00fa0300fa03'],
+    ].map(([type, rates]) => mapWith(type, rates).formats.get(0xc0)),
+    [
+      {codec: 'g726le', sampleRate: 8000, bitsPerCode: 2},
+      {codec: 'pcm16le', sampleRate: 16000},
+      {codec: undefined, sampleRate: 16000},
+    ],
+  );
+});
+
+test('DHAV carries PCM', () => {
+  const frame = Buffer.alloc(40);
+  frame.write('DHAV\xf0', 'latin1');
+  frame.writeUInt32LE(frame.length, 12);
+  frame.set([4, 0, 0x83, 1, 0x10, 4, 1, 2, 3, 4], 22);
+  const [{track, data}] = readAll(createDhavReader, [frame]).sounds;
+  assert.deepEqual(
+    [track.codec, track.sampleRate, [...data]],
+    ['pcm16le', 16000, [1, 2, 3, 4]],
+  );
+});
 
 test('time runs on where stamps wrap, and where they jump at a join', () => {
   const clock = createStampClock(2 ** 16);

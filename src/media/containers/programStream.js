@@ -6,6 +6,7 @@ import {createVideoFramer, splitAnnexB} from '../../net/videoFrames.js';
 import {passAudio} from './audioPackets.js';
 import {skipToMark} from './resync.js';
 import {createStampClock} from './stampClock.js';
+import {isAudio, isVideo, readStreamMap} from './streamMap.js';
 import {unknownCodec} from './unknownCodec.js';
 
 const START_CODE = [0, 0, 1];
@@ -14,23 +15,6 @@ const STREAM_MAP = 0xbc;
 const PACK_HEADER_BYTES = 14;
 const PACKET_HEADER_BYTES = 6;
 const TICKS_PER_MS = 90;
-const VIDEO_CODECS = {0x1b: 'h264', 0x24: 'h265'};
-const AUDIO_CODECS = {0x0f: 'aac', 0x90: 'pcma', 0x91: 'pcmu'};
-
-const isVideo = id => id >> 4 === 0xe;
-const isAudio = id => id >> 5 === 0x6;
-
-/** Stream id to stream type. */
-const readStreamMap = packet => {
-  const uint16 = at => (packet[at] << 8) | packet[at + 1];
-  const types = new Map();
-  const listAt = 10 + uint16(8);
-  const end = Math.min(packet.length, listAt + 2 + uint16(listAt));
-  for (let at = listAt + 2; at + 4 <= end; at += 4 + uint16(at + 2)) {
-    types.set(packet[at + 1], packet[at]);
-  }
-  return types;
-};
 
 const readStampMs = packet =>
   packet.length >= 14 && packet[7] & 0x80
@@ -40,11 +24,14 @@ const readStampMs = packet =>
       TICKS_PER_MS
     : null;
 
+/** Key frames may also have `localTime`, the device's clock. */
 export const createProgramStreamReader = frames => {
   const queue = new ByteQueue();
   const clock = createStampClock(2 ** 33 / TICKS_PER_MS);
-  let types = new Map();
-  let framer = null;
+  const framers = {};
+  let formats = new Map();
+  // The time of the picture that follows a stream map.
+  let localTime;
   let picture = null;
 
   const flush = () => {
@@ -52,21 +39,28 @@ export const createProgramStreamReader = frames => {
     picture = null;
     const frame =
       whole &&
-      framer.frame(splitAnnexB(concatBytes(whole.parts)), whole.timeMs);
+      whole.framer.frame(splitAnnexB(concatBytes(whole.parts)), whole.timeMs);
     if (frame) {
-      frames.video(frame);
+      frames.video({...frame, localTime: whole.localTime});
     }
   };
 
   // A picture spans packets, and only the next one's time shows where it ends.
-  const addVideo = (type, stampMs, payload) => {
-    if (!VIDEO_CODECS[type]) {
+  const addVideo = ({codec}, stampMs, payload) => {
+    if (!codec) {
       throw unknownCodec();
     }
-    framer ??= createVideoFramer(VIDEO_CODECS[type]);
     if (stampMs !== null && stampMs !== picture?.stampMs) {
       flush();
-      picture = {stampMs, timeMs: clock.video(stampMs), parts: [], bytes: 0};
+      picture = {
+        framer: (framers[codec] ??= createVideoFramer(codec)),
+        stampMs,
+        timeMs: clock.video(stampMs),
+        localTime,
+        parts: [],
+        bytes: 0,
+      };
+      localTime = undefined;
     }
     if (picture) {
       picture.parts.push(payload);
@@ -80,15 +74,14 @@ export const createProgramStreamReader = frames => {
   const readPacket = packet => {
     const id = packet[3];
     if (id === STREAM_MAP) {
-      types = readStreamMap(packet);
-    } else if (types.has(id)) {
+      ({formats, localTime} = readStreamMap(packet));
+    } else if (formats.has(id)) {
       const stampMs = readStampMs(packet);
       const payload = packet.subarray(9 + packet[8]);
       if (isVideo(id)) {
-        addVideo(types.get(id), stampMs, payload);
+        addVideo(formats.get(id), stampMs, payload);
       } else if (isAudio(id) && stampMs !== null) {
-        const codec = AUDIO_CODECS[types.get(id)];
-        passAudio(frames, {codec}, payload, clock.audio(stampMs));
+        passAudio(frames, formats.get(id), payload, clock.audio(stampMs));
       }
     }
   };
