@@ -65,9 +65,6 @@ export const measureClock = ({localTime, zone, utcMs, nowMs}) => {
   };
 };
 
-/** For a device that does not tell its time. */
-export const unknownClock = () => ({zone: UTC, skewMs: 0});
-
 export const unreadableClock = () =>
   new RecorderError('badReply', "The recorder's clock cannot be read.", {
     reason: 'clock',

@@ -19,7 +19,7 @@ export const createNumbering = (
   let hasEchoed = false;
   const awaitedPages = new Set();
 
-  /** Only a kind of call that counts from 0 both refuses the last camera's number and takes the one before the first's. */
+  /** Such calls refuse the last camera's number, and take the one before the first's. */
   const countsFromZero = onceEach(async sample => {
     const takes = number =>
       sample(number).then(
