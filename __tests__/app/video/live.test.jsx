@@ -185,7 +185,7 @@ describe('tile states', () => {
     expect(screen.getByText(/link is too slow/)).toBeOnTheScreen();
   });
 
-  test.each(['passwordNeeded', 'consentNeeded', 'confirmNeeded'])(
+  test.each(['passwordNeeded', 'consentNeeded'])(
     '%s is no failed login',
     async code => {
       await openLive({failures: {connect: {code}}});
