@@ -103,6 +103,21 @@ describe('tile states', {skip, concurrency: 2}, () => {
     });
     const {tiles} = await waitForChannels(page, [1]);
     assert.equal(tiles[0].shown.stream, 'sub');
+    await page.getByText('so this is the sub stream').waitFor();
+  });
+
+  test('tiles are covered when the page loses the desktop host', async t => {
+    const {page} = await open(t, {quirks: quick});
+    let toHost;
+    await page.routeWebSocket(/\/engine/, socket => {
+      toHost = socket;
+      socket.connectToServer();
+    });
+    await page.reload();
+    await openVideoScreen(page, 'Shop', 'Live');
+    await waitForChannels(page, [1, 2, 3, 4]);
+    await toHost.close();
+    await waitForStates(page, 'Offline', /viewer program has stopped/);
   });
 
   test('H.265 on both streams says so, and never passes for playing', async t => {

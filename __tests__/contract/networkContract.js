@@ -101,7 +101,7 @@ export const networkContract = ({type, open}) => {
     const {client, simulator, play, watch, tile, history, dialled, until} =
       await open(t, {
         ...AN_HOUR,
-        quirks: {streamPortClosed: true},
+        quirks: {streamPortClosed: true, noTunnel: true},
       });
     const startedAt = Date.now();
     const ids = await Promise.all(

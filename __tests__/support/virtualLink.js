@@ -12,6 +12,7 @@ export const createVirtualLink = (timers, link) => {
       const taken = Math.min(head.bytes, bytes);
       head.bytes -= taken;
       bytes -= taken;
+      flow.onBytes?.(taken);
       if (head.bytes === 0) {
         flow.queue.shift().onArrival();
       }
@@ -33,8 +34,8 @@ export const createVirtualLink = (timers, link) => {
   });
 
   /** `produce()` is called at each tick, to `send` whatever has become due. */
-  const openFlow = produce => {
-    const flow = {queue: [], produce};
+  const openFlow = (produce, onBytes) => {
+    const flow = {queue: [], produce, onBytes};
     flows.add(flow);
     return {
       send: (bytes, onArrival) => flow.queue.push({bytes, onArrival}),

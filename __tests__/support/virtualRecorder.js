@@ -1,18 +1,18 @@
 // A recorder's live side and its driver, in virtual time. Tests change
 // `recorder` while it runs, and read from it what reached the recorder.
+import {EventEmitter} from 'node:events';
 import {RecorderError} from '../../src/core/RecorderError.js';
 import {unlessAborted} from '../../src/core/waiting.js';
 import {fixedZone} from '../../src/core/zone.js';
 import {createVirtualLink} from './virtualLink.js';
 
 export const PASSWORD = 'right';
-const KEY_FRAME_SHARE = 8;
 const TIMEOUT_MS = 10000;
 
 export const failure = (code, details) =>
   new RecorderError(code, `Scripted ${code}`, details);
 
-/** A stream is `{bitsPerSecond, fps, gopMs, stampedFps?, codec?, failure?}`. */
+/** A stream is `{bitsPerSecond, fps, gopMs, stampedFps?, keyWeight?, failure?}`. */
 const DEFAULTS = {
   password: PASSWORD,
   channelCount: 16,
@@ -28,15 +28,15 @@ const DEFAULTS = {
 };
 
 const pictureAt = (settings, channel, index) => {
-  const {bitsPerSecond, fps, gopMs, stampedFps = fps} = settings;
+  const {bitsPerSecond, fps, gopMs, stampedFps = fps, keyWeight = 8} = settings;
   const perGop = Math.max(1, Math.round((gopMs * fps) / 1000));
   const key = (index + channel - 1) % perGop === 0;
-  const bytes = (bitsPerSecond * gopMs) / 8000 / (perGop - 1 + KEY_FRAME_SHARE);
+  const bytes = (bitsPerSecond * gopMs) / 8000 / (perGop - 1 + keyWeight);
   return {
     kind: 'video',
     key,
     // Only the length of a unit is read here.
-    nals: [{length: Math.ceil(bytes * (key ? KEY_FRAME_SHARE : 1))}],
+    nals: [{length: Math.ceil(bytes * (key ? keyWeight : 1))}],
     timeMs: (index * 1000) / stampedFps,
     takenAt: (index * 1000) / fps,
   };
@@ -86,11 +86,8 @@ export const createVirtualRecorder = (timers, settings) => {
       if (service === 'stream' && recorder.isStreamPortClosed) {
         throw failure('unreachable', {reason: 'refused'});
       }
-      const onClose = [];
-      return {
-        once: (_, listener) => onClose.push(listener),
-        destroy: () => onClose.splice(0).forEach(listener => listener()),
-      };
+      const socket = new EventEmitter();
+      return Object.assign(socket, {destroy: () => socket.emit('close')});
     },
   };
 
@@ -102,14 +99,17 @@ export const createVirtualRecorder = (timers, settings) => {
       heard = frame.key ? 'key' : (heard ?? 'video');
       (heard === 'key' ? sink.frame : sink.skipped)({...frame, stream});
     };
-    const {send, close} = link.openFlow(() => {
+    const produce = () => {
       for (; picture(next).takenAt <= timers.steadyNow(); next++) {
         const frame = picture(next);
         if (!recorder.frozenChannels.includes(channel)) {
           send(frame.nals[0].length, () => arrive(frame));
         }
       }
-    });
+    };
+    const {send, close} = link.openFlow(produce, length =>
+      socket.emit('data', {length}),
+    );
     const source = {
       channel,
       stream,

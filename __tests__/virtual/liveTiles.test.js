@@ -82,6 +82,13 @@ test('a slow or refused still costs the video nothing, on a later page too', asy
   );
 });
 
+test('stills that have a login of their own are asked for once, not by every tile', async () => {
+  const live = await openVirtualLive({failing: {still: failure('authFailed')}});
+  const ids = await live.openTiles(channelsUpTo(16));
+  await live.until(() => ids.every(id => live.tile(id).feed));
+  assert.equal(live.callsOf('still').length, 1);
+});
+
 for (const [name, error] of [
   ['MJPEG', failure('unsupportedCodec')],
   ['switched off', failure('noSignal', {status: 404})],

@@ -59,6 +59,22 @@ test('sixteen sub streams on 2 Mbit/s become stills under 10 s old, and come bac
   assert.deepEqual(failuresIn(events), []);
 });
 
+test('a key frame that takes longer than any silence is a slow link, not a dead camera', async () => {
+  for (const [options, notice] of [
+    [AUTO, 'slowLinkSub'],
+    [{}, 'slowLink'],
+  ]) {
+    const main = {bitsPerSecond: 2e6, fps: 25, gopMs: 4000, keyWeight: 400};
+    const live = await slow(1e8, {main});
+    const [id] = await live.openTiles([1], 'main', options);
+    await live.timers.advance(5000);
+    live.recorder.bitsPerSecond = 1e6;
+    await live.until(() => live.tile(id).notices[0] === notice, 6000);
+    await live.timers.advance(60000);
+    assert.deepEqual(failuresIn(live.events), []);
+  }
+});
+
 test('a link too slow for the sub stream too gives stills', async () => {
   const live = await slow(2e5);
   const [id] = await live.openTiles([1], 'main', AUTO);

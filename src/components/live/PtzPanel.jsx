@@ -125,7 +125,12 @@ export const PtzPanel = ({client, channel}) => {
         </View>
         <View style={styles.lens}>
           <PtzKey {...zoomIn} send={send} />
-          <Text variant="bodySmall" style={{color: colors.secondaryText}}>
+          <Text
+            variant="bodySmall"
+            style={[
+              styles.caption,
+              {color: colors.secondaryText, backgroundColor: colors.card},
+            ]}>
             {t('video.lens')}
           </Text>
           <PtzKey {...zoomOut} send={send} />
@@ -145,6 +150,7 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   lens: {alignItems: 'center', justifyContent: 'space-between'},
+  caption: {paddingHorizontal: 4, borderRadius: 8},
   key: {
     width: KEY_SIZE,
     height: KEY_SIZE,

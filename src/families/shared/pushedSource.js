@@ -65,10 +65,7 @@ export const createPushedSource = (
     sink.end(error);
   };
 
-  const heardVideo = skipped => {
-    if (skipped && !ended) {
-      sink.skipped?.(skipped);
-    }
+  const noteVideo = () => {
     if (hasHeardVideo || ended) {
       return;
     }
@@ -85,13 +82,16 @@ export const createPushedSource = (
   return {
     opened,
     end,
-    heardVideo,
+    heardVideo(picture) {
+      sink.skipped?.(picture);
+      noteVideo();
+    },
     hasPicture: () => hasPicture,
     video(frame) {
       if (ended) {
         return;
       }
-      heardVideo();
+      noteVideo();
       hasPicture = true;
       sink.frame(frame);
     },

@@ -2,6 +2,7 @@
 // recorder too, so they are read again and again; a failed reading makes them unknown.
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {isDeclined} from '../../core/failures';
 import {systemTimers} from '../../core/timers';
 import {ignore, throwIfAborted} from '../../core/waiting';
 import {liveActions} from '../../store/liveSlice';
@@ -17,11 +18,13 @@ const inTime = answer =>
 
 const keepReading = async (client, report, intervalMs, signal) => {
   for (;;) {
-    const reading = client.readAlarms().catch(() => UNKNOWN);
+    const reading = client.readAlarms();
     const states = await inTime(reading).catch(() => UNKNOWN);
     throwIfAborted(signal);
     report(states);
-    await reading;
+    if (await reading.then(() => false, isDeclined)) {
+      return;
+    }
     await systemTimers.sleep(intervalMs, signal);
   }
 };
@@ -48,7 +51,7 @@ export const useAlarms = ({client, info, active}, {isWatched, onFailure}) => {
     if (!active) {
       report(UNKNOWN);
     } else if (count > 0 && !isSwitching) {
-      // Only the abort ends it.
+      // Only the abort makes it reject.
       keepReading(client, report, intervalMs, reading.signal).catch(ignore);
     }
     return () => reading.abort();

@@ -2,7 +2,7 @@
 import {createLiveOpener} from './liveOpener.js';
 import {startLiveStream} from './liveStream.js';
 import {createSlowLink} from './slowLink.js';
-import {createStillTurns} from './stills.js';
+import {createStillTurns} from './stillTurns.js';
 
 export const createLive = services => {
   const {timers} = services;

@@ -107,10 +107,11 @@ export const startLiveStream = (
 
   /** The last picture bridges the change, for no longer than a silence would. */
   const coverUnlessReplaced = signal => {
-    const status = tile.status();
+    const {feed} = tile.status();
+    const isFrozen = () => feed && feed === tile.status().feed;
     timers
       .sleep(SILENCE_MS, signal)
-      .then(() => tile.status() === status && tile.showConnecting(), ignore);
+      .then(() => isFrozen() && tile.showConnecting(), ignore);
   };
 
   const stepDownFor = (error, signal) => {
@@ -132,7 +133,8 @@ export const startLiveStream = (
     video = trialVideo ?? startVideo(ladder.stream(), false);
     const {opened, shown, ended, end} = video;
     if (hasStills && !trialVideo && !stillsCause && !tile.status().failure) {
-      stills.showWhileWaiting(opened);
+      // On a slow link the picture is old already, and the still goes first.
+      stills.showWhileWaiting(link.isStrained() ? Promise.resolve() : opened);
     }
     trialVideo = null;
     shown.then(() => {

@@ -6,6 +6,7 @@ import {createLagMeter} from './lagMeter.js';
 import {linkTooSlow} from './slowLink.js';
 
 const TOLERATED_LAG_MS = 800;
+const SLOWEST_PICTURE_MS = 2500;
 const TRIAL_LAG_MS = 300;
 const TRIAL_MS = 3500;
 // The queue is at the recorder, where only opening the stream afresh can drop it.
@@ -36,16 +37,19 @@ export const startLiveVideo = (
     ending.abort();
   };
 
-  const measure = (picture, timeline) => {
-    firstPictureAt ??= timers.steadyNow();
-    if (!meter.isFallingBehind(picture, timers.steadyNow(), timeline)) {
-      return;
-    }
+  const fallBehind = () => {
     if (isTrial && !output) {
       end(linkTooSlow());
     } else if (link.confirmLag()) {
       onLag();
-      if (meter.lagMs() > LARGEST_LAG_MS && output) {
+    }
+  };
+
+  const measure = (picture, timeline) => {
+    firstPictureAt ??= timers.steadyNow();
+    if (meter.isFallingBehind(picture, timers.steadyNow(), timeline)) {
+      fallBehind();
+      if (output && meter.lagMs() > LARGEST_LAG_MS) {
         end(linkTooSlow());
       }
     }
@@ -81,6 +85,7 @@ export const startLiveVideo = (
       },
       onFrame,
       onSkipped: picture => measure(picture, 'skipped'),
+      onTrickle: ms => ms >= SLOWEST_PICTURE_MS && fallBehind(),
       onOverdue: isTrial ? end : error => link.isStrained() || onOverdue(error),
       closesUrgently: link.isStrained,
     })

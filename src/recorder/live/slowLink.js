@@ -28,8 +28,8 @@ export const isSlowLink = error => error.details?.reason === 'slowLink';
 export const createSlowLink = timers => {
   /** @type {Set<AdaptingTile>} */
   const tiles = new Set();
+  const trials = new Set();
   let stepping = null;
-  let trial = null;
   let trialFailedAt = -Infinity;
   let laggedAt = -Infinity;
   let mainTooHeavyAt = -Infinity;
@@ -37,17 +37,19 @@ export const createSlowLink = timers => {
   const isWithin = (ms, sinceMs) => timers.steadyNow() - sinceMs < ms;
   const heldBack = () => [...tiles].filter(tile => tile.tooHeavy());
 
-  const tryStepUp = async batch => {
-    trial = new AbortController();
-    const own = trial;
-    await Promise.all(
-      batch.map(
-        async tile => (await tile.tryStepUp(own.signal)) || own.abort(),
-      ),
-    );
-    trial = trial === own ? null : trial;
-    trialFailedAt = own.signal.aborted ? timers.steadyNow() : trialFailedAt;
-    return !own.signal.aborted;
+  const endTrials = () => trials.forEach(trial => trial.abort());
+
+  /** One tile's failure ends the trial of all. */
+  const tryStepUp = async tile => {
+    const trial = new AbortController();
+    trials.add(trial);
+    const hasPassed = await tile.tryStepUp(trial.signal);
+    if (!hasPassed) {
+      trialFailedAt = timers.steadyNow();
+      endTrials();
+    }
+    trials.delete(trial);
+    return hasPassed;
   };
 
   const keepSteppingUp = async signal => {
@@ -58,7 +60,8 @@ export const createSlowLink = timers => {
         (_, index, {length}) => length > FEW_TILES || index === turn % length,
       );
       const longerMs = Math.min(waitMs * 2, LONGEST_TRIAL_WAIT_MS);
-      waitMs = (await tryStepUp(batch)) ? 0 : longerMs || FIRST_TRIAL_MS;
+      const results = await Promise.all(batch.map(tryStepUp));
+      waitMs = results.every(Boolean) ? 0 : longerMs || FIRST_TRIAL_MS;
     }
     stepping = signal.aborted ? stepping : null;
   };
@@ -82,13 +85,13 @@ export const createSlowLink = timers => {
     /** The next camera's main stream need not fail too, to show what is known. */
     isTooSlowForMain: () => isWithin(DRAIN_MS, mainTooHeavyAt),
 
-    isStrained: () => Boolean(trial) || isWithin(STRAIN_MS, laggedAt),
+    isStrained: () => trials.size > 0 || isWithin(STRAIN_MS, laggedAt),
 
     /** A tile falls behind. False if a trial is to blame, which then ends. */
     confirmLag: () => {
-      trial?.abort();
+      endTrials();
       laggedAt = timers.steadyNow();
-      return !trial && !isWithin(DRAIN_MS, trialFailedAt);
+      return trials.size === 0 && !isWithin(DRAIN_MS, trialFailedAt);
     },
 
     noteStepDown: () => {

@@ -1,34 +1,9 @@
 // A live tile's stills: while it waits for a key frame, and where it cannot have video.
-import pLimit from 'p-limit';
 import {keepTrying} from '../../core/retry.js';
 import {ignore, throwIfAborted, unlessAborted} from '../../core/waiting.js';
 
 const INTERVAL_MS = 1000;
 const WAITING_INTERVAL_MS = 2000;
-// The recorder's other places are left to the requests that start video.
-const FIRST_STILLS_AT_ONCE = 2;
-// A dead channel can take 15 s to refuse.
-const LONGEST_TURN_MS = 1000;
-// Past this, the queue hurries, so that no picture gets ten seconds old.
-const LONGEST_WAIT_MS = 6000;
-
-/**
- * The turns that one client's tiles take. Later stills go one at a time: they never
- * stop coming, and each one under way when the password changes is a failed login.
- */
-export const createStillTurns = timers => {
-  const oneAtATime = pLimit(1);
-  const later = ask =>
-    new Promise((resolve, reject) => {
-      const overdueAt = timers.steadyNow() + LONGEST_WAIT_MS;
-      oneAtATime(() => {
-        const answered = ask().then(resolve, reject);
-        const isOverdue = timers.steadyNow() > overdueAt;
-        return isOverdue || timers.settledWithin(answered, LONGEST_TURN_MS);
-      });
-    });
-  return {first: pLimit(FIRST_STILLS_AT_ONCE), later};
-};
 
 export const createStills = ({session, media, timers, stillTurns}, tile) => {
   let output = null;
@@ -45,13 +20,20 @@ export const createStills = ({session, media, timers, stillTurns}, tile) => {
     return output.write(jpeg);
   };
 
-  const refresh = async (signal, {small, intervalMs, onStill, onFailure}) => {
-    for (let inTurn = stillTurns.first; ; inTurn = stillTurns.later) {
+  const refresh = async (
+    signal,
+    {small, firstTurn, intervalMs, onStill, onFailure},
+  ) => {
+    for (let inTurn = firstTurn; ; inTurn = stillTurns.repeated) {
       const askedAt = timers.steadyNow();
       const url = await keepTrying(
         {timers, signal, onFailure},
         ({failuresInARow}) =>
-          fetchUrl(failuresInARow ? stillTurns.later : inTurn, small, signal),
+          fetchUrl(
+            failuresInARow ? stillTurns.repeated : inTurn,
+            small,
+            signal,
+          ),
       );
       throwIfAborted(signal);
       onStill(url);
@@ -73,6 +55,7 @@ export const createStills = ({session, media, timers, stillTurns}, tile) => {
     await Promise.race([loginGuard.whenProven(signal), videoOpened]);
     await refresh(signal, {
       small: true,
+      firstTurn: stillTurns.besideVideo,
       intervalMs: WAITING_INTERVAL_MS,
       onStill: tile.showConnecting,
     });
@@ -83,7 +66,11 @@ export const createStills = ({session, media, timers, stillTurns}, tile) => {
 
     /** Rejects when stopped, or when stills prove impossible. */
     showInstead: options =>
-      refresh(begin(), {intervalMs: INTERVAL_MS, ...options}),
+      refresh(begin(), {
+        firstTurn: stillTurns.atOnce,
+        intervalMs: INTERVAL_MS,
+        ...options,
+      }),
 
     // The video that is on its way reports any failure that matters.
     showWhileWaiting: videoOpened =>

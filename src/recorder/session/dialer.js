@@ -14,6 +14,7 @@ export const createDialer = ({
 }) => {
   const sockets = new Set();
   const dialling = new Set();
+  const byteCounters = new WeakMap();
   let isClosed = false;
   const dialer = {reached: false, encrypted: false};
 
@@ -49,6 +50,10 @@ export const createDialer = ({
     if (socket.peerKey) {
       pin(socket);
     }
+    const count = byteCounters.get(options.signal);
+    if (count) {
+      socket.on('data', bytes => count(bytes.length));
+    }
     sockets.add(socket);
     socket.once('close', () => sockets.delete(socket));
     return socket;
@@ -69,6 +74,9 @@ export const createDialer = ({
     }
     return socket;
   };
+
+  /** `count(bytes)` hears of what arrives on the sockets that are dialled with `signal`. */
+  dialer.countBytes = (signal, count) => byteCounters.set(signal, count);
 
   dialer.close = () => {
     isClosed = true;

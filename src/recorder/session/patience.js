@@ -33,3 +33,35 @@ export const createPatience = () => {
         : Math.max(SILENCE_MS, SPACINGS_MISSED * Math.max(...spacings)),
   };
 };
+
+// More than reports and keep-alives add up to.
+const TRICKLE_BYTES_PER_MS = 2;
+const TRICKLE_PAUSE_MS = 1500;
+
+/** Tells a large picture that is crossing a slow link from silence. */
+export const createTrickleWatch = () => {
+  let bytes = 0;
+  let sinceFrameMs = 0;
+  let sinceBytesMs = 0;
+
+  return {
+    noteBytes: count => {
+      bytes += count;
+      sinceBytesMs = 0;
+    },
+    noteFrame: () => {
+      bytes = 0;
+      sinceFrameMs = 0;
+    },
+
+    /** For how long the next frame has been arriving; 0 if it is not. */
+    after: ms => {
+      sinceFrameMs += ms;
+      sinceBytesMs += ms;
+      const isArriving =
+        sinceBytesMs <= TRICKLE_PAUSE_MS &&
+        bytes > sinceFrameMs * TRICKLE_BYTES_PER_MS;
+      return isArriving ? sinceFrameMs : 0;
+    },
+  };
+};

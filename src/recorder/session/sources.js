@@ -4,6 +4,7 @@ import {cancelled, ignore, onAbort, unlessAborted} from '../../core/waiting.js';
 import {isOffline} from '../../core/failures.js';
 import {
   createPatience,
+  createTrickleWatch,
   FIRST_FRAME_MS,
   FIRST_KEY_FRAME_MS,
 } from './patience.js';
@@ -39,13 +40,15 @@ export const createSources = (session, timers) => {
    * rejects when it fails or falls silent; `released` then waits for its slot.
    * `silenceMs(usualMs)` may change how long a flowing source can be quiet. With
    * `onOverdue(error)`, one that sends nothing is reported there, and kept for a whole GOP.
-   * `onSkipped(picture)` hears of those that come before the first key frame.
+   * `onSkipped(picture)` hears of those that come before the first key frame, and
+   * `onTrickle(ms)` of how long an unfinished one has been arriving.
    */
   const read = async ({
     open,
     onOpen,
     onFrame,
     onSkipped,
+    onTrickle,
     onOverdue,
     closesUrgently,
     silenceMs = usualMs => usualMs,
@@ -54,6 +57,8 @@ export const createSources = (session, timers) => {
     const connection = await unlessAborted(session.connection(), signal);
     const controller = new AbortController();
     const patience = createPatience();
+    const trickle = createTrickleWatch();
+    connection.countBytes(controller.signal, trickle.noteBytes);
     const earlyFrames = [];
     /** @type {'opening' | 'awaitingPicture' | 'flowing' | 'over'} */
     let state = 'opening';
@@ -108,6 +113,7 @@ export const createSources = (session, timers) => {
       if (state === 'opening') {
         earlyFrames.push(frame);
       } else if (state !== 'over') {
+        trickle.noteFrame();
         if (frame.kind === 'video') {
           state = 'flowing';
           flowing.add(reading);
@@ -120,8 +126,14 @@ export const createSources = (session, timers) => {
 
     const watch = () => {
       quietMs += isPaused ? 0 : WATCH_INTERVAL_MS;
+      const trickleMs = trickle.after(WATCH_INTERVAL_MS);
+      if (trickleMs > 0 && source?.hasHeardVideo?.()) {
+        onTrickle?.(trickleMs);
+      }
       if (state === 'flowing') {
-        if (quietMs > silenceMs(patience.silenceMs())) {
+        const limitMs =
+          trickleMs > 0 ? FIRST_KEY_FRAME_MS : silenceMs(patience.silenceMs());
+        if (quietMs > limitMs) {
           finish(noVideo());
         }
       } else if (source?.hasHeardVideo?.()) {
@@ -137,7 +149,12 @@ export const createSources = (session, timers) => {
 
     const sink = {
       frame: deliver,
-      skipped: picture => state === 'awaitingPicture' && onSkipped?.(picture),
+      skipped: picture => {
+        trickle.noteFrame();
+        if (picture && state === 'awaitingPicture') {
+          onSkipped?.(picture);
+        }
+      },
       end: error => opening.then(() => finish(error)),
     };
     const stopListening = onAbort(signal, () => finish(cancelled()));

@@ -110,11 +110,13 @@ export const VideoScreenFrame = ({
     return false;
   };
 
+  // In landscape a timeline lies over the tiles, and over their buttons.
+  const hidesTiles = landscape && !centred;
   const notices = streams && (
     <GridNotices
       session={session}
       grid={grid}
-      tilesSayWhy={!landscape && fitsCause(slotFrame(0, grid.layout, size))}
+      tilesSayWhy={!hidesTiles && fitsCause(slotFrame(0, grid.layout, size))}
       audibleChannel={audibleChannel}
       onRemedy={onRemedy}
     />
