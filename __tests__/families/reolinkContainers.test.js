@@ -6,6 +6,7 @@ import fc from 'fast-check';
 import {toAnnexB} from '../../simulator/core/clips.js';
 import {RecorderError} from '../../src/core/RecorderError.js';
 import {createFlvReader} from '../../src/media/containers/flv.js';
+import {createContainerReader} from '../../src/media/containers/index.js';
 import {createMp4Reader} from '../../src/media/containers/mp4.js';
 import {skipWithout} from '../support/needs.js';
 import {H264, INDEX_FIRST, encodeFile} from '../support/recordingFiles.js';
@@ -69,6 +70,7 @@ describe(
         `${H264} ${INDEX_FIRST}`,
         'aac',
       ],
+      ['MP4 with its index last', createMp4Reader, `${H264} -f mp4`, 'aac'],
       ['MP4 with H.265', createMp4Reader, `${H265} ${INDEX_FIRST}`, 'aac'],
       [
         'fragmented MP4',
@@ -167,7 +169,43 @@ describe(
       }
     });
 
-    test('another codec, and an index at the end, are named', () => {
+    test('a container is chosen by its bytes, however they are divided', () => {
+      for (const [name, options, leadIn = ''] of [
+        ['flv', '-an -f flv'],
+        ['mp4', INDEX_FIRST],
+        ['mp4', '-c:a pcm_alaw -f mov'],
+        ['programStream', '-an -f vob', 'IMKH'.padEnd(40, '\0')],
+      ]) {
+        const file = Buffer.concat([
+          Buffer.from(leadIn),
+          encodeFile(`${H264} ${options}`),
+        ]);
+        const chooses = sizes => {
+          const reader = createContainerReader({video() {}, audio() {}});
+          feedInPieces(file, sizes, reader.push);
+          return reader.name() === name;
+        };
+        fc.assert(fc.property(pieceSizes, chooses), SEEDED);
+      }
+      assert.throws(
+        () => createContainerReader({}).push(Buffer.alloc(2 ** 21, 'x')),
+        {code: 'badReply'},
+      );
+    });
+
+    test('a fragmented MP4 keeps a gap between its fragments', () => {
+      const file = encodeFile(
+        `${H264} -bf 0 -an -movflags frag_keyframe+empty_moov -video_track_timescale 1000 -f mp4`,
+      );
+      file.writeBigUInt64BE(60000n, file.lastIndexOf('tfdt') + 8);
+      const keys = demux(createMp4Reader, file).video.filter(({key}) => key);
+      assert.deepEqual(
+        keys.map(({timeMs}) => timeMs),
+        [0, 60000],
+      );
+    });
+
+    test('another codec, and an index after more than 64 MB, are named', () => {
       assert.throws(
         () => demux(createFlvReader, encodeFile('-c:v flv1 -an -f flv')),
         {code: 'unsupportedCodec'},
@@ -177,7 +215,7 @@ describe(
         {code: 'unsupportedCodec'},
       );
       assert.throws(
-        () => demux(createMp4Reader, encodeFile(`${H264} -f mp4`)),
+        () => demux(createMp4Reader, Buffer.from('\x04\0\0\x01mdat')),
         {
           code: 'unsupported',
         },

@@ -144,6 +144,16 @@ describe('Reolink devices on their web port', {concurrency: 4}, () => {
     assert.equal((await until(() => ends[0])).code, 'unreachable');
   });
 
+  test('a download that is cut in its last second still plays to its end', async t => {
+    const {play, pictures} = await open(
+      t,
+      {cutAfterFrames: 30, audioCodec: 'none'},
+      disk(NOON, [0, 2]),
+    );
+    const [id] = await play(NOON);
+    await until(() => pictures(id).at(-1)?.timeMs === NOON + 1960);
+  });
+
   test('a TrackMix’s second lens is a second channel, moved by the first', async t => {
     const quirks = {form: 'camera', secondLenses: {1: 2}};
     const {driver, recorder, facts, live} = await openReolink(t, quirks, {

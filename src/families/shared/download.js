@@ -13,14 +13,20 @@ const LISTING_ERROR_MS = 2000;
 const noFootage = () =>
   new RecorderError('noRecording', 'The recorder sent no footage.');
 
+/** As with silence, the reader asks again to see whether the file really ends here. */
+const stoppedNearEnd = () =>
+  new RecorderError('noSignal', 'The download stopped just short of its end.', {
+    isSilence: true,
+  });
+
 /** Any other body ends when its connection does, as it would if the link were cut. */
 const marksItsEnd = ({headers}) =>
   'content-length' in headers || 'transfer-encoding' in headers;
 
 /**
- * `originOf(firstKeyFrame, containerName)` gives the instant at which that frame
- * was recorded; live video has none. `refusalIn(bytes)` may name the failure
- * that a body holds in place of video.
+ * `originOf(firstKeyFrame, containerName, skippedMs)` gives the instant at which that
+ * frame was recorded, `skippedMs` into the download; live video has none.
+ * `refusalIn(bytes)` may name the failure that a body holds in place of video.
  */
 export const openDownload = (
   reply,
@@ -33,6 +39,7 @@ export const openDownload = (
   }
   const output = createPushedSource(timers, request, sink, reply);
   let offsetMs = null;
+  let firstMs = null;
   let lastMs = null;
   let spacingMs = 0;
 
@@ -41,11 +48,14 @@ export const openDownload = (
 
   const reader = createContainerReader({
     video: frame => {
+      firstMs ??= frame.timeMs;
       if (lastMs === null && !frame.key) {
         output.heardVideo();
         return;
       }
-      offsetMs ??= originOf && originOf(frame, reader.name()) - frame.timeMs;
+      offsetMs ??=
+        originOf &&
+        originOf(frame, reader.name(), frame.timeMs - firstMs) - frame.timeMs;
       spacingMs = frame.timeMs - (lastMs ?? frame.timeMs);
       lastMs = frame.timeMs;
       output.video(timed(frame));
@@ -53,9 +63,11 @@ export const openDownload = (
     audio: (track, frame) => output.audio(track, timed(frame)),
   });
 
-  const isCutShort = () =>
-    !marksItsEnd(reply) &&
-    offsetMs + lastMs + spacingMs + LISTING_ERROR_MS < request.untilMs;
+  // A reader may still hold the last picture, so two are allowed for.
+  const shortByMs = () =>
+    marksItsEnd(reply) || lastMs === null
+      ? 0
+      : request.untilMs - (offsetMs + lastMs + 2 * spacingMs);
 
   const whyEmpty = () => {
     const opening = reader.opening();
@@ -68,8 +80,10 @@ export const openDownload = (
   const finish = () => {
     try {
       // The last picture of a cut download may be half of one.
-      if (lastMs !== null && isCutShort()) {
-        return connectionLost();
+      if (shortByMs() >= 1) {
+        return shortByMs() > LISTING_ERROR_MS
+          ? connectionLost()
+          : stoppedNearEnd();
       }
       reader.flush();
       return lastMs === null ? whyEmpty() : undefined;

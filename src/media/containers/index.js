@@ -21,7 +21,7 @@ const FILES = [
   },
   {
     name: 'mp4',
-    matches: opening => opening.startsWith('ftyp', 4),
+    matches: opening => /^\0[^]{3}(ftyp|moov|mdat|free)/.test(opening),
     createReader: frames => ({push: createMp4Reader(frames)}),
   },
 ];

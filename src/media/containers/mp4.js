@@ -1,4 +1,4 @@
-// Reads a camera's MP4 file while it downloads, which needs its index to come first.
+// Reads a camera's MP4 file while it downloads. One whose index comes last is held until then.
 import {ByteQueue} from '../../net/ByteQueue.js';
 import {viewOf} from '../../net/bytes.js';
 import {MAX_FRAME_BYTES} from '../../core/limits.js';
@@ -9,6 +9,7 @@ import {malformed} from './samples.js';
 const HEADER_BYTES = 8;
 const TO_END_OF_FILE = 0;
 const LONG_SIZE = 1;
+const MAX_HELD_BYTES = 64 * 1024 * 1024;
 
 // A box that is missing or cut short shows as a read past the end of something.
 const readIndex = (read, ...args) => {
@@ -19,40 +20,66 @@ const readIndex = (read, ...args) => {
   }
 };
 
-/** Yields the `[offset, length]` it wants next, always further on, and is given those bytes. */
+const indexComesTooLate = () =>
+  new RecorderError(
+    'unsupported',
+    'The recording is over 64 MB, and has its index at the end.',
+  );
+
+const inFileOrder = samples => samples.sort((a, b) => a.offset - b.offset);
+
+const passSample = (output, {track, timeMs}, data) => {
+  const frame = track.toFrame?.(data, timeMs);
+  if (frame) {
+    output.video(frame);
+  } else if (track.audio) {
+    output.audio(track.audio, {kind: 'audio', data, timeMs});
+  }
+};
+
+const passHeld = (output, samples, held) => {
+  for (const sample of inFileOrder(samples)) {
+    const start = sample.offset - held.offset;
+    if (!(start >= 0 && start + sample.size <= held.bytes.length)) {
+      throw malformed('MP4 index');
+    }
+    passSample(output, sample, held.bytes.subarray(start, start + sample.size));
+  }
+};
+
+/** Yields the `[offset, length, limit?]` it wants next, always further on, and is given those bytes. */
 function* readFile(output) {
   let tracks = null;
   let samples = [];
+  let held = null;
   for (let offset = 0; ;) {
     const header = yield [offset, HEADER_BYTES];
     const type = typeOf(header);
     let size = viewOf(header).getUint32(0);
+    const headerBytes = size === LONG_SIZE ? 2 * HEADER_BYTES : HEADER_BYTES;
     if (size === LONG_SIZE) {
       const view = viewOf(yield [offset + HEADER_BYTES, 8]);
       size = view.getUint32(0) * 2 ** 32 + view.getUint32(4);
     } else if (size === TO_END_OF_FILE) {
       size = Infinity;
     }
-    const body = [offset + HEADER_BYTES, size - HEADER_BYTES];
+    const body = [offset + headerBytes, size - headerBytes];
     if (type === 'moov') {
       ({tracks, samples} = readIndex(readMovie, yield body));
-    } else if (!tracks && (type === 'moof' || type === 'mdat')) {
-      throw new RecorderError(
-        'unsupported',
-        'The recording has its index at the end.',
-      );
+      if (held) {
+        passHeld(output, samples.splice(0), held);
+        held = null;
+      }
+    } else if (!tracks && type === 'mdat') {
+      if (size > MAX_HELD_BYTES) {
+        throw indexComesTooLate();
+      }
+      held = {offset: body[0], bytes: yield [...body, MAX_HELD_BYTES]};
     } else if (type === 'moof') {
       samples = readIndex(readFragment, yield body, offset, tracks);
     } else if (type === 'mdat') {
-      samples.sort((a, b) => a.offset - b.offset);
-      for (const {track, timeMs, ...sample} of samples.splice(0)) {
-        const data = yield [sample.offset, sample.size];
-        const frame = track.toFrame?.(data, timeMs);
-        if (frame) {
-          output.video(frame);
-        } else if (track.audio) {
-          output.audio(track.audio, {kind: 'audio', data, timeMs});
-        }
+      for (const sample of inFileOrder(samples.splice(0))) {
+        passSample(output, sample, yield [sample.offset, sample.size]);
       }
     }
     offset += size;
@@ -76,8 +103,11 @@ export const createMp4Reader = output => {
         return;
       }
       position += length;
-      [offset, length] = file.next(queue.take(length)).value;
-      if (!(offset >= position && length >= 0 && length <= MAX_FRAME_BYTES)) {
+      let limit;
+      [offset, length, limit = MAX_FRAME_BYTES] = file.next(
+        queue.take(length),
+      ).value;
+      if (!(offset >= position && length >= 0 && length <= limit)) {
         throw malformed('MP4 index');
       }
     }

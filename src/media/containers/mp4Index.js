@@ -93,7 +93,7 @@ const readAudioConfig = esds => {
 };
 
 const readFormat = stbl => {
-  const [{type, body}] = boxesIn(find(stbl, 'stsd').subarray(8));
+  const [{type, body} = {}] = boxesIn(find(stbl, 'stsd').subarray(8));
   if (VIDEO_ENTRIES[type]) {
     const [codec, record] = VIDEO_ENTRIES[type];
     return {
@@ -169,7 +169,9 @@ export const readMovie = moov => {
       ticks: 0,
       ...readFormat(stbl),
     };
-    return {track, samples: tableSamples(track, stbl)};
+    // A track of plain samples can list millions, none of which would be played.
+    const isPlayed = track.toFrame || track.audio;
+    return {track, samples: isPlayed ? tableSamples(track, stbl) : []};
   });
   if (!parts.some(({track}) => track.toFrame)) {
     throw unknownCodec();
@@ -178,6 +180,15 @@ export const readMovie = moov => {
     tracks: parts.map(({track}) => track),
     samples: parts.flatMap(({samples}) => samples),
   };
+};
+
+/** A fragment may say when it starts, which shows a gap before it. */
+const moveToStatedTime = (track, tfdt) => {
+  if (tfdt) {
+    const ticks = fieldsOf(tfdt)[tfdt[0] === 1 ? 'long' : 'next']();
+    track.firstTicks ??= ticks - track.ticks;
+    track.ticks = ticks - track.firstTicks;
+  }
 };
 
 /** The samples of a fragment whose box starts at `moofOffset` in the file. */
@@ -193,6 +204,7 @@ export const readFragment = (moof, moofOffset, tracks) => {
       0x2, 0x8, 0x10,
     ].map(flag => (header.has(flag) ? header.next() : undefined));
     offset = base;
+    moveToStatedTime(track, find(traf, 'tfdt'));
     return all(traf, 'trun').flatMap(trun => {
       const {next, has} = fieldsOf(trun);
       const optional = flag => (has(flag) ? next() : undefined);

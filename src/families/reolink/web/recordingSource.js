@@ -35,13 +35,13 @@ export const openRecordingSource = async (
 ) => {
   const notices = [];
   let isWholeFile = false;
-  const originOf = ({timeMs}, container) => {
-    const placeMs = placeInFile(container, timeMs, seekMs);
+  const originOf = ({timeMs}, container, skippedMs) => {
+    const placeMs = placeInFile(container, timeMs - skippedMs, seekMs);
     isWholeFile = container === 'mp4';
     if (placeMs === null) {
       notices.push('timeEstimated');
     }
-    return fileStartMs + (placeMs ?? seekMs);
+    return fileStartMs + (placeMs ?? seekMs) + skippedMs;
   };
   const reading = {timers, originOf, refusalIn};
   const source = await openDownload(reply, reading, request, sink);
