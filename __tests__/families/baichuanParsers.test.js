@@ -124,6 +124,16 @@ test('stray bytes before the frames are passed over', () => {
   );
 });
 
+test('a picture that is sent twice is read once', () => {
+  const twice = pictures.flatMap(each =>
+    Array(2).fill(packFrame(recorder, each)),
+  );
+  assert.equal(
+    read(toWire(Buffer.concat(twice))).filter(({nals}) => nals).length,
+    pictures.length,
+  );
+});
+
 test('damage to messages or to frames fails only by name', () => {
   const damage = fc.array(fc.tuple(fc.nat(400), fc.nat(255)), {minLength: 1});
   const damaged = (bytes, changes) => {

@@ -158,6 +158,14 @@ describe('Reolink on port 9000', {concurrency: 4}, () => {
     }
   });
 
+  test('a Home Hub’s encrypted recording is named', async t => {
+    const {play} = await open(t, {form: 'hub', encryptedRecordings: true});
+    assert.deepEqual(await failureOf(play(NOON)), [
+      'unsupported',
+      'encryptedRecording',
+    ]);
+  });
+
   test('frames with no time are played as estimated, and a recorder marks the end', async t => {
     const {play} = await open(t, {frameTimes: 'none'}, disk(NOON, [0, 4]));
     const {source, ends} = await play(NOON + 3000);
@@ -265,6 +273,18 @@ describe('Reolink with port 9000 beside its web port', {concurrency: 4}, () => {
     assert.equal(
       (await watch((await play(NOON + 2000))[0], 1))[0].timeMs,
       NOON + 2000,
+    );
+  });
+
+  test('a web server on that port costs only the events and sirens', async t => {
+    const context = ({ports}) => {
+      ports.media = ports.control;
+    };
+    const {driver} = await open(t, BESIDE, {...WITH_EVENT, context});
+    await until(async () => (await driver.describe({})).alarmOutputCount);
+    assert.deepEqual(
+      [await driver.eventPeriods(THE_DAY), await driver.readAlarms()],
+      [[], []],
     );
   });
 

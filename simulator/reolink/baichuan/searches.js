@@ -1,11 +1,12 @@
 // Baichuan's calendar, and its paged lists of files and of events.
 import {pad} from '../../core/localClock.js';
-import {formOf} from '../device.js';
+import {formOf, isCamera} from '../device.js';
 import {nameOf} from '../recordings.js';
 import {uidOf} from './device.js';
 import {field, timeField} from './wire.js';
 
 const [FILES_A_PAGE, EVENTS_A_PAGE] = [40, 30];
+const RECORD_TYPES = {normal: 'sched', event: 'md'};
 
 export const STREAMS = {
   mainStream: 'main',
@@ -91,11 +92,7 @@ const openFiles = (client, request) => {
     name: shortName(recorder, channel, file),
     Id: fileId(recorder, file, stream),
     streamType,
-    recordType: {
-      camera: file.kind === 'event' ? 'md' : 'sched',
-      hub: 'none',
-      nvr: 'sched',
-    }[formOf(recorder)],
+    recordType: isCamera(recorder) ? RECORD_TYPES[file.kind] : 'none',
     ...timesOf(recorder, file),
   }));
   return openSearch(client, entries, handle => [

@@ -84,6 +84,9 @@ const landing = (recorder, {channel, stream}, fromMs) => {
 const play = (client, request, target, {fromMs, untilMs}) => {
   const {recorder, socket, streams, answer} = client;
   const isByTime = request.id === BY_TIME;
+  if (recorder.quirks.encryptedRecordings) {
+    return 431;
+  }
   stop(request.id)(client);
   const release =
     recorder.recordedStream(target.stream) === target.stream &&

@@ -61,7 +61,9 @@ export const createBaichuanDriver = context => {
     async presets({channel, signal}) {
       const reply = await callMotor(MESSAGE.presets, channel, null, signal);
       const presets = asList(reply.PtzPreset?.presetList?.preset);
-      return readPresets(presets.filter(({name}) => name));
+      return readPresets(
+        presets.filter(({name, enable}) => (enable ? enable === '1' : name)),
+      );
     },
 
     async goToPreset({channel, id}) {

@@ -1,8 +1,8 @@
 // Baichuan beside the web port, for what the HTTP API lacks: events, sirens, and
 // video while RTSP and RTMP are off. The port may be closed, or lead to another device.
-import {isDeclined} from '../../../core/failures.js';
 import {RecorderError} from '../../../core/RecorderError.js';
 import {unlessAborted} from '../../../core/waiting.js';
+import {orElse} from '../../shared/facts.js';
 import {onceEach} from '../../shared/onceEach.js';
 import {createBaichuanDriver} from '../baichuan/index.js';
 
@@ -15,10 +15,10 @@ export const onMediaPort = (context, reportedPort) => ({
   dial: (service, options) => context.dial('media', {...options, reportedPort}),
 });
 
-const outOfReach = port =>
+const outOfReach = () =>
   new RecorderError(
     'unsupported',
-    `The device's port ${port} is not in reach.`,
+    'The device’s Baichuan port is not in reach.',
   );
 
 export const createMediaPort = (context, identity) => {
@@ -67,23 +67,23 @@ export const createMediaPort = (context, identity) => {
     return memory.isMediaPortForeign ? false : isOpen;
   };
 
+  // Another service may be forwarded at that port.
+  const greet = onceEach(async () => {
+    driver = createBaichuanDriver(itsContext());
+    isOpen = await driver.recognise().then(
+      () => true,
+      () => false,
+    );
+  });
+
+  const isAnotherDevice = ({serialNumber}) =>
+    new Set([serialNumber, identity.serialNumber].filter(Boolean)).size > 1;
+
   const logIn = onceEach(async () => {
-    driver ??= createBaichuanDriver(itsContext());
-    try {
-      await driver.recognise();
-      const {serialNumber} = await driver.connect({signal});
-      const serials = new Set(
-        [serialNumber, identity.serialNumber].filter(Boolean),
-      );
-      memory.isMediaPortForeign = serials.size > 1;
-    } catch (error) {
-      if (!isDeclined(error) && error.code !== 'wrongType') {
-        throw error;
-      }
-      // A port that hangs up may be that of a recorder that is starting.
-      memory.isMediaPortForeign = isDeclined(error);
-      isOpen = false;
-    }
+    await greet();
+    memory.isMediaPortForeign =
+      isOpen &&
+      (await driver.connect({signal}).then(isAnotherDevice, orElse(true)));
     if (memory.isMediaPortForeign) {
       await driver.close();
     }
@@ -97,7 +97,7 @@ export const createMediaPort = (context, identity) => {
     async use(act, callSignal) {
       await ((await isInReach()) && unlessAborted(logIn(), callSignal));
       if (!(await isInReach())) {
-        throw outOfReach(identity.ports?.media ?? 'for Baichuan');
+        throw outOfReach();
       }
       driver.shareClock(identity.clock);
       return act(driver);
