@@ -4,7 +4,7 @@
 import {ignore} from '../core/waiting.js';
 import {describeVideo} from '../media/codecs/videoTrack.js';
 import {joinNals} from '../media/server/frameRecords.js';
-import {isBFrame, withoutReordering} from './reordering.js';
+import {isBFrame, withTrueReordering} from './reordering.js';
 
 const BOX_HEADER_BYTES = 8;
 const BUSY_AT_FRAMES = 8;
@@ -57,9 +57,9 @@ export const createDecoder = ({onPicture, onError, onRoom}) => {
 
   const configureFor = keyFrame => {
     track = describeVideo(keyFrame);
-    const {codecs, configBox, width, height} = hasBFrames
-      ? track
-      : describeVideo(withoutReordering(keyFrame));
+    const {codecs, configBox, width, height} = describeVideo(
+      withTrueReordering(keyFrame, hasBFrames),
+    );
     config = {
       codec: codecs,
       description: configBox.subarray(BOX_HEADER_BYTES),

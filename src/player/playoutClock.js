@@ -55,7 +55,9 @@ export const createPlayoutClock = now => {
       const stepMs = (at - arrivedAt) * SLEW;
       arrivedAt = at;
       bufferMs = Math.max(jitterMs, bufferMs - stepMs);
-      offset = clamp(offset + stepMs, quickestOffset, wantedOffset(at));
+      // A wait that this frame has had anyway deepens the buffer unseen.
+      const reachable = Math.max(offset + stepMs, at - timeMs);
+      offset = Math.min(reachable, wantedOffset(at));
     },
 
     frameDrawn(timeMs) {

@@ -9,6 +9,8 @@ const H264_SLICE = 1;
 const H264_SPS = 7;
 const EXTENDED_ASPECT = 255;
 const USUAL_VECTOR_BITS = 15;
+// Chroma location, timing, two buffer models and picture structure.
+const LEFT_OUT = '00000';
 
 const isBSlice = nal =>
   nalType('h264', nal) === H264_SLICE &&
@@ -46,27 +48,55 @@ const skipShapeAndColour = reader => {
   }
 };
 
-// Timing is left out: its zeros need escapes, which older WebKit misreads.
-const stateNoReordering = sps => {
-  const {reader, referenceFrames} = readSps(sps);
-  const bits = toBits(unescapeNal(sps));
-  let kept = `${bits.slice(0, reader.position())}1000`;
-  if (reader.flag()) {
-    skipShapeAndColour(reader);
-    kept = bits.slice(0, reader.position());
+const skipBufferModel = reader => {
+  const rateCount = reader.unsigned() + 1;
+  reader.skip(8);
+  for (let left = rateCount; left > 0; left--) {
+    reader.unsigned();
+    reader.unsigned();
+    reader.skip(1);
   }
-  const absent = '00000'; // chroma location, timing, two HRDs, picture structure
-  const vectors = [USUAL_VECTOR_BITS, USUAL_VECTOR_BITS];
-  const limits = [0, 0, ...vectors, 0, referenceFrames].map(golomb).join('');
-  return toNal(`${kept}${absent}11${limits}`);
+  reader.skip(20);
+  return true;
 };
 
-/** The key frame of a stream without B-frames, saying so. H.265 always says. */
-export const withoutReordering = keyFrame => ({
+const skipToLimits = reader => {
+  if (reader.flag()) {
+    reader.unsigned(); // chroma locations
+    reader.unsigned();
+  }
+  reader.skip(reader.flag() ? 65 : 0); // timing
+  const models = [0, 1].filter(() => reader.flag() && skipBufferModel(reader));
+  reader.skip(models.length > 0 ? 2 : 1); // low delay, picture structure
+};
+
+// Timing is left out: its zeros need escapes, which older WebKit misreads.
+const restate = (sps, hasBFrames) => {
+  const {reader, referenceFrames} = readSps(sps);
+  const bits = toBits(unescapeNal(sps)).replace(/10*$/, '');
+  const withEmptyVui = `${bits.slice(0, reader.position())}1000`;
+  // Some cameras cut the VUI short.
+  const stated = unlessDamaged(() => {
+    if (!reader.flag()) {
+      return false;
+    }
+    skipShapeAndColour(reader);
+    const start = bits.slice(0, reader.position());
+    skipToLimits(reader);
+    return {start, limits: bits.slice(reader.position()) || '0'};
+  });
+  const {start, limits} = stated || {start: withEmptyVui, limits: '0'};
+  const vectors = [USUAL_VECTOR_BITS, USUAL_VECTOR_BITS];
+  const inOrder = [0, 0, ...vectors, 0, referenceFrames].map(golomb).join('');
+  return toNal(`${start}${LEFT_OUT}${hasBFrames ? limits : `11${inOrder}`}`);
+};
+
+/** The key frame with an SPS that allows no more reordering than there is. H.265's always says. */
+export const withTrueReordering = (keyFrame, hasBFrames) => ({
   ...keyFrame,
   nals: keyFrame.nals.map(nal =>
     keyFrame.codec === 'h264' && nalType('h264', nal) === H264_SPS
-      ? stateNoReordering(nal)
+      ? restate(nal, hasBFrames)
       : nal,
   ),
 });

@@ -7,10 +7,13 @@ import {launchBrowser} from '../../support/browser.js';
 import {openHlsPage, playHls} from '../../support/hlsInBrowser.js';
 import {openHls} from '../../support/hlsPlaylist.js';
 import {startReading} from '../../support/mediaOutput.js';
+import {followFrames, stampIn} from '../../support/shownFootage.js';
 import {pictureChecksums} from '../../support/testMedia.js';
 import {until} from '../../support/until.js';
+import {launchWebView, postToPage} from '../../support/webViews.js';
 
 let simulator;
+let webView;
 
 const decode = file => ({
   stamps: readStamps(file),
@@ -21,7 +24,7 @@ const decode = file => ({
 const wholeFragments = bytes =>
   bytes.subarray(0, bytes.lastIndexOf('moof') - 4);
 
-createBirpc(
+const phone = createBirpc(
   {
     async startRecorder(options) {
       simulator = await startSimulator(options);
@@ -53,6 +56,33 @@ createBirpc(
       });
     },
 
+    async launchWebView(name) {
+      webView = await launchWebView(name);
+    },
+    closeWebView: () => webView.close(),
+    loadPage: url =>
+      webView.load(url, {
+        scripts: [followFrames],
+        onMessage: text => phone.onPageMessage(text),
+      }),
+    postToPage: (text, platform) => postToPage(webView, text, platform),
+
+    /** Where each canvas lies, and the stamp of the frame on it. */
+    async readCanvases() {
+      const canvases = await webView.evaluate(() =>
+        [...document.querySelectorAll('canvas')].map(canvas => {
+          const {x, y} = canvas.getBoundingClientRect();
+          return {x, y, ...canvas.footage};
+        }),
+      );
+      return canvases.map(({x, y, count, shown}) => ({
+        x,
+        y,
+        count,
+        ...stampIn(shown),
+      }));
+    },
+
     async playHls(url, seconds) {
       const browser = await launchBrowser();
       try {
@@ -67,6 +97,7 @@ createBirpc(
   {
     post: data => process.send(data),
     on: listener => process.on('message', listener),
+    eventNames: ['onPageMessage'],
   },
 );
 

@@ -1,21 +1,46 @@
 // The phone's own path: the whole app on the real engine and platform code. Only
 // the native modules are stand-ins. The recorder, and the programs that read the
-// URL handed to the native player, are in a child process.
+// URL handed to the native player or the web view, are in a child process.
 import {fork, spawnSync} from 'node:child_process';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {createBirpc} from 'birpc';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {App} from '../../../App.jsx';
+import {TileStreams} from '../../../src/hooks/video/TileStreams';
+import {playerRuns} from '../../../src/platform/players/playerLog';
 import {nativeVideos, sendEvent, showPicture} from '../../support/nativeVideo';
+import {
+  nativeWebViews,
+  sendFromPage,
+  webViewNative,
+} from '../../support/nativeWebView';
 import {tcpSockets, videoManager} from '../../support/phoneModules';
 import {setAppState} from '../../support/renderScreen';
 import {startApp} from '../../support/savedPhone';
 import {until} from '../../support/until';
+
+jest.mock('react-native-webview', () =>
+  require('../../support/nativeWebView').loadLibrary(),
+);
+// What Metro would build.
+jest.mock(
+  '../../../dist/player/script.json',
+  () =>
+    require('node:child_process').execFileSync(
+      process.execPath,
+      [
+        '-e',
+        "import('./scripts/playerScript.js').then(async ({buildPlayerScript}) => process.stdout.write(await buildPlayerScript()))",
+      ],
+      {encoding: 'utf8'},
+    ),
+  {virtual: true},
+);
 
 const isIos = Platform.OS === 'ios';
 const PASSWORD = 'p@ss#1&x=+';
@@ -25,7 +50,12 @@ const TIMELINE_WIDTH = 240;
 const LEAD_IN_FRAMES = isIos ? 6 : 0;
 
 const isInstalled = name => !spawnSync('which', [name]).status;
-const testWithPrograms = ['ffmpeg', 'chromium'].every(isInstalled)
+const testWithPrograms = [
+  'ffmpeg',
+  'chromium',
+  'WebKitWebDriver',
+  'Xvfb',
+].every(isInstalled)
   ? test
   : test.skip;
 
@@ -38,7 +68,7 @@ beforeAll(async () => {
     serialization: 'advanced',
   });
   outside = createBirpc(
-    {},
+    {onPageMessage: sendFromPage},
     {
       post: data => child.send(data),
       on: listener => child.on('message', listener),
@@ -80,8 +110,31 @@ const openScreen = async name => {
   await press(name);
 };
 
-const fourVideos = () =>
-  waitUntil(() => nativeVideos().length === 4 && nativeVideos());
+/** On iOS these are the fallback, as on a phone from before WebCodecs. */
+const fourVideos = async () => {
+  if (isIos) {
+    await waitUntil(() => nativeWebViews().length === 1);
+    await act(async () => sendFromPage('{"type": "noWebCodecs"}'));
+  }
+  return waitUntil(() => nativeVideos().length === 4 && nativeVideos());
+};
+
+const fireTap = (testId, point) =>
+  act(async () =>
+    fireGestureHandler(
+      getByGestureTestId(testId),
+      [State.BEGAN, State.ACTIVE, State.END].map(state => ({state, ...point})),
+    ),
+  );
+
+const playHalfPastEight = async () => {
+  await openScreen('Search');
+  fireEvent(await screen.findByLabelText('Timeline'), 'layout', {
+    nativeEvent: {layout: {width: TIMELINE_WIDTH}},
+  });
+  await screen.findByText(/Tap the timeline/);
+  await fireTap('timeline-tap', {x: (8.5 / 24) * TIMELINE_WIDTH, y: 0});
+};
 
 const readAll = (videos, count) => {
   const read = isIos ? outside.readHls : outside.readMp4;
@@ -202,18 +255,7 @@ testWithPrograms(
 testWithPrograms(
   'a tap on the timeline plays that moment, and the readout follows the player',
   async () => {
-    await openScreen('Search');
-    fireEvent(await screen.findByLabelText('Timeline'), 'layout', {
-      nativeEvent: {layout: {width: TIMELINE_WIDTH}},
-    });
-    await screen.findByText(/Tap the timeline/);
-    const tap = [State.BEGAN, State.ACTIVE, State.END].map(state => ({
-      state,
-      x: (8.5 / 24) * TIMELINE_WIDTH,
-    }));
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('timeline-tap'), tap),
-    );
+    await playHalfPastEight();
 
     const videos = await fourVideos();
     videoManager.getCurrentPosition.mockResolvedValue(0);
@@ -240,5 +282,149 @@ testWithPrograms(
 
     screen.unmount();
     await expectAllClosed();
+  },
+);
+
+describe.each(isIos ? ['WebKit', 'Chromium'] : ['Chromium'])(
+  'with %s as the web view',
+  name => {
+    let attachPlayer;
+    beforeEach(() => {
+      attachPlayer = jest.spyOn(TileStreams.prototype, 'attachPlayer');
+      return outside.launchWebView(name);
+    });
+    afterEach(() => {
+      webViewNative.postMessage.mockReset();
+      return outside.closeWebView();
+    });
+
+    const loadPage = async () => {
+      const {newSource} = await waitUntil(() => nativeWebViews()[0]);
+      webViewNative.postMessage.mockImplementation((view, text) =>
+        outside.postToPage(text, Platform.OS),
+      );
+      await inRealTime(() => outside.loadPage(newSource.uri));
+    };
+    const canvasesOnce = isReady =>
+      waitUntil(async () => {
+        const canvases = await outside.readCanvases();
+        return isReady(canvases) && canvases;
+      });
+    const playingCount = () => screen.queryAllByLabelText(/Playing$/).length;
+    const takePicture = channel =>
+      attachPlayer.mock.contexts.at(-1).takePicture(channel);
+
+    if (isIos) {
+      testWithPrograms(
+        'Live draws the whole grid in one page, and AVPlayer takes over when that dies',
+        async () => {
+          await openScreen('Live');
+          await loadPage();
+          const canvases = await canvasesOnce(
+            all => all.filter(({count}) => count > 5).length === 4,
+          );
+          canvases.sort((a, b) => a.y - b.y || a.x - b.x);
+          expect(canvases).toMatchObject(
+            [1, 2, 3, 4].map(channel => ({channel, stream: 'sub', live: true})),
+          );
+          await waitUntil(() => playingCount() === 4);
+          expect([nativeWebViews().length, nativeVideos().length]).toEqual([
+            1, 0,
+          ]);
+          expect(await inRealTime(() => takePicture(2))).toMatchObject({
+            width: 320,
+            height: 180,
+          });
+
+          const [webView] = nativeWebViews();
+          const elsewhere = {
+            url: 'https://elsewhere.example/',
+            lockIdentifier: 5,
+          };
+          await sendEvent(webView, 'onShouldStartLoadWithRequest', elsewhere);
+          expect(
+            webViewNative.shouldStartLoadWithLockIdentifier,
+          ).toHaveBeenLastCalledWith(false, 5);
+          expect(Linking.canOpenURL).not.toHaveBeenCalled();
+
+          await sendEvent(webView, 'onContentProcessDidTerminate');
+          expect([nativeVideos().length, playingCount()]).toEqual([4, 0]);
+          const [{stamps}] = await readAll(nativeVideos().slice(0, 1), 1);
+          expect(stamps[0]).toMatchObject({channel: 1, key: true});
+          await showPicture(nativeVideos()[0]);
+          expect(playerRuns()).toEqual(
+            expect.arrayContaining([
+              expect.objectContaining({
+                player: 'framePlayer',
+                outcome: 'played',
+              }),
+              expect.objectContaining({
+                player: 'AVPlayer',
+                fellBackFor: 'pageLost',
+              }),
+            ]),
+          );
+          screen.unmount();
+          await expectAllClosed();
+        },
+      );
+    } else {
+      testWithPrograms(
+        'Live needs no page until a still is made of what ExoPlayer shows',
+        async () => {
+          await openScreen('Live');
+          const [video] = await fourVideos();
+          await readAll([video], 3);
+          await showPicture(video);
+          expect(nativeWebViews()).toEqual([]);
+          const taking = takePicture(1);
+          await loadPage();
+          const {jpegBase64, ...facts} = await inRealTime(() => taking);
+          expect(facts).toEqual({width: 320, height: 180, recordedAt: null});
+          expect(jpegBase64).toMatch(/^\/9j\/.{999}/);
+          screen.unmount();
+          await expectAllClosed();
+        },
+      );
+    }
+
+    testWithPrograms(
+      'a paused single view stands on an exact frame, and steps',
+      async () => {
+        await playHalfPastEight();
+        await fireTap('video-double-tap', {x: 5, y: 5});
+        if (isIos) {
+          await loadPage();
+        } else {
+          const [video] = await waitUntil(
+            () => nativeVideos().length === 1 && nativeVideos(),
+          );
+          await readAll([video], 30);
+          videoManager.getCurrentPosition.mockResolvedValue(1.1);
+          await showPicture(video);
+        }
+        await waitUntil(() => screen.queryByText(/08:30:(?!00)\d\d/));
+        await press('Pause');
+        if (!isIos) {
+          await loadPage();
+        }
+        const standing = async isWanted =>
+          waitUntil(async () => {
+            const tile = attachPlayer.mock.contexts.at(-1).getTiles().get(1);
+            const picture =
+              tile.feed?.isPaused && tile.hasPicture && (await takePicture(1));
+            return picture && isWanted(picture.recordedAt) && picture;
+          });
+        const {recordedAt, width} = await standing(Boolean);
+        await press('Previous frame');
+        await standing(instant => instant === recordedAt - 40);
+        expect(await canvasesOnce(all => all.length === 1)).toMatchObject([
+          {channel: 1, stream: 'main', timeMs: recordedAt - 40},
+        ]);
+        expect([width, nativeVideos().length]).toEqual([640, 0]);
+        screen.unmount();
+        await expectAllClosed();
+      },
+    );
   },
 );

@@ -1,4 +1,4 @@
-// The phone's Player, through the library's own JavaScript, on scripted native events.
+// The phone's native player, through the library's own JavaScript, on scripted native events.
 import {act, render} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {NativePlayer} from '../../../src/platform/players/NativePlayer';
@@ -17,6 +17,7 @@ const pass = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 
 let calls;
 let sentSeconds;
+let frameSeconds;
 const player = props => (
   <NativePlayer key={props?.feed?.url} feed={FEED} {...calls} {...props} />
 );
@@ -26,8 +27,9 @@ beforeEach(() => {
   jest.clearAllMocks();
   calls = {onPicture: jest.fn(), onPosition: jest.fn(), onFailure: jest.fn()};
   sentSeconds = 0;
+  frameSeconds = 0.04;
   global.fetch = jest.fn(async () => ({
-    json: async () => ({seconds: sentSeconds}),
+    json: async () => ({seconds: sentSeconds, frameSeconds}),
   }));
 });
 
@@ -54,6 +56,7 @@ test('a player that stays blank has failed', async () => {
 test.each([
   ['noDecoder', {code: -11839}, {errorCode: '24001'}],
   ['unsupportedCodec', {code: -11833}, {errorCode: '24005'}],
+  ['unsupportedCodec', {code: -11828}, {errorCode: '24003'}],
   ['stalled', {code: -12888}, {errorCode: '22001'}],
 ])(
   'a native error is named %s, unless the picture is held',
@@ -82,7 +85,23 @@ test('the position comes ten times a second', async () => {
   expect(calls.onPosition.mock.calls).toEqual([[1.5]]);
 });
 
+test('a paused picture is played to its end, and stands there', async () => {
+  const feed = {url: FEED.url, isPaused: true};
+  render(player({feed, paused: true}));
+  await showPicture(video());
+  expect(video().paused).toBe(false);
+  await send('onVideoEnd');
+  await pass(20000);
+  expect(calls.onPosition.mock.calls).toEqual([[0]]);
+  expect(calls.onFailure).not.toHaveBeenCalled();
+});
+
 if (isIos) {
+  test('Control Centre does not pause it', () => {
+    render(player());
+    expect(video().playWhenInactive).toBe(true);
+  });
+
   test('a stalled player is started again, but not a paused or finished one', async () => {
     const restarts = videoManager.setPlayerPauseStateCmd.mock;
     const {rerender} = render(player());
@@ -132,6 +151,35 @@ if (isIos) {
     fetch.mockClear();
     await play(3);
     expect(fetch).not.toHaveBeenCalled();
+  });
+
+  test('key frames alone, as at 4x and in reverse, are not hurried until they run dry', async () => {
+    let position = 0;
+    let leastBuffered = Infinity;
+    videoManager.getCurrentPosition.mockImplementation(async () => position);
+    [sentSeconds, frameSeconds] = [2, 0.25];
+    render(player());
+    await showPicture(video());
+    for (let step = 1; step <= 400; step++) {
+      position += 0.05 * video().rate;
+      // ExoPlayer's buffer ends where its newest frame starts.
+      leastBuffered = Math.min(
+        leastBuffered,
+        sentSeconds - frameSeconds - position,
+      );
+      sentSeconds += step % 5 === 0 ? frameSeconds : 0;
+      await pass(50);
+    }
+    expect(leastBuffered).toBeGreaterThan(frameSeconds);
+    expect(sentSeconds - position).toBeLessThan(1.2);
+  });
+
+  test('a decoder that fails after long is only started again', async () => {
+    render(player());
+    await showPicture(video());
+    await pass(31000);
+    await send('onVideoError', {error: {errorCode: '24003'}});
+    expect(calls.onFailure.mock.calls).toEqual([['stalled']]);
   });
 
   test('a stream that ends with no successor has failed', async () => {

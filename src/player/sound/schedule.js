@@ -7,7 +7,7 @@ const AFTER_GAP_MS = 30;
 const IN_STEP_MS = 40;
 // Sound that would have to wait longer for its picture is stamped wrongly.
 const MAX_WAIT_FOR_PICTURE_MS = 2500;
-// Sound that is this much later than it need be, as after a stall, is dropped.
+// Sound that has piled up this far, as after a stall, gives way to the newest.
 const MAX_SPARE_MS = 600;
 const REVIEW_EVERY_MS = 3000;
 
@@ -25,20 +25,19 @@ export const createSoundSchedule = () => {
     }
   };
 
-  /** All by the audio clock. Gives when to start, and how much of the packet to skip. */
+  /** Times are the audio clock's. `skipMs` is how much of the packet to leave out. */
   return ({nowMs, pictureMs, durationMs}) => {
     const isBelievable = pictureMs - nowMs < MAX_WAIT_FOR_PICTURE_MS;
     const soonestMs = nowMs + NOTICE_MS + AFTER_GAP_MS;
     const bestMs = isBelievable ? Math.max(soonestMs, pictureMs) : soonestMs;
-    const follows = endMs >= nowMs + NOTICE_MS && endMs > bestMs - IN_STEP_MS;
+    const cutsIn = endMs - bestMs > MAX_SPARE_MS;
+    const follows =
+      !cutsIn && endMs >= nowMs + NOTICE_MS && endMs > bestMs - IN_STEP_MS;
     const startMs = follows ? endMs : bestMs;
     noteSpare(nowMs, startMs - bestMs);
-    const skipMs =
-      startMs - bestMs > MAX_SPARE_MS
-        ? durationMs
-        : Math.min(owedMs, durationMs);
-    owedMs = Math.max(0, owedMs - skipMs);
+    const skipMs = follows ? Math.min(owedMs, durationMs) : 0;
+    owedMs = follows ? owedMs - skipMs : 0;
     endMs = startMs + durationMs - skipMs;
-    return {startMs, skipMs};
+    return {startMs, skipMs, cutsIn};
   };
 };

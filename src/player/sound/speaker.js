@@ -16,6 +16,7 @@ const openSoundOutput = (format, clock, timers) => {
   const context = new AudioContext({sampleRate});
   const decode = createSoundDecoder(context, format);
   const schedule = createSoundSchedule();
+  const scheduled = new Set();
   const toSeconds = ms => Math.round((ms * sampleRate) / 1000) / sampleRate;
 
   const start = (buffer, timeMs) => {
@@ -24,9 +25,17 @@ const openSoundOutput = (format, clock, timers) => {
     const toHeardMs = timers.steadyNow() + latency * 1000 - nowMs;
     const durationMs = buffer.duration * 1000;
     const pictureMs = clock.seenAt(timeMs) - toHeardMs;
-    const {startMs, skipMs} = schedule({nowMs, pictureMs, durationMs});
+    const {startMs, skipMs, cutsIn} = schedule({nowMs, pictureMs, durationMs});
+    if (cutsIn) {
+      scheduled.forEach(node => node.stop());
+    }
     if (skipMs < durationMs) {
       const node = new AudioBufferSourceNode(context, {buffer});
+      scheduled.add(node);
+      node.onended = () => {
+        scheduled.delete(node);
+        node.disconnect();
+      };
       node.connect(context.destination);
       node.start(toSeconds(startMs), toSeconds(skipMs));
       clock.soundScheduled(timeMs + skipMs, startMs + toHeardMs);
