@@ -120,14 +120,16 @@ describe('Dahua quirks', {concurrency: 4}, () => {
     assert.deepEqual(recorder.alarmModes, [0, 0, 0, 0]);
   });
 
-  test('a 503 for one channel’s PTZ leaves the other channels and the outputs', async t => {
-    const {driver} = await open(t, {failingCalls: {'Caps&channel=2': 503}});
-    const {channels, alarmOutputCount} = await driver.describe({});
-    assert.deepEqual(
-      [channels.map(({ptz}) => ptz), alarmOutputCount],
-      [[true, null, false, false], 4],
-    );
-  });
+  for (const fault of [503, 'silent']) {
+    test(`one channel’s PTZ query (${fault}) leaves the other channels and the outputs`, async t => {
+      const {driver} = await open(t, {failingCalls: {'Caps&channel=2': fault}});
+      const {channels, alarmOutputCount} = await driver.describe({});
+      assert.deepEqual(
+        [channels.map(({ptz}) => ptz), alarmOutputCount],
+        [[true, null, false, false], 4],
+      );
+    });
+  }
 
   for (const [timeZone, minutes, offsetMinutes] of [
     ['America/Los_Angeles', 17, -480],
