@@ -69,11 +69,11 @@ const openPhone = async (t, type, platform) => {
     until: check => until(check, seen),
     /** The stamp of the first picture that a player of this stream is sent. */
     firstPicture: async id => {
-      const {source} = await until(
-        () => events.find(event => event.id === id && event.source),
+      const {feed} = await until(
+        () => events.find(event => event.id === id && event.feed),
         seen,
       );
-      const sent = await PLAYERS[format](source.url);
+      const sent = await PLAYERS[format](feed.url);
       return until(async () => readStamps(await sent())[0], seen);
     },
   };

@@ -153,7 +153,7 @@ describe('a site link', {concurrency: 4}, () => {
     await until(() => ids.every(id => tile(id).state === 'offline'));
     await site.startLink();
     await until(() =>
-      ids.every(id => tile(id).source && outputsOf(id).length === 2),
+      ids.every(id => tile(id).feed && outputsOf(id).length === 2),
     );
 
     await site.stopRendezvous();

@@ -62,6 +62,19 @@ describe('a right password is not called wrong', {concurrency: true}, () => {
     });
   }
 
+  test('by an encoder whose first channel is dead and whose third is forbidden', async t => {
+    const {watchAll} = await openGrid(t, 'rtsp', {
+      deadChannels: [1],
+      unauthorised: /\D3\/sub/,
+    });
+    assert.deepEqual(await watchAll(), [
+      'noSignal',
+      'playing',
+      'forbidden',
+      'playing',
+    ]);
+  });
+
   test('by a Hikvision whose operator may not see the first camera', async t => {
     const {watchAll} = await openGrid(t, 'hikvision', {
       unauthorised: /channels\/10[12]\b/i,

@@ -12,7 +12,7 @@ const open = async (t, options) => {
   const {tile, events, until} = opened;
   return {
     ...opened,
-    urlOf: id => until(() => tile(id).source?.url),
+    urlOf: id => until(() => tile(id).feed?.url),
     ending: () => events.find(({type}) => type === 'playbackEnded'),
   };
 };

@@ -27,9 +27,9 @@ const soak = async ({type, port, streamPort, password, changes, seconds}) => {
     channelCount: 16,
   });
   let playedBytes = 0;
-  client.subscribe(({source}) => {
-    if (source) {
-      get(source.url, {agent: false}, response =>
+  client.subscribe(({feed}) => {
+    if (feed) {
+      get(feed.url, {agent: false}, response =>
         response
           .on('data', chunk => (playedBytes += chunk.length))
           .on('error', () => {}),

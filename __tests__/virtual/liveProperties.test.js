@@ -115,6 +115,7 @@ const play = async (script, seed) => {
     !codes.has('internal'),
     events.find(e => e.failure?.cause)?.failure.cause,
   );
+  assert.ok(!events.some(e => e.id && e.failure?.code === 'cancelled'));
   assert.ok(changedAt < Infinity || !codes.has('authFailed'));
 
   await timers.resultOf(client.close());

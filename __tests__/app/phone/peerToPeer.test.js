@@ -70,9 +70,9 @@ test('video comes through a tunnel, and the native codec decodes every frame', a
 
   base64Codec.base64ToArrayBuffer.mockClear();
   await client.liveStream(2, 'main');
-  const {source} = await until(() => events.find(event => event.source));
+  const {feed} = await until(() => events.find(event => event.feed));
   const chunks = [];
-  const request = get(source.url, reply =>
+  const request = get(feed.url, reply =>
     reply.on('data', bytes => chunks.push(bytes)),
   );
   const stamps = () => readStamps(Buffer.concat(chunks));

@@ -42,9 +42,18 @@ const videoLoginRefused = () =>
     {reason: 'video'},
   );
 
-const isRefusal = error => error.code === 'authFailed';
+const isTurnedDown = error => error.code === 'authFailed';
 
-const UNGUARDED = {run: send => send(), throwIfRefused: ignore};
+/** Resolves if the password is accepted, even where the request then fails. */
+const logInAfresh = recheck =>
+  new Promise((resolve, reject) => {
+    const run = send => {
+      const sent = send();
+      sent.then(resolve, ignore);
+      return sent;
+    };
+    recheck({run, throwIfRefused: ignore}).then(resolve, reject);
+  });
 
 /** `onRefused(error)` is told of the refusal that stands. */
 export const createLoginGuard = (timers, onRefused = ignore) => {
@@ -128,8 +137,8 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
       await timers.settledWithin(Promise.all(inFlight), LATER_LEAD_MS);
       throwIfRefused();
       if (isInQuestion) {
-        await freshLogin(UNGUARDED).catch(error => {
-          throw isRefusal(error) ? refuse(error) : refuseIfLocked(error);
+        await logInAfresh(freshLogin).catch(error => {
+          throw isTurnedDown(error) ? refuse(error) : refuseIfLocked(error);
         });
         isInQuestion = false;
         provenAt = timers.steadyNow();
@@ -173,7 +182,7 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
     isInQuestion = true;
     return settle(() =>
       (retry?.() ?? Promise.reject(error)).catch(again => {
-        throw isRefusal(again) ? notPermitted() : refuseIfLocked(again);
+        throw isTurnedDown(again) ? notPermitted() : refuseIfLocked(again);
       }),
     );
   };
@@ -205,7 +214,7 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
           return reply;
         },
         error => {
-          if (isRefusal(error)) {
+          if (isTurnedDown(error)) {
             return onRefusal(error, entry);
           }
           throw refuseIfLocked(error);
@@ -219,7 +228,6 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
 
   return {
     run,
-    runInTurn: (send, signal) => run(send, {signal}),
     throwIfRefused,
     isProven: () => openDoors.size > 0,
 

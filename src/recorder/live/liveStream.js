@@ -101,6 +101,7 @@ export const startLiveStream = (
       stream,
       audio,
       isTrial,
+      beforeShowing: stopStills,
       onLag: () => (canStepDown() ? video.end(linkTooSlow()) : noteLag()),
       onOverdue: showFailure,
     });
@@ -138,7 +139,6 @@ export const startLiveStream = (
     }
     trialVideo = null;
     shown.then(() => {
-      stopStills();
       markWorking();
       announce();
     });
@@ -163,8 +163,11 @@ export const startLiveStream = (
     ladder.forgetAbsence();
     if (error.code === 'streamPortClosed') {
       stillsCause || showStillsFor(error).catch(ignore);
-    } else {
+    } else if (error.code !== 'cancelled') {
       showFailure(error);
+    } else if (tile.status().feed) {
+      // Its connection was dropped, and the next try will tell why.
+      tile.showConnecting();
     }
   };
 

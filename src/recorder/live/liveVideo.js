@@ -21,7 +21,7 @@ const isTimeout = ({details}) =>
  */
 export const startLiveVideo = (
   {sources, timers, link, openLive},
-  {tile, stream, audio, isTrial = false, onLag, onOverdue},
+  {tile, stream, audio, isTrial, beforeShowing, onLag, onOverdue},
 ) => {
   const {channel} = tile;
   const ending = new AbortController();
@@ -62,6 +62,7 @@ export const startLiveVideo = (
 
   const onFrame = (frame, reading) => {
     if (!output && frame.key && (!isTrial || hasKeptUp())) {
+      beforeShowing();
       output = tile.openOutput({audio: reading.audio, onFailure: end});
       onShown();
     }

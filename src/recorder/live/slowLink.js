@@ -83,7 +83,9 @@ export const createSlowLink = timers => {
     },
 
     /** The next camera's main stream need not fail too, to show what is known. */
-    isTooSlowForMain: () => isWithin(DRAIN_MS, mainTooHeavyAt),
+    isTooSlowForMain: () =>
+      isWithin(DRAIN_MS, mainTooHeavyAt) ||
+      heldBack().some(tile => tile.tooHeavy() === 'main'),
 
     isStrained: () => trials.size > 0 || isWithin(STRAIN_MS, laggedAt),
 

@@ -160,6 +160,7 @@ export const openConnection = async ({
     described: facts.described,
     loginGuard,
     refused,
+    isClosed: dialer.isClosed,
     countBytes: dialer.countBytes,
     explain: sightings.explain,
     noteWorking: () => sightings.noteWorking('control'),

@@ -50,9 +50,14 @@ export const createDialer = ({
     if (socket.peerKey) {
       pin(socket);
     }
-    const count = byteCounters.get(options.signal);
-    if (count) {
-      socket.on('data', bytes => count(bytes.length));
+    const counter = byteCounters.get(options.signal);
+    if (counter) {
+      // Only the last port dialled carries the video.
+      counter.service = service;
+      socket.on(
+        'data',
+        ({length}) => counter.service === service && counter.count(length),
+      );
     }
     sockets.add(socket);
     socket.once('close', () => sockets.delete(socket));
@@ -76,7 +81,9 @@ export const createDialer = ({
   };
 
   /** `count(bytes)` hears of what arrives on the sockets that are dialled with `signal`. */
-  dialer.countBytes = (signal, count) => byteCounters.set(signal, count);
+  dialer.countBytes = (signal, count) => byteCounters.set(signal, {count});
+
+  dialer.isClosed = () => isClosed;
 
   dialer.close = () => {
     isClosed = true;

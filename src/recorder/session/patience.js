@@ -41,27 +41,30 @@ const TRICKLE_PAUSE_MS = 1500;
 /** Tells a large picture that is crossing a slow link from silence. */
 export const createTrickleWatch = () => {
   let bytes = 0;
-  let sinceFrameMs = 0;
+  let arrivingMs = 0;
   let sinceBytesMs = 0;
 
   return {
     noteBytes: count => {
+      if (bytes === 0 || sinceBytesMs > TRICKLE_PAUSE_MS) {
+        bytes = 0;
+        arrivingMs = 0;
+      }
       bytes += count;
       sinceBytesMs = 0;
     },
     noteFrame: () => {
       bytes = 0;
-      sinceFrameMs = 0;
     },
 
     /** For how long the next frame has been arriving; 0 if it is not. */
     after: ms => {
-      sinceFrameMs += ms;
+      arrivingMs += ms;
       sinceBytesMs += ms;
       const isArriving =
         sinceBytesMs <= TRICKLE_PAUSE_MS &&
-        bytes > sinceFrameMs * TRICKLE_BYTES_PER_MS;
-      return isArriving ? sinceFrameMs : 0;
+        bytes > arrivingMs * TRICKLE_BYTES_PER_MS;
+      return isArriving ? arrivingMs : 0;
     },
   };
 };

@@ -53,6 +53,9 @@ export const createSession = ({emit, ...settings}) => {
     }
   };
 
+  /** What a closed connection still has to say may be about a password since replaced. */
+  const noteFailure = (used, error) => used.isClosed() || refuse(error);
+
   /** Logs out once `lastWords` are said. The next call logs in again, if the gate lets it. */
   const drop = lastWords => {
     const {name, login, refusal} = state;
@@ -76,7 +79,7 @@ export const createSession = ({emit, ...settings}) => {
       emit({type: 'info', info: connection.info()});
     state = {name: 'connected', login, connection};
     connection.lost?.then(() => dropIfCurrent(connection));
-    connection.refused.then(refuse);
+    connection.refused.then(error => noteFailure(connection, error));
     connection.facts.onChange(publish);
     publish();
   };
@@ -135,7 +138,7 @@ export const createSession = ({emit, ...settings}) => {
     connection,
     drop,
     dropIfCurrent,
-    refuse,
+    noteFailure,
 
     /** If the recorder is away, this rejects, and an `info` event tells of its return. */
     connect: async userRequest => {
@@ -190,7 +193,7 @@ export const createSession = ({emit, ...settings}) => {
         used.noteWorking();
         return answer;
       } catch (error) {
-        refuse(error);
+        noteFailure(used, error);
         throw used.explain(error);
       }
     },

@@ -171,7 +171,7 @@ export const createSources = (session, timers) => {
         }
       })
       .catch(error => {
-        session.refuse(error);
+        session.noteFailure(connection, error);
         finish(error);
       });
 
@@ -182,7 +182,7 @@ export const createSources = (session, timers) => {
       controller.abort();
     }
     if (error && !signal.aborted) {
-      session.refuse(error);
+      session.noteFailure(connection, error);
       if (isOffline(error) && flowing.size === 0) {
         session.dropIfCurrent(connection);
       }
