@@ -93,7 +93,13 @@ const serveConnection = (recorder, dialect, login, socket, overLimit) => {
           'Content-Type': 'application/sdp',
           'Content-Base': `${base}/`,
         },
-        body: writeSdp(clips, dialect.controls, quirks),
+        body: writeSdp(
+          quirks.mjpegSub && source.stream === 'sub'
+            ? {video: {codec: 'jpeg'}}
+            : clips,
+          dialect.controls,
+          quirks,
+        ),
       }
     );
   };

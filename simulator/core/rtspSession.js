@@ -51,7 +51,9 @@ export const createRtspSession = (recorder, socket, source, dialect) => {
     feed = recorder.openLive(request, frame => {
       const {kind, timeMs} = frame;
       const rtp = tracks[kind]?.rtp;
-      const mediaMs = timeMs - originMs + (quirks.timestampJumpMs ?? 0);
+      const mediaMs =
+        (timeMs - originMs) * (quirks.stampRate ?? 1) +
+        (quirks.timestampJumpMs ?? 0);
       if (rtp) {
         if (!quirks.noRtcp && timeMs - reportedAt[kind] >= REPORT_EVERY_MS) {
           reportedAt[kind] = timeMs;
