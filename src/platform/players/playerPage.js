@@ -11,6 +11,9 @@ const NOWHERE = {left: 0, top: 0, width: 0, height: 0};
 
 const formatOf = ({codec, width, height}) => `${codec} ${width}x${height}`;
 
+const stillFailure = reason =>
+  playerFailure(reason === 'noWebCodecs' ? 'unsupportedCodec' : reason);
+
 /** `onVisit({url, number} | null)` asks for a new web view, or for none. */
 export const createPlayerPage = ({timers, onVisit, post}) => {
   const players = new Map();
@@ -139,13 +142,13 @@ export const createPlayerPage = ({timers, onVisit, post}) => {
       let player;
       return new Promise((resolve, reject) => {
         if (pageFault) {
-          throw playerFailure('unsupportedCodec');
+          throw stillFailure(pageFault);
         }
         player = play(
           {...feed, isPaused: true, atSeconds},
           {
             onPicture: () => resolve(player.takePicture()),
-            onFailure: reason => reject(playerFailure(reason)),
+            onFailure: reason => reject(stillFailure(reason)),
           },
         );
       }).finally(() => player?.close());
