@@ -70,15 +70,15 @@ export const run = async ({sdp, reads, tileCount = 1, audio, keepsOutput}) => {
     userId: '',
     trust: {},
   });
-  client.subscribe(({source, failure}) => {
+  client.subscribe(({feed, failure}) => {
     if (failure) {
       throw new Error(failure.message);
     }
-    if (source) {
+    if (feed) {
       const id = FIRST_PLAYER_ID + side.sent.size;
       side.sent.set(id, []);
       emit('connection', {id: side.serverId, info: {id, connection}});
-      receive(id, `GET ${/\/\w{32}.*/.exec(source.url)[0]} HTTP/1.1\r\n\r\n`);
+      receive(id, `GET ${/\/\w{32}.*/.exec(feed.url)[0]} HTTP/1.1\r\n\r\n`);
     }
   });
   await client.connect({password: ''});
