@@ -203,6 +203,21 @@ test("Rubetek: audio on the video's channel, and in its sequence, is still audio
   );
 });
 
+test("a maker's own packets ahead of the video move neither its time nor its codec", () => {
+  const frames = receive(
+    [
+      [VPS, 0, true, {type: 112}],
+      [[1, 2], 90000, true, {type: 112}],
+      [KEY, 9000000, true],
+    ],
+    {replay: {fromMs: 5000}},
+  );
+  assert.deepEqual(
+    [unitsOf(frames), frames[0].recordedAt],
+    [[WHOLE_KEY], 5000],
+  );
+});
+
 test('live time is true at 1/16 fps and through a stall, and a jump of the clock takes none', async () => {
   const timers = createVirtualTimers();
   const {frames, push} = createReceiver({timers});

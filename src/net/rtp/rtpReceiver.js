@@ -18,37 +18,49 @@ export const createRtpReceiver = ({replay, timers}, sink) => {
   const tracks = [];
   // Of several that were set up, the one that flows.
   let video = null;
-  let latest = {timeMs: 0, recordedAt: replay?.fromMs};
+  const origin = {timeMs: 0, recordedAt: replay?.fromMs};
+  let latest = origin;
   let hasOwnTimes = false;
 
-  const addTrack = (channel, format, isVideo, depacketiser) =>
-    tracks.push({
-      channel,
-      format,
-      isVideo,
-      depacketiser,
-      payloadType: format.payloadType,
-      timeOf: null,
-      sequence: 0,
-      sharedSequence: 0,
-    });
+  const createTrack = (channel, format, isVideo) => ({
+    channel,
+    format,
+    isVideo,
+    payloadType: format.payloadType,
+    depacketiser: isVideo
+      ? createVideoDepacketiser(format, timers, {...sink, fail: sink.end})
+      : createAudioDepacketiser(format, sink.frame),
+    timeOf: null,
+    sequence: 0,
+    sharedSequence: 0,
+  });
 
-  /** Packets come on another track's channel, or under a type that the SDP does not have. */
+  /**
+   * Packets come on another track's channel, or under a type that the SDP does not
+   * have. Those may be the maker's own, so they count only until the stated type comes.
+   */
   const trackOf = (channel, payloadType) => {
     const onChannel = tracks.filter(track => track.channel === channel);
-    const hasType = ({format}) => format.payloadType === payloadType;
+    const hasType = track => track.payloadType === payloadType;
     const [first] = onChannel;
     const stated = onChannel.find(hasType) ?? (first && tracks.find(hasType));
     const isMisnumbered =
-      first?.isVideo &&
+      !stated &&
       !video &&
+      first?.isVideo &&
       payloadType >= FIRST_DYNAMIC_TYPE &&
       !first.format.otherTypes.includes(payloadType);
-    const track = stated ?? (isMisnumbered ? first : null);
-    if (track) {
-      track.payloadType = payloadType;
+    return isMisnumbered
+      ? createTrack(channel, {...first.format, payloadType}, true)
+      : stated;
+  };
+
+  const follow = track => {
+    if (video && !tracks.includes(video)) {
+      latest = origin;
     }
-    return track;
+    video?.depacketiser.stop();
+    video = track;
   };
 
   const startClock = ({clockRate}, {timestamp}) => {
@@ -70,8 +82,10 @@ export const createRtpReceiver = ({replay, timers}, sink) => {
 
   const pushRtp = (track, packet) => {
     if (!track.timeOf || (track.isVideo && track !== video)) {
+      if (track.isVideo) {
+        follow(track);
+      }
       track.timeOf = startClock(track.format, packet);
-      video = track.isVideo ? track : video;
     } else if (!isNext(track, packet.sequence)) {
       track.depacketiser.gap();
     }
@@ -126,15 +140,8 @@ export const createRtpReceiver = ({replay, timers}, sink) => {
     hasHeardVideo: () => video !== null,
     /** Whether `recordedAt` comes from the recorder, and not from counting. */
     hasOwnTimes: () => hasOwnTimes,
-    addVideo(channel, format) {
-      const outlet = {frame: sink.frame, skipped: sink.skipped, fail: sink.end};
-      addTrack(
-        channel,
-        format,
-        true,
-        createVideoDepacketiser(format, timers, outlet),
-      );
-    },
+    addVideo: (channel, format) =>
+      tracks.push(createTrack(channel, format, true)),
     /** False if its packets could not be told from the video's. */
     addAudio(channel, format) {
       const isDistinct = !tracks.some(
@@ -142,12 +149,7 @@ export const createRtpReceiver = ({replay, timers}, sink) => {
           track.channel === channel && track.payloadType === format.payloadType,
       );
       if (isDistinct) {
-        addTrack(
-          channel,
-          format,
-          false,
-          createAudioDepacketiser(format, sink.frame),
-        );
+        tracks.push(createTrack(channel, format, false));
       }
       return isDistinct;
     },
