@@ -18,6 +18,7 @@ const RECORDERS = [
   {type: 'dahua', serial: '7H0A1B2PAZ00001', port: 81},
   {type: 'xiongmai', serial: 'c142dd39f8222e1d', port: 34568},
   {type: 'reolink', serial: '95270000ABCD1234', port: 443},
+  {type: 'uniview', serial: '210235C3EYA123000456', port: 82},
 ].map((recorder, at) => ({...recorder, host: `10.77.3.${10 + at}`}));
 
 const bySerial = ({type, serial}) => [

@@ -10,7 +10,15 @@ import {
 import {openRecorder} from '../support/openRecorder.js';
 
 const MINUTE_MS = 60000;
-const TYPES = ['hikvision', 'dahua', 'hanwha', 'xiongmai', 'reolink', 'onvif'];
+const TYPES = [
+  'hikvision',
+  'dahua',
+  'hanwha',
+  'xiongmai',
+  'reolink',
+  'uniview',
+  'onvif',
+];
 
 describe('a wrong clock', {concurrency: 6}, () => {
   for (const type of TYPES) {

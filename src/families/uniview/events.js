@@ -37,7 +37,7 @@ const formatForm = fields =>
   `json=${JSON.stringify(fields).replace(/[&%+]/g, mark => `\\u00${mark.charCodeAt(0).toString(16)}`)}`;
 
 export const createEventFinder = ({login}, api) => {
-  let isOffered = true;
+  let isOffered = null;
 
   const command = async (fields, signal) => {
     const reply = await api.request(
@@ -61,8 +61,8 @@ export const createEventFinder = ({login}, api) => {
     const answer = parseJson(reply.text);
     if (answer?.code !== 0) {
       throw new RecorderError(
-        'unsupported',
-        'The recorder lacks this command',
+        isOffered ? 'badReply' : 'unsupported',
+        'The recorder refused the search for events',
         {
           asked: `main-cgi ${fields.cmd}`,
           got: `code ${answer?.code}`,
@@ -90,7 +90,8 @@ export const createEventFinder = ({login}, api) => {
   };
 
   return async search => {
-    const periods = isOffered ? await find(search).catch(orElse(null)) : null;
+    const periods =
+      isOffered === false ? null : await find(search).catch(orElse(null));
     isOffered = periods !== null;
     return periods ?? [];
   };
