@@ -5,12 +5,13 @@ import {systemTimers} from '../../src/core/timers.js';
 import {offsetMinutesAt} from '../../src/core/zone.js';
 import {
   countRequests,
+  driverOpener,
   failureOf,
   firstPicture,
   playFrom,
+  watch,
 } from '../support/driverSteps.js';
 import {AN_HOUR, NOON} from '../support/footage.js';
-import {openDriver} from '../support/openDriver.js';
 import {openRecorder} from '../support/openRecorder.js';
 import {until} from '../support/until.js';
 
@@ -18,15 +19,7 @@ const JULY = Date.parse('2026-07-01T10:00Z');
 const AROUND_NOON = {startMs: NOON - 60000, endMs: NOON + 60000};
 const WRONG = {userId: 'admin', password: 'wrong'};
 
-const open = (t, quirks, more) =>
-  openDriver(t, {
-    type: 'onvif',
-    ...AN_HOUR,
-    quirks: {keyFrameOnOpen: true, ...quirks},
-    ...more,
-  });
-const watch = (driver, channel = 1) =>
-  firstPicture(sink => driver.openLive({channel, stream: 'sub'}, sink));
+const open = driverOpener('onvif');
 
 describe('ONVIF clocks', {concurrency: 4}, () => {
   const openInJuly = (t, quirks, {context, ...more} = {}) => {

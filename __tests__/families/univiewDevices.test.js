@@ -4,25 +4,18 @@ import {describe, test} from 'node:test';
 import {offsetMinutesAt} from '../../src/core/zone.js';
 import {
   countRequests,
+  driverOpener,
   failureOf,
   firstPicture,
   playFrom,
+  watch,
 } from '../support/driverSteps.js';
 import {AN_HOUR, NOON} from '../support/footage.js';
-import {openDriver} from '../support/openDriver.js';
 import {openRecorder} from '../support/openRecorder.js';
 
 const AROUND_NOON = {channel: 1, startMs: NOON, endMs: NOON + 60000};
 
-const open = (t, quirks, more) =>
-  openDriver(t, {
-    type: 'uniview',
-    ...AN_HOUR,
-    quirks: {keyFrameOnOpen: true, ...quirks},
-    ...more,
-  });
-const watch = driver =>
-  firstPicture(sink => driver.openLive({channel: 1, stream: 'sub'}, sink));
+const open = driverOpener('uniview');
 
 describe('Uniview logins', {concurrency: 4}, () => {
   for (const [device, quirks] of [

@@ -3,26 +3,19 @@ import assert from 'node:assert/strict';
 import {describe, test} from 'node:test';
 import {
   countRequests,
+  driverOpener,
   failureOf,
   firstPicture,
   playFrom,
+  watch,
 } from '../support/driverSteps.js';
-import {AN_HOUR, disk, NOON} from '../support/footage.js';
-import {openDriver} from '../support/openDriver.js';
+import {disk, NOON} from '../support/footage.js';
 import {collectingSink} from '../support/scriptedDevice.js';
 import {until} from '../support/until.js';
 
 const AROUND_NOON = {channel: 1, startMs: NOON, endMs: NOON + 60000};
 
-const open = (t, quirks, more) =>
-  openDriver(t, {
-    type: 'xiongmai',
-    ...AN_HOUR,
-    quirks: {keyFrameOnOpen: true, ...quirks},
-    ...more,
-  });
-const watch = driver =>
-  firstPicture(sink => driver.openLive({channel: 1, stream: 'sub'}, sink));
+const open = driverOpener('xiongmai');
 
 /** How a playback ends, before or after it has opened. */
 const endOf = async opening => {

@@ -1,7 +1,18 @@
 // What tests of a bare driver do again and again.
 import {readStamps} from '../../simulator/frameStamp.js';
+import {AN_HOUR} from './footage.js';
+import {openDriver} from './openDriver.js';
 import {collectingSink} from './scriptedDevice.js';
 import {until} from './until.js';
+
+/** Gives `open(t, quirks, options)`, for a recorder with an hour of footage. */
+export const driverOpener = type => (t, quirks, options) =>
+  openDriver(t, {
+    type,
+    ...AN_HOUR,
+    quirks: {keyFrameOnOpen: true, ...quirks},
+    ...options,
+  });
 
 /** The simulator's stamp on the first picture of `open(sink)`, with its `recordedAt` and the source's `notices`. */
 export const firstPicture = async open => {
@@ -12,6 +23,9 @@ export const firstPicture = async open => {
   await source.close();
   return {...readStamps(Buffer.concat(nals))[0], recordedAt, notices};
 };
+
+export const watch = (driver, channel = 1) =>
+  firstPicture(sink => driver.openLive({channel, stream: 'sub'}, sink));
 
 /** Opens the recording that holds `fromMs`, as the engine would. */
 export const playFrom =
