@@ -195,7 +195,7 @@ test(
     }
 
     await button(page, 'Pause').tap();
-    await page.waitForFunction(() => document.querySelector('video').paused);
+    await button(page, 'Next frame').waitFor();
     const paused = await waitForFootage(
       page,
       now => Math.abs(readoutOf(now) - pictureOf(now)) < 1000,
@@ -209,5 +209,116 @@ test(
       Math.abs(resumed.tiles[0].first.timeMs - pictureOf(paused)) <=
         KEY_FRAME_EVERY_MS,
     );
+  },
+);
+
+test(
+  'from the present to one frame of last night’s event, and on by scrubbing',
+  {skip},
+  async t => {
+    const FRAME_MS = 40;
+    const eventMs = MIDNIGHT + 3 * HOUR_MS;
+    const {page, touch} = await open(t, {
+      ...SEOUL,
+      now: MIDNIGHT + 30 * HOUR_MS,
+      channels: 1,
+      footage: [
+        {startMs: MIDNIGHT, endMs: eventMs},
+        {startMs: eventMs, endMs: eventMs + 30000, kind: 'event'},
+        {startMs: eventMs + 30000, endMs: MIDNIGHT + 20 * HOUR_MS},
+      ],
+    });
+    /** Waits for such a picture under its own time. */
+    const pictureWhere = async isWanted => {
+      const {tiles} = await waitForFootage(page, footage => {
+        const timeMs = footage.tiles[0].shown?.timeMs;
+        return (
+          isWanted(timeMs) && readoutOf(footage) === timeMs - (timeMs % 1000)
+        );
+      });
+      return tiles[0].shown.timeMs;
+    };
+    await openVideoScreen(page, 'Shop', 'Search');
+    await button(page, 'Previous event').tap();
+    assertStartsAtKeyFrameBefore(
+      (await waitForChannels(page, [1])).tiles,
+      eventMs - 3000,
+    );
+
+    await button(page, 'Pause').tap();
+    await tapTimeline(page, touch, 3.4);
+    await pictureWhere(ms => ms === eventMs);
+    for (const [name, frames] of [
+      ['Previous frame', -1],
+      ['Previous frame', -2],
+      ['Next frame', -1],
+      ['Next frame', 0],
+      ['Next frame', 1],
+    ]) {
+      await button(page, name).tap();
+      await pictureWhere(ms => ms === eventMs + frames * FRAME_MS);
+    }
+
+    const {x, y, width} = await page
+      .getByLabel('Timeline', {exact: true})
+      .boundingBox();
+    const [from, to] = [3, 12].map(hour => ({
+      x: x + (width * hour) / 24,
+      y: y + 30,
+    }));
+    const isNoon = ms => Math.abs(ms - MIDNIGHT - 12 * HOUR_MS) < HOUR_MS / 6;
+    await touch.down(from);
+    await touch.move([[from, to]]);
+    await waitForFootage(page, ({tiles}) => isNoon(tiles[0].shown?.timeMs));
+    await touch.up();
+    const noonMs = await pictureWhere(isNoon);
+
+    await button(page, 'Play').tap();
+    await pictureWhere(ms => ms > noonMs);
+    await button(page, 'Back 10 s').tap();
+    await pictureWhere(ms => ms < noonMs && ms > noonMs - 12000);
+  },
+);
+
+test(
+  'on small phones every control of Search is whole and in sight',
+  {skip},
+  async t => {
+    const {page} = await open(t, SEOUL, LOS_ANGELES);
+    await openVideoScreen(page, 'Shop', 'Search');
+    await button(page, '9-split').tap();
+    await page.getByText('No recordings on this date').waitFor();
+    /** Runs in the page. Each edge of each control must be what a finger would touch there. */
+    const areAllInSight = () =>
+      [
+        ...document.querySelectorAll('button, [role="slider"], [role="alert"]'),
+      ].every(element => {
+        const {left, right, top, bottom, width} =
+          element.getBoundingClientRect();
+        const [x, y] = [(left + right) / 2, (top + bottom) / 2];
+        const edges = [
+          [left + 1, y],
+          [right - 1, y],
+          [x, top + 1],
+          [x, bottom - 1],
+        ];
+        return (
+          width === 0 ||
+          edges.every(edge =>
+            element.contains(document.elementFromPoint(...edge)),
+          )
+        );
+      });
+    // Each height is less the system's bars.
+    for (const [width, height] of [
+      [320, 548],
+      [360, 668],
+      [375, 647],
+      [568, 320],
+      [667, 375],
+    ]) {
+      await page.setViewportSize({width, height});
+      await page.waitForFunction(areAllInSight);
+    }
   },
 );

@@ -1,23 +1,24 @@
 // Finds and plays a recorder's footage: calendar, start time, timeline and transport.
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet} from 'react-native';
-import {useTheme} from 'react-native-paper';
 import {shallowEqual, useSelector, useStore} from 'react-redux';
 import {Notice} from '../components/Notice';
-import {SearchStatus} from '../components/search/SearchStatus';
+import {MomentButtons} from '../components/search/MomentButtons';
+import {SearchControls} from '../components/search/SearchControls';
+import {SearchFailure, SearchStatus} from '../components/search/SearchStatus';
 import {Timeline} from '../components/search/Timeline';
+import {TimelineZoom} from '../components/search/TimelineTools';
 import {Transport} from '../components/search/Transport';
+import {useMoments} from '../components/search/useMoments';
 import {useTimelineRange} from '../components/search/useTimelineRange';
 import {WhenButtons} from '../components/search/WhenButtons';
-import {ControlBar} from '../components/video/ControlBar';
 import {GridControls} from '../components/video/GridControls';
 import {useFullScreen} from '../components/video/useFullScreen';
 import {VideoHeader} from '../components/video/VideoHeader';
 import {VideoScreenFrame} from './video/VideoScreenFrame';
 import {CalendarModal} from '../modals/CalendarModal';
 import {StartTimeModal} from '../modals/StartTimeModal';
-import {dateAt, fromLocalTime, parseLocalTime, toLocalTime} from '../core/zone';
+import {fromLocalTime, parseLocalTime, toLocalTime} from '../core/zone';
 import {playbackActions, selectTransport} from '../store/playbackSlice';
 import {PLAYBACK_LAYOUTS} from '../store/paging';
 import {footageRange} from '../hooks/search/timeline';
@@ -25,30 +26,39 @@ import {useGrid} from '../hooks/video/useGrid';
 import {usePlayback} from '../hooks/search/usePlayback';
 import {useRecorderDay} from '../hooks/search/useRecorderDay';
 import {useRecorderSession} from '../hooks/video/useRecorderSession';
-import {useSegments} from '../hooks/search/useRecordings';
+import {useClockSearch, useSegments} from '../hooks/search/useRecordings';
 
 export const SearchScreen = ({route, navigation}) => {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const store = useStore();
   const session = useRecorderSession(route.params.deviceId);
   const grid = useGrid('playback', playbackActions, session);
   const {client, info} = session;
-  const {actions, numbers} = grid;
+  const {numbers} = grid;
   const liveOnly = info?.supportsPlayback === false;
 
   const {zone, today, date, day, foreignOffset} = useRecorderDay(info);
-  const segments = useSegments(session, liveOnly ? null : date, numbers);
+  const segments = useSegments(
+    session,
+    {date: liveOnly ? null : date, today},
+    numbers,
+  );
+  const clockSearch = useClockSearch(session);
+  const search = zone ? segments : clockSearch;
   const footage = footageRange(segments.found.values());
   const view = useTimelineRange(day, footage);
-  const {audibleChannel, retryStreams} = usePlayback(session, grid);
-  const {started, paused} = useSelector(selectTransport, shallowEqual);
+  const {control, audibleChannel} = usePlayback(session, grid);
+  const moments = useMoments({control, info, day, segments});
+  const {started, paused, isScrubbing} = useSelector(
+    selectTransport,
+    shallowEqual,
+  );
   const playback = useMemo(
     () => ({
-      paused,
-      onPosition: (id, seconds) => client.reportPosition(id, seconds),
+      paused: paused || isScrubbing,
+      onPosition: (id, position) => client.reportPosition(id, position),
     }),
-    [client, paused],
+    [client, paused, isScrubbing],
   );
 
   const [picker, setPicker] = useState(null);
@@ -56,14 +66,7 @@ export const SearchScreen = ({route, navigation}) => {
   const fullScreen = useFullScreen(picker !== null);
   const {landscape} = fullScreen;
   const closePicker = () => setPicker(null);
-  const seek = time => actions.sought({time, date: dateAt(zone, time)});
 
-  const play = how => {
-    if (!started) {
-      seek(footage.startMs);
-    }
-    actions.played(how);
-  };
   const askForTime = () => {
     const {position} = store.getState().playback;
     setInitialTime(toLocalTime(zone, position ?? (footage ?? day).startMs));
@@ -71,12 +74,15 @@ export const SearchScreen = ({route, navigation}) => {
   };
   const pickTime = ({hour, minute}) => {
     closePicker();
-    seek(fromLocalTime(zone, {...parseLocalTime(date), hour, minute}));
+    const time = fromLocalTime(zone, {...parseLocalTime(date), hour, minute});
+    control.playFrom(time, {direction: 'forward'});
   };
   const pickDate = picked => {
     closePicker();
-    if (picked !== date) {
-      actions.dateChosen(picked);
+    if (picked === date) {
+      segments.retry();
+    } else {
+      control.chooseDate(picked);
     }
   };
 
@@ -111,10 +117,35 @@ export const SearchScreen = ({route, navigation}) => {
   );
   const status = (
     <SearchStatus
-      segments={segments}
+      zone={zone}
+      search={search}
       hasFootage={footage !== null}
-      started={started}
       hasOtherPages={grid.pages > 1}
+      onJump={control?.seek}
+    />
+  );
+  const timeline = height =>
+    day && (
+      <Timeline
+        view={view}
+        zone={zone}
+        channels={numbers}
+        segments={segments}
+        height={height}
+        onSeek={control.seek}
+        onSeekEvent={control.seekEvent}
+        onScrub={moments.scrub}
+      />
+    );
+  const transport = (
+    <Transport
+      grid={grid}
+      canPlay={session.active && (started || footage !== null)}
+      canReverse={grid.layout === 1 && Boolean(info?.supportsReverse)}
+      onPlay={how =>
+        started ? control.play(how) : control.playFrom(footage.startMs, how)
+      }
+      onPause={moments.pause}
     />
   );
 
@@ -131,47 +162,33 @@ export const SearchScreen = ({route, navigation}) => {
         idle={Boolean(info) && !started}
         audibleChannel={audibleChannel}
         playback={playback}
-        retryStreams={retryStreams}>
+        retryStreams={control?.retry}
+        onSkip={({skipTo}) => control.seek(skipTo)}>
         {notices => (
-          <>
-            <ScrollView
-              style={
-                landscape && [
-                  styles.floating,
-                  {backgroundColor: colors.barOverVideo},
-                ]
-              }
-              contentContainerStyle={styles.content}>
-              {!landscape && (
-                <GridControls layouts={PLAYBACK_LAYOUTS} grid={grid} />
-              )}
-              {!landscape && when}
-              {!day && notices}
-              {day && (
-                <Timeline
-                  view={view}
-                  zone={zone}
-                  channels={numbers}
-                  segments={segments}
-                  compact={landscape}
-                  onSeek={seek}
+          <SearchControls
+            landscape={landscape}
+            pages={<GridControls layouts={PLAYBACK_LAYOUTS} grid={grid} />}
+            when={when}
+            timeline={timeline}
+            moments={
+              day && (
+                <MomentButtons
+                  moments={moments}
+                  isSingle={grid.layout === 1}
+                  isActive={session.active}
                 />
-              )}
-              {day && status}
-              {day && notices}
-            </ScrollView>
-            <ControlBar floating={landscape}>
-              {landscape && (
-                <GridControls layouts={PLAYBACK_LAYOUTS} grid={grid} />
-              )}
-              <Transport
-                grid={grid}
-                canPlay={session.active && (started || footage !== null)}
-                canReverse={grid.layout === 1 && Boolean(info?.supportsReverse)}
-                onPlay={play}
-              />
-            </ControlBar>
-          </>
+              )
+            }
+            zoom={day && <TimelineZoom view={view} />}
+            transport={transport}
+            status={status}
+            notices={
+              <>
+                {started && search.failure && <SearchFailure search={search} />}
+                {notices}
+              </>
+            }
+          />
         )}
       </VideoScreenFrame>
       {date && (
@@ -196,8 +213,3 @@ export const SearchScreen = ({route, navigation}) => {
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  floating: {flexGrow: 0},
-  content: {paddingHorizontal: 12, paddingTop: 8, gap: 8},
-});

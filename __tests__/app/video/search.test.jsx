@@ -2,6 +2,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 import {i18n} from '../../../src/locales';
 import {fakeInfo} from '../../support/fakeClient';
 import {fixedZone, parsePosixZone} from '../../../src/core/zone';
@@ -57,17 +62,37 @@ const openSearch = async (script, facts) => {
   }
   return client;
 };
-const tapHour = hour => tapGesture('timeline-tap', {x: (hour / 24) * WIDTH});
+const xOfHour = hour => (hour / 24) * WIDTH;
+/** In the first row. */
+const tapHour = hour => tapGesture('timeline-tap', {x: xOfHour(hour), y: 25});
 const lastPlayback = client => client.callsOf('playback').at(-1);
 const tick = (client, time) =>
   act(async () => client.emit({type: 'clock', time}));
+const pickDate = async name => {
+  await press(/^Date/);
+  await pass(1000);
+  await press(name);
+  await pass(1000);
+};
+const pickTime = async (hour, minute) => {
+  await press(/^Start time/);
+  await pass(1000);
+  const {props} = screen.UNSAFE_getByType(DateTimePicker);
+  await act(async () =>
+    props.onValueChange({}, new Date(2010, 0, 20, hour, minute)),
+  );
+  if (Platform.OS === 'ios') {
+    await press('Play from this time');
+  }
+  return props.value;
+};
 const drawn = id => screen.getByTestId(`timeline-${id}`).props.d;
 
 describe('finding footage', () => {
   test('each visible channel has a row, where events differ from normal footage in shape', async () => {
     const client = await openSearch();
     expect(client.callsOf('segments')).toEqual(
-      [1, 2, 3, 4].map(channel => ['2026-11-10', [channel]]),
+      [1, 2, 3, 4].map(channel => ['2026-11-10', [channel], {fresh: false}]),
     );
     const [, from, to, normalHeight] = /M([\d.]+) .*H([\d.]+)v([\d.]+)/
       .exec(drawn('1-normal'))
@@ -187,7 +212,13 @@ describe('playing', () => {
       today('08:30'),
       'forward',
       1,
-      {channels: [1, 2, 3, 4], audio: null, exact: false, paused: false},
+      {
+        channels: [1, 2, 3, 4],
+        audio: null,
+        exact: false,
+        paused: false,
+        latest: today('23:59:59.999'),
+      },
     ]);
     await press(...Array(4).fill('Zoom timeline in'));
     expect(button('Zoom timeline in')).toBeDisabled();
@@ -197,16 +228,7 @@ describe('playing', () => {
 
   test('the time picker plays from the recorder’s local time', async () => {
     const client = await openSearch();
-    await press('Start time');
-    await pass(1000);
-    const picker = screen.UNSAFE_getByType(DateTimePicker);
-    expect(picker.props.value.getHours()).toBe(6);
-    await act(async () =>
-      picker.props.onValueChange({}, new Date(2010, 0, 20, 7, 45)),
-    );
-    if (Platform.OS === 'ios') {
-      await press('Play from this time');
-    }
+    expect((await pickTime(7, 45)).getHours()).toBe(6);
     expect(lastPlayback(client)[0]).toBe(today('07:45'));
   });
 
@@ -216,9 +238,7 @@ describe('playing', () => {
     await tapHour(7);
     await showPictures();
     await tapHour(9);
-    expect(
-      players().map(({props}) => [props.source.url, props.paused]),
-    ).toEqual([
+    expect(players().map(({props}) => [props.feed.url, props.paused])).toEqual([
       ['fake://stream-2', false],
       ['fake://stream-1', true],
     ]);
@@ -257,7 +277,6 @@ describe('playing', () => {
       channels: [5, 6, 7, 8],
       paused: true,
     });
-    await tick(client, today('07:00:08'));
     await press('Play');
     expect(lastPlayback(client)).toMatchObject([
       today('07:00:09'),
@@ -343,5 +362,177 @@ describe('playing', () => {
       screen.getByText('No more footage in this direction'),
     ).toBeOnTheScreen();
     expect(button('Pause')).toBeSelected();
+  });
+});
+
+describe('keeping the time true', () => {
+  test('today’s timeline grows by itself, and at once when the date is picked again', async () => {
+    const client = await openSearch();
+    const recordUntil = time => {
+      client.script.recordings = [{...recordings[1], end: today(time)}];
+    };
+    recordUntil('13:00');
+    await pass(21000);
+    expect(drawn('1-normal')).toMatch(/H130/);
+    recordUntil('14:00');
+    await pickDate(/November 10th/);
+    expect(drawn('1-normal')).toMatch(/H140/);
+    expect(client.callsOf('segments').at(-1)[2]).toEqual({fresh: true});
+  });
+
+  test('“Search failed” goes when the outage does', async () => {
+    const client = await openSearch({
+      failures: {segments: {code: 'unreachable'}},
+    });
+    await pass(20000);
+    expect(screen.getByText('Search failed')).toBeOnTheScreen();
+    client.script.failures = {};
+    await pass(8000);
+    expect(screen.queryByText('Search failed')).toBeNull();
+    expect(drawn('1-normal')).not.toBe('');
+  });
+
+  test('a recorder that does not tell its time has no date, and says why', async () => {
+    const failures = {readClock: {code: 'badReply', reason: 'clock'}};
+    const client = await openSearch({failures}, {zone: null, skewMs: null});
+    expect(
+      screen.getByText(i18n.t('failures.badReply_clock')),
+    ).toBeOnTheScreen();
+    expect(client.callsOf('segments')).toEqual([]);
+    await act(async () => client.emit({type: 'info', info: fakeInfo({zone})}));
+    expect(screen.getByText('Tue, Nov 10, 2026')).toBeOnTheScreen();
+  });
+
+  test('a page with nothing at this moment offers to jump, and the page before is as it was', async () => {
+    const client = await openSearch();
+    const meetGap = () =>
+      act(async () =>
+        client.emit({
+          type: 'playbackGap',
+          time: today('07:00'),
+          nextTime: today('11:30'),
+        }),
+      );
+    await tapHour(7);
+    await press('Next page');
+    await meetGap();
+    expect(screen.getByText('Next: Nov 10, 2026 11:30:00')).toBeOnTheScreen();
+    await press('Previous page');
+    expect(lastPlayback(client)).toMatchObject([
+      today('07:00'),
+      'forward',
+      1,
+      {exact: true, paused: false},
+    ]);
+    await press('Next page');
+    await meetGap();
+    await press('Jump');
+    expect(lastPlayback(client)[0]).toBe(today('11:30'));
+  });
+
+  test('Skip plays on beyond footage that cannot be read', async () => {
+    const failure = {code: 'unreadable', skipTo: today('08:00')};
+    const client = await openSearch({
+      states: {1: {state: 'noSignal', failure}},
+    });
+    await tapHour(7);
+    await press('Skip');
+    expect(lastPlayback(client)[0]).toBe(today('08:00'));
+  });
+
+  test('“Play from this time” ends fast reverse', async () => {
+    const client = await openSearch();
+    await press('Single view', 'Play', 'Fast reverse');
+    await pickTime(7, 45);
+    expect(lastPlayback(client).slice(0, 3)).toEqual([
+      today('07:45'),
+      'forward',
+      1,
+    ]);
+  });
+});
+
+describe('finding the moment', () => {
+  const eventAt = start => ({
+    channel: 1,
+    start,
+    end: start + 30000,
+    kind: 'event',
+  });
+  const LAST_NIGHT = today('00:00') - 3600000;
+  const events = [LAST_NIGHT, today('03:00'), today('09:00')].map(eventAt);
+
+  test('Previous event counts from the present, and each press goes one further', async () => {
+    const client = await openSearch({recordings: events});
+    await press('Previous event', 'Previous event');
+    await tick(client, today('03:00:10'));
+    await press('Previous event');
+    expect(screen.getByText('Mon, Nov 9, 2026')).toBeOnTheScreen();
+    await press('Previous event', 'Next event');
+    expect(client.callsOf('playback').map(([time]) => time + 3000)).toEqual([
+      today('09:00'),
+      today('03:00'),
+      LAST_NIGHT,
+      today('03:00'),
+    ]);
+  });
+
+  test('a tap beside a short event plays that event', async () => {
+    const client = await openSearch({recordings: events});
+    await tapHour(3.4);
+    expect(lastPlayback(client)[0]).toBe(today('02:59:57'));
+  });
+
+  test('ten seconds either way become frame steps in a paused single view, and a seek stays paused', async () => {
+    const client = await openSearch();
+    await press('Single view');
+    await tapHour(7);
+    await press('Back 10 s', 'Back 10 s', 'Forward 10 s');
+    expect(lastPlayback(client)).toMatchObject([
+      today('06:59:50'),
+      'forward',
+      1,
+      {near: true},
+    ]);
+    await press('Pause', 'Previous frame', 'Next frame');
+    expect(client.callsOf('stepFrame')).toEqual([['reverse'], ['forward']]);
+    await tapHour(10);
+    expect(lastPlayback(client)[3].paused).toBe(true);
+  });
+
+  test('dragging the playhead scrubs, and plays on where it is let go', async () => {
+    const client = await openSearch();
+    await tapHour(7);
+    const at = (hour, state) => ({
+      state,
+      x: xOfHour(hour),
+      translationX: xOfHour(hour - 7),
+    });
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('timeline-drag'), [
+        at(7, State.BEGAN),
+        at(8, State.ACTIVE),
+        at(10, State.ACTIVE),
+        at(10, State.END),
+      ]),
+    );
+    expect(client.callsOf('scrub').flat()).toEqual([
+      today('08:00'),
+      today('10:00'),
+    ]);
+    expect(lastPlayback(client)).toMatchObject([
+      today('10:00'),
+      'forward',
+      1,
+      {paused: false},
+    ]);
+  });
+
+  test('a newly picked date opens on its footage', async () => {
+    await openSearch();
+    await press(...Array(4).fill('Zoom timeline in'));
+    await pickDate(/November 1st/);
+    expect(screen.getByText('1 h')).toBeOnTheScreen();
+    expect(drawn('1-normal')).not.toBe('');
   });
 });

@@ -1,22 +1,35 @@
-// A day's recordings, one row a channel. Tap to seek, pinch to zoom, drag to move along.
+// A day's recordings, one row a channel. Tap to seek, pinch to zoom, drag to scrub or move along.
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {Text, useTheme} from 'react-native-paper';
 import {useSelector, useStore} from 'react-redux';
-import {holds, spanOf, xOf} from '../../hooks/search/timeline';
+import {eventNear} from '../../hooks/search/moments';
+import {holds, spanOf, timeAt, xOf} from '../../hooks/search/timeline';
 import {AXIS_HEIGHT, TimelineRows} from './TimelineRows';
-import {TimelineTools} from './TimelineTools';
+import {LEGEND_HEIGHT, TimelineLegend} from './TimelineTools';
 import {useTimelineGesture} from './useTimelineGesture';
 
 const STEPS_ACROSS = 24;
 const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
-const rowHeightFor = (rows, compact) =>
-  compact
-    ? Math.max(12, Math.min(32, Math.floor(56 / rows)))
-    : Math.max(18, Math.min(56, Math.floor(144 / rows)));
+const ROWS_HEIGHT = 144;
+const TALLEST_ROW = 56;
+const SHORTEST_ROW = 10;
+const SHORTEST_ROW_WITH_LEGEND = 14;
+
+/** The legend goes before the rows get too thin to read. */
+const fitInto = (height, rowCount) => {
+  const share = spare =>
+    Math.floor(Math.min(spare - AXIS_HEIGHT, ROWS_HEIGHT) / rowCount);
+  const hasLegend = share(height - LEGEND_HEIGHT) >= SHORTEST_ROW_WITH_LEGEND;
+  const rowHeight = share(hasLegend ? height - LEGEND_HEIGHT : height);
+  return {
+    hasLegend,
+    rowHeight: Math.max(SHORTEST_ROW, Math.min(TALLEST_ROW, rowHeight)),
+  };
+};
 
 /** The only part that follows the clock, and only when it has moved a whole point. */
 const Playhead = ({range, width}) => {
@@ -37,14 +50,39 @@ const Playhead = ({range, width}) => {
   );
 };
 
-export const Timeline = ({view, zone, channels, segments, compact, onSeek}) => {
+export const Timeline = ({
+  view,
+  zone,
+  channels,
+  segments,
+  height,
+  onSeek,
+  onSeekEvent,
+  onScrub,
+}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const store = useStore();
   const [width, setWidth] = useState(0);
-  const gesture = useTimelineGesture(view, width, onSeek);
   const {day, range} = view;
-  const rowHeight = rowHeightFor(channels.length, compact);
+  const {rowHeight, hasLegend} = fitInto(height, channels.length);
+
+  const onTap = ({x, y}) => {
+    const rows = channels.map(
+      channel =>
+        segments.found.get(channel) ?? segments.partial.get(channel) ?? [],
+    );
+    const event = eventNear(
+      {rows, range, width, rowHeight},
+      {x, y: y - AXIS_HEIGHT},
+    );
+    return event ? onSeekEvent(event) : onSeek(timeAt(range, width, x));
+  };
+  const gesture = useTimelineGesture(view, width, {
+    onTap,
+    onScrub,
+    onScrubEnd: onSeek,
+  });
 
   const step = ({nativeEvent: {actionName}}) => {
     const from = store.getState().playback.position ?? range.startMs;
@@ -54,8 +92,8 @@ export const Timeline = ({view, zone, channels, segments, compact, onSeek}) => {
   };
 
   return (
-    <View style={compact && styles.beside}>
-      <View style={[styles.rows, compact && styles.grow]}>
+    <View>
+      <View style={styles.rows}>
         <View aria-hidden style={styles.numbers}>
           {channels.map(channel => (
             <Text
@@ -63,6 +101,7 @@ export const Timeline = ({view, zone, channels, segments, compact, onSeek}) => {
               variant="bodySmall"
               allowFontScaling={false}
               style={{
+                fontSize: Math.min(rowHeight - 1, 12),
                 lineHeight: rowHeight,
                 color: segments.failures.has(channel)
                   ? colors.error
@@ -99,19 +138,12 @@ export const Timeline = ({view, zone, channels, segments, compact, onSeek}) => {
           </View>
         </GestureDetector>
       </View>
-      <TimelineTools
-        day={day}
-        range={range}
-        searching={segments.searching}
-        stacked={compact}
-        onSpan={view.setSpan}
-      />
+      {hasLegend && <TimelineLegend searching={segments.searching} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  beside: {flexDirection: 'row', alignItems: 'center', gap: 12},
   rows: {flexDirection: 'row'},
   grow: {flex: 1},
   numbers: {
@@ -123,10 +155,10 @@ const styles = StyleSheet.create({
   drawing: {position: 'absolute', pointerEvents: 'none'},
   playhead: {
     position: 'absolute',
-    top: AXIS_HEIGHT - 3,
+    top: AXIS_HEIGHT - 6,
     bottom: 0,
     width: 2,
     marginLeft: -1,
   },
-  knob: {width: 8, height: 8, borderRadius: 4, marginLeft: -3},
+  knob: {width: 12, height: 12, borderRadius: 6, marginLeft: -5},
 });

@@ -11,58 +11,65 @@ import {
 import {ControlButton} from '../video/ControlButton';
 import {KINDS} from './TimelineRows';
 
+export const LEGEND_HEIGHT = 20;
 const SWATCH_SIZE = 16;
 
-export const TimelineTools = ({day, range, searching, stacked, onSpan}) => {
+export const TimelineLegend = ({searching}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const span = spanOf(range);
   const names = {normal: t('video.normal'), event: t('video.event')};
 
   return (
-    <View style={[styles.tools, !stacked && styles.row]}>
-      <View style={[styles.row, styles.legend]}>
-        {Object.entries(KINDS).map(([kind, {height, color}]) => (
-          <View key={kind} style={[styles.row, styles.entry]}>
-            <View
-              style={{
-                width: SWATCH_SIZE / height / 2.5,
-                height: SWATCH_SIZE * height,
-                backgroundColor: colors[color],
-              }}
-            />
-            <Text variant="bodySmall">{names[kind]}</Text>
-          </View>
-        ))}
-        {searching && (
-          <ActivityIndicator size={14} aria-label={t('video.searching')} />
-        )}
-      </View>
-      <View style={styles.row}>
-        <ControlButton
-          icon="magnify-minus-outline"
-          label={t('video.timelineOut')}
-          disabled={span >= spanOf(day)}
-          onPress={() => onSpan(spanZoomedOut(span))}
-        />
-        <Text variant="labelLarge" style={styles.span}>
-          {t('video.hours', {hours: Math.round(span / HOUR_MS)})}
-        </Text>
-        <ControlButton
-          icon="magnify-plus-outline"
-          label={t('video.timelineIn')}
-          disabled={span <= HOUR_MS}
-          onPress={() => onSpan(spanZoomedIn(span))}
-        />
-      </View>
+    <View style={[styles.row, styles.legend]}>
+      {searching && (
+        <ActivityIndicator size={14} aria-label={t('video.searching')} />
+      )}
+      {Object.entries(KINDS).map(([kind, {height, color}]) => (
+        <View key={kind} style={[styles.row, styles.entry]}>
+          <View
+            style={{
+              width: SWATCH_SIZE / height / 2.5,
+              height: SWATCH_SIZE * height,
+              backgroundColor: colors[color],
+            }}
+          />
+          <Text variant="bodySmall" maxFontSizeMultiplier={1.2}>
+            {names[kind]}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+};
+
+export const TimelineZoom = ({view: {day, range, setSpan}}) => {
+  const {t} = useTranslation();
+  const span = spanOf(range);
+
+  return (
+    <View style={styles.row}>
+      <ControlButton
+        icon="magnify-minus-outline"
+        label={t('video.timelineOut')}
+        disabled={span >= spanOf(day)}
+        onPress={() => setSpan(spanZoomedOut(span))}
+      />
+      <Text variant="bodySmall" allowFontScaling={false} style={styles.span}>
+        {t('video.hours', {hours: Math.round(span / HOUR_MS)})}
+      </Text>
+      <ControlButton
+        icon="magnify-plus-outline"
+        label={t('video.timelineIn')}
+        disabled={span <= HOUR_MS}
+        onPress={() => setSpan(spanZoomedIn(span))}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  tools: {alignItems: 'center', justifyContent: 'space-between'},
   row: {flexDirection: 'row', alignItems: 'center'},
-  legend: {flexShrink: 1, flexWrap: 'wrap', columnGap: 12},
+  legend: {height: LEGEND_HEIGHT, justifyContent: 'flex-end', gap: 12},
   entry: {gap: 6},
-  span: {minWidth: 48, textAlign: 'center'},
+  span: {minWidth: 38, textAlign: 'center'},
 });

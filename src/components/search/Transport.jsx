@@ -14,7 +14,7 @@ const reverseIcon = ({size, color}) => (
 );
 
 /** `onPlay` gets `{direction, fast}`. */
-export const Transport = ({grid, canPlay, canReverse, onPlay}) => {
+export const Transport = ({grid, canPlay, canReverse, onPlay, onPause}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {started, paused, direction, speed} = useSelector(
@@ -54,7 +54,7 @@ export const Transport = ({grid, canPlay, canReverse, onPlay}) => {
           label={t('video.pause')}
           selected={started && paused}
           disabled={!started}
-          onPress={() => grid.actions.paused()}
+          onPress={onPause}
         />
         <ControlButton
           icon="play"
@@ -83,9 +83,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 4,
   },
-  speed: {minWidth: 36, textAlign: 'center'},
+  speed: {minWidth: 32, textAlign: 'center'},
   keys: {
     flexGrow: 1,
     maxWidth: 300,

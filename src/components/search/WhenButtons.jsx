@@ -37,6 +37,6 @@ export const WhenButtons = ({zone, date, onPickDate, onPickTime}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 8},
-  date: {flexGrow: 1, flexShrink: 1},
-  time: {minWidth: 130},
+  date: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 10},
+  time: {minWidth: 116, paddingHorizontal: 10},
 });
