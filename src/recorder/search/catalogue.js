@@ -92,7 +92,12 @@ export const createCatalogue = ({session, timers}) => {
         return files;
       }
       onFiles?.(files);
-      return [...files, ...(await eventsOfDay(channel, date, options))];
+      const events = await eventsOfDay(channel, date, options);
+      const isAllEvent = file =>
+        events.some(
+          ({startMs, endMs}) => startMs <= file.startMs && endMs >= file.endMs,
+        );
+      return [...files.filter(file => !isAllEvent(file)), ...events];
     },
 
     daysOfMonth: async (channel, month, signal) => {
