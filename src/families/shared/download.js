@@ -10,7 +10,7 @@ import {createPushedSource} from './pushedSource.js';
 // Recordings are listed in whole seconds, at both ends.
 const LISTING_ERROR_MS = 2000;
 
-const noFootage = () =>
+export const noFootage = () =>
   new RecorderError('noRecording', 'The recorder sent no footage.');
 
 /** As with silence, the reader asks again to see whether the file really ends here. */

@@ -42,6 +42,8 @@ export const readLocalTime = element => {
  * @property {() => boolean} isDocument
  * @property {(cipher?: object) => object} document The body's parts by name.
  * @property {() => Uint8Array} bytes
+ * @property {number} size
+ * @property {(count: number) => Uint8Array} decryptedStart
  */
 
 /** @returns {Reply} */
@@ -52,6 +54,8 @@ export const readReply = ({id, tag, status, extension, payload}, cipher) => {
     id,
     status,
     isEmpty: payload.length === 0,
+    size: payload.length,
+    decryptedStart: count => cipher.decrypt(payload.subarray(0, count), tag),
     isDocument: () => textOf(payload.subarray(0, 5)) === '<?xml',
     document: by =>
       (payload.length > 0 && parseXml(textOf(payload, by)).body) || {},

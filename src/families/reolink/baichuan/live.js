@@ -24,6 +24,7 @@ export const createLive = link => {
     const address = streamNumber * 256 + channelId;
     const handle = camera.lens > 0 ? address : streamNumber * 256;
     const plan = {
+      audio: request.audio,
       start: {
         id: MESSAGE.startLive,
         address,

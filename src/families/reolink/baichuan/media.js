@@ -14,11 +14,27 @@ const SEARCH_BYTES = 4096;
 const INFO_BYTES = 32;
 const VIDEO_HEADER_BYTES = 24;
 const AUDIO_HEADER_BYTES = 8;
+const USUAL_SOUND_BYTES = 1024;
 const ADPCM_HEADER_BYTES = 4;
 const STAMP_WRAP_MS = 2 ** 32 / 1000;
 const LATEST_SOUND_MS = 500;
 
 const padded = count => Math.ceil(count / 8) * 8;
+
+const audioLength = header =>
+  AUDIO_HEADER_BYTES + padded(header.getUint16(4, true));
+
+/** Whether a reply is one encrypted frame of sound, which costs as much to decrypt as a picture. */
+export const isEncryptedSound = ({size, decryptedStart}) => {
+  if (size <= AUDIO_HEADER_BYTES || size > USUAL_SOUND_BYTES) {
+    return false;
+  }
+  const header = decryptedStart(AUDIO_HEADER_BYTES);
+  return (
+    /^0[15]wb/.test(toText(header, 'latin1')) &&
+    audioLength(viewOf(header)) === size
+  );
+};
 
 // A hub labels H.265 as H.264, so the parameter sets decide.
 const codecOf = nals => {
@@ -96,7 +112,7 @@ export const createMediaReader = frames => {
   const lengthOf = mark => {
     const header = viewOf(queue.peek(VIDEO_HEADER_BYTES));
     if (mark[2] === 'w') {
-      return AUDIO_HEADER_BYTES + padded(header.getUint16(4, true));
+      return audioLength(header);
     }
     if (mark[2] !== 'd') {
       return INFO_BYTES;

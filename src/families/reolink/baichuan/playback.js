@@ -1,58 +1,15 @@
 // Playback of one file: by its name, or by its time.
 import {LONGEST_GOP_MS} from '../../../core/limits.js';
-import {RecorderError} from '../../../core/RecorderError.js';
-import {parseLocalTime, toLocalTime} from '../../../core/zone.js';
-import {isRepeatedTime, localWindow} from '../../shared/localSpans.js';
+import {noFootage} from '../../shared/download.js';
+import {isRepeatedTime} from '../../shared/localSpans.js';
 import {createSourceCounter} from '../../shared/openSources.js';
 import {createPushedSource} from '../../shared/pushedSource.js';
 import {createCopyChooser, noPlaybackFree} from '../copies.js';
 import {createFrameClock} from './frameClock.js';
-import {MESSAGE} from './messages.js';
+import {byFile, byTime} from './routes.js';
 import {startTransfer, streamOf} from './transfer.js';
 
 const SHORTEST_LEAD_MS = 2000;
-
-const byFile = ({channelId, uid, streamType, supportSub}, place) => {
-  const {zone, segment, seekMs, nowMs} = place;
-  const seq = Math.floor(nowMs / 1000);
-  const seekTime = toLocalTime(zone, seekMs);
-  const {id: Id, name} = segment.file;
-  const request = (id, FileInfo) => ({id, body: {FileInfoList: {FileInfo}}});
-  return {
-    seek: {id: MESSAGE.seek, body: {ReplaySeek: {channelId, seq, seekTime}}},
-    start: request(MESSAGE.playFile, {
-      channelId,
-      Id,
-      uid,
-      supportSub,
-      playSpeed: 1,
-      streamType,
-    }),
-    stop: request(MESSAGE.stopFile, {channelId, name, streamType}),
-  };
-};
-
-const byTime = ({channelId, uid, ...stream}, {zone, segment, seekMs}) => {
-  const [startTime, endTime] = localWindow(zone, seekMs, segment.endMs).map(
-    parseLocalTime,
-  );
-  const FileInfo = {
-    uid,
-    logicChnBitmap: 255,
-    channelId,
-    ...stream,
-    startTime,
-    endTime,
-  };
-  return {
-    start: {id: MESSAGE.playTime, channelId, body: {FileInfoList: {FileInfo}}},
-    stop: {id: MESSAGE.stopTime, channelId},
-    isHourAmbiguous: isRepeatedTime(zone, seekMs),
-  };
-};
-
-const noFootage = () =>
-  new RecorderError('noRecording', 'The recorder sent no footage.');
 
 const isTurnedAway = ({code, details}) =>
   Boolean(details?.status) &&
@@ -110,7 +67,7 @@ export const createPlayback = (link, findFiles) => {
 
       transfer = startTransfer(
         link,
-        {...plan, isRecorded: true},
+        {...plan, audio: request.audio, isRecorded: true},
         {
           video: frame => {
             if (output.hasPicture()) {

@@ -4,7 +4,7 @@ import {
   throwIfAborted,
   unlessAborted,
 } from '../../../core/waiting.js';
-import {createMediaReader} from './media.js';
+import {createMediaReader, isEncryptedSound} from './media.js';
 import {MESSAGE, failureOf, isSuccess} from './messages.js';
 
 // The answer waits behind any video that is already on its way.
@@ -27,6 +27,7 @@ const isFailure = ({status}) => status >= 400 && status < 600;
 
 /**
  * Sends the plan's requests: `seek` if there is one, `start`, and `stop` on closing.
+ * The plan also says whether `audio` is wanted, and whether the stream `isRecorded`.
  * `listener` is the media reader's, with `end(error?)`. Gives `{pause, resume, close}`.
  */
 export const startTransfer = ({session, timers}, plan, listener) => {
@@ -68,10 +69,10 @@ export const startTransfer = ({session, timers}, plan, listener) => {
       onAnswer(reply);
     } else if (isFailure(reply) && (reply.isEmpty || reply.isDocument())) {
       end(failureOf(reply));
-    } else if (!reply.isEmpty) {
-      read(reply.bytes());
-    } else if (plan.isRecorded && isSuccess(reply)) {
+    } else if (reply.isEmpty && plan.isRecorded && isSuccess(reply)) {
       end();
+    } else if (plan.audio || !isEncryptedSound(reply)) {
+      read(reply.bytes());
     }
   };
 
