@@ -25,7 +25,7 @@ import {
   readAbilities,
   readDeviceClock,
   readSlots,
-} from '../../src/families/reolink/baichuan/identity.js';
+} from '../../src/families/reolink/baichuan/descriptions.js';
 import {
   entriesIn,
   readDays,

@@ -262,13 +262,19 @@ describe('Reolink devices on their web port', {concurrency: 4}, () => {
   }
 
   test('an RLN16-410 whose API is still starting is offline', async t => {
-    const {driver, recorder} = await openReolink(t);
+    const {driver, recorder} = await openReolink(t, {rtmpOff: true});
+    const [segment] = await driver.segments(THE_DAY);
+    const request = {channel: 1, stream: 'main', segment, fromMs: NOON};
+    const context = () => ({memory: {isBaichuan: true}});
     recorder.quirks.apiStarting = true;
     await Promise.all([
       assert.rejects(driver.segments(THE_DAY), {code: 'unreachable'}),
-      assert.rejects(openReolink(t, {apiStarting: true}), {
-        code: 'unreachable',
-      }),
+      assert.rejects(driver.openPlayback(request, {}), {code: 'unreachable'}),
+      ...[{}, {context}].map(options =>
+        assert.rejects(openReolink(t, {apiStarting: true}, options), {
+          code: 'unreachable',
+        }),
+      ),
     ]);
   });
 

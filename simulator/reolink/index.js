@@ -4,7 +4,7 @@ import {startHttpServer} from '../core/httpServer.js';
 import {startRtspServer} from '../core/rtspServer.js';
 import {startBaichuan} from './baichuan/index.js';
 import {DEVICE_COMMANDS, livePath} from './device.js';
-import {downloadFile, playByCommand, search, serveFlv} from './recordings.js';
+import {search} from './recordings.js';
 import {
   BAD_PARAMETER,
   LOGIN_FIRST,
@@ -16,6 +16,7 @@ import {
   jsonReply,
   wrongPassword,
 } from './refusals.js';
+import {downloadFile, playByCommand, serveFlv} from './video.js';
 
 const API_PATHS = ['/cgi-bin/api.cgi', '/api.cgi'];
 const BAICHUAN_PORT = 9000;

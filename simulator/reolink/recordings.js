@@ -1,8 +1,6 @@
-// A Reolink device's search, and its FLV over the web port.
+// A Reolink device's files, and the HTTP API's search of them.
 import {formatUtc, utcParts} from '../core/localClock.js';
-import {apiTime, formOf, isCamera, ofChannel} from './device.js';
-import {carriesAudio, startFlv} from './flv.js';
-import {startMp4} from './mp4.js';
+import {apiTime, formOf, ofChannel} from './device.js';
 import {BAD_PARAMETER} from './refusals.js';
 
 const BYTES_A_MS = 32;
@@ -10,15 +8,15 @@ const TRIGGER_FLAGS = {
   camera: {schedule: '6D28810', motion: '6D28808', doorbell: '6D28802'},
   hub: {schedule: '033C808000', motion: '033C804000', doorbell: '033C801000'},
 };
-const STREAMS = ['main', 'sub'];
+export const STREAMS = ['main', 'sub'];
 
-const digitsOf = text => text.replace(/\D/g, '');
+export const digitsOf = text => text.replace(/\D/g, '');
 const sizeOf = file => (file.endMs - file.startMs) * BYTES_A_MS;
 
 const playbackParts = ({localClock, quirks}, file) =>
   (quirks.localPlaybackTime ? localClock.parts : utcParts)(file.startMs);
 
-const playbackId = ({localClock, quirks}, file) =>
+export const playbackId = ({localClock, quirks}, file) =>
   digitsOf(
     (quirks.localPlaybackTime ? localClock.format : formatUtc)(file.startMs),
   );
@@ -71,7 +69,7 @@ const monthTables = ({footage}, channel, first, last) => {
 };
 
 /** The channel whose pictures are meant: a recorder's second lens has another's. */
-const lensOf = ({quirks}, channel, isSecond) =>
+export const lensOf = ({quirks}, channel, isSecond) =>
   isSecond ? quirks.secondLenses?.[channel] : channel;
 
 const searchChannel = ({recorder}, asked, query) => {
@@ -106,132 +104,3 @@ const searchChannel = ({recorder}, asked, query) => {
 
 export const search = (caller, {Search = {}}) =>
   ofChannel(searchChannel)(caller, Search);
-
-const hangUp = response => {
-  response.destroy();
-};
-
-const fitsFlv = (recorder, channel, stream) =>
-  recorder.video(channel, stream).codec === 'h264';
-
-/** Under `cutAfterFrames`, a body of no stated length whose connection is then closed. */
-const cutShort = ({quirks}, response, write) => {
-  let framesLeft = quirks.cutAfterFrames;
-  quirks.cutAfterFrames = undefined;
-  return frame => (framesLeft-- <= 0 ? response.socket?.end() : write(frame));
-};
-
-/** One file: as FLV at real time from `seek` seconds in, or whole as an MP4. */
-const playFile = (recorder, response, query, isWanted, isMp4) => {
-  const {quirks} = recorder;
-  const asked = Number(query.get('channel')) + 1;
-  const type = isMp4
-    ? Number(/RecS/.test(query.get('source')))
-    : query.get('type');
-  const channel = recorder.channel(asked) && lensOf(recorder, asked, type >= 2);
-  const stream = STREAMS[type % 2];
-  const file =
-    channel &&
-    stream &&
-    recorder.recordedStream(stream) === stream &&
-    recorder.footage.files(channel).find(each => isWanted(each, stream));
-  if (!file) {
-    return {status: 404};
-  }
-  const release =
-    !response.destroyed &&
-    fitsFlv(recorder, channel, stream) &&
-    recorder.hold('playbacks');
-  if (!release) {
-    return hangUp(response);
-  }
-  response.on('close', release);
-  response.useChunkedEncodingByDefault &&= !quirks.cutAfterFrames;
-  const originMs = quirks.timesFromFileStart ? file.startMs : undefined;
-  recorder.openPlayback(
-    {
-      channel,
-      stream,
-      fromMs: file.startMs + (isMp4 ? 0 : Number(query.get('seek')) * 1000),
-      untilMs: file.endMs,
-      speed: isMp4 ? Infinity : 1,
-      audio: carriesAudio(recorder),
-      outlet: response,
-    },
-    cutShort(
-      recorder,
-      response,
-      isMp4 ? startMp4(response) : startFlv(recorder, response, {originMs}),
-    ),
-    () => response.end(),
-  );
-};
-
-/** A camera's file, by the command that `mp4Command` names. */
-export const downloadFile = (recorder, response, query) =>
-  recorder.quirks.mp4Command === query.get('cmd')
-    ? playFile(
-        recorder,
-        response,
-        query,
-        (file, stream) =>
-          query.get('source') === nameOf(recorder, file, stream),
-        true,
-      )
-    : {status: 404};
-
-/** `cmd=Playback`. A recorder needs every parameter. */
-export const playByCommand = (recorder, response, query) =>
-  recorder.quirks.playbackRoute === 'flv' ||
-  isCamera(recorder) ||
-  !query.has('seek')
-    ? downloadFile(recorder, response, query)
-    : playFile(
-        recorder,
-        response,
-        query,
-        (file, stream) =>
-          query.get('source') === nameOf(recorder, file, stream) &&
-          query.get('playbackTime') === playbackId(recorder, file) &&
-          query.get('start') ===
-            digitsOf(recorder.localClock.format(file.startMs)),
-      );
-
-/** `/flv`, the proxy for the RTMP service. It refuses by closing without a byte. */
-export const serveFlv = (recorder, response, {target, query}) => {
-  const {quirks} = recorder;
-  // The password is compared as it stands in the address, not decoded.
-  const given = /[?&]password=([^&]*)/.exec(target)?.[1];
-  const isRecorded = query.get('stream') === 'playback.bcs';
-  const isAdmitted = () =>
-    query.has('token')
-      ? !isRecorded && recorder.tokens.has(query.get('token'))
-      : recorder.login(query.get('user'), password => password === given) ===
-        'ok';
-  if (quirks.rtmpOff || (quirks.noTunnel && !isRecorded) || !isAdmitted()) {
-    return hangUp(response);
-  }
-  if (isRecorded) {
-    return quirks.playbackRoute === 'flv' || isCamera(recorder)
-      ? playFile(
-          recorder,
-          response,
-          query,
-          (file, stream) =>
-            query.get('start') === nameOf(recorder, file, stream),
-        )
-      : hangUp(response);
-  }
-  const [, index, lens, stream] =
-    /^channel(\d+)_(autotrack_)?(main|sub)\.bcs$/.exec(query.get('stream')) ??
-    [];
-  const asked = Number(index) + 1;
-  const channel = recorder.hasSignal(asked) && lensOf(recorder, asked, lens);
-  if (!channel || !fitsFlv(recorder, channel, stream)) {
-    return hangUp(response);
-  }
-  recorder.openLive(
-    {channel, stream, audio: carriesAudio(recorder), outlet: response},
-    startFlv(recorder, response),
-  );
-};

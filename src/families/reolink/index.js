@@ -13,6 +13,7 @@ const USUAL_WEB_PORTS = [80, 443];
 const CLOSED_PORT_REASONS = ['refused', 'behindLink'];
 // Either protocol may meet the other with silence.
 const HEAD_START_MS = 1500;
+const LAST_CHANCE_MS = 4000;
 const CALLS = [
   'describe',
   'openLive',
@@ -29,11 +30,21 @@ const CALLS = [
   'setAlarm',
 ];
 
-const firstOf = (preferred, other) =>
-  Promise.race([
-    preferred.catch(error => other.catch(() => Promise.reject(error))),
-    other.catch(() => preferred),
-  ]);
+const isOtherProtocol = error => error.details?.reason === 'otherProtocol';
+
+/** The first trial to succeed, or the failure that says the most. */
+const firstOf = (timers, preferred, other) => {
+  const inOrder = preferred.catch(error =>
+    timers
+      .withDeadline(other, LAST_CHANCE_MS, () => error)
+      .catch(second => {
+        throw isOtherProtocol(error) && !isOtherProtocol(second)
+          ? second
+          : error;
+      }),
+  );
+  return Promise.race([inOrder, other.catch(() => inOrder)]);
+};
 
 export const createReolinkDriver = context => {
   const {device, trust, memory, timers} = context;
@@ -60,8 +71,8 @@ export const createReolinkDriver = context => {
     const preferred = attempt(first);
     const isSettled = await timers
       .withDeadline(preferred, HEAD_START_MS, () => null)
-      .catch(error => error && error.details?.reason !== 'otherProtocol');
-    return isSettled ? preferred : firstOf(preferred, attempt(second));
+      .catch(error => error && !isOtherProtocol(error));
+    return isSettled ? preferred : firstOf(timers, preferred, attempt(second));
   };
 
   // Some models ship with the web port off. Once that port has been seen, its

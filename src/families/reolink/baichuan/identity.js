@@ -2,11 +2,14 @@
 import {RecorderError} from '../../../core/RecorderError.js';
 import {unlessAborted} from '../../../core/waiting.js';
 import {connectionLost} from '../../../net/messages.js';
-import {asList} from '../../../net/xml.js';
 import {ifKnownSoon, orElse} from '../../shared/facts.js';
 import {describeForm, listCameras, nameOf} from '../cameras.js';
-import {readClock} from '../clock.js';
-import {readLocalTime} from './documents.js';
+import {
+  claimsEventSearch,
+  readAbilities,
+  readDeviceClock,
+  readSlots,
+} from './descriptions.js';
 import {MESSAGE, REFUSED} from './messages.js';
 
 export const SUBSCRIBE = {id: MESSAGE.subscribe, address: 251};
@@ -16,64 +19,6 @@ const ANSWER_MS = 3000;
 // A hub has been seen to send its list of cameras after 12 s.
 const HUB_LIST_MS = 20000;
 const QUESTIONS = [MESSAGE.version, MESSAGE.uid, MESSAGE.abilities];
-const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-
-const hasBit = (text, bit) => ((Number(text) >> bit) & 1) === 1;
-
-export const readSlots = ({ChannelInfoList}) =>
-  asList(ChannelInfoList?.ChannelInfo)
-    .filter(({channelId}) => /^\d{1,3}$/.test(channelId))
-    .map(({channelId, state, devName, uid}) => ({
-      id: Number(channelId),
-      name: nameOf(devName),
-      uid: nameOf(uid),
-      isEmpty: state === 'none',
-    }));
-
-/** One entry for each channel, from 0. */
-export const readAbilities = ({Support}) => {
-  const abilities = [];
-  for (const item of asList(Support?.item)) {
-    if (/^\d{1,3}$/.test(item.chnID)) {
-      abilities[Number(item.chnID)] = {
-        ptz: Number(item.ptzType) > 0,
-        takesSpeed: true,
-        hasDiagonals: !hasBit(item.ptzControl, 1),
-        hasPlayback: Support.replayVersion !== '0',
-        hasSiren: hasBit(item.audioVersion, 2),
-        hasSecondLens: asList(item.subItem).some(({chnID}) => chnID === '1'),
-      };
-    }
-  }
-  return abilities;
-};
-
-const readSummer = dst => {
-  const change = edge => {
-    const number = name => parseInt(dst[edge + name], 10);
-    const named = WEEKDAYS.indexOf(String(dst[`${edge}Weekday`]).slice(0, 3));
-    return {
-      month: number('Month'),
-      week: number('WeekIndex'),
-      weekday: named < 0 ? number('Weekday') : named,
-      minutes: number('Hour') * 60 + number('Minute'),
-    };
-  };
-  return {
-    isOn: dst.enable === '1',
-    hours: Number(dst.offset),
-    start: change('start'),
-    end: change('end'),
-  };
-};
-
-export const readDeviceClock = ({SystemGeneral: general}, {Dst}, nowMs) =>
-  readClock({
-    localTime: readLocalTime(general),
-    secondsWest: parseInt(general?.timeZone, 10),
-    summer: Dst && readSummer(Dst),
-    nowMs,
-  });
 
 /** @returns {import('../cameras.js').Identity} with `learn` and `whenSearchable`. */
 export const createIdentity = (session, timers) => {
@@ -102,7 +47,7 @@ export const createIdentity = (session, timers) => {
         slotCount: Number(channelNum) || analogChnNum,
       }),
       uid,
-      listsEvents: support && hasBit(support.Support?.replayVersion, 1),
+      listsEvents: support && claimsEventSearch(support),
     };
     identity.cameras = listCameras(
       identity.device,

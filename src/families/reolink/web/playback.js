@@ -92,6 +92,8 @@ export const createPlayback = (link, findFiles) => {
     if (provenRoute) {
       return openCopy(copy, request, sink);
     }
+    // A device that is restarting turns every route away too, and fails this call.
+    await link.api.values([{cmd: 'GetTime'}], {signal: request.signal});
     throw noRoute(failures);
   };
 
