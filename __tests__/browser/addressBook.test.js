@@ -84,7 +84,7 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
     return phone;
   };
 
-  const enter = async (page, how, email, address = server.url) => {
+  const submit = async (page, how, email, address = server.url) => {
     await openTab(page, 'Address Book');
     if (address) {
       await page.getByLabel('Server').fill(address);
@@ -95,6 +95,10 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
       await tap(page, 'Create an account');
     }
     await tap(page, how);
+  };
+
+  const enter = async (page, ...login) => {
+    await submit(page, ...login);
     await page.getByText(/^Devices: /).waitFor();
   };
 
@@ -213,6 +217,23 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
       ['Y', 'X'],
     );
     assert.deepEqual(await rowLabels(b.page, 2), onA);
+  });
+
+  test('a certificate that the browser does not trust is mentioned', async t => {
+    const own = mkdtempSync(join(tmpdir(), 'address-book-'));
+    const {cert, key} = await writeCertificate(own);
+    const {url, stop} = await spawnBookServer(
+      '--database',
+      ':memory:',
+      '--cert',
+      cert,
+      '--key',
+      key,
+    );
+    t.after(() => stop().then(() => rmSync(own, {recursive: true})));
+    const {page} = await openPhone({});
+    await submit(page, 'Sign in', 'owner@example.com', url);
+    await page.getByText('does not trust its certificate').waitFor();
   });
 
   test('the demo comes with an address book, and Info shows its pages', async t => {

@@ -17,6 +17,7 @@ import {
 import {createPasswordStore} from '../../src/credentials/passwordStore.js';
 import * as sealedBox from '../../src/credentials/sealedBox.js';
 import {manyEntries} from '../support/bookEntries.js';
+import {runInHermes, skipWithoutHermes} from '../support/hermes.js';
 import {AWKWARD_PASSWORDS, SHOP} from '../support/sampleDevices.js';
 
 const START_AGAIN = {code: 'badInput', details: {reason: 'handover'}};
@@ -141,3 +142,19 @@ test("Node's own ciphers open a box by the documented recipe", async () => {
   ]);
   assert.deepEqual(JSON.parse(inflateRawSync(packed)), [[SHOP, 'secret']]);
 });
+
+test(
+  'Hermes opens and seals boxes too',
+  {skip: skipWithoutHermes},
+  async () => {
+    const keyPair = sealedBox.createKeyPair();
+    const box = await runInHermes(
+      new URL('sealedBoxOnPhone.js', import.meta.url),
+      {
+        box: sealedBox.seal(AWKWARD_PASSWORDS, keyPair.publicKey),
+        keyPair,
+      },
+    );
+    assert.deepEqual(sealedBox.open(box, keyPair), AWKWARD_PASSWORDS);
+  },
+);

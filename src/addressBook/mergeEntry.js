@@ -7,10 +7,13 @@ import {
   LATE_FIELDS,
 } from '../devices/rules.js';
 
+const valueOf = (entry, field) =>
+  entry[field] ?? (field === 'channelCount' ? 1 : null);
+
 export const differingFields = (one, other) =>
   ENTRY_FIELDS.filter(
     field =>
-      (one[field] ?? null) !== (other[field] ?? null) &&
+      valueOf(one, field) !== valueOf(other, field) &&
       !(
         field === 'groupName' && groupKey(one[field]) === groupKey(other[field])
       ),

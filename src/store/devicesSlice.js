@@ -158,7 +158,11 @@ export const recordPassword = (device, password, onRef) =>
     const paths = maskedPaths(device, password);
     const passwordRef = await passwords.save({...device, ...paths}, password);
     onRef(passwordRef);
-    return updateDevice(list, device.id, {...paths, passwordRef});
+    return updateDevice(list, device.id, {
+      ...paths,
+      passwordRef,
+      refusal: undefined,
+    });
   });
 
 /** Notes whether the recorder took the password that `device` refers to. */

@@ -100,11 +100,21 @@ export const saveReceived = ({entries, onProgress, signal}) =>
     return {saved, strays: entries.filter(entry => !pairs.has(entry))};
   });
 
-/** Adds a device for each entry, and changes none that is here. */
-export const addReceivedDevices = entries =>
-  editList(
-    list => planMerge(list, {entries}, NEVER_SEEN, {addedOnBoth: 'both'}).list,
+/** Adds a device for each entry, changing none. Gives the entries as named here. */
+export const addReceivedDevices = entries => async dispatch => {
+  let plan;
+  await dispatch(
+    editList(list => {
+      plan = planMerge(list, {entries}, NEVER_SEEN, {addedOnBoth: 'both'});
+      return plan.list;
+    }),
   );
+  const names = new Map(plan.list.devices.map(({id, name}) => [id, name]));
+  return entries.map((entry, at) => ({
+    ...entry,
+    name: names.get(plan.lastSeen.ids[at]) ?? entry.name,
+  }));
+};
 
 // It fails only if the viewer's host has gone, and the passwords with it.
 export const endHandover = () =>

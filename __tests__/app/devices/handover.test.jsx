@@ -85,7 +85,7 @@ test('the new phone gives each site at one address its own password, and adds de
   for (const entry of [
     ipEntry('North', SHOP),
     ipEntry('South', SHOP),
-    ipEntry('Moved', {...SHOP, host: 'moved.example'}),
+    ipEntry('Moved', SHOP),
   ]) {
     await other.addToSend(
       'old',

@@ -335,8 +335,8 @@ describe('a failure at any step, then a restart', () => {
     const NEEDED = '(passwordNeeded)';
     expect(await passwordsAfter('Merge')).toEqual([
       'one',
-      'two',
       NEEDED,
+      'two',
       NEEDED,
     ]);
     expect(await passwordsAfter('Replace')).toEqual([NEEDED, NEEDED, NEEDED]);

@@ -105,8 +105,7 @@ export const ReceivePasswordsScreen = ({navigation}) => {
 
   const addStrays = () =>
     run(async controls => {
-      const entries = step.strays;
-      await dispatch(addReceivedDevices(entries));
+      const entries = await dispatch(addReceivedDevices(step.strays));
       const {saved, strays} = await dispatch(
         saveReceived({entries, ...controls}),
       );
