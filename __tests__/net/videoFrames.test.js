@@ -157,3 +157,27 @@ for (const type of ['hikvision', 'xiongmai']) {
     assert.equal(outcome.code, 'scrambled');
   });
 }
+
+test('reolink: an encrypted recording is named, whichever routes were tried', async t => {
+  const startMs = Date.parse('2026-06-01T00:00Z');
+  const bounds = {startMs, endMs: startMs + 60000};
+  const {driver} = await openDriver(t, {
+    type: 'reolink',
+    footage: [bounds],
+    quirks: {scrambled: true},
+    context: {trust: {allowBasic: true}},
+  });
+  const [segment] = await driver.segments({channel: 1, ...bounds});
+  const request = {
+    channel: 1,
+    stream: 'main',
+    segment,
+    fromMs: startMs,
+    untilMs: bounds.endMs,
+    speed: 1,
+  };
+  await assert.rejects(
+    driver.openPlayback(request, {frame: assert.fail, end: assert.fail}),
+    {code: 'scrambled'},
+  );
+});

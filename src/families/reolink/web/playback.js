@@ -1,5 +1,5 @@
 // Playback of one file, by whichever route the device has.
-import {isDeclined} from '../../../core/failures.js';
+import {isDeclined, isUnplayable} from '../../../core/failures.js';
 import {RecorderError} from '../../../core/RecorderError.js';
 import {httpFailure} from '../../../net/http/httpFailures.js';
 import {createSourceCounter} from '../../shared/openSources.js';
@@ -18,7 +18,7 @@ const seekSeconds = intoFileMs =>
 
 /** What stands in the way, else a failure that may pass, else the likeliest cure. */
 const noRoute = failures =>
-  failures.find(({code}) => code === 'unsupportedCodec') ??
+  failures.find(isUnplayable) ??
   failures.find(
     ({code, details}) => details.rspCode && code !== 'unsupported',
   ) ??
