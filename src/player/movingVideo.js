@@ -51,7 +51,7 @@ export const playMovingVideo = ({feed, timers, draw, fail, onLate}) => {
       if (isRefused || (++errorCount > 1 && !hasPicture)) {
         fail('unsupportedCodec');
       } else {
-        expectPicture();
+        framesSincePicture = MOST_HELD_FRAMES;
       }
     },
   });

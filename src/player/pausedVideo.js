@@ -15,8 +15,13 @@ export const playPausedVideo = ({feed, timers, draw, fail}) => {
   let cancelFlush = null;
 
   const decoder = createDecoder({
-    onError: isRefused =>
-      fail(isRefused ? 'unsupportedCodec' : 'decoderFailed'),
+    // The system may take back a decoder that has nothing to do.
+    onError(isRefused) {
+      decoded = null;
+      if (working) {
+        fail(isRefused ? 'unsupportedCodec' : 'decoderFailed');
+      }
+    },
     onPicture(picture, frame) {
       cancelFlush();
       const done = working;

@@ -1,6 +1,6 @@
 // The phone's native player, through the library's own JavaScript, on scripted native events.
 import {act, render} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {Platform, View} from 'react-native';
 import {NativePlayer} from '../../../src/platform/players/NativePlayer';
 import {nativeVideos, sendEvent, showPicture} from '../../support/nativeVideo';
 import {videoManager} from '../../support/phoneModules';
@@ -19,7 +19,9 @@ let calls;
 let sentSeconds;
 let frameSeconds;
 const player = props => (
-  <NativePlayer key={props?.feed?.url} feed={FEED} {...calls} {...props} />
+  <View>
+    <NativePlayer key={props?.feed?.url} feed={FEED} {...calls} {...props} />
+  </View>
 );
 
 beforeEach(() => {

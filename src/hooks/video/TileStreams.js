@@ -126,10 +126,15 @@ export class TileStreams {
   }
 
   /**
-   * The frame on screen, at its full size.
+   * The frame on screen, at its full size. A feed on its way is waited for.
    * @returns {Promise<import('../../player/screen.js').Picture>}
    */
   async takePicture(channel) {
+    while (this.#tiles.get(channel)?.held) {
+      await new Promise(resolve => {
+        const stop = this.subscribe(() => resolve(stop()));
+      });
+    }
     const player = this.#players.get(channel);
     if (!player || !this.#tiles.get(channel)?.hasPicture) {
       throw new RecorderError('noSignal', 'No video is on screen');

@@ -59,7 +59,6 @@ export const PlayerStage = ({view, findPage, children}) => {
             fraudulentWebsiteWarningEnabled={false}
             automaticallyAdjustContentInsets={false}
             scrollEnabled={false}
-            dataDetectorTypes={['none']}
             incognito
             style={styles.page}
           />
