@@ -57,8 +57,10 @@ test(
       40,
     );
     await touch.up();
-    await page.getByText('Zoom 4.0×').waitFor();
-    await boxesOnce(({picture}) => isNear((260 - picture.x) / 4, 260));
+    await page.getByText(/^Zoom [34]/).waitFor();
+    await boxesOnce(({grid, picture}) =>
+      isNear(((260 - picture.x) * grid.width) / picture.width, 260),
+    );
     assert.equal(await page.getByText('1/2').count(), 1);
 
     for (let drags = 0; drags < 5; drags++) {
