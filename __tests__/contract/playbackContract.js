@@ -111,7 +111,7 @@ export const playbackContract = ({open}) => {
       ...disk(NOON, ...whole, [-600, 2, 4], [6, 600, 4]),
       quirks: {seekDelayMs: 800},
     });
-    const ids = await play(NOON + 500, {channels: [1, 2, 3, 4]});
+    const ids = await play(NOON + 1000, {channels: [1, 2, 3, 4]});
     await until(() =>
       ids.every(id => pictures(id).at(-1)?.timeMs > NOON + 8000),
     );
