@@ -6,6 +6,7 @@
  * @typedef {object} FailurePolicy
  * @property {keyof KINDS} kind
  * @property {boolean} isRetried Whether the engine tries again unasked.
+ * @property {number} [longestDelayMs] Where retries stay closer together than usual.
  * @property {'noSignal' | 'authFailed' | 'offline'} tileState
  * @property {('retry' | 'edit' | 'skip')[]} buttons
  */
@@ -45,8 +46,11 @@ export const FAILURES = {
   unreachable_viewerStopped: row('local'),
   wrongType: row('offline', 'edit'),
   notFoundLocally: row('offline', 'retry'),
-  rendezvousUnreachable: row('offline', 'retry'),
-  linkOffline: row('offline', 'retry'),
+  rendezvousUnreachable: row('offline', 'retry', 'edit'),
+  // Asking costs the recorder nothing, and the server does not count it.
+  linkOffline: {...row('offline', 'retry'), longestDelayMs: 1500},
+  linkOffline_unknown: row('offline', 'retry', 'edit'),
+  linkOffline_unpaired: row('question', 'retry'),
 
   forbidden: row('declined', 'retry'),
   unsupported: row('declined', 'retry'),
