@@ -173,11 +173,12 @@ export const createNativeTcpSockets = (platform, emitToJavaScript) => {
     resume: method(socket => socket.resume()),
     setNoDelay: method((socket, id, isOn) => socket.setNoDelay(isOn)),
     getPeerCertificate: async id => {
-      const {modulus, pubkey, fingerprint256} = sockets
+      const {modulus, exponent, pubkey, fingerprint256} = sockets
         .get(id)
         .getPeerCertificate();
       return {
         modulus,
+        exponent,
         pubkey: pubkey.toString('base64'),
         ...(isAndroid && {fingerprint256}),
       };

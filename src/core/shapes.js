@@ -57,7 +57,8 @@
  * @property {Function} end
  * @property {Function} destroy
  * @property {boolean} [encrypted]
- * @property {string} [peerKey] The fingerprint of the other end's TLS key.
+ * @property {string} [peerKey] The fingerprint of the other end's TLS key, which differs by host.
+ * @property {{modulus: string, exponent: string}} [rsaKey] That key if it is RSA, the same on every host.
  *
  * @typedef {object} Route The way to one recorder, by address or through a tunnel.
  * @property {string} kind

@@ -27,9 +27,13 @@ const reasonIn = text =>
 
 // Android gives `pubkey` from version 8 on, so the modulus is preferred: a system
 // update must not look like another recorder.
-const peerKeyOf = async native => {
-  const {modulus, pubkey, fingerprint256} = await native.getPeerCertificate();
-  return bytesToHex(sha256(toBytes(modulus ?? pubkey ?? fingerprint256)));
+const keysOf = async native => {
+  const {modulus, exponent, pubkey, fingerprint256} =
+    await native.getPeerCertificate();
+  return {
+    peerKey: bytesToHex(sha256(toBytes(modulus ?? pubkey ?? fingerprint256))),
+    rsaKey: modulus && {modulus, exponent},
+  };
 };
 
 const open = ({tls, ...options}) =>
@@ -74,8 +78,8 @@ const connect = ({host, port, tls, timeoutMs = DEFAULT_TIMEOUT_MS, signal}) =>
     native.on('error', onError).on('close', onClose);
     native.once('connect', () => {
       if (tls) {
-        peerKeyOf(native).then(
-          peerKey => handOver({encrypted: true, peerKey}),
+        keysOf(native).then(
+          keys => handOver({encrypted: true, ...keys}),
           () => fail('tls'),
         );
       } else {
