@@ -9,6 +9,7 @@
  * @property {boolean} key Whether decoding can start here. A GOP runs from one to the next.
  * @property {number} timeMs When to show it, on the stream's own timeline.
  * @property {number} [recordedAt] In playback, the instant at which it was taken.
+ * @property {boolean} [isHidden] For a player: only to be decoded, since later frames build on it.
  *
  * @typedef {object} AudioFrame
  * @property {'audio'} kind
