@@ -40,13 +40,15 @@ export const keepTrying = async (
         failuresInARow = 0;
       }
       onFailure?.(error, failuresInARow);
-      if (!policyOf(error).isRetried) {
+      const policy = policyOf(error);
+      if (!policy.isRetried) {
         throw error;
       }
+      const longestMs = longestDelayMs ?? policy.longestDelayMs;
+      await timers.sleep(
+        retryDelayMs(timers, failuresInARow, longestMs),
+        signal,
+      );
     }
-    await timers.sleep(
-      retryDelayMs(timers, failuresInARow, longestDelayMs),
-      signal,
-    );
   }
 };
