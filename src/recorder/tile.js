@@ -9,14 +9,7 @@ export const createTile = ({id, channel, media, emit}) => {
   let published = '';
 
   const publish = () => {
-    const event = {
-      type: 'stream',
-      id,
-      channel,
-      ...status,
-      source: status.feed,
-      notices,
-    };
+    const event = {type: 'stream', id, channel, ...status, notices};
     const text = JSON.stringify(event);
     if (text !== published) {
       published = text;
