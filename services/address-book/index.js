@@ -12,13 +12,14 @@ const MAX_LOGIN_BYTES = 8 * 1024;
 const REQUEST_TIMEOUT_MS = 60_000;
 const CLEAN_UP_EVERY_MS = 15 * 60_000;
 
-/** `tls` is `{cert, key}`. Gives `{url, close}`. */
+/** `tls` is `{cert, key}`. `isClosed` stops sign-ups. Gives `{url, server, close}`. */
 export const startAddressBook = async ({
   database,
   port = 0,
   listen = '127.0.0.1',
   tls,
   behindProxy = false,
+  isClosed = false,
   now = Date.now,
 }) => {
   const app = Fastify({
@@ -46,7 +47,7 @@ export const startAddressBook = async ({
     methods: ['GET', 'POST', 'PUT', 'DELETE'],
     exposedHeaders: ['ETag', 'Retry-After'],
   });
-  addRoutes(app, {accounts, books: createBooks(db, now)});
+  addRoutes(app, {accounts, books: createBooks(db, now), isClosed});
 
   try {
     await cleanUp();
@@ -61,6 +62,7 @@ export const startAddressBook = async ({
   });
   return {
     url: `${tls ? 'https' : 'http'}://${address}`,
+    server: app.server,
     close: () => app.close(),
   };
 };

@@ -56,7 +56,7 @@ const sendError = (error, request, reply) => {
   reply.code(status).send({code, message});
 };
 
-export const addRoutes = (app, {accounts, books}) => {
+export const addRoutes = (app, {accounts, books, isClosed}) => {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw new AddressBookError('notFound');
@@ -77,9 +77,12 @@ export const addRoutes = (app, {accounts, books}) => {
     request.uid = await accounts.uidOf(request.token);
   };
 
-  app.post('/auth/signup', {schema: LOGIN}, async ({body, ip}, reply) =>
-    reply.code(201).send(await accounts.signUp(body, ip)),
-  );
+  app.post('/auth/signup', {schema: LOGIN}, async ({body, ip}, reply) => {
+    if (isClosed) {
+      throw new AddressBookError('signUpClosed');
+    }
+    return reply.code(201).send(await accounts.signUp(body, ip));
+  });
 
   app.post('/auth/signin', {schema: LOGIN}, ({body, ip}) =>
     accounts.signIn(body, ip),

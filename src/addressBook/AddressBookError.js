@@ -9,6 +9,7 @@ export const REFUSALS = {
   wrongLogin: [401, 'Wrong e-mail or password'],
   signedOut: [401, 'Sign in again'],
   wrongPassword: [403, 'Wrong password'],
+  signUpClosed: [403, 'This server takes no new accounts'],
   notFound: [404, 'No such call'],
   emailTaken: [409, 'That e-mail already has an account'],
   bookChanged: [412, 'The address book has changed since it was read'],

@@ -52,7 +52,10 @@ export const createPasswordStore = (keystore, loadSealedBox) => {
     const ref = `${profile}.${bytesToHex(randomBytes(REF_BYTES))}`;
     const target = targetOf(device);
     await vault.write(entryName('password', ref), target, password);
-    const pairing = pairingsAwaitingRef.get(target);
+    // A pairing outlives the password, since it is what brings the link a new one.
+    const pairing =
+      device.connectionMethod === 'p2p' &&
+      (pairingsAwaitingRef.get(target) ?? (await readBound('pairing', device)));
     if (pairing) {
       await vault.write(entryName('pairing', ref), target, pairing);
       pairingsAwaitingRef.delete(target);

@@ -17,6 +17,8 @@ export const targetOf = device =>
     Boolean(device.tls),
     device.userId,
     sendsPasswordInPath(device),
+    // Only where set, as stored passwords are bound to the list without it.
+    ...(device.serverKey ? [device.serverKey] : []),
   ]);
 
 export const sameTarget = (one, other) => targetOf(one) === targetOf(other);

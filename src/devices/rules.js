@@ -26,6 +26,7 @@ export const RULES = {
   streamType: `must be one of ${STREAM_TYPES.join(', ')}`,
   channelCount: `must be from 1 to ${MAX_CHANNELS}`,
   tls: 'must be true or false',
+  serverKey: 'must be 64 hexadecimal digits',
   path: 'must be a URL path of up to 256 characters, with no spaces or host',
   pathPassword: 'must hold {password} in place of the password',
 };
@@ -65,7 +66,17 @@ const parsePath = text => {
   return isPath && path.length <= MAX_PATH_LENGTH ? path : null;
 };
 
+const parseFingerprint = text => {
+  const digits =
+    typeof text === 'string'
+      ? text.normalize('NFKC').replace(/[\s:]/g, '')
+      : '';
+  return /^[0-9a-f]{64}$/i.test(digits) ? digits.toLowerCase() : null;
+};
+
 const isRtsp = ({type}) => type === 'rtsp';
+const namesServer = ({connectionMethod, host}) =>
+  connectionMethod === 'p2p' && Boolean(host);
 
 /**
  * The connection fields that a device has only when they are set. One row here
@@ -78,6 +89,7 @@ export const OPTIONAL_FIELDS = {
   tls: {parse: tls => (typeof tls === 'boolean' ? tls : null)},
   mainPath: {parse: parsePath, rule: 'path', appliesTo: isRtsp},
   subPath: {parse: parsePath, rule: 'path', appliesTo: isRtsp},
+  serverKey: {parse: parseFingerprint, appliesTo: namesServer, isLate: true},
 };
 const OPTIONAL_NAMES = Object.keys(OPTIONAL_FIELDS);
 

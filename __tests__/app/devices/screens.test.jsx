@@ -220,7 +220,7 @@ describe('Device Form', () => {
 
   test('a type without peer-to-peer forces IP and port', async () => {
     await openShop('Edit', 'right', BY_SERIAL);
-    await see(/needs a site link/);
+    await see(/needs a computer at the site/);
     if (Platform.OS === 'ios') {
       await press('Type');
     }
@@ -370,7 +370,7 @@ describe('QR Scanner', () => {
     await showCode(JSON.stringify(code));
     await press('IP and port', 'Advanced', 'Peer-to-peer', 'Advanced');
     expect(
-      ['Serial number', 'Rendezvous server', 'Stream port'].map(valueOf),
+      ['Serial number', 'Server address', 'Stream port'].map(valueOf),
     ).toEqual(['AB12345678', 'meet.example', '10554']);
     await type('User ID', 'viewer');
     await type('Password', 'right');
