@@ -41,9 +41,10 @@ const pickFirstOfMarch = async page => {
 
 /** Taps a whole point near `hour`, and gives the instant drawn there. */
 const tapTimeline = async (page, touch, hour) => {
-  const {x, y, width, height} = await page
-    .getByLabel('Timeline', {exact: true})
-    .boundingBox();
+  const timeline = page.getByLabel('Timeline', {exact: true});
+  // A sheet that is closing still takes taps.
+  await timeline.tap({trial: true});
+  const {x, y, width, height} = await timeline.boundingBox();
   const across = Math.round((hour / 24) * width);
   await touch.tap({x: x + across, y: y + height / 2});
   return MIDNIGHT + Math.round((across / width) * 86400) * 1000;
@@ -270,6 +271,8 @@ test(
     await touch.down(from);
     await touch.move([[from, to]]);
     await waitForFootage(page, ({tiles}) => isNoon(tiles[0].shown?.timeMs));
+    // A finger that lifts at speed is a fling, and Chromium spends the next tap on stopping it.
+    await touch.move([[to, {...to, x: to.x + 1}]]);
     await touch.up();
     const noonMs = await pictureWhere(isNoon);
 
@@ -291,7 +294,9 @@ test(
     /** Runs in the page. Each edge of each control must be what a finger would touch there. */
     const areAllInSight = () =>
       [
-        ...document.querySelectorAll('button, [role="slider"], [role="alert"]'),
+        ...document.querySelectorAll(
+          'button:enabled, [role="slider"], [role="alert"]',
+        ),
       ].every(element => {
         const {left, right, top, bottom, width} =
           element.getBoundingClientRect();

@@ -16,8 +16,10 @@ import {videoClip} from '../../simulator/core/clips.js';
 import {describeVideo} from '../../src/media/codecs/videoTrack.js';
 import {fileHead} from '../../src/media/file/fileHead.js';
 import {createMp4File} from '../../src/media/file/mp4File.js';
+import {runInHermes, skipWithoutHermes} from '../support/hermes.js';
 import {readMp4} from '../support/mp4Samples.js';
 import {skipWithout} from '../support/needs.js';
+import {run as writeClip} from './clipOnPhone.js';
 
 const skip = skipWithout('ffmpeg');
 const TAKEN_AT = '2026-06-11T12:00:00.000000Z';
@@ -194,3 +196,20 @@ test('a file that lacks something never takes the place of an earlier one', asyn
     ['kept.mp4', 'kept.partial-2.mp4', 'kept.partial.mp4'],
   );
 });
+
+test(
+  'Hermes writes the same clip as Node',
+  {skip: skipWithoutHermes},
+  async () => {
+    const input = {
+      nals: keyFrame.nals,
+      sound: Uint8Array.from({length: 320}, (_, index) => index * 7),
+    };
+    const inNode = await writeClip(input);
+    assert.equal(readMp4(inNode).audio.length, 17);
+    assert.deepEqual(
+      await runInHermes(new URL('./clipOnPhone.js', import.meta.url), input),
+      inNode,
+    );
+  },
+);

@@ -309,3 +309,18 @@ test('playback ends although one tile cannot be decoded', async () => {
   await until(() => last('playbackEnded'));
   assert.equal(status(2), 'noDecoder');
 });
+
+test('each Skip gets further, also within one long GOP', async () => {
+  const {client, play, tile, status, pass, until} = await openScripted({
+    files: AN_HOUR,
+    gopFrames: 150,
+    damaged: [[3, 5]],
+  });
+  await play(0);
+  for (let skips = 0; skips < 3; skips++) {
+    await until(() => status() === 'unreadable');
+    await client.playback(tile().failure.skipTo, 'forward', 1, {channels: [1]});
+  }
+  await pass(20000);
+  assert.equal(status(), 'playing');
+});

@@ -1,6 +1,8 @@
 // The time shown is the picture's time, and only the user moves it.
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {createFootageBuffer} from '../../src/recorder/playback/footageBuffer.js';
+import {createRetimer} from '../../src/recorder/playback/retimer.js';
 import {at, framesOf, openScripted} from '../support/scriptedFootage.js';
 
 const AN_HOUR = [[0, 3600]];
@@ -215,4 +217,105 @@ test('scrubbing shows key frames on the way, and queues no seek', async () => {
     scrubbed.length >= 5 && scrubbed.every(seconds => seconds % 2 === 0),
   );
   assert.ok(recorder.seeks.length <= 8 && recorder.sources.size === 0);
+});
+
+test('every tile of a split plays on at once after a pause', async () => {
+  const {client, play, drawn, pass} = await openScripted({
+    files: [
+      [0, 3600, 1],
+      [0.1, 3600, 2],
+    ],
+    gopFrames: 300,
+  });
+  await play(1, {channels: [1, 2]});
+  await pass(30000);
+  const pausedAt = await client.pause();
+  await pass(5000);
+  drawn.length = 0;
+  await client.playback(pausedAt, 'forward', 1, {
+    channels: [1, 2],
+    exact: true,
+  });
+  assert.equal(drawn.length, 2);
+});
+
+for (const channels of [[1], [1, 2]]) {
+  test(`a player that fails while ${channels.length} tile(s) are paused gets its picture again`, async () => {
+    const {client, recorder, play, tile, shown, pass} = await openScripted({
+      files: AN_HOUR,
+    });
+    await play(0, {channels});
+    await pass(5000);
+    const pausedAt = await client.pause();
+    await pass(5000);
+    await client.reportPlayerFailure(tile().id, 'stalled');
+    await pass(10000);
+    assert.deepEqual(
+      [tile().state, at(shown().at(-1)), recorder.sources.size],
+      ['playing', pausedAt, 0],
+    );
+  });
+}
+
+test('a key frame from well before a change of speed shows under its own time', async () => {
+  const {play, shown, readout, pass} = await openScripted({
+    files: AN_HOUR,
+    gopFrames: 300,
+  });
+  await play(110, {speed: 4, exact: true});
+  await pass(1000);
+  assert.deepEqual([shown(), readout()], [[60], 60]);
+});
+
+for (const [direction, speed] of [
+  ['forward', 2],
+  ['forward', 4],
+  ['forward', 8],
+  ['reverse', 1],
+  ['reverse', 4],
+]) {
+  test(`${speed}x ${direction} keeps its pace when a seek takes 800 ms`, async () => {
+    const {play, drawn, pass} = await openScripted({
+      files: AN_HOUR,
+      seekMs: 800,
+    });
+    await play(1800, {direction, speed});
+    await pass(40000);
+    const [first, last] = [drawn[0], drawn.at(-1)];
+    const footageMs = Math.abs(last.seconds - first.seconds) * 1000;
+    for (const tookMs of [last.drawnAt - first.drawnAt, last.feedMs]) {
+      assert.ok(
+        Math.abs(footageMs / tookMs / speed - 1) < 0.05,
+        `${footageMs / tookMs}x`,
+      );
+    }
+  });
+}
+
+test('B-frames keep their order, at two frames a second too', () => {
+  const {flow} = createRetimer(frame => frame.recordedAt);
+  const times = [0, 1000, 500, 2000, 1500, 3000];
+  assert.deepEqual(
+    times.map(
+      ms => flow({kind: 'video', key: ms === 0, recordedAt: ms}).timeMs,
+    ),
+    times,
+  );
+});
+
+test('a buffer keeps whole GOPs within its limit, and always the one on screen', () => {
+  const buffer = createFootageBuffer(0);
+  const nals = [new Uint8Array(1000)];
+  for (let position = 0; position < 10000; position += 500) {
+    buffer.push(
+      {kind: 'video', key: position % 2000 === 0, nals},
+      {position, end: Infinity},
+    );
+  }
+  buffer.pass(9000);
+  const oldest = () => buffer.pictureBeside(-Infinity, 1);
+  buffer.trim(9000, 9000);
+  assert.equal(oldest(), 6000);
+  buffer.trim(9000, 1);
+  assert.equal(oldest(), 8000);
 });

@@ -26,6 +26,7 @@ const SKIP_MS = 10000;
  *
  * @typedef {object} Place How far a channel has been read.
  * @property {number} timeMs
+ * @property {number} soughtMs Where reading was asked to start.
  * @property {{key: object, count: number, endMs?: number} | null} gop The last key frame, and the pictures had from it on.
  * @property {number | null} spacingMs Between pictures.
  * @property {boolean} wasSilent Whether the last source fell silent here.
@@ -64,6 +65,7 @@ export const footageRequest = ({
 /** @returns {Place} */
 export const placeAt = timeMs => ({
   timeMs: Math.round(timeMs),
+  soughtMs: Math.round(timeMs),
   gop: null,
   spacingMs: null,
   wasSilent: false,
@@ -78,12 +80,12 @@ const checkAbility = ({supportsPlayback, supportsReverse}, reverse) => {
 };
 
 /** Skip goes a little way on in a file that has given pictures, and past one that has given none. */
-const skipFrom = ({timeMs, gop}, {startMs, endMs}, reverse) => {
+const skipFrom = ({timeMs, soughtMs, gop}, {startMs, endMs}, reverse) => {
   const keyMs = gop?.key.recordedAt;
   const strideMs = keyMs >= startMs && keyMs < endMs ? SKIP_MS : Infinity;
   const skipTo = reverse
     ? Math.max(timeMs - strideMs, startMs)
-    : Math.min(timeMs + strideMs, endMs);
+    : Math.min(Math.max(timeMs, soughtMs) + strideMs, endMs);
   return {at: timeMs, skipTo};
 };
 

@@ -34,7 +34,10 @@ export const startPausedPlayback = (services, options) => {
   };
 
   const arrive = () => {
-    state = 'standing';
+    // A tile that has failed may yet bring the picture.
+    state = members.some(each => each.state() === 'seeking')
+      ? state
+      : 'standing';
     const shown = members.filter(member => member.state() === 'shown');
     if (followsPicture && shown.length > 0) {
       setTime(Math.max(...shown.map(member => member.shownMs())));
@@ -131,7 +134,7 @@ export const startPausedPlayback = (services, options) => {
 
   // In a split the players stop by themselves, each on the picture that it has.
   const isHeld = ({presenter}) => !isSingle && presenter.isShowing();
-  members.filter(isHeld).forEach(({reel}) => reel.rest());
+  members.filter(isHeld).forEach(member => member.hold(timeMs));
   followsPicture = start !== 'exact';
   seek(
     {exact: 0, near: APART_MS, keyFrame: isSingle ? Infinity : APART_MS}[start],

@@ -115,8 +115,10 @@ export const startPlayback = (services, options) => {
       near: Math.max(asked - APART_MS, atHand),
       exact: asked,
     }[start];
+    // A key frame shown alone is the same picture, wherever in its GOP the clock starts.
+    const isAnyTime = cued.every(({presenter}) => presenter.keyFramesOnly());
     return Math.max(
-      wanted,
+      isAnyTime ? Math.min(wanted, atHand) : wanted,
       least(buffer => buffer.keyAt(asked).position),
     );
   };
@@ -209,7 +211,12 @@ export const startPlayback = (services, options) => {
     onSeen: () => {
       const seen = members.flatMap(({presenter}) => presenter.seen ?? []);
       const due = seen.filter(position => position <= clock.position);
-      const position = Math.max(earliestReadout, Math.min(...seen), ...due);
+      const isExact = members.some(each => !each.presenter.keyFramesOnly());
+      const position = Math.max(
+        isExact ? earliestReadout : -Infinity,
+        Math.min(...seen),
+        ...due,
+      );
       if (state !== 'ended' && seen.length > 0 && position !== readout) {
         readout = position;
         emit({type: 'clock', time: sign * position});

@@ -10,6 +10,8 @@ export const AHEAD_MS = 3000;
 const MAX_BYTES_AHEAD = 8 * 1024 * 1024;
 // For all tiles together.
 const MAX_BYTES_KEPT = 32 * 1024 * 1024;
+// The tiles of a split stop a few frames apart.
+const NEARLY_HELD_MS = 1000;
 const NEW_FOOTAGE_CHECK_MS = 15000;
 
 /**
@@ -179,7 +181,7 @@ export const createReel = services => {
       const isHeld =
         request !== null &&
         serves(request, wanted) &&
-        reel.buffer.holds(position);
+        [position, position - NEARLY_HELD_MS].some(reel.buffer.holds);
       const goesOn = isHeld && request.speed === wanted.speed && !reel.failure;
       user = nextUser;
       reel.heardAt = timers.steadyNow();
@@ -202,6 +204,8 @@ export const createReel = services => {
       if (reel.state !== 'resting') {
         return;
       }
+      // Where the footage ended when it was last read, it may not end now.
+      reel.buffer.pushGap(sign * reel.place.timeMs, sign * reel.place.timeMs);
       reel.state = 'reading';
       running = new AbortController();
       const {signal} = running;

@@ -44,6 +44,7 @@ export const createStandingTile = ({timers, reels}, options) => {
       const pictures = isKeyEnough ? [key] : buffer.picturesFor(key, timeMs);
       state = 'shown';
       shownMs = pictures.at(-1).position;
+      moment.timeMs = moment.readsAhead ? shownMs : timeMs;
       presenter.stand(pictures);
     } else if (reel.failure !== failure) {
       failure = reel.failure;
@@ -68,7 +69,7 @@ export const createStandingTile = ({timers, reels}, options) => {
       return;
     }
     // The player has failed since.
-    if (state === 'shown' && !presenter.isShowing()) {
+    if (state !== 'blank' && !presenter.isShowing()) {
       state = 'seeking';
     }
     reel.buffer.pass(moment.timeMs);
@@ -106,6 +107,13 @@ export const createStandingTile = ({timers, reels}, options) => {
       moment = {timeMs, slackMs, readsAhead};
       reel.load(request, user);
       update();
+    },
+
+    /** Keeps the picture that its player has. */
+    hold: timeMs => {
+      moment = {timeMs, slackMs: 0, readsAhead: false};
+      reel.load(request, user);
+      reel.rest();
     },
 
     stop: () => {
