@@ -48,6 +48,7 @@
  * @property {number} endMs
  * @property {'normal' | 'event'} kind
  * @property {*} [file] Whatever the driver needs to open it.
+ * @property {number} [timeline] Setting a clock back can start another. One source never crosses two.
  */
 
 /**
@@ -91,6 +92,7 @@
  * @property {number[]} [alarmOutputChannels] Where the outputs are cameras' sirens, each one's channel.
  * @property {boolean} supportsReverse
  * @property {boolean} [supportsPlayback]
+ * @property {boolean} [isIncomplete] A list of channels or names is still unknown, so `describe` is asked again.
  *
  * @typedef {object} Info The facts as the screens get them, with `clock` spread out, and:
  * @property {number} hiddenChannelCount Those past the first 64.
