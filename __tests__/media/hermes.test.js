@@ -87,11 +87,12 @@ for (const platform of ['android', 'ios']) {
         'QuickBase64',
         'RCTVideo',
         '#EXT-X-TARGETDURATION',
+        'optimizeForLatency:',
       ]) {
         assert.ok(compiled.includes(text), `${text} is missing`);
       }
       assert.ok(
-        !compiled.includes('addSourceBuffer'),
+        !compiled.includes('CanvasPlayer'),
         'holds the browser player',
       );
     },
