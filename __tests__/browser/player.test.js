@@ -105,7 +105,6 @@ const testsIn = name => () => {
       until(
         () => seen.failures.length > 0 || check(),
         () => seen,
-        9000,
       );
     await waitFor(() => seen.pictures > 0);
     return {
@@ -302,6 +301,32 @@ const testsIn = name => () => {
       other,
     );
     assert.deepEqual(blocked, ['connect-src', 'img-src']);
+  });
+
+  test('reports that no decoder is left, and the other tile plays on', async t => {
+    const allowOneDecoder = () => {
+      let count = 0;
+      window.VideoDecoder = class extends window.VideoDecoder {
+        constructor(handlers) {
+          super(handlers);
+          if (++count > 1) {
+            this.decode = () => handlers.error(new Error('No room'));
+          }
+        }
+      };
+    };
+    const frames = recorded(media.plain.slice(0, 26));
+    const opened = await playAll(t, frames.slice(0, 2), {
+      scripts: [allowOneDecoder],
+    });
+    const failures = [];
+    opened.page.play(opened.sources[0], {onFailure: why => failures.push(why)});
+    await until(() => {
+      opened.send([{...frames[25], nals: [...frames[25].nals]}]);
+      return failures.length > 0;
+    });
+    assert.deepEqual(failures, ['noDecoder']);
+    await opened.shows(frames[25]);
   });
 
   test('reports a codec that the browser refuses, and no picture', async t => {

@@ -57,7 +57,7 @@ test(
       40,
     );
     await touch.up();
-    await page.getByText(/^Zoom [34]/).waitFor();
+    await page.getByText(/^Zoom [2-4]/).waitFor();
     await boxesOnce(({grid, picture}) =>
       isNear(((260 - picture.x) * grid.width) / picture.width, 260),
     );

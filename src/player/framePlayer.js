@@ -15,12 +15,22 @@ const REPORT_EVERY_MS = 100;
  * @property {() => void} onPicture The first picture has been drawn.
  * @property {(position: {recordedAt: number}) => void} onPosition Of recorded
  *   video: ten times a second, and always for the last frame drawn.
- * @property {(reason: 'unsupportedCodec' | 'decoderFailed' | 'stalled') => void} onFailure
+ * @property {(reason: 'unsupportedCodec' | 'noDecoder' | 'decoderFailed' | 'decoderSilent' | 'stalled') => void} onFailure
  *   Playing has stopped. The last picture stays.
  * @property {() => void} [onLate] Pictures keep coming over a second late.
  */
 
 export const hasWebCodecs = () => 'VideoDecoder' in window;
+
+const feedsOnShow = new Set();
+
+/** A decoder that takes the format and never manages a picture is out of room, or overrates itself. */
+const whyUndecodable = ({codecs, width}) =>
+  [...feedsOnShow].some(
+    other => other.codecs === codecs && other.width === width,
+  )
+    ? 'noDecoder'
+    : 'unsupportedCodec';
 
 /** Reports at once, and then the latest value after each wait. */
 const throttled = (report, waitMs) => {
@@ -54,6 +64,7 @@ export const playFeed = (canvas, feed, events) => {
   const stop = () => {
     if (!isStopped) {
       isStopped = true;
+      feedsOnShow.delete(feed);
       stopWaiting();
       leave();
       video.stop();
@@ -63,7 +74,8 @@ export const playFeed = (canvas, feed, events) => {
   const fail = reason => {
     if (!isStopped) {
       stop();
-      events.onFailure(reason);
+      const isUndecodable = reason === 'decoderFailed' && !hasPicture;
+      events.onFailure(isUndecodable ? whyUndecodable(feed) : reason);
     }
   };
 
@@ -77,6 +89,7 @@ export const playFeed = (canvas, feed, events) => {
     reportTime(frame.recordedAt);
     if (!hasPicture) {
       hasPicture = true;
+      feedsOnShow.add(feed);
       stopWaiting();
       events.onPicture();
     }

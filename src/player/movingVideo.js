@@ -21,8 +21,9 @@ export const playMovingVideo = ({feed, timers, draw, fail, onLate}) => {
   let cancelFrozen = null;
   let cancelFlush = null;
 
+  const giveUp = () => fail(errorCount > 0 ? 'decoderFailed' : 'decoderSilent');
   const expectPicture = () => {
-    cancelFrozen ??= timers.after(FROZEN_AFTER_MS, () => fail('decoderFailed'));
+    cancelFrozen ??= timers.after(FROZEN_AFTER_MS, giveUp);
   };
 
   const watchLateness = ({dueAt}) => {
@@ -46,10 +47,12 @@ export const playMovingVideo = ({feed, timers, draw, fail, onLate}) => {
       clock.frameDrawn(frame.timeMs);
       watchLateness(frame);
     },
-    // One damaged frame is forgiven. Two GOPs without a picture are the format's fault.
+    // A damaged frame is forgiven if the next key frame soon brings a picture.
     onError(isRefused) {
-      if (isRefused || (++errorCount > 1 && !hasPicture)) {
+      if (isRefused) {
         fail('unsupportedCodec');
+      } else if (++errorCount > 1 && !hasPicture) {
+        giveUp();
       } else {
         framesSincePicture = MOST_HELD_FRAMES;
       }

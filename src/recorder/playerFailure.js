@@ -9,4 +9,4 @@ const MESSAGES = {
 export const playerFailure = reason =>
   reason in MESSAGES
     ? new RecorderError(reason, MESSAGES[reason])
-    : new RecorderError('noSignal', 'The player stopped');
+    : new RecorderError('noSignal', 'The player stopped', {reason: 'player'});
