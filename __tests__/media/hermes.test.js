@@ -91,10 +91,7 @@ for (const platform of ['android', 'ios']) {
       ]) {
         assert.ok(compiled.includes(text), `${text} is missing`);
       }
-      assert.ok(
-        !compiled.includes('CanvasPlayer'),
-        'holds the browser player',
-      );
+      assert.ok(!compiled.includes('CanvasPlayer'), 'holds the browser player');
     },
   );
 }
