@@ -48,8 +48,9 @@ export const createFinders = (cgi, timers) => {
   const lend = (use, signal) => {
     const whole = limit(async () => {
       const creating = create(signal);
-      const [{value: object}] = await Promise.allSettled([
-        creating,
+      // `use` reports a failure to its search.
+      const [object] = await Promise.all([
+        creating.catch(ignore),
         use(creating),
       ]);
       if (object) {

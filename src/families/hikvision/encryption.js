@@ -1,5 +1,6 @@
 // Hik-Connect's stream encryption leaves video that arrives as usual, and that nothing here can decode.
 import {RecorderError} from '../../core/RecorderError.js';
+import {ignore} from '../../core/waiting.js';
 import {textOf} from '../../net/xml.js';
 import {ifKnownSoon, orElse} from '../shared/facts.js';
 import {onceEach} from '../shared/onceEach.js';
@@ -20,7 +21,8 @@ export const createEncryptionCheck = ({timers}, isapi) => {
   return open => async (request, sink) => {
     const asking = isOn();
     const opening = open(request, sink);
-    const [{value: source}] = await Promise.allSettled([opening]);
+    // Its failure is returned below, unless encryption explains it.
+    const source = await opening.catch(ignore);
     try {
       if (await ifKnownSoon(timers, asking, LONGEST_WAIT_MS)) {
         // The owner may switch it off, and retry.
