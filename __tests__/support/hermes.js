@@ -90,6 +90,13 @@ function installPhoneGlobals() {
     };
   };
   globalThis.queueMicrotask = task => Promise.resolve().then(task);
+  for (const list of [[], Uint8Array.prototype]) {
+    Object.defineProperty(Object.getPrototypeOf(list), 'at', {
+      value(index) {
+        return this[index < 0 ? this.length + index : index];
+      },
+    });
+  }
 
   // The VM's own `setTimeout` ignores the delay.
   const post = setTimeout;
