@@ -113,10 +113,10 @@ export const processContract = (createDatabase, {startTogether}) => {
     );
     assert.equal((await signIn(0, email, PASSWORD)).status, 401);
     assert.equal((await signIn(1, email, 'a new password')).status, 200);
-    assert.match(
-      (await reset('nobody@example.com')).json.message,
-      /has no account/,
-    );
+    assert.deepEqual((await reset('nobody@example.com')).json, {
+      error: 'badInput',
+      message: 'nobody@example.com has no account',
+    });
   });
 
   test('a server killed among uploads keeps a whole book, and none older than it confirmed', async () => {

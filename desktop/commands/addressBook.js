@@ -1,5 +1,6 @@
 // address-book: the server that keeps each account's device list.
 import {existsSync} from 'node:fs';
+import {AddressBookError} from '../../src/addressBook/AddressBookError.js';
 import {RecorderError} from '../../src/core/RecorderError.js';
 import {printJson, serveUntilStopped} from './output.js';
 import {readPassword} from './secrets.js';
@@ -34,6 +35,10 @@ const resetPassword = async (email, options, command) => {
     printJson({
       email: await createAccounts(db).resetPassword({email, password}),
     });
+  } catch (error) {
+    throw error instanceof AddressBookError
+      ? new RecorderError('badInput', error.message)
+      : error;
   } finally {
     await db.destroy();
   }
@@ -46,7 +51,7 @@ export const addAddressBookCommands = program =>
     .action(serve)
     .command('reset-password <email>')
     .description(
-      'set an account’s password to DVR_PASSWORD, and sign it out everywhere',
+      'set an account’s password to DVR_PASSWORD, unlock it, and sign it out everywhere',
     )
     .option(...DATABASE_OPTION)
     .action(resetPassword);

@@ -2,6 +2,7 @@
 // this file runs the same queries on both.
 import {closeSync, openSync} from 'node:fs';
 import {Kysely, Migrator, PostgresDialect, sql, SqliteDialect} from 'kysely';
+import {RecorderError} from '../../src/core/RecorderError.js';
 import {MIGRATIONS} from './migrations.js';
 
 const WAIT_MS = 5000;
@@ -96,8 +97,8 @@ const openAndMigrate = async location => {
 /** `location` is a file, `:memory:` or a `postgres://` URL. */
 export const openDatabase = location =>
   openAndMigrate(location).catch(cause => {
-    throw new Error(
+    throw new RecorderError(
+      'badInput',
       `Cannot open the database: ${cause.message || cause.code}`,
-      {cause},
     );
   });

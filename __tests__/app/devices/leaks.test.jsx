@@ -257,7 +257,11 @@ const goThroughApp = async (connection, channelCount) => {
   await press('16-split');
   await waitFor(() => expect(nativeVideos().length).toBe(channelCount));
   note('player', nativeVideos());
-  const reads = keychain.calls.filter(([call]) => call === 'get');
+  // Before it, Save may have read the old password to check the stream paths.
+  const savedAt = keychain.calls.findIndex(([call]) => call === 'set');
+  const reads = keychain.calls
+    .slice(savedAt)
+    .filter(([call]) => call === 'get');
 
   expect(await probes).toEqual([undefined, 'authFailed']);
   stopRecorder();
