@@ -1,11 +1,14 @@
 // A round icon button for the video screens, or a pill when it has a caption.
 import {Pressable, StyleSheet} from 'react-native';
-import {Icon, Text, useTheme} from 'react-native-paper';
+import {ActivityIndicator, Icon, Text, useTheme} from 'react-native-paper';
 import {TOUCH_SIZE} from '../../../assets/styles/themes';
 
+const spinner = ({size}) => <ActivityIndicator size={size} aria-hidden />;
+
 /**
- * `icon` is a name, or a function of `{size, color}`. `selected` makes it a toggle,
- * and `alerting` fills it with the colour of danger.
+ * `icon` is a name, or a function of `{size, color}`; `busy` puts a spinner in its
+ * place. `selected` makes it a toggle, `alerting` fills it with the colour of danger,
+ * and `stacked` puts the caption under the icon.
  */
 export const ControlButton = ({
   icon,
@@ -13,6 +16,8 @@ export const ControlButton = ({
   caption,
   selected,
   alerting,
+  busy,
+  stacked = false,
   disabled = false,
   style,
   onPress,
@@ -20,6 +25,7 @@ export const ControlButton = ({
   const {colors} = useTheme();
   const calmColor = selected ? colors.accent : colors.text;
   const color = alerting ? colors.onButton : calmColor;
+  const isPill = Boolean(caption) && !stacked;
 
   return (
     <Pressable
@@ -27,20 +33,31 @@ export const ControlButton = ({
       aria-label={label ?? caption}
       aria-selected={selected}
       aria-pressed={selected}
+      aria-busy={busy}
       disabled={disabled}
       onPress={onPress}
       style={({pressed}) => [
         styles.button,
-        caption && [styles.pill, {backgroundColor: colors.card}],
+        isPill && [styles.pill, {backgroundColor: colors.card}],
+        stacked && styles.stacked,
         selected && {backgroundColor: colors.accentTint},
         alerting && {backgroundColor: colors.dangerButton},
         pressed && {backgroundColor: colors.divider},
         disabled && styles.disabled,
         style,
       ]}>
-      <Icon source={icon} size={caption ? 20 : 24} color={color} />
+      {icon && (
+        <Icon
+          source={busy ? spinner : icon}
+          size={isPill ? 20 : 24}
+          color={color}
+        />
+      )}
       {caption && (
-        <Text variant="labelLarge" style={[styles.caption, {color}]}>
+        <Text
+          variant={stacked ? 'labelSmall' : 'labelLarge'}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.caption, {color}]}>
           {caption}
         </Text>
       )}
@@ -53,11 +70,11 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
     borderRadius: TOUCH_SIZE / 2,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pill: {paddingHorizontal: 14, gap: 6},
-  caption: {flexShrink: 1, fontVariant: ['tabular-nums']},
+  pill: {flexDirection: 'row', paddingHorizontal: 14, gap: 6},
+  stacked: {paddingHorizontal: 2, paddingVertical: 4, gap: 2},
+  caption: {flexShrink: 1, textAlign: 'center', fontVariant: ['tabular-nums']},
   disabled: {opacity: 0.35},
 });

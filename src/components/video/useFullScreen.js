@@ -4,10 +4,14 @@ import {useWindowDimensions} from 'react-native';
 
 const CONTROLS_SHOWN_MS = 5000;
 
+export const useLandscape = () => {
+  const {width, height} = useWindowDimensions();
+  return width > height;
+};
+
 /** The controls do not time out while `inUse`. */
 export const useFullScreen = inUse => {
-  const {width, height} = useWindowDimensions();
-  const landscape = width > height;
+  const landscape = useLandscape();
   // Opening counts as a tap, or a wide window would start with no control in sight.
   const [taps, setTaps] = useState(1);
   const reveal = useCallback(() => setTaps(count => count + 1), []);
