@@ -14,6 +14,11 @@ const callOwn = (target, method, args) => {
 export const serveEngine = (engine, socket) => {
   const clients = new Map();
 
+  const adopt = (clientId, client) => {
+    clients.set(clientId, client);
+    client.subscribe(event => rpc.onEvent(clientId, event));
+  };
+
   const closeClient = clientId => {
     const client = clients.get(clientId);
     clients.delete(clientId);
@@ -22,11 +27,9 @@ export const serveEngine = (engine, socket) => {
 
   const rpc = createBirpc(
     {
-      createClient: (clientId, device) => {
-        const client = engine.createClient(device);
-        clients.set(clientId, client);
-        client.subscribe(event => rpc.onEvent(clientId, event));
-      },
+      createClient: (clientId, device) =>
+        adopt(clientId, engine.createClient(device)),
+      createFinder: clientId => adopt(clientId, engine.createFinder()),
       // A screen that is closing may still have a call on its way.
       callClient: (clientId, method, args) =>
         clients.has(clientId)

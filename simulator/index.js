@@ -3,9 +3,11 @@ import {answerDiscovery} from './core/discovery.js';
 import {createRecorder} from './core/recorder.js';
 import {dhipSearch} from './dahua/discovery.js';
 import {startDahua} from './dahua/index.js';
+import {hanwhaScan} from './hanwha/discovery.js';
 import {startHanwha} from './hanwha/index.js';
 import {sadp} from './hikvision/discovery.js';
 import {startHikvision} from './hikvision/index.js';
+import {onvifDiscovery} from './onvif/discovery.js';
 import {startOnvif} from './onvif/index.js';
 import {reolinkPing} from './reolink/discovery.js';
 import {startReolink} from './reolink/index.js';
@@ -32,6 +34,8 @@ const DISCOVERY = {
   xiongmai: dvripSearch,
   reolink: reolinkPing,
   uniview: univiewDiscovery,
+  hanwha: hanwhaScan,
+  onvif: onvifDiscovery,
 };
 
 export const SIMULATED_TYPES = Object.keys(FAMILIES);
@@ -54,6 +58,9 @@ export const startSimulator = async ({
     const ports = await FAMILIES[type](recorder, {port, streamPort, tls});
     if (discovery && DISCOVERY[type]) {
       await answerDiscovery(recorder, DISCOVERY[type], ports);
+    }
+    if (discovery && recorder.quirks.answersWsDiscovery) {
+      await answerDiscovery(recorder, onvifDiscovery, ports);
     }
     return {
       ...ports,

@@ -99,7 +99,12 @@ describe('ONVIF replies of real devices', {skip: skipWithoutCaptures}, () => {
   test('dvc-nvr.ProbeMatches', () =>
     assert.deepEqual(
       onvifProbe.readReply(readCapture('onvif/dvc-nvr.ProbeMatches.xml')),
-      {serialNumber: undefined, model: 'DRN-3282R', port: 80},
+      {
+        serialNumber: undefined,
+        model: 'DRN-3282R',
+        hardwareAddress: undefined,
+        port: 80,
+      },
     ));
 
   capture('dvc-nvr.GetRelayOutputs', response => {

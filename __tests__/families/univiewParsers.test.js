@@ -139,6 +139,7 @@ test('the probe finds the serial number, the model and the web port', () =>
       assert.deepEqual(univiewProbe.readReply(Buffer.from(reply)), {
         serialNumber: serial,
         model: 'NVR302-16S',
+        hardwareAddress: '020000000005',
         port,
       });
     },

@@ -1,5 +1,6 @@
 // The DEVICE options that commands share, and the device that they name.
 import {
+  parseHost,
   parsePort,
   SCHEME_PORTS,
   splitAddress,
@@ -14,6 +15,7 @@ const OPTION_NAMES = {
   streamPort: 'stream-port',
   mainPath: 'main-path',
   subPath: 'sub-path',
+  serverKey: 'server-key',
 };
 
 export const withDeviceOptions = command =>
@@ -41,22 +43,36 @@ export const withDeviceOptions = command =>
     .option('--main-path <path>', 'RTSP path of the main stream')
     .option('--sub-path <path>', 'RTSP path of the sub stream')
     .option('--serial <serial>', 'connect peer-to-peer, by serial number')
+    .option(
+      '--server-key <fingerprint>',
+      'with --serial, the key of a server that has no certificate',
+    )
     .option('--no-lan', 'with --serial, do not look on the local network')
     .option(
       '--local <address>',
       'with --serial, a local HOST[:PORT] at which you agree to log in',
     );
 
-/** A fault that lies between options, where the rules would blame the wrong one. */
-const mismatchIn = ({serial, port}, family, pasted) => {
-  const {host, password} = pasted;
-  if (password !== undefined) {
-    return 'Leave the password out of --host: set DVR_PASSWORD';
+const badInput = message => new RecorderError('badInput', message);
+
+/** The parts of --host, which may be a URL, with --port among them. */
+const splitHostOption = options => {
+  const pasted = splitAddress(options.host ?? '') ?? {host: options.host};
+  const port = options.port ?? pasted.port;
+  if (pasted.password !== undefined) {
+    throw badInput('Leave the password out of --host: set DVR_PASSWORD');
   }
   const namesPort = pasted.port !== SCHEME_PORTS[pasted.scheme];
   if (namesPort && parsePort(pasted.port) !== parsePort(port)) {
-    return `--host names port ${pasted.port}, and --port another: give one`;
+    throw badInput(
+      `--host names port ${pasted.port}, and --port another: give one`,
+    );
   }
+  return {...pasted, port};
+};
+
+/** A fault that lies between options, where the rules would blame the wrong one. */
+const mismatchIn = ({serial}, family, {host, port}) => {
   if (!serial) {
     return host ? null : 'Give --host, or --serial';
   }
@@ -70,14 +86,28 @@ const mismatchIn = ({serial, port}, family, pasted) => {
 
 const optionOf = field => `--${OPTION_NAMES[field] ?? field}`;
 
+/** `{host, port?}` from --host and --port alone. */
+export const readAddress = options => {
+  const typed = splitHostOption(options);
+  const address = {
+    host: parseHost(typed.host),
+    port: typed.port === undefined ? undefined : parsePort(typed.port),
+  };
+  const field = Object.keys(address).find(name => address[name] === null);
+  if (field) {
+    throw badInput(describeErrors({[field]: field}, optionOf));
+  }
+  return address;
+};
+
 export const readDevice = options => {
   const type = options.type.trim().toLowerCase();
   const family = FAMILIES[type];
-  const pasted = splitAddress(options.host ?? '') ?? {host: options.host};
-  const port = options.port ?? pasted.port;
-  const mismatch = mismatchIn({...options, port}, family, pasted);
+  const pasted = splitHostOption(options);
+  const {port} = pasted;
+  const mismatch = mismatchIn(options, family, pasted);
   if (mismatch) {
-    throw new RecorderError('badInput', mismatch);
+    throw badInput(mismatch);
   }
   const usesDefaults = port === undefined && !options.serial;
   const {value, errors} = readConnection({
@@ -97,7 +127,7 @@ export const readDevice = options => {
   if (errors) {
     // The other rules depend on the type.
     const shown = errors.type ? {type: errors.type} : errors;
-    throw new RecorderError('badInput', describeErrors(shown, optionOf));
+    throw badInput(describeErrors(shown, optionOf));
   }
   return {
     ...value,

@@ -1,17 +1,22 @@
 // The supported recorder families. A new one is a folder here and a row below.
-import {reolinkProbe} from './reolink/discovery.js';
+import {reolinkProbe, reolinkSign} from './reolink/discovery.js';
 import {createReolinkDriver} from './reolink/index.js';
-import {xiongmaiProbe} from './xiongmai/discovery.js';
+import {xiongmaiProbe, xiongmaiSign} from './xiongmai/discovery.js';
 import {createXiongmaiDriver} from './xiongmai/index.js';
-import {dahuaProbe} from './dahua/discovery.js';
+import {dahuaProbe, dahuaSign} from './dahua/discovery.js';
 import {createDahuaDriver} from './dahua/index.js';
+import {hanwhaProbe, hanwhaSign} from './hanwha/discovery.js';
 import {createHanwhaDriver} from './hanwha/index.js';
-import {hikvisionProbe} from './hikvision/discovery.js';
+import {hikvisionProbe, hikvisionSign} from './hikvision/discovery.js';
 import {createHikvisionDriver} from './hikvision/index.js';
+import {onvifProbe, onvifSign} from './onvif/discovery.js';
 import {createOnvifDriver} from './onvif/index.js';
 import {createRtspDriver} from './rtsp/index.js';
-import {univiewProbe} from './uniview/discovery.js';
+import {univiewProbe, univiewSign} from './uniview/discovery.js';
 import {createUniviewDriver} from './uniview/index.js';
+
+/** Hikvision's and Dahua's own apps use these, so owners enter them for the web port. */
+export const SDK_PORTS = [8000, 37777];
 
 export const FAMILIES = {
   hikvision: {
@@ -20,6 +25,7 @@ export const FAMILIES = {
     defaultPort: 80,
     p2p: true,
     probe: hikvisionProbe,
+    sign: hikvisionSign,
   },
   dahua: {
     label: 'Dahua, Amcrest, Lorex',
@@ -27,6 +33,7 @@ export const FAMILIES = {
     defaultPort: 80,
     p2p: true,
     probe: dahuaProbe,
+    sign: dahuaSign,
   },
   xiongmai: {
     label: 'Xiongmai, XMEye',
@@ -34,6 +41,8 @@ export const FAMILIES = {
     defaultPort: 34567,
     p2p: true,
     probe: xiongmaiProbe,
+    sign: xiongmaiSign,
+    hasNoWebApi: true,
   },
   reolink: {
     label: 'Reolink',
@@ -42,6 +51,7 @@ export const FAMILIES = {
     defaultTls: true,
     p2p: true,
     probe: reolinkProbe,
+    sign: reolinkSign,
   },
   uniview: {
     label: 'Uniview, BCS Point',
@@ -49,16 +59,21 @@ export const FAMILIES = {
     defaultPort: 80,
     p2p: true,
     probe: univiewProbe,
+    sign: univiewSign,
   },
   hanwha: {
     label: 'Hanwha Vision, Wisenet',
     createDriver: createHanwhaDriver,
     defaultPort: 80,
+    probe: hanwhaProbe,
+    sign: hanwhaSign,
   },
   onvif: {
     label: 'ONVIF',
     createDriver: createOnvifDriver,
     defaultPort: 80,
+    probe: onvifProbe,
+    sign: onvifSign,
   },
   rtsp: {
     label: 'RTSP',

@@ -1,9 +1,9 @@
 // Asks the local network who is there. No probe names a serial number.
 //
-// A probe is `{port, replyPort?, group?, request(), readReply(bytes)}`: it goes
-// to `port` of its multicast `group`, or else by broadcast. `udp.open({port,
+// A probe is `{port, replyPort?, group?, request(round), readReply(bytes)}`: it
+// goes to `port` of its multicast `group`, or else by broadcast. `udp.open({port,
 // group, onMessage(bytes, host)})` gives `{send(bytes, host, port), close()}`.
-import {systemTimers as timers} from '../core/timers.js';
+import {systemTimers} from '../core/timers.js';
 import {toBytes, toText} from '../net/bytes.js';
 import {ignore} from '../core/waiting.js';
 
@@ -39,20 +39,35 @@ export const isSerialOf = (probe, reported, typed) =>
 const isPortOrAbsent = port =>
   port === undefined || (Number.isInteger(port) && port > 0 && port < 65536);
 
+/** What these bytes say in answer to `probe`, or null. */
+export const readProbeReply = (probe, bytes) => {
+  try {
+    const reply = probe.readReply(bytes);
+    return reply && isPortOrAbsent(reply.port) ? reply : null;
+  } catch {
+    // Other programs use these ports too.
+    return null;
+  }
+};
+
 /**
  * Calls `onFound({host, ...reply})` until the search is over. `host` is the
  * sender, whatever the reply claims. `knownHosts` are also asked directly,
- * which an iPhone may do without the multicast entitlement.
+ * which an iPhone may do without the multicast entitlement. Replies to
+ * probes that others send are heard as well, until `listensUntil` settles.
  */
-export const searchLan = async ({udp, probe, knownHosts, onFound, signal}) => {
+export const searchLan = async ({
+  udp,
+  timers = systemTimers,
+  probe,
+  knownHosts,
+  listensUntil,
+  onFound,
+  signal,
+}) => {
   const onMessage = (bytes, host) => {
-    let reply = null;
-    try {
-      reply = probe.readReply(bytes);
-    } catch {
-      // Other programs use these ports too.
-    }
-    if (reply && isPortOrAbsent(reply.port) && !signal.aborted) {
+    const reply = readProbeReply(probe, bytes);
+    if (reply && !signal.aborted) {
       onFound({...reply, host});
     }
   };
@@ -65,11 +80,13 @@ export const searchLan = async ({udp, probe, knownHosts, onFound, signal}) => {
     return;
   }
   const hosts = [probe.group ?? BROADCAST, ...knownHosts];
-  for (const pauseMs of PAUSES_MS) {
+  for (const [round, pauseMs] of PAUSES_MS.entries()) {
     if (!signal.aborted) {
-      hosts.forEach(host => socket.send(probe.request(), host, probe.port));
+      hosts.forEach(host =>
+        socket.send(probe.request(round), host, probe.port),
+      );
       await timers.sleep(pauseMs, signal).catch(ignore);
     }
   }
-  socket.close();
+  await Promise.resolve(listensUntil).finally(socket.close);
 };

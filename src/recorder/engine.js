@@ -5,12 +5,13 @@ import {createPasswordStore} from '../credentials/passwordStore.js';
 import {targetOf} from '../credentials/target.js';
 import {createMediaServer} from '../media/mediaServer.js';
 import {FAMILIES} from '../families/index.js';
+import {createFinder} from './nearby/finder.js';
 import {createRecorderClient} from './recorderClient.js';
 import {openAddressRoute} from './session/addressRoute.js';
 
 /**
  * `createMedia()` stands in for the loopback server where frames go elsewhere,
- * such as a file. Without `udp`, no serial number is looked for on the local network.
+ * such as a file. Without `udp`, nothing is looked for on the local network.
  * `openFile` is the host's way to write a saved clip.
  * `loadSerialRouter()` gives `createSerialRouter`, which a host may load late.
  */
@@ -80,6 +81,7 @@ export const createEngine = ({
 
   return {
     createClient,
+    createFinder: () => createFinder({udp, sockets, timers}),
     passwords: passwordStore.forScreens,
     demoDevices: async () => demoDevices,
     demoAddressBook: async () => demoAddressBook,

@@ -1,5 +1,6 @@
-// DHIP discovery, by which a Dahua device tells the local network its serial number.
+// How a Dahua device makes itself known without a login: DHIP discovery, and its web port.
 import {concatBytes, toBytes, toText, viewOf} from '../../net/bytes.js';
+import {realmOf} from '../shared/signs.js';
 
 const HEADER_BYTES = 32;
 const SEARCH = {method: 'DHDiscover.search', params: {mac: '', uni: 1}};
@@ -18,7 +19,7 @@ export const dahuaProbe = {
   },
   readReply: bytes => {
     const text = toText(bytes.subarray(HEADER_BYTES));
-    const {method, params} = JSON.parse(
+    const {method, params, mac} = JSON.parse(
       text.slice(0, text.lastIndexOf('}') + 1),
     );
     const {SerialNo, DeviceType, HttpPort} = params?.deviceInfo ?? {};
@@ -28,7 +29,15 @@ export const dahuaProbe = {
           model: DeviceType && String(DeviceType),
           // Port is the SDK's.
           port: Number(HttpPort) || undefined,
+          hardwareAddress: mac && String(mac),
         }
       : null;
   },
+};
+
+export const dahuaSign = {
+  request: {path: '/cgi-bin/magicBox.cgi?action=getDeviceType'},
+  // "Login to" is followed by the serial number, or a hash.
+  isIn: reply =>
+    /^(Login to (?=.*\d)[\da-z]{12,}|Device_CGI)$/i.test(realmOf(reply)),
 };

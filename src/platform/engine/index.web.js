@@ -71,7 +71,8 @@ const connectToHost = () => {
     }
   };
 
-  const createClient = device => {
+  /** Has the host make a client, or a finder, by its call `maker`. */
+  const create = (maker, ...settings) => {
     const clientId = ++lastClientId;
     const listeners = new Set();
     listenersByClient.set(clientId, listeners);
@@ -79,7 +80,7 @@ const connectToHost = () => {
       const answer = ask('callClient', clientId, method, args);
       return UNAWAITED.includes(method) ? answer.catch(unlessGone) : answer;
     };
-    ask('createClient', clientId, device).catch(() => listeners.clear());
+    ask(maker, clientId, ...settings).catch(() => listeners.clear());
     return remote(call, {
       subscribe: listener => {
         listeners.add(listener);
@@ -93,7 +94,8 @@ const connectToHost = () => {
   };
 
   return {
-    createClient,
+    createClient: device => create('createClient', device),
+    createFinder: () => create('createFinder'),
     passwords: remote((method, args) => ask('callPasswords', method, args)),
     demoDevices: () => ask('demoDevices'),
     demoAddressBook: () => ask('demoAddressBook'),

@@ -1,5 +1,7 @@
 // The engine's UDP on a phone, for finding recorders and site links.
+import NetInfo from '@react-native-community/netinfo';
 import ipaddr from 'ipaddr.js';
+import {Platform} from 'react-native';
 import dgram from 'react-native-udp';
 import {ignore} from '../../core/waiting';
 
@@ -15,7 +17,7 @@ const bind = (socket, port) =>
     socket.bind(port, error => (error ? reject(error) : resolve())),
   );
 
-const open = async ({port, group, onMessage}) => {
+const open = async ({port, group, isForOneHost, onMessage}) => {
   const createSocket = () =>
     dgram
       .createSocket({type: 'udp4', reusePort: true})
@@ -24,17 +26,17 @@ const open = async ({port, group, onMessage}) => {
       .on('message', (bytes, from) => onMessage(bytes, from.address));
   // An iPhone without the multicast entitlement closes a socket that sends to many.
   const toOne = createSocket();
-  const toMany = createSocket();
-  const close = () => [toOne, toMany].forEach(socket => socket.close());
+  const toMany = isForOneHost ? null : createSocket();
+  const close = () => [toOne, toMany].forEach(socket => socket?.close());
   try {
     await bind(toOne, port);
-    await bind(toMany, port);
+    await (toMany && bind(toMany, port));
   } catch (error) {
     close();
     throw error;
   }
-  toMany.setBroadcast(true);
-  toMany.addMembership(group ?? ALL_HOSTS);
+  toMany?.setBroadcast(true);
+  toMany?.addMembership(group ?? ALL_HOSTS);
 
   const send = (bytes, host, toPort) => {
     const socket = isForMany(host) ? toMany : toOne;
@@ -43,4 +45,10 @@ const open = async ({port, group, onMessage}) => {
   return {send, close};
 };
 
-export const phoneUdp = {open};
+/** An iPhone is not told that its broadcast went nowhere, so it always asks each address too. */
+const subnetToSweep = async () => {
+  const {details} = Platform.OS === 'ios' ? await NetInfo.fetch('wifi') : {};
+  return details && {address: details.ipAddress, netmask: details.subnet};
+};
+
+export const phoneUdp = {open, subnetToSweep};

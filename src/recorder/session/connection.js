@@ -1,6 +1,7 @@
 // One logged-in connection to a recorder: its route, its driver and what it said of itself.
 import {RecorderError} from '../../core/RecorderError.js';
 import {ignore, onAbort, unlessAborted} from '../../core/waiting.js';
+import {SDK_PORTS} from '../../families/index.js';
 import {createLoginGuard} from '../../net/login/loginGuard.js';
 import {createDialer} from './dialer.js';
 import {followFacts} from './facts.js';
@@ -9,7 +10,6 @@ import {createSightings} from './outage.js';
 const LOGIN_TIMEOUT_MS = 10000;
 const LOGOUT_TIMEOUT_MS = 1500;
 const MAX_CHANNELS = 64;
-const SDK_PORTS = [8000, 37777];
 
 const noAnswer = () =>
   new RecorderError('unreachable', 'No answer within 10 seconds', {

@@ -1,0 +1,8 @@
+// WS-Discovery, with the scopes of a DVC recorder, which name no serial number.
+import {wsDiscovery} from '../core/wsDiscovery.js';
+
+export const onvifDiscovery = wsDiscovery(({channels}) => [
+  'type/video_encoder',
+  'Profile/G',
+  `hardware/SIM-NVR${channels.length}`,
+]);
