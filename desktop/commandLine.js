@@ -7,6 +7,7 @@ import {addViewCommand} from './commands/view.js';
 
 // A command loads only its own file; help loads them all.
 const COMMAND_FILES = [
+  [['discover', 'detect'], 'nearby', 'addNearbyCommands'],
   [['probe', 'days', 'segments'], 'inspect', 'addInspectCommands'],
   [['save'], 'save', 'addSaveCommand'],
   [['qr'], 'qr', 'addQrCommand'],
