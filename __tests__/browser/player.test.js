@@ -51,8 +51,8 @@ const keepDrawnAndHeard = () => {
   };
 };
 
-const toGrey = (file, filter = 'null') => {
-  const args = `-v error -i - -vf ${filter},scale=40:24 -frames:v 1 -pix_fmt gray -f rawvideo -`;
+const toPixels = (file, filter = 'null') => {
+  const args = `-v error -i - -vf ${filter},scale=40:24 -frames:v 1 -pix_fmt rgb24 -f rawvideo -`;
   return execFileSync('ffmpeg', args.split(' '), {input: file});
 };
 const difference = (a, b) =>
@@ -254,7 +254,27 @@ const testsIn = name => () => {
     const {player} = await open(t, output => output.show(frames));
     const {jpegBase64, ...facts} = await player.takePicture();
     assert.deepEqual(facts, {width: 1920, height: 1080, recordedAt: DAWN});
-    assert.ok(toGrey(Buffer.from(jpegBase64, 'base64')).some(y => y > 99));
+    assert.ok(toPixels(Buffer.from(jpegBase64, 'base64')).some(y => y > 99));
+  });
+
+  test('a large picture in a small tile looks as it does whole', async t => {
+    const frames = recorded(encodeVideo({size: '1920x1080', count: 1}).frames);
+    const {player, shows} = await open(t, output => output.show(frames));
+    await until(() => webView.evaluate(() => window.drawn.length));
+    await shows(frames[0]);
+    const tile = await webView.evaluate(() =>
+      document.querySelector('canvas').toDataURL(),
+    );
+    const {jpegBase64} = await player.takePicture();
+    const small = toPixels(Buffer.from(tile.split(',')[1], 'base64'));
+    const whole = toPixels(
+      Buffer.from(jpegBase64, 'base64'),
+      'format=rgb24,scale=80:45:flags=neighbor,format=rgb24',
+    );
+    assert.ok(
+      difference(small, whole) / small.length < 8,
+      `${difference(small, whole) / small.length}`,
+    );
   });
 
   test('gives the live picture that a native player shows, a GOP behind the newest', async t => {
@@ -263,9 +283,9 @@ const testsIn = name => () => {
     const {bytes} = await startReading(opened.sources[0].url);
     opened.send(frames.slice(1));
     const picture = await opened.page.takePictureAt(opened.sources[0], 0.81);
-    const taken = toGrey(Buffer.from(picture.jpegBase64, 'base64'));
+    const taken = toPixels(Buffer.from(picture.jpegBase64, 'base64'));
     const [earlier, right, later] = [19, 20, 21].map(number =>
-      difference(taken, toGrey(bytes(), `select=eq(n\\,${number})`)),
+      difference(taken, toPixels(bytes(), `select=eq(n\\,${number})`)),
     );
     assert.ok(right < earlier && right < later);
   });

@@ -36,6 +36,21 @@ export const followFrames = () => {
     }
   };
 
+  // A large picture is copied out, and a smaller one made of it.
+  let copiedHead;
+  const {copyTo} = window.VideoFrame.prototype;
+  window.VideoFrame.prototype.copyTo = function (...args) {
+    return copyTo
+      .apply(this, args)
+      .finally(() => (copiedHead = heads.get(this)));
+  };
+  window.VideoFrame = class extends window.VideoFrame {
+    constructor(...args) {
+      super(...args);
+      heads.set(this, copiedHead);
+    }
+  };
+
   const {drawImage} = CanvasRenderingContext2D.prototype;
   CanvasRenderingContext2D.prototype.drawImage = function (picture, ...rest) {
     drawImage.call(this, picture, ...rest);

@@ -1,7 +1,8 @@
 // The frame player: one feed on one canvas, through WebCodecs and Web Audio. It
 // runs in the browser, and in a phone's web view.
 import {systemTimers as timers} from '../core/timers.js';
-import {joinFeed} from './line.js';
+import {ignore} from '../core/waiting.js';
+import {holdLine, joinFeed} from './line.js';
 import {playMovingVideo} from './movingVideo.js';
 import {playPausedVideo} from './pausedVideo.js';
 import {createScreen} from './screen.js';
@@ -21,6 +22,13 @@ const REPORT_EVERY_MS = 100;
  */
 
 export const hasWebCodecs = () => 'VideoDecoder' in window;
+
+/** Does ahead what would hold up the first picture. Gives the way to undo it. */
+export const warmUp = playerUrl => {
+  // The first question has the browser look for its decoders. The answer does not matter.
+  window.VideoDecoder?.isConfigSupported({codec: 'avc1.64001f'}).catch(ignore);
+  return holdLine(playerUrl);
+};
 
 const feedsOnShow = new Set();
 

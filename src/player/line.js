@@ -45,15 +45,29 @@ const openLine = playerUrl => {
   return line;
 };
 
+const takeSlot = (playerUrl, member) => {
+  const line = lines.get(playerUrl) ?? openLine(playerUrl);
+  const slot = ++lastSlot;
+  line.members.set(slot, member);
+  const vacate = () => {
+    line.members.delete(slot);
+    if (line.members.size === 0) {
+      line.close();
+    }
+  };
+  return {line, place: `${line.id}/${slot}`, vacate};
+};
+
+/** Keeps the line open while it has no feed. Gives the way to let go. */
+export const holdLine = playerUrl =>
+  takeSlot(playerUrl, {onBreak: ignore}).vacate;
+
 /**
  * `member` is `{onRecord, onBreak}`. Gives the way to leave. With `atSeconds`, the
  * feed sends only the picture that a native player shows at that position.
  */
 export const joinFeed = ({playerUrl, framesUrl, atSeconds = ''}, member) => {
-  const line = lines.get(playerUrl) ?? openLine(playerUrl);
-  const slot = ++lastSlot;
-  const place = `${line.id}/${slot}`;
-  line.members.set(slot, member);
+  const {line, place, vacate} = takeSlot(playerUrl, member);
   const joined = line.opened.then(() =>
     get(`${framesUrl}/${place}/${atSeconds}`),
   );
@@ -62,10 +76,8 @@ export const joinFeed = ({playerUrl, framesUrl, atSeconds = ''}, member) => {
   joined.catch(ignore);
 
   return () => {
-    line.members.delete(slot);
-    if (line.members.size === 0) {
-      line.close();
-    } else {
+    vacate();
+    if (line.members.size > 0) {
       // It fails only where there is nothing left to leave.
       joined.then(() => get(`${playerUrl}leave/${place}`)).catch(ignore);
     }

@@ -1,5 +1,5 @@
 // The script of the phone's web view: a canvas for each tile, where the app says.
-import {hasWebCodecs, playFeed} from './framePlayer.js';
+import {hasWebCodecs, playFeed, warmUp} from './framePlayer.js';
 import {PAGE_HEARTBEAT_MS} from './pageMessages.js';
 
 const players = new Map();
@@ -63,5 +63,6 @@ const obey = ({data}) => {
 
 // iOS sends its messages to the window and Android to the document.
 window.addEventListener('message', obey, {capture: true});
+warmUp(new URL('.', location.href).href);
 setInterval(() => tell({type: 'heartbeat'}), PAGE_HEARTBEAT_MS);
 tell({type: hasWebCodecs() ? 'ready' : 'noWebCodecs'});

@@ -1,6 +1,7 @@
 // Draws pictures on a canvas with no more pixels than can be seen. The latest is
 // kept whole, for a zoom or a still.
 import {pixelWidthOf} from '../media/codecs/pixelShape.js';
+import {createShrinker, needsShrinking} from './shrink.js';
 
 /**
  * @typedef {object} Picture One frame at its full size.
@@ -17,7 +18,7 @@ const fullSizeOf = ({displayWidth: width, displayHeight: height}) => ({
   height,
 });
 
-const paint = (context, picture, width, height) => {
+const paint = (context, picture, {width, height}) => {
   const {canvas} = context;
   if (canvas.width !== width || canvas.height !== height) {
     Object.assign(canvas, {width, height});
@@ -27,16 +28,24 @@ const paint = (context, picture, width, height) => {
 
 export const createScreen = canvas => {
   const context = canvas.getContext('2d', {alpha: false});
+  const shrink = createShrinker();
   let room = {width: Infinity, height: Infinity};
   let shown = null;
   // Without pixels it hides nothing until there is a picture.
   Object.assign(canvas, {width: 0, height: 0});
 
-  const redraw = () => {
+  const redraw = async () => {
     const {width, height} = fullSizeOf(shown.picture);
     const scale = Math.min(1, room.width / width, room.height / height);
     const scaled = length => Math.max(1, Math.round(length * scale));
-    paint(context, shown.picture, scaled(width), scaled(height));
+    const size = {width: scaled(width), height: scaled(height)};
+    if (needsShrinking(shown.picture, size.height)) {
+      const small = await shrink(shown.picture, size);
+      paint(context, small, size);
+      small.close();
+    } else {
+      paint(context, shown.picture, size);
+    }
   };
 
   return {
@@ -62,7 +71,7 @@ export const createScreen = canvas => {
       const {picture, recordedAt} = shown;
       const {width, height} = fullSizeOf(picture);
       const sheet = document.createElement('canvas');
-      paint(sheet.getContext('2d'), picture, width, height);
+      paint(sheet.getContext('2d'), picture, {width, height});
       const url = sheet.toDataURL('image/jpeg', JPEG_QUALITY);
       return {jpegBase64: url.split(',')[1], width, height, recordedAt};
     },
