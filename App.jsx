@@ -10,6 +10,7 @@ import {darkTheme, lightTheme} from './assets/styles/themes';
 import {ErrorBoundary} from './src/components/ErrorBoundary';
 import {ToastHost} from './src/components/ToastHost';
 import {usePhoneLanguage} from './src/hooks/usePhoneLanguage';
+import {keepSweeping} from './src/platform/share';
 import {Routes} from './src/routes';
 import {createAppStore} from './src/store';
 import {loadList} from './src/store/devicesSlice';
@@ -21,6 +22,7 @@ export const App = () => {
   useEffect(() => {
     store.dispatch(loadList());
   }, [store]);
+  useEffect(() => keepSweeping(), []);
 
   return (
     <GestureHandlerRootView>

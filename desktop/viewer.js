@@ -12,6 +12,7 @@ import {RecorderError} from '../src/core/RecorderError.js';
 import {ENGINE_PATH} from '../src/platform/engine/rpc.js';
 import {createNodeEngine} from './nodeEngine.js';
 import {serveEngine} from './serveEngine.js';
+import {openViewerClips} from './viewerClips.js';
 
 const BUILT_PAGE = fileURLToPath(new URL('../dist/web', import.meta.url));
 const MAX_MESSAGE_BYTES = 1024 * 1024;
@@ -36,8 +37,10 @@ export const startViewer = async ({
   const host = `127.0.0.1:${server.address().port}`;
   const origin = `http://${host}`;
   const token = randomBytes(24).toString('base64url');
+  const clips = await openViewerClips();
   const engine = createNodeEngine({
     ...engineOptions,
+    openFile: clips.openFile,
     mediaOptions: {format: 'mp4', allowOrigin: origin},
   });
 
@@ -49,7 +52,11 @@ export const startViewer = async ({
       return;
     }
     response.setHeader('Content-Security-Policy', "frame-ancestors 'none'");
-    servePage(request, response);
+    if (clips.has(request.url)) {
+      clips.serve(request.url, response);
+    } else {
+      servePage(request, response);
+    }
   });
 
   const pages = new WebSocketServer({
@@ -62,7 +69,14 @@ export const startViewer = async ({
   });
   const visits = new Set();
   pages.on('connection', socket => {
-    const visit = serveEngine(engine, socket).then(() => visits.delete(visit));
+    const visit = serveEngine({...engine, clips: clips.forPages}, socket).then(
+      () => {
+        visits.delete(visit);
+        if (visits.size === 0) {
+          clips.releaseAll();
+        }
+      },
+    );
     visits.add(visit);
   });
 
@@ -73,6 +87,7 @@ export const startViewer = async ({
       server.close();
       server.closeAllConnections();
       await Promise.all(visits);
+      await clips.close();
     },
   };
 };

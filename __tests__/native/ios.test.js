@@ -89,6 +89,8 @@ test('it asks for the camera and the local network only, in three languages', ()
   assert.deepEqual(keys, [
     'NSCameraUsageDescription',
     'NSLocalNetworkUsageDescription',
+    // The share sheet's Save Image and Save Video need it. It lets the app read nothing.
+    'NSPhotoLibraryAddUsageDescription',
   ]);
   assert.ok(bundled.includes('InfoPlist.strings'));
   const scripts = {en: /^[ -~]+$/, ko: /[가-힣]/, ja: /[ぁ-ん]/};
@@ -117,6 +119,15 @@ test('its privacy manifest declares no tracking and no collected data', () => {
   assert.ok(bundled.includes('PrivacyInfo.xcprivacy'));
   assert.equal(privacy.NSPrivacyTracking, false);
   assert.deepEqual(privacy.NSPrivacyCollectedDataTypes, []);
+});
+
+test('it gives reasons for reading free space and the age of its own files', () => {
+  const reasons = plist
+    .parse(read(APP, 'PrivacyInfo.xcprivacy'))
+    .NSPrivacyAccessedAPITypes.flatMap(
+      type => type.NSPrivacyAccessedAPITypeReasons,
+    );
+  assert.ok(reasons.includes('E174.1') && reasons.includes('C617.1'));
 });
 
 test('the multicast entitlement is a switch that is off', () => {

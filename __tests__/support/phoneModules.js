@@ -1,6 +1,7 @@
-// The native side of the phone's sockets and player in Jest tests, installed by
+// The native side of the phone's sockets, player and files in Jest tests, installed by
 // jest.setup.js. The libraries' JavaScript is the real thing.
 import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+import {createNativeFiles} from './nativeFiles';
 import {createNativeTcpSockets} from './nativeTcpSockets';
 
 export const tcpSockets = createNativeTcpSockets(Platform.OS, (name, event) =>
@@ -21,7 +22,11 @@ export const videoManager = {
   setPlayerPauseStateCmd: jest.fn(),
 };
 
+const files = createNativeFiles(Platform.OS);
+export const phoneDisk = files.disk;
+
 Object.assign(NativeModules, {
+  ...files.nativeModules,
   TcpSockets: tcpSockets.nativeModule,
   QuickBase64: base64Codec,
   VideoManager: videoManager,

@@ -5,6 +5,7 @@ import playerScript from '../../../dist/player/script.json';
 import * as sealedBox from '../../credentials/sealedBox';
 import {createSerialRouter} from '../../p2p/serialRouter';
 import {createEngine} from '../../recorder/engine';
+import {openClipFile} from '../share/clipFile';
 import {phoneKeystore} from './keystore';
 import {phoneSockets} from './sockets';
 import {phoneUdp} from './udp';
@@ -17,6 +18,7 @@ export const engine = createEngine({
   loadSerialRouter: () => createSerialRouter,
   loadSealedBox: () => sealedBox,
   keystore: phoneKeystore,
+  openFile: openClipFile,
   // AVPlayer cannot play an endless MP4.
   mediaOptions: {format: Platform.OS === 'ios' ? 'hls' : 'mp4', playerScript},
 });
