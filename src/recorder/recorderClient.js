@@ -4,6 +4,7 @@ import {cancelled, ignore} from '../core/waiting.js';
 import {createControlCalls} from './controlCalls.js';
 import {createFootageCalls} from './footageCalls.js';
 import {createLive} from './live/index.js';
+import {createStillCalls} from './live/stillCalls.js';
 import {createPtzQueue} from './ptzQueue.js';
 import {forgetStreamPort} from './session/outage.js';
 import {createSession} from './session/session.js';
@@ -106,6 +107,11 @@ export const createRecorderClient = ({
     }),
     closeStream,
     playerUrl: inUse(() => media.playerUrl()),
+    ...createStillCalls({
+      ...services,
+      inUse,
+      liveOf: id => streams.get(id)?.live,
+    }),
 
     ...footage.calls,
 

@@ -5,6 +5,7 @@ import {DocumentPage} from '../components/DocumentPage';
 const TOPICS = [
   'summary',
   'phone',
+  'saving',
   'recorders',
   'p2p',
   'addressBook',

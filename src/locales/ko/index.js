@@ -4,6 +4,7 @@ import devices from './devices.json';
 import failures from './failures.json';
 import info from './info.json';
 import p2p from './p2p.json';
+import save from './save.json';
 import search from './search.json';
 import video from './video.json';
 
@@ -14,6 +15,7 @@ export const ko = {
   failures,
   info,
   p2p,
+  save,
   search,
   video,
 };

@@ -223,6 +223,7 @@ export const startLiveStream = (
       endLagNotice?.();
       leaveLink();
     },
+    describePicture: frame => video?.describePicture(frame),
     onPlayerFailure: reason => video?.onPlayerFailure(playerFailure(reason)),
   };
 };

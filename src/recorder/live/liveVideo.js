@@ -27,7 +27,10 @@ export const startLiveVideo = (
   const ending = new AbortController();
   const meter = createLagMeter(isTrial ? TRIAL_LAG_MS : TOLERATED_LAG_MS);
   let output = null;
+  let feedUrl = null;
   let firstPictureAt = null;
+  // The host's time at zero on the frames' timeline.
+  let originAt = null;
   let cause, onOpened, onShown;
   const opened = new Promise(resolve => (onOpened = resolve));
   const shown = new Promise(resolve => (onShown = resolve));
@@ -63,12 +66,17 @@ export const startLiveVideo = (
   const onFrame = (frame, reading) => {
     if (!output && frame.key && (!isTrial || hasKeptUp())) {
       beforeShowing();
-      output = tile.openOutput({audio: reading.audio, onFailure: end});
+      output = tile.openOutput({
+        audio: reading.audio,
+        onReady: feed => (feedUrl = feed.url),
+        onFailure: end,
+      });
       onShown();
     }
     output?.write(frame);
     if (frame.kind === 'video') {
       measure(frame, 'frames');
+      originAt = timers.now() - meter.lagMs() - frame.timeMs;
     }
   };
 
@@ -100,5 +108,10 @@ export const startLiveVideo = (
   // A player that fails before this has a picture was playing the video before it.
   const onPlayerFailure = error => output && end(error);
 
-  return {stream, opened, shown, ended, end, onPlayerFailure};
+  const describePicture = frame =>
+    frame.feedUrl === feedUrl
+      ? {stream, takenAt: originAt + frame.timeMs}
+      : null;
+
+  return {stream, opened, shown, ended, end, onPlayerFailure, describePicture};
 };
