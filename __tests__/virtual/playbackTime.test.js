@@ -134,15 +134,16 @@ test('an exact start deep in a GOP shows nothing of what came before', async () 
   assert.equal(shown()[0], 7.6);
 });
 
-test('ten seconds back over footage just seen takes no time and no request', async () => {
+test('ten seconds back over footage just seen starts at once, at the nearest key frame', async () => {
   const {recorder, play, shown, drawn, pass} = await openScripted({
     files: AN_HOUR,
   });
   await play(0);
   await pass(120000);
-  const seconds = shown().at(-1) - 10;
+  const sought = shown().at(-1) - 10;
+  const seconds = 2 * Math.round(sought / 2);
   drawn.length = 0;
-  await play(seconds, {near: true});
+  await play(sought, {near: true});
   assert.deepEqual(shown(), [seconds]);
   await pass(19990);
   assert.deepEqual(

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {Text, useTheme} from 'react-native-paper';
 import {useSelector, useStore} from 'react-redux';
+import {TOUCH_SIZE} from '../../../assets/styles/themes';
 import {eventNear} from '../../hooks/search/moments';
 import {holds, spanOf, timeAt, xOf} from '../../hooks/search/timeline';
 import {AXIS_HEIGHT, TimelineRows} from './TimelineRows';
@@ -19,11 +20,13 @@ const TALLEST_ROW = 56;
 const SHORTEST_ROW = 10;
 const SHORTEST_ROW_WITH_LEGEND = 14;
 
-/** The legend goes before the rows get too thin to read. */
+/** The legend goes before the rows get too thin to read or to tap. */
 const fitInto = (height, rowCount) => {
   const share = spare =>
     Math.floor(Math.min(spare - AXIS_HEIGHT, ROWS_HEIGHT) / rowCount);
-  const hasLegend = share(height - LEGEND_HEIGHT) >= SHORTEST_ROW_WITH_LEGEND;
+  const hasLegend =
+    height - LEGEND_HEIGHT >= TOUCH_SIZE &&
+    share(height - LEGEND_HEIGHT) >= SHORTEST_ROW_WITH_LEGEND;
   const rowHeight = share(hasLegend ? height - LEGEND_HEIGHT : height);
   return {
     hasLegend,

@@ -93,7 +93,7 @@ export const saveRecorded = async (services, {request, clip, signal}) => {
     return isOffline(error) ? FIRST_PATIENCE_MS : REFUSAL_PATIENCE_MS;
   };
 
-  /** Tries further on, twice as far each time, so that a bad spot costs little more than itself. */
+  /** Tries further on, in short strides at first, so that a bad spot costs little more than itself. */
   const passOver = error => {
     const isHopeless = timers.steadyNow() - pictureAt > 2 * PATIENCE_MS;
     if (error.code !== 'unreadable' || isHopeless) {

@@ -77,6 +77,11 @@ export const createMovingTile = ({timers, reels}, options) => {
       reel.buffer.isEmpty() || lagMs() > APART_MS ? aimAhead() : null,
   };
 
+  const load = position => {
+    reel.load(request, user, position);
+    reel.read();
+  };
+
   /** A recorder that sends in real time never makes up a lag, so the tile seeks again. */
   const rejoinIfTrailing = () => {
     const isTrailing =
@@ -88,8 +93,7 @@ export const createMovingTile = ({timers, reels}, options) => {
     trailingSince = isTrailing ? (trailingSince ?? timers.steadyNow()) : null;
     if (isTrailing && timers.steadyNow() - trailingSince > CATCH_UP_MS) {
       leadMs = Math.min(leadMs + lagMs(), LONGEST_GOP_MS);
-      reel.load(request, user, aimAhead());
-      reel.read();
+      load(aimAhead());
     }
   };
 
@@ -103,20 +107,19 @@ export const createMovingTile = ({timers, reels}, options) => {
   };
 
   // A first picture is shown a little early, so that tiles come up together.
-  const startIfReady = () => {
-    const key = reel.buffer.keyAt(clock.position);
-    const isReady =
-      key?.position <= clock.position + APART_MS * speed &&
-      hasReached(clock.position - (reel.place.spacingMs ?? 0));
-    if (isReady) {
-      presenter.start(reel.buffer.passedFrom(key));
-    } else {
-      coverWith(null);
-    }
-  };
+  const canStart = () =>
+    reel.buffer.keyAt(clock.position)?.position <=
+      clock.position + APART_MS * speed &&
+    hasReached(clock.position - (reel.place.spacingMs ?? 0));
 
-  reel.load(request, user);
-  reel.read();
+  const startIfReady = () =>
+    canStart()
+      ? presenter.start(
+          reel.buffer.passedFrom(reel.buffer.keyAt(clock.position)),
+        )
+      : coverWith(null);
+
+  load();
 
   return {
     tile,
@@ -125,6 +128,8 @@ export const createMovingTile = ({timers, reels}, options) => {
     state,
     gap,
     coveredTo,
+    load,
+    isAboutToStart: () => state() === 'supplied' && canStart(),
 
     /** Hands on what has come due. */
     pass: () => {
@@ -170,8 +175,7 @@ export const createMovingTile = ({timers, reels}, options) => {
     /** Another tile has shown that the recorder is back. */
     retryIfOffline: () => {
       if (reel.state === 'retrying' && isOffline(reel.failure)) {
-        reel.load(request, user);
-        reel.read();
+        load();
       }
     },
   };

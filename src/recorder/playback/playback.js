@@ -1,17 +1,15 @@
 // Plays several channels by one clock. The clock waits for the slowest tile, never
 // runs where no tile has footage, and jumps only the gaps that all of them share.
-import {APART_MS, createMovingTile} from './movingTile.js';
+import {createMovingTile} from './movingTile.js';
 import {createTurns} from './slots.js';
+import {startPosition} from './startPosition.js';
 import {createTicker} from './ticker.js';
 
 // How long the first tile with a picture waits for the others to have one.
 const CUE_PATIENCE_MS = 2500;
 const RUNNING_WITHIN_MS = 1000;
 
-/**
- * `start` says where the picture begins: at the 'keyFrame' before `timeMs`, 'near'
- * it, or 'exact'ly there. In a gap, footage beyond `latestMs` is offered, not played.
- */
+/** For `start`, see `startPosition`. In a gap, footage beyond `latestMs` is offered, not played. */
 export const startPlayback = (services, options) => {
   const {timeMs, reverse, speed, emit} = options;
   const {timers} = services;
@@ -103,38 +101,20 @@ export const startPlayback = (services, options) => {
     }
   };
 
-  const startFor = cued => {
-    const asked = clock.position;
-    const least = read => Math.min(...cued.map(({reel}) => read(reel.buffer)));
-    const atHand = Math.min(
-      asked,
-      least(buffer => buffer.horizon),
-    );
-    const wanted = {
-      keyFrame: -Infinity,
-      near: Math.max(asked - APART_MS, atHand),
-      exact: asked,
-    }[start];
-    // A key frame shown alone is the same picture, wherever in its GOP the clock starts.
-    const isAnyTime = cued.every(({presenter}) => presenter.keyFramesOnly());
-    return Math.max(
-      isAnyTime ? Math.min(wanted, atHand) : wanted,
-      least(buffer => buffer.keyAt(asked).position),
-    );
-  };
-
   const cue = () => {
     const looking = inState('supplied', 'waiting');
     const cued = looking.filter(({reel}) => reel.buffer.keyAt(clock.position));
     if (cued.length === 0) {
       firstPictureAt = null;
+      // These aimed ahead of a clock that has stopped since, and met a gap.
+      inState('supplied').forEach(member => member.load());
       return;
     }
     if (firstPictureAt === null) {
       firstPictureAt = timers.steadyNow();
       inState('retrying').forEach(member => member.retryIfOffline());
     }
-    const position = startFor(cued);
+    const position = startPosition(cued, clock.position, start);
     const awaitsOthers =
       cued.length < inState('supplied', 'waiting').length &&
       timers.steadyNow() - firstPictureAt < CUE_PATIENCE_MS;
@@ -174,7 +154,11 @@ export const startPlayback = (services, options) => {
   /** Gives the time until something is next due. */
   const tick = elapsedMs => {
     if (state === 'running') {
-      run(elapsedMs);
+      // With no picture on screen, no footage goes by unseen.
+      const isResuming =
+        !members.some(({presenter}) => presenter.isShowing()) &&
+        members.some(member => member.isAboutToStart());
+      run(isResuming ? 0 : elapsedMs);
     }
     pass();
     if (isInSharedGap()) {

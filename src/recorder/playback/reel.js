@@ -245,21 +245,3 @@ export const createReel = services => {
   };
   return reel;
 };
-
-/** The reels of the channels on screen. */
-export const createReels = services => {
-  const reels = new Map();
-  return {
-    of: channel =>
-      reels.get(channel) ??
-      reels.set(channel, createReel(services)).get(channel),
-
-    keepOnly: channels =>
-      reels.forEach((reel, channel) => {
-        if (!channels.includes(channel)) {
-          reel.rest();
-          reels.delete(channel);
-        }
-      }),
-  };
-};

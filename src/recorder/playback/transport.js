@@ -2,7 +2,25 @@
 import {playerFailure} from '../playerFailure.js';
 import {startPausedPlayback} from './pausedPlayback.js';
 import {startPlayback} from './playback.js';
-import {createReels} from './reel.js';
+import {createReel} from './reel.js';
+
+/** The reels of the channels on screen. */
+export const createReels = services => {
+  const reels = new Map();
+  return {
+    of: channel =>
+      reels.get(channel) ??
+      reels.set(channel, createReel(services)).get(channel),
+
+    keepOnly: channels =>
+      reels.forEach((reel, channel) => {
+        if (!channels.includes(channel)) {
+          reel.rest();
+          reels.delete(channel);
+        }
+      }),
+  };
+};
 
 export const createTransport = (shared, {emit, addStream}) => {
   const reels = createReels(shared);
