@@ -63,7 +63,8 @@ const startSave = (services, {request, openFile, emit}) => {
         ? clip.durationMs()
         : (clip.takenAt(clip.durationMs()) - from) / rate;
     const share = Math.min(Math.max(doneMs / askedMs, 0), 1);
-    emit({type: 'saveProgress', name, share, bytes: clip.byteCount()});
+    const seconds = clip.durationMs() / 1000;
+    emit({type: 'saveProgress', name, share, seconds, bytes: clip.byteCount()});
   };
 
   const fill = async clip => {
