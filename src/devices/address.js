@@ -13,7 +13,12 @@ const PLAIN_IPV4 = /^(0|[1-9]\d{0,2})(\.(0|[1-9]\d{0,2})){3}$/;
 const NUMERIC_LABEL = /^(\d+|0x[0-9a-f]*)$/;
 const PLAIN_ASCII = /^[!-~]*$/;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
-const URL_PARTS = /^(?:([a-z]+):\/\/)?(?:([^/]*)@)?([^/?#]*)([^#]*)/i;
+const MAX_URL_LENGTH = 2048;
+const QUOTED = /^["'<“](.*)["'>”]$/;
+const SCHEME = /^([a-zａ-ｚＡ-Ｚ]+)[:：][/／]{2}/i;
+// password=secret and its kin, as in /user=admin_password=secret_channel=1.
+export const PASSWORD_IN_PATH =
+  /([^a-z](?:pass|passwd|password|pwd?|loginpas)=)(?!\{password\}|&|_channel=)(.+?)(?=&\w+=|_channel=|$)/i;
 const HOST_AND_PORT = /^(\[.*\]|[^:]*):([^:]*)$/;
 export const SCHEME_PORTS = {http: 80, https: 443, rtsp: 554, rtsps: 322};
 
@@ -87,12 +92,54 @@ const percentDecode = text => {
   }
 };
 
+// A mark that should have been escaped shows that nothing in the login was.
 const splitLogin = login => {
+  const decode = /[/?#@ ]/.test(login) ? text => text : percentDecode;
   const [userId, ...rest] = login.split(':');
   return {
-    userId: percentDecode(userId),
-    ...(rest.length > 0 && {password: percentDecode(rest.join(':'))}),
+    userId: decode(userId),
+    ...(rest.length > 0 && {password: decode(rest.join(':'))}),
   };
+};
+
+/** The text as a login up to `loginEnd`, if that is not -1, and then an address; else null. */
+const readFrom = (text, loginEnd) => {
+  // The login stays as pasted: a password is never normalised.
+  const login = loginEnd < 0 ? undefined : text.slice(0, loginEnd);
+  const [, authority, rest] = /^([^/?#\\]*)([^]*)$/.exec(
+    toHalfWidth(text.slice(loginEnd + 1)),
+  );
+  const [, hostText = authority, port] = HOST_AND_PORT.exec(authority) ?? [];
+  const host = !authority.includes('@') && parseHost(hostText);
+  // With an @ still to come, a lone word is the user ID or part of the password.
+  const isInLogin =
+    rest.includes('@') && (!/[.:]/.test(host) || /\D/.test(port ?? ''));
+  const isInPath = /^[^:]*[/?#\\]/.test(login ?? '');
+  return host && !isInLogin && !isInPath ? {login, host, port, rest} : null;
+};
+
+/**
+ * Cameras' URLs are passed round with their passwords unescaped, so the web's
+ * rule, that a login ends before the first / ? or #, does not hold. Each @ is
+ * tried as its end. Of two readings that are both likely, neither is taken.
+ */
+const onlyReadingOf = text => {
+  const ends = [-1, ...Array.from(text.matchAll(/[@＠]/g), ({index}) => index)];
+  const [first, second] = ends.flatMap(end => readFrom(text, end) ?? []);
+  // Browsers would take what follows the @ for the host, or the other way round.
+  const isMisleading = /^\\|^[?#].*@/.test(first?.rest);
+  return !first || isMisleading || (second && !ipaddr.isValid(first.host))
+    ? null
+    : first;
+};
+
+/** `{path, password?}`. Some cameras take their login in the stream's path. */
+const splitStreamPath = (rest, loginPassword) => {
+  const [, , inPath] = PASSWORD_IN_PATH.exec(rest) ?? [];
+  const password = loginPassword ?? (inPath && percentDecode(inPath));
+  return inPath && [inPath, percentDecode(inPath)].includes(password)
+    ? {path: rest.replace(PASSWORD_IN_PATH, '$1{password}'), password}
+    : {path: rest};
 };
 
 /**
@@ -100,30 +147,35 @@ const splitLogin = login => {
  * userId?, password?}`, or gives null. A port out of range is kept as typed,
  * so that its own field can say so.
  */
-export const splitAddress = text => {
-  const [, typedScheme, login, authority, path] = URL_PARTS.exec(
-    toHalfWidth(text),
-  );
-  const scheme = typedScheme?.toLowerCase();
-  const [, hostText = authority, portText] =
-    HOST_AND_PORT.exec(authority) ?? [];
-  const host = parseHost(hostText);
-  const isUrl = Object.keys(SCHEME_PORTS).includes(scheme);
+export const splitAddress = pasted => {
+  const text = pasted
+    .replace(/^[\s\u200b-\u200f\u202a-\u202e]+/, '')
+    .trim()
+    .replace(QUOTED, '$1');
+  const [prefix = '', typedScheme] = SCHEME.exec(text) ?? [];
+  const scheme = typedScheme && toHalfWidth(typedScheme).toLowerCase();
+  const reading =
+    text.length <= MAX_URL_LENGTH && onlyReadingOf(text.slice(prefix.length));
   // Without a scheme, "shop.example@other.example" is a trick and not a login.
-  // Browsers end the host at a backslash, ? or #, so they would go elsewhere.
-  const isMisleading = login !== undefined && (!isUrl || /[\\?#]/.test(login));
-  if (!host || (scheme && !isUrl) || isMisleading) {
+  const isUnderstood = scheme
+    ? Object.keys(SCHEME_PORTS).includes(scheme)
+    : reading?.login === undefined;
+  if (!reading || !isUnderstood) {
     return null;
   }
-  const port = portText || SCHEME_PORTS[scheme];
-  // The login comes from the text as pasted: a password is never normalised.
-  const typedLogin = login && URL_PARTS.exec(text.trim())[2];
+  const login = reading.login ? splitLogin(reading.login) : {};
+  const {path: withFragment, ...inPath} = scheme?.startsWith('rtsp')
+    ? splitStreamPath(reading.rest, login.password)
+    : {path: reading.rest};
+  const [path] = withFragment.split('#');
+  const port = reading.port || SCHEME_PORTS[scheme];
   return {
-    host,
+    host: reading.host,
     ...(port && {port: parsePort(port) ?? port}),
     ...(scheme && {scheme}),
     ...(path.length > 1 && {path}),
-    ...(typedLogin && splitLogin(typedLogin)),
+    ...login,
+    ...inPath,
   };
 };
 

@@ -5,7 +5,13 @@
 // only, in their stored spelling, or else `errors` as `{field: rule}`, where a
 // rule is a key of RULES.
 import {FAMILIES} from '../families/index.js';
-import {parseCount, parseHost, parsePort, parseSerial} from './address.js';
+import {
+  parseCount,
+  parseHost,
+  parsePort,
+  parseSerial,
+  PASSWORD_IN_PATH,
+} from './address.js';
 import {hasControlCharacter, parseName} from './names.js';
 
 export const MAX_DEVICES = 2000;
@@ -30,10 +36,6 @@ export const RULES = {
   path: 'must be a URL path of up to 256 characters, with no spaces or host',
   pathPassword: 'must hold {password} in place of the password',
 };
-
-// password=secret and its kin, as in /user=admin_password=secret_channel=1.
-const PASSWORD_IN_PATH =
-  /(^|[^a-z])(pass|passwd|password|pwd?|loginpas)=(?!\{password\}|&|_channel=|$)/i;
 
 const isBlank = value =>
   value === undefined ||
