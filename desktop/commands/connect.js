@@ -49,7 +49,7 @@ export const withRecorder = async (options, work, engineOptions) => {
     sockets: pinningSockets(device, options.acceptCertificate),
     udp: options.lan ? nodeUdp : null,
     ...engineOptions,
-  }).createClient(device);
+  }).createClient(device, options.trace);
   // An interrupted command still gives the recorder its slots back.
   for (const signal of ['SIGINT', 'SIGTERM']) {
     const status = 128 + constants.signals[signal];

@@ -8,6 +8,7 @@ import {
 import {describeErrors, readConnection} from '../../src/devices/rules.js';
 import {RecorderError} from '../../src/core/RecorderError.js';
 import {FAMILIES} from '../../src/families/index.js';
+import {withTraceOption} from './traceFile.js';
 
 const OPTION_NAMES = {
   userId: 'user',
@@ -19,7 +20,7 @@ const OPTION_NAMES = {
 };
 
 export const withDeviceOptions = command =>
-  command
+  withTraceOption(command)
     .requiredOption('--type <type>', Object.keys(FAMILIES).join(', '))
     .requiredOption(
       '--user <id>',
@@ -59,7 +60,7 @@ const badInput = message => new RecorderError('badInput', message);
 const splitHostOption = options => {
   const pasted = splitAddress(options.host ?? '') ?? {host: options.host};
   const port = options.port ?? pasted.port;
-  if (pasted.password !== undefined) {
+  if (pasted.password !== undefined || /:.*@/.test(pasted.host)) {
     throw badInput('Leave the password out of --host: set DVR_PASSWORD');
   }
   const namesPort = pasted.port !== SCHEME_PORTS[pasted.scheme];

@@ -8,6 +8,7 @@ import {FAMILIES} from '../families/index.js';
 import {createFinder} from './nearby/finder.js';
 import {createRecorderClient} from './recorderClient.js';
 import {openAddressRoute} from './session/addressRoute.js';
+import {createTrace} from './trace/index.js';
 
 /**
  * `createMedia()` stands in for the loopback server where frames go elsewhere,
@@ -65,18 +66,20 @@ export const createEngine = ({
     };
   };
 
-  const createClient = device => {
+  const createClient = (device, trace = createTrace(timers)) => {
     const family = FAMILIES[device.type];
-    return createRecorderClient({
+    const client = createRecorderClient({
       device,
-      family,
+      family: trace.watchFamily(family),
       timers,
       memory: memoryOf(device),
       media: createMedia(),
       openFile,
       readPassword: () => passwordStore.read(device),
-      openRoute: routerFor(device, family),
+      openRoute: trace.watchRouter(device, routerFor(device, family)),
     });
+    client.subscribe(trace.noteEvent);
+    return {...client, report: async () => trace.report()};
   };
 
   return {

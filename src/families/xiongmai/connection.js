@@ -27,6 +27,7 @@ export const createConnection = (socket, {timers, onUnasked, onClose}) => {
     unansweredIds.delete(packet.id - 1);
     const waiter = waiters.find(({id}) => id === packet.id - 1);
     if (waiter) {
+      socket.trace?.(`< DVRIP ${packet.id}`, {body: packet.payload});
       waiter.take(packet);
     } else {
       onUnasked?.(packet);
@@ -74,6 +75,9 @@ export const createConnection = (socket, {timers, onUnasked, onClose}) => {
       waiter.fail(failure);
     } else {
       waiters.push(waiter);
+      socket.trace?.(`> DVRIP ${message.id} ${message.body.Name ?? ''}`, {
+        body: JSON.stringify(message.body),
+      });
       socket.write(encodePacket({...message, sequence: sequence++}));
     }
     return waiter;

@@ -11,6 +11,7 @@ import {
   otherProtocol,
   whenAsked,
 } from '../messages.js';
+import {traceReply, traceRequest} from '../tracing.js';
 import {createConnectionPool} from './connectionPool.js';
 import {fetchReply} from './replies.js';
 
@@ -51,12 +52,14 @@ export const createHttpClient = (
     }
     const connection = idle ?? (await pool.open(request.signal));
     try {
+      traceRequest(connection.socket, bytes);
       const reply = await fetchReply(
         context.timers,
         connection,
         bytes,
         request,
       );
+      traceReply(connection.socket, reply, reply.body);
       if (!reply.read) {
         pool.giveBack(connection);
       }

@@ -8,6 +8,7 @@ import {
   otherProtocol,
   whenAsked,
 } from '../messages.js';
+import {traceReply, traceRequest} from '../tracing.js';
 import {createRtspReader, writePacket} from './rtspReader.js';
 
 export class RtspConnection {
@@ -75,6 +76,7 @@ export class RtspConnection {
         resolve: settle(resolve),
         reject: settle(reject),
       });
+      traceRequest(this.socket, bytes);
       this.socket.write(bytes);
     });
   }
@@ -96,6 +98,7 @@ export class RtspConnection {
   receive(message) {
     const sequence = parseInt(message.headers.cseq, 10);
     this.heard = true;
+    traceReply(this.socket, message, message.text);
     if (message.method) {
       const isPing = /^(OPTIONS|[GS]ET_PARAMETER)$/.test(message.method);
       const status = isPing ? '200 OK' : '501 Not Implemented';

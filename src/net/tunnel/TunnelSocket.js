@@ -9,6 +9,7 @@ export class TunnelSocket extends EventEmitter {
     this.sockets = sockets;
     this.write = write;
     this.encrypted = sockets[0].encrypted;
+    this.trace = sockets[0].trace;
     this.destroyed = false;
     sockets.forEach(socket => socket.on('close', () => this.destroy()));
   }

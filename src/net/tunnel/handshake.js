@@ -7,6 +7,7 @@ import {asBuffer} from '../bytes.js';
 import {readHead} from '../http/HttpConnection.js';
 import {httpFailure} from '../http/httpFailures.js';
 import {formatMessage, nameRequest, noAnswer} from '../messages.js';
+import {traceReply, traceRequest} from '../tracing.js';
 
 const SKIP_BODY_AND_STOP = 2;
 const BUSY_OR_LOCKED = [429, 490, 503];
@@ -57,12 +58,14 @@ export const shakeHands = async (link, headers, isOpen) => {
     });
     const socket = await dial('control', {signal});
     const reading = readReply(socket, asked);
+    traceRequest(socket, request);
     socket.write(request);
     try {
       const reply = await unlessAborted(
         timers.withDeadline(reading, REPLY_TIMEOUT_MS, () => noAnswer(asked)),
         signal,
       );
+      traceReply(socket, reply);
       if (!isOpen(reply)) {
         socket.destroy();
       }

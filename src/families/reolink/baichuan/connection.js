@@ -13,6 +13,7 @@ const SEQUENCE_COUNT = 0xffff;
 // More than pushes and heartbeats account for: a reply is on its way over a slow link.
 const BUSY_LINK_BYTES = 16 * 1024;
 const SLOW_REPLY_TIMEOUTS = 6;
+const LOGIN_IDS = [MESSAGE.login, MESSAGE.logout];
 
 /**
  * @typedef {object} Request
@@ -21,6 +22,13 @@ const SLOW_REPLY_TIMEOUTS = 6;
  * @property {number} [channelId] From 0, for the messages that name it in an extension.
  * @property {number} [address] The tag's low half, for those that want their own.
  */
+
+/** It is decrypted only if a report is asked for. */
+const traceReply = ({trace}, {id, status, tag, payload}, cipher) =>
+  trace?.(`< Baichuan ${id}, status ${status}`, {
+    body: payload,
+    decode: bytes => cipher.decrypt(bytes, tag),
+  });
 
 /** `onPush(reply)` gets whatever no exchange was waiting for. */
 export const createConnection = (socket, timers, {onPush, onClose}) => {
@@ -57,6 +65,9 @@ export const createConnection = (socket, timers, {onPush, onClose}) => {
     const reply = readReply(packet, cipherFor(packet.id));
     const waiting = exchangeFor(packet);
     if (waiting) {
+      if (!waiting.isAnswered) {
+        traceReply(socket, packet, cipherFor(packet.id));
+      }
       waiting.isAnswered = true;
       waiting.listener.reply(reply);
     } else if (!closedBy) {
@@ -83,8 +94,13 @@ export const createConnection = (socket, timers, {onPush, onClose}) => {
       (address ?? (hasChannel ? channelId + 1 : DEVICE_ADDRESS));
     const seal = text => cipherFor(id).encrypt(toBytes(text), tag);
     const extension = seal(hasChannel ? writeExtension({channelId}) : '');
-    const payload = seal(body ? writeBody(body) : '');
+    const document = body ? writeBody(body) : '';
+    const payload = seal(document);
     if (!closedBy) {
+      socket.trace?.(`> Baichuan ${id}`, {
+        fields: {channelId},
+        body: LOGIN_IDS.includes(id) ? undefined : document,
+      });
       socket.write(writePacket({id, tag, extension, payload}));
     }
     return tag;
