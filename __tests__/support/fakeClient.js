@@ -144,6 +144,7 @@ export const createFakeClient = (overrides = {}) => {
       alarms[index] = on;
       return [...alarms];
     },
+    report: () => 'A scripted trace',
     suspend: () => streams.clear(),
     reconnect: () => {},
     close: () => streams.clear(),
