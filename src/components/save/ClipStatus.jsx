@@ -1,4 +1,5 @@
 // What the clip sheet says: how long the clip is, how far it has got, and what it lacks.
+import {useKeepAwake} from '@sayem314/react-native-keep-awake';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ProgressBar, Text, useTheme} from 'react-native-paper';
@@ -48,6 +49,7 @@ export const ClipGaps = ({gapMs, isEmpty}) => {
 export const ClipProgress = ({share, bytes}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  useKeepAwake();
   const percent = Math.floor(share * 100);
   const megabytes = (bytes / MEGABYTE).toFixed(1);
   return (

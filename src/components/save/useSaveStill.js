@@ -1,6 +1,7 @@
 // The Save still button of a single view: from the picture on screen to the share sheet.
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {isUnplayable} from '../../core/failures';
 import {toFailure} from '../../core/RecorderError';
 import {fixedZone} from '../../core/zone';
@@ -16,7 +17,10 @@ const phoneZone = () => fixedZone(-new Date().getTimezoneOffset());
 export const useSaveStill = (session, {visible, audioOn}, {isLive}) => {
   const {t} = useTranslation();
   const [busy, setBusy] = useState(false);
-  const {device, info, streams, active} = session;
+  const {device, info, active} = session;
+  const hasMoment = useSelector(
+    ({playback}) => isLive || playback.position !== null,
+  );
   const [camera] = visible;
 
   const save = async () => {
@@ -44,14 +48,10 @@ export const useSaveStill = (session, {visible, audioOn}, {isLive}) => {
   };
 
   const onPress = async () => {
-    if (!streams.getTiles().has(camera.number)) {
-      showError(t('video.seekHint'));
-      return;
-    }
     setBusy(true);
     await save().catch(report);
     setBusy(false);
   };
 
-  return {onPress, busy, disabled: !active};
+  return {onPress, busy, disabled: !active || !hasMoment};
 };
