@@ -253,7 +253,12 @@ const testsIn = name => () => {
     const frames = recorded(encodeVideo({size: '960x1080', count: 1}).frames);
     const {player} = await open(t, output => output.show(frames));
     const {jpegBase64, ...facts} = await player.takePicture();
-    assert.deepEqual(facts, {width: 1920, height: 1080, recordedAt: DAWN});
+    assert.deepEqual(facts, {
+      width: 1920,
+      height: 1080,
+      recordedAt: DAWN,
+      timeMs: 0,
+    });
     assert.ok(toPixels(Buffer.from(jpegBase64, 'base64')).some(y => y > 99));
   });
 
