@@ -37,6 +37,7 @@ export const serveEngine = (engine, socket) => {
           : undefined,
       closeClient,
       callPasswords: (method, args) => callOwn(engine.passwords, method, args),
+      callClips: (method, args) => callOwn(engine.clips, method, args),
       demoDevices: engine.demoDevices,
       demoAddressBook: engine.demoAddressBook,
     },

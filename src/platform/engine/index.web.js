@@ -97,6 +97,7 @@ const connectToHost = () => {
     createClient: device => create('createClient', device),
     createFinder: () => create('createFinder'),
     passwords: remote((method, args) => ask('callPasswords', method, args)),
+    clips: remote((method, args) => ask('callClips', method, args)),
     demoDevices: () => ask('demoDevices'),
     demoAddressBook: () => ask('demoAddressBook'),
   };
