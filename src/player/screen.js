@@ -9,6 +9,7 @@ import {createShrinker, needsShrinking} from './shrink.js';
  * @property {number} width
  * @property {number} height
  * @property {number | null} recordedAt Null for live video.
+ * @property {number} timeMs On the feed's timeline.
  */
 
 const JPEG_QUALITY = 0.95;
@@ -49,9 +50,9 @@ export const createScreen = canvas => {
   };
 
   return {
-    draw(picture, {recordedAt = null}) {
+    draw(picture, {recordedAt = null, timeMs}) {
       shown?.picture.close();
-      shown = {picture, recordedAt};
+      shown = {picture, recordedAt, timeMs};
       redraw();
     },
 
@@ -68,12 +69,12 @@ export const createScreen = canvas => {
 
     /** @returns {Picture} */
     takePicture() {
-      const {picture, recordedAt} = shown;
+      const {picture, ...times} = shown;
       const {width, height} = fullSizeOf(picture);
       const sheet = document.createElement('canvas');
       paint(sheet.getContext('2d'), picture, {width, height});
       const url = sheet.toDataURL('image/jpeg', JPEG_QUALITY);
-      return {jpegBase64: url.split(',')[1], width, height, recordedAt};
+      return {jpegBase64: url.split(',')[1], width, height, ...times};
     },
 
     close() {

@@ -64,6 +64,11 @@ export class TileStreams {
     return () => this.#listeners.delete(listener);
   };
 
+  nextChange = () =>
+    new Promise(resolve => {
+      const stop = this.subscribe(() => resolve(stop()));
+    });
+
   /** Replaced, never changed in place, and so fit for useSyncExternalStore. */
   getTiles = () => this.#tiles;
 
@@ -82,7 +87,7 @@ export class TileStreams {
    * With `hold`, each keeps its present picture until the new one shows.
    */
   async replace(channels, {key, hold}, open) {
-    const request = {key};
+    const request = {key, open};
     for (const channel of channels) {
       const old = this.#tiles.get(channel) ?? blankTile(channel);
       const held = hold ? pictureOf(old) : null;
@@ -131,9 +136,7 @@ export class TileStreams {
    */
   async takePicture(channel) {
     while (this.#tiles.get(channel)?.held) {
-      await new Promise(resolve => {
-        const stop = this.subscribe(() => resolve(stop()));
-      });
+      await this.nextChange();
     }
     const player = this.#players.get(channel);
     if (!player || !this.#tiles.get(channel)?.hasPicture) {
