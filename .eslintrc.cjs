@@ -95,7 +95,7 @@ module.exports = {
       },
     },
     {
-      files: ['src/{recorder,families,credentials,media,net,core}/**'],
+      files: ['src/{recorder,families,credentials,p2p,media,net,core}/**'],
       excludedFiles: ['src/core/timers.js'],
       rules: {
         'no-restricted-syntax': [

@@ -1,10 +1,13 @@
 // react-native-tcp-socket's Java, as patched, under the phone's own socket code.
 import assert from 'node:assert/strict';
-import {randomBytes} from 'node:crypto';
+import {randomBytes, X509Certificate} from 'node:crypto';
 import {once} from 'node:events';
 import net from 'node:net';
 import {after, afterEach, before, describe, test} from 'node:test';
+import tls from 'node:tls';
+import {makeCertificate} from '../../node/certificate.js';
 import {startSimulator} from '../../simulator/index.js';
+import {fingerprintOf} from '../../src/p2p/pinnedTransport.js';
 import {startAndroidSockets} from '../support/androidSockets/index.js';
 import {skipWithout} from '../support/needs.js';
 import {until} from '../support/until.js';
@@ -126,6 +129,25 @@ describe(
       assert.match(sockets[0].peerKey, /^[0-9a-f]{64}$/);
       assert.equal(sockets[0].peerKey, sockets[1].peerKey);
       await assert.rejects(connect(), {details: {reason: 'refused'}});
+    });
+
+    test('a server’s own key has the fingerprint that Node gives it', async t => {
+      const certificate = makeCertificate('server', 'rsa');
+      const server = tls.createServer(certificate, socket =>
+        socket.on('error', () => {}),
+      );
+      await once(server.listen(0, host), 'listening');
+      t.after(() => server.close());
+      const socket = await android.sockets.connect({
+        host,
+        port: server.address().port,
+        tls: true,
+      });
+      socket.destroy();
+      assert.equal(
+        fingerprintOf(socket.rsaKey),
+        fingerprintOf(new X509Certificate(certificate.cert).toLegacyObject()),
+      );
     });
 
     test('two silent hosts do not block a third', async t => {
