@@ -73,6 +73,11 @@ export const createVirtualTimers = ({nowMs = 0, seed = 1} = {}) => {
     }),
     advance,
     resultOf,
+    /** As when the phone stops the app: time passes, and no timer fires. */
+    freeze: ms => {
+      steadyMs += ms;
+      pending.forEach(timer => (timer.dueMs = Math.max(timer.dueMs, steadyMs)));
+    },
     /** As when the phone sets its clock. */
     setNow: ms => (epochMs = ms - steadyMs),
     pendingCount: () => pending.size,
