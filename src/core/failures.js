@@ -34,7 +34,6 @@ const row = (kind, ...buttons) => ({kind, ...KINDS[kind], buttons});
 export const FAILURES = {
   authFailed: row('needsUser', 'edit'),
   authFailed_pairing: row('needsUser', 'retry'),
-  authFailed_video: row('needsUser', 'retry', 'edit'),
   lockedOut: row('needsUser', 'retry', 'edit'),
   passwordNeeded: row('question', 'retry'),
   passwordNeeded_refused: row('needsUser', 'retry', 'edit'),
@@ -53,6 +52,7 @@ export const FAILURES = {
   linkOffline_unpaired: row('question', 'retry'),
 
   forbidden: row('declined', 'retry'),
+  forbidden_video: row('declined', 'retry', 'edit'),
   unsupported: row('declined', 'retry'),
 
   busy: row('passing', 'retry'),
