@@ -141,3 +141,23 @@ test('a code brings its channels, and its name unless one was typed', () => {
   assert.equal(scan({...SHOP, name: 'Shop'}, first).name, 'Shop');
   assert.equal(scan(encoder, {...first, name: 'Mine'}).name, 'Mine');
 });
+
+test('TLS that came with a type goes with it, even from another port', () => {
+  const reolink = {...valuesOf(), ...afterTypeChange(valuesOf(), 'reolink')};
+  const after = (values, type) => ({
+    ...values,
+    ...afterTypeChange(values, type),
+  });
+  assert.equal(after({...reolink, port: '8080'}, 'dahua').tls, false);
+  assert.equal(
+    after({...valuesOf(), port: '8443', tls: true}, 'dahua').tls,
+    true,
+  );
+});
+
+test('a password that a pasted URL repeats in its path is taken out of it', () =>
+  assert.equal(
+    afterAddress('host', 'rtsp://admin:gate/12@cam.example/gate%2F12/1')
+      .mainPath,
+    '/{password}/1',
+  ));

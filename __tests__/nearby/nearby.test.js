@@ -16,7 +16,7 @@ setMaxListeners(256);
 const openLan = (t, options) => {
   const lan = createLoopbackLan(options);
   t.after(lan.close);
-  return {...lan, timers, timeoutMs: 20000};
+  return {...lan, timers, waitMs: 20000};
 };
 
 /** A host whose port 80 answers each request with `answer(bytes)`. */

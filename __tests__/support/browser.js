@@ -3,6 +3,9 @@ import {fileURLToPath} from 'node:url';
 import {chromium} from 'playwright-core';
 import {startDemo} from '../../desktop/demo.js';
 import {startViewer} from '../../desktop/viewer.js';
+import {nodeSockets} from '../../node/sockets.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
+import {USUAL_PORTS} from '../../src/recorder/nearby/detect.js';
 import {findProgram} from '../../scripts/findProgram.js';
 import {skipWithout} from './needs.js';
 
@@ -21,6 +24,14 @@ const QUIET_FLAGS = [
   '--disable-sync',
   '--autoplay-policy=no-user-gesture-required',
 ];
+
+// After a failure, Test asks a host's usual ports, where this machine may have servers of its own.
+const connect = target =>
+  USUAL_PORTS.has(target.port)
+    ? Promise.reject(
+        new RecorderError('unreachable', 'Closed', {reason: 'refused'}),
+      )
+    : nodeSockets.connect(target);
 
 export const launchBrowser = (args = []) =>
   chromium.launch({
@@ -87,6 +98,7 @@ export const openApp = async (
     webRoot: WEB_ROOT,
     keystore,
     demoDevices,
+    sockets: {...nodeSockets, connect},
     ...engineOptions,
   });
   const context = await browser.newContext({

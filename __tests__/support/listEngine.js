@@ -23,6 +23,7 @@ export const recorders = {
       /** Awaited before each answer. */
       beforeAnswer: async () => {},
       clients: [],
+      nearby: [],
     }),
 };
 recorders.reset();
@@ -60,4 +61,10 @@ export const engine = {
   demoDevices: async () => [],
   demoAddressBook: async () => null,
   createClient,
+  createFinder: () => ({
+    subscribe: () => {},
+    discover: async () => recorders.nearby,
+    detect: async ({port}) => ({type: 'onvif', port, tls: false}),
+    close: async () => {},
+  }),
 };

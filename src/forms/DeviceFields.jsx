@@ -19,7 +19,7 @@ const TYPES = Object.entries(FAMILIES).map(([value, {label}]) => ({
   value,
   label,
 }));
-const ADVANCED_FIELDS = ['streamPort', 'tls', 'subPath'];
+const ADVANCED_FIELDS = ['streamPort', 'tls', 'subPath', 'serverKey'];
 
 export const changeValues = (form, changes) =>
   form.batch(() =>
@@ -64,7 +64,30 @@ const Input = ({
   );
 };
 
-const AddressInputs = ({host, port, values, inputs, placeholder}) => {
+const isPaste = (typed, before) => Math.abs(typed.length - before.length) > 1;
+
+/** A stream's whole URL may be pasted in place of its path. */
+const PathInput = ({name, values, ...props}) => {
+  const form = useForm();
+  const split = typed =>
+    changeValues(form, {
+      [name]: typed,
+      ...(/^\W*rtsps?:/i.test(typed) && afterAddress(name, typed)),
+    });
+  return (
+    <Input
+      name={name}
+      inputMode="url"
+      onChangeText={typed =>
+        isPaste(typed, values[name]) ? split(typed) : form.change(name, typed)
+      }
+      onBlur={() => split(values[name])}
+      {...props}
+    />
+  );
+};
+
+const AddressInputs = ({host, port, values, inputs, placeholder, portHint}) => {
   const form = useForm();
   const split = typed => changeValues(form, afterAddress(host, typed));
   return (
@@ -77,7 +100,7 @@ const AddressInputs = ({host, port, values, inputs, placeholder}) => {
         style={styles.host}
         // A paste is split at once; what is typed, when the field is left.
         onChangeText={typed =>
-          /[:/]/.test(typed) && Math.abs(typed.length - values[host].length) > 1
+          /[:/]/.test(typed) && isPaste(typed, values[host])
             ? split(typed)
             : form.change(host, typed)
         }
@@ -87,6 +110,7 @@ const AddressInputs = ({host, port, values, inputs, placeholder}) => {
         name={port}
         inputs={inputs}
         inputMode="numeric"
+        hint={portHint}
         style={styles.port}
       />
     </View>
@@ -141,11 +165,11 @@ const AdvancedFields = ({values, errors, inputs, subPathFault}) => {
             </View>
           </Pressable>
           {isRtsp ? (
-            <Input
+            <PathInput
+              values={values}
               name="subPath"
               fault={subPathFault}
               inputs={inputs}
-              inputMode="url"
               onFocus={keepOpen}
             />
           ) : (
@@ -155,6 +179,14 @@ const AdvancedFields = ({values, errors, inputs, subPathFault}) => {
               inputMode="numeric"
               placeholder="554"
               hint={t('devices.form.streamPortHint')}
+              onFocus={keepOpen}
+            />
+          )}
+          {values.connectionMethod === 'p2p' && (
+            <Input
+              name="serverKey"
+              inputs={inputs}
+              placeholder={t('devices.form.optional')}
               onFocus={keepOpen}
             />
           )}
@@ -236,16 +268,17 @@ export const DeviceFields = ({
           host="host"
           port="port"
           placeholder={t('devices.form.hostPlaceholder')}
+          portHint={values.tls && t('devices.form.withTls')}
           values={values}
           inputs={inputs}
         />
       )}
       {values.type === 'rtsp' && (
-        <Input
+        <PathInput
+          values={values}
           name="mainPath"
           fault={faultIn(values.mainPath)}
           inputs={inputs}
-          inputMode="url"
           hint={t('devices.form.pathHint')}
         />
       )}

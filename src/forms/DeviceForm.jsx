@@ -1,24 +1,36 @@
 // The Device Form inside react-final-form: its fields, buttons and questions.
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useForm} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {TargetSummary} from '../components/devices/TargetSummary';
 import {FormScreen} from '../components/FormScreen';
 import {PillButton} from '../components/PillButton';
 import {sameTarget} from '../credentials/target';
 import {formatAddress} from '../devices/address';
 import {refusalOf} from '../devices/refusal';
+import {useNearby} from '../hooks/adding/useNearby';
+import {productLabel} from '../locales/deviceText';
 import {ConfirmModal} from '../modals/ConfirmModal';
 import {ConnectionPromptModal} from '../modals/ConnectionPromptModal';
 import {TestResultModal} from '../modals/TestResultModal';
 import {useLastShown} from '../modals/useLastShown';
 import {ignore} from '../core/waiting';
 import {changeValues, DeviceFields} from './DeviceFields';
-import {afterAddress, afterScan} from './deviceValues';
+import {
+  afterAddress,
+  afterFinding,
+  afterOffer,
+  afterScan,
+  afterSticker,
+} from './deviceValues';
+import {NearbyList} from './NearbyList';
 import {useDeviceActions} from './useDeviceActions';
 import {useFieldFinder} from './useFieldFinder';
+
+const differ = (one, other) =>
+  Object.keys(one).some(name => one[name] !== other[name]);
 
 const ReusePasswordModal = ({question, saved}) => {
   const {t} = useTranslation();
@@ -64,7 +76,7 @@ export const DeviceForm = ({
   initialValues,
   read,
   saved,
-  groups,
+  list,
   scanned,
 }) => {
   const {t} = useTranslation();
@@ -75,6 +87,8 @@ export const DeviceForm = ({
   const {inputs, scrollRef, showField} = useFieldFinder(refusal && 'password');
   const [refusedPath, setRefusedPath] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
+  const nearby = useNearby();
+  const testedValues = useRef(values);
 
   const {run, question, test, saving} = useDeviceActions({
     saved,
@@ -93,6 +107,7 @@ export const DeviceForm = ({
           ...(password !== undefined &&
             current.password === '' && {password, keepsPassword: false}),
         });
+        testedValues.current = form.getState().values;
       }
     },
   });
@@ -106,10 +121,29 @@ export const DeviceForm = ({
     return () => stops.forEach(stop => stop());
   }, [form, initialValues]);
 
-  const fillFrom = useEffectEvent(code => {
-    changeValues(form, afterScan(code, form.getState().values, saved));
+  // A result holds only for the values that were tested.
+  const discardTest = useEffectEvent(() => {
+    if (differ(form.getState().values, testedValues.current)) {
+      test.stop();
+    }
+  });
+  useEffect(() => discardTest(), [values]);
+
+  const fill = changes => {
+    nearby.dismiss();
+    changeValues(form, changes);
     const {password, keepsPassword} = form.getState().values;
     showField('password', {takesFocus: password === '' && !keepsPassword});
+  };
+
+  const fillFrom = useEffectEvent(code => {
+    const current = form.getState().values;
+    if (code.sticker) {
+      changeValues(form, afterSticker(code.sticker, current, saved));
+      nearby.start(code.sticker.serialNumber);
+    } else {
+      fill(afterScan(code, current, saved));
+    }
   });
   useEffect(() => {
     if (scanned) {
@@ -132,15 +166,12 @@ export const DeviceForm = ({
     const {fields, errors} = read(current);
     if (fields) {
       Keyboard.dismiss();
+      testedValues.current = current;
       run(action, fields, current);
     } else {
       showField(Object.keys(current).find(name => errors[name]));
     }
   };
-
-  const hasChanges = Object.keys(values).some(
-    name => values[name] !== initialValues[name],
-  );
 
   return (
     <FormScreen
@@ -150,7 +181,7 @@ export const DeviceForm = ({
           <PillButton
             mode="outlined"
             label={t('devices.test.button')}
-            busy={test.connecting}
+            busy={test.state.connecting}
             disabled={saving}
             style={styles.button}
             onPress={() => submit('test')}
@@ -163,35 +194,69 @@ export const DeviceForm = ({
           />
         </>
       }>
-      <PillButton
-        mode="outlined"
-        icon="qrcode-scan"
-        label={t('devices.scan.title')}
-        onPress={() => {
-          test.stop();
-          navigation.navigate('QrScanner');
-        }}
-      />
+      <View style={styles.ways}>
+        {!saved && (
+          <PillButton
+            mode="outlined"
+            icon="wifi"
+            label={t('devices.nearby.find')}
+            style={styles.way}
+            onPress={() => {
+              Keyboard.dismiss();
+              nearby.start();
+            }}
+          />
+        )}
+        <PillButton
+          mode="outlined"
+          icon="qrcode-scan"
+          style={styles.way}
+          label={t('devices.scan.title')}
+          onPress={() => {
+            test.stop();
+            navigation.navigate('QrScanner');
+          }}
+        />
+      </View>
+      {nearby.search && (
+        <NearbyList
+          search={nearby.search}
+          devices={list.devices}
+          onChoose={found =>
+            fill(
+              afterFinding({...found, label: productLabel(found)}, values, {
+                saved,
+                list,
+              }),
+            )
+          }
+          onClose={nearby.dismiss}
+        />
+      )}
       <DeviceFields
         values={values}
         errors={form.getState().errors}
-        groups={groups}
+        groups={list.groups}
         inputs={inputs}
         refusal={refusal}
         refusedPath={refusedPath}
       />
       <ReusePasswordModal question={question} saved={saved} />
-      <ConnectionPromptModal prompt={test.prompt} />
+      <ConnectionPromptModal prompt={test.state.prompt} />
       <TestResultModal
-        info={test.info}
-        failure={test.prompt ? null : test.failure}
-        onClose={test.stop}
+        test={test}
+        onRetry={offer => {
+          changeValues(form, offer ? afterOffer(offer) : {});
+          submit('test');
+        }}
       />
-      <DiscardModal hasChanges={hasChanges && !isSaved} />
+      <DiscardModal hasChanges={differ(values, initialValues) && !isSaved} />
     </FormScreen>
   );
 };
 
 const styles = StyleSheet.create({
   button: {flex: 1},
+  ways: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  way: {flexGrow: 1, flexShrink: 1},
 });

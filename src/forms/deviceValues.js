@@ -78,7 +78,9 @@ const connectionIn = (code, known) => {
   const same = known.find(one => one && isSameRecorder(one, code));
   if (same) {
     const given = Object.entries(code).filter(([, value]) => value);
-    return {...same, ...Object.fromEntries(given)};
+    // A key belongs to the server that it came with.
+    const server = code.host && {serverKey: code.serverKey};
+    return {...same, ...Object.fromEntries(given), ...server};
   }
   // A code with only the basic fields cannot say that its port speaks TLS.
   const isHttps =
@@ -86,7 +88,7 @@ const connectionIn = (code, known) => {
   return {...code, tls: code.tls || isHttps};
 };
 
-// The three functions below give the values that change.
+// The functions below whose names begin with `after` give the values that change.
 
 /** A password, typed or `saved`, stays only if the code leads where it did. */
 export const afterScan = (code, values, saved) => {
@@ -106,8 +108,47 @@ export const afterScan = (code, values, saved) => {
   };
 };
 
+/** A sticker has no address, so the device goes by its serial number until it is found. */
+export const afterSticker = ({serialNumber, type}, values, saved) => {
+  if (parseSerial(values.serialNumber) === serialNumber) {
+    return {};
+  }
+  const code = {
+    type: type ?? (FAMILIES[values.type].p2p ? values.type : FIRST_TYPE),
+    connectionMethod: 'p2p',
+    serialNumber,
+    userId: values.userId,
+  };
+  return afterScan(code, values, saved);
+};
+
+/** For a recorder that was found nearby. It is called `label`, unless a name was typed. */
+export const afterFinding = ({label, ...found}, values, {saved, list}) => {
+  const {type, host, port, tls} = found;
+  const code = {
+    type,
+    host,
+    port,
+    tls,
+    connectionMethod: 'ipPort',
+    serialNumber: parseSerial(found.serialNumber),
+    userId: values.userId || NEW_DEVICE.userId,
+    name: createNamer(namesInGroup(list, values.groupId, saved?.id))(label),
+  };
+  return afterScan(code, values, saved);
+};
+
+/** For another type or port that Test found on the same host. */
+export const afterOffer = ({type, port, tls}) => ({
+  type,
+  port: text(port),
+  tls,
+});
+
 export const afterTypeChange = (values, type) => ({
   type,
+  // TLS that came with the old type was never the user's choice.
+  ...(defaultsOf(values.type).tls && type !== values.type && {tls: false}),
   ...(['', defaultsOf(values.type).port].includes(values.port) &&
     defaultsOf(type)),
   ...(!FAMILIES[type].p2p && {connectionMethod: 'ipPort'}),
@@ -119,7 +160,14 @@ export const afterAddress = (field, typed) => {
   if (!address) {
     return {[field]: typed};
   }
-  const {host, port, scheme, path, userId, password} = address;
+  const {host, port, scheme, userId, password} = address;
+  const {mainPath: path = text(address.path)} = maskedPaths(
+    {mainPath: address.path, userId: text(userId)},
+    password,
+  );
+  if (field === 'subPath') {
+    return {subPath: path};
+  }
   if (field === 'rendezvousHost') {
     return {rendezvousHost: host, ...(port && {rendezvousPort: text(port)})};
   }
@@ -127,7 +175,7 @@ export const afterAddress = (field, typed) => {
     host,
     ...(port && {port: text(port)}),
     ...(scheme && {tls: scheme.endsWith('s')}),
-    ...(scheme?.startsWith('rtsp') && {type: 'rtsp', mainPath: text(path)}),
+    ...(scheme?.startsWith('rtsp') && {type: 'rtsp', mainPath: path}),
     ...(userId && {userId}),
     ...(password && {password}),
   };
@@ -159,6 +207,9 @@ const readConnectionValues = values => {
 export const readValues = (values, list, id) => {
   const connection = readConnectionValues(values);
   const errors = {...connection.errors};
+  if (errors.host && values.host.includes('@')) {
+    errors.host = 'hostLogin';
+  }
 
   const otherNames = namesInGroup(list, values.groupId, id);
   const isUnnamed = values.name.trim() === '';

@@ -9,7 +9,7 @@ import {sameTarget} from '../credentials/target';
 import {createDevice} from '../devices/listEdits';
 import {failureText} from '../locales/failureText';
 import {factsOf, recordStatus, saveDevice} from '../store/devicesSlice';
-import {useConnectionTest} from '../hooks/useConnectionTest';
+import {useConnectionTest} from '../hooks/adding/useConnectionTest';
 
 /**
  * `saved` is the device being edited, if any. Gives `run('test' | 'save',

@@ -1,9 +1,9 @@
 // The user's tries at logging in with one client, and the questions between
 // them. A typed password waits here, outside React and Redux, until the
 // recorder accepts it.
-import {isRefusal, policyOf} from '../core/failures';
-import {toFailure} from '../core/RecorderError';
-import {refusalOf} from '../devices/refusal';
+import {isRefusal, policyOf} from '../core/failures.js';
+import {toFailure} from '../core/RecorderError.js';
+import {refusalOf} from '../devices/refusal.js';
 
 const WAS_REFUSED = {code: 'passwordNeeded', reason: 'refused'};
 

@@ -11,6 +11,12 @@ export const groupLabel = (t, group) =>
 /** The first brand that the type covers. */
 export const typeLabel = type => FAMILIES[type].label.split(',')[0];
 
+/** "Hikvision DS-7608NI", of a recorder that was found nearby. */
+export const productLabel = ({type, model}) =>
+  model?.includes(typeLabel(type))
+    ? model
+    : [typeLabel(type), model].filter(Boolean).join(' ');
+
 /** "IP 10.0.0.5:80" or "Serial AB12345678". */
 export const addressLabel = (t, device) =>
   t(`devices.addressBy.${device.connectionMethod}`, {

@@ -5,7 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CONTENT_WIDTH, GUTTER} from '../../assets/styles/themes';
 import {ModalFrame} from './ModalFrame';
 
-export const SheetModal = ({visible, title, onClose, children}) => {
+/** `footer` holds buttons, in a row that stays in view. */
+export const SheetModal = ({visible, title, footer, onClose, children}) => {
   const {colors} = useTheme();
   const {top, bottom} = useSafeAreaInsets();
 
@@ -30,6 +31,7 @@ export const SheetModal = ({visible, title, onClose, children}) => {
           )}
           {children}
         </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </ModalFrame>
   );
@@ -74,6 +76,13 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 20,
   },
   content: {padding: GUTTER},
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+  },
   title: {marginTop: 4, marginBottom: 8},
   choice: {
     minHeight: 52,

@@ -38,7 +38,7 @@ export const DeviceFormScreen = ({navigation, route}) => {
           initialValues={initialValues}
           read={read}
           saved={saved}
-          groups={list.groups}
+          list={list}
           scanned={scanned}
         />
       )}

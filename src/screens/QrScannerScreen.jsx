@@ -1,8 +1,14 @@
-// Reads a recorder's QR code into the Device Form.
+// Reads a recorder's QR code, or its maker's sticker, into the Device Form.
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CodeScanner} from '../components/CodeScanner';
 import {readQrPayload} from '../devices/qrPayload';
+import {readSticker} from '../devices/sticker';
+
+const readCode = text => {
+  const sticker = readSticker(text);
+  return readQrPayload(text) ?? (sticker && {sticker});
+};
 
 export const QrScannerScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -20,7 +26,7 @@ export const QrScannerScreen = ({navigation}) => {
     <CodeScanner
       hint={t('devices.scan.hint')}
       wrongCodeText={t('devices.scan.wrongCode')}
-      read={readQrPayload}
+      read={readCode}
       onRead={fillForm}
     />
   );

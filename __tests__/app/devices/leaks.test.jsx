@@ -14,6 +14,7 @@ import {hashPassword} from '../../../src/families/xiongmai/login';
 import {engine} from '../../../src/platform/engine';
 import {LOGIN, SERVER, startAfresh} from '../../support/bookPhone';
 import {keychain} from '../../support/keychain';
+import {phoneDisk} from '../../support/phoneModules';
 import {nativeVideos} from '../../support/nativeVideo';
 import {tcpSockets} from '../../support/phoneModules';
 import {keychainSettled, startApp} from '../../support/savedPhone';
@@ -250,6 +251,12 @@ const goThroughApp = async (connection, channelCount) => {
   await type('Password', RIGHT);
   await press('Test');
   await see('Connected');
+  phoneDisk.shared.length = 0;
+  await press('Share report');
+  await waitFor(() => expect(phoneDisk.shared).toHaveLength(1));
+  const report = String(await phoneDisk.shared[0].read());
+  expect(report).toMatch(/key frame/);
+  note('report', report);
   await press('Done');
   keychain.calls.length = 0;
   await saveForm();
@@ -283,6 +290,7 @@ const PLACES = [
   'command output',
   'screen',
   'player',
+  'report',
 ];
 
 const expectNoLeak = (places, secrets) => {

@@ -236,6 +236,51 @@ describe('Device Form', () => {
     expect(valueOf('Host')).toBe('');
   });
 
+  test('an edit during a Test discards its result', async () => {
+    let answer;
+    recorders.beforeAnswer = () => new Promise(resolve => (answer = resolve));
+    await openShop('Edit');
+    await press('Test');
+    await waitFor(() => expect(recorders.logins).toHaveLength(1));
+    await type('Port', '81');
+    await act(async () => answer());
+    expect(screen.queryByText('Reached')).toBeNull();
+    expect(recorders.clients[0].calls[0]).toEqual(['close']);
+    expect(screen.getByLabelText('Test')).toBeEnabled();
+  });
+
+  test('a sticker fills the serial number and finds its recorder, and its safety code goes nowhere', async () => {
+    const serialNumber = '1A23456PAZ00001';
+    const dahua = {type: 'dahua', port: 81, tls: false};
+    recorders.nearby = [
+      {...dahua, host: '10.0.0.7', model: 'IPC', serialNumber: 'ANOTHER01'},
+      {...dahua, host: '10.0.0.8', model: 'NVR', serialNumber},
+    ];
+    await open();
+    await press('Add device', 'Scan QR');
+    await see('Hold the code in the frame');
+    await showCode(`{SN:${serialNumber},DT:NVR,SC:L2SAFETY,NC:015}`);
+    await labelled('Dahua NVR');
+    expect(valueOf('Serial number')).toBe(serialNumber);
+    expect(screen.queryByLabelText('Dahua IPC')).toBeNull();
+    await press('Dahua NVR');
+    await saveForm();
+    expect(await saved('Dahua NVR')).toMatchObject({
+      type: 'dahua',
+      connectionMethod: 'ipPort',
+      host: '10.0.0.8',
+      port: 81,
+      serialNumber,
+    });
+    expect(
+      JSON.stringify([await storedValues(), ...keychain.entries]),
+    ).not.toContain('L2SAFETY');
+
+    await press('Add', 'Add device', 'Find on this Wi-Fi');
+    await see('10.0.0.7:81');
+    await see('10.0.0.8:81 · Already saved');
+  });
+
   test('a blank password is saved as empty only once a test has shown it to be right', async () => {
     recorders.password = '';
     await open();

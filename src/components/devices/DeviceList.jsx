@@ -51,6 +51,11 @@ export const DeviceList = ({
       setCollapsed({...collapsed, [folded.groupId]: false});
     } else {
       shownNewcomers.current = newcomers;
+      // One that has just been added is about to be watched.
+      if (newcomers.length === 1 && newcomers[0].groupId) {
+        justSelected.current = true;
+        setSelectedId(newcomers[0].id);
+      }
       revealRow(rows.find(row => row.key === newcomers[0].id));
     }
   }, [newcomers, isFocused, query, collapsed, rows, revealRow]);

@@ -9,7 +9,7 @@ import {GREETINGS} from './greetings.js';
 /** @typedef {{type: string, port: number, tls: boolean}} Detected */
 
 // With the likeliest greeting for each. Of two that a family answers on, the earlier is taken.
-const USUAL_PORTS = new Map([
+export const USUAL_PORTS = new Map([
   [80, 'http'],
   [443, 'https'],
   [34567, 'dvrip'],
@@ -22,7 +22,10 @@ const USUAL_PORTS = new Map([
 ]);
 // One protocol may meet another with silence.
 const HEAD_START_MS = 700;
-const PORT_TIMEOUT_MS = 4000;
+const ANSWER_MS = 3000;
+const NAMED_PORT_MS = 10000;
+// A router drops what comes for a port that it does not forward.
+const USUAL_PORT_MS = 3000;
 
 /** The first of these promises to give something, or undefined once all have settled. */
 const firstGiven = promises =>
@@ -38,21 +41,22 @@ const noRecorder = where =>
   new RecorderError('wrongType', `No supported recorder answers at ${where}`);
 
 /** Rejects if nothing listens there, or nothing that is a recorder. */
-const greet = async ({sockets, timers, signal: outer, timeoutMs}, address) => {
+const greet = async (services, address) => {
+  const {sockets, timers, signal: outer, timeoutMs, answerMs} = services;
   const asking = new AbortController();
   const {signal} = asking;
   const stop = () => asking.abort();
-  const stops = [stop, onAbort(outer, stop), timers.after(timeoutMs, stop)];
-  let failure = new RecorderError(
-    'unreachable',
-    `No answer from ${formatHostPort(address)}`,
-    {reason: 'timeout'},
-  );
+  const stops = [stop, onAbort(outer, stop)];
+  let failure = null;
   let isOpen = false;
   let onOpen;
   const opened = new Promise(resolve => (onOpen = resolve));
 
   const dial = async tls => {
+    // Requests that queued behind a failed connection must not each wait for their own.
+    if (failure && !isOpen) {
+      throw failure;
+    }
     try {
       const socket = await sockets.connect({
         ...address,
@@ -65,7 +69,7 @@ const greet = async ({sockets, timers, signal: outer, timeoutMs}, address) => {
       return socket;
     } catch (error) {
       isOpen ||= error.details?.reason === 'tls';
-      failure = signal.aborted ? failure : error;
+      failure ??= error;
       throw error;
     }
   };
@@ -73,6 +77,7 @@ const greet = async ({sockets, timers, signal: outer, timeoutMs}, address) => {
   const {[USUAL_PORTS.get(address.port) ?? 'http']: likeliest, ...others} =
     GREETINGS;
 
+  opened.then(() => timers.sleep(answerMs, signal)).then(stop, ignore);
   const first = firstGiven([likeliest(context)]);
   const headStart = opened
     .then(() => timers.sleep(HEAD_START_MS, signal))
@@ -146,18 +151,29 @@ const detectAmong = async (services, host, ports) => {
 };
 
 /**
- * Asks `port`. With none, or with that of a maker's own app, it asks the host's
- * usual ports. No other host is ever dialled.
+ * Asks `port`. With none, or if it is that of a maker's own app, it asks the
+ * host's usual ports. No other host is ever dialled. `waitMs` replaces the
+ * usual waits for a connection and for its answer.
  * @returns {Promise<Detected>}
  */
-export const detect = (
-  {sockets, timers, signal, timeoutMs = PORT_TIMEOUT_MS},
-  {host, port},
-) => {
-  const services = {sockets, timers, signal, timeoutMs};
-  if (port && !SDK_PORTS.includes(port)) {
-    return detectAt(services, {host, port});
+export const detect = ({sockets, timers, signal, waitMs}, {host, port}) => {
+  const waiting = timeoutMs => ({
+    sockets,
+    timers,
+    signal,
+    timeoutMs: waitMs ?? timeoutMs,
+    answerMs: waitMs ?? ANSWER_MS,
+  });
+  const atUsualPorts = () =>
+    detectAmong(
+      waiting(USUAL_PORT_MS),
+      host,
+      [...USUAL_PORTS.keys()].filter(usual => usual !== port),
+    );
+  if (!port) {
+    return atUsualPorts();
   }
-  const ports = new Set([...(port ? [port] : []), ...USUAL_PORTS.keys()]);
-  return detectAmong(services, host, [...ports]);
+  return SDK_PORTS.includes(port)
+    ? detectAt(waiting(USUAL_PORT_MS), {host, port}).catch(atUsualPorts)
+    : detectAt(waiting(NAMED_PORT_MS), {host, port});
 };

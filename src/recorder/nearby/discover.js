@@ -118,7 +118,7 @@ export const discover = async (
     const ask = () =>
       isPlaced(address.host)
         ? undefined
-        : detect({...services, timeoutMs: DETECTION_MS}, address);
+        : detect({...services, waitMs: DETECTION_MS}, address);
     const looking = timers
       .sleep(OWN_REPLY_MS, signal)
       .then(() => inTurn(ask))

@@ -1,23 +1,27 @@
-// The Device Form's Test: one login with details that are not saved yet.
+// The Device Form's Test, as state for its sheet.
 import {useEffect, useRef, useState} from 'react';
 import {useDispatch} from 'react-redux';
-import {toFailure} from '../core/RecorderError';
-import {ignore} from '../core/waiting';
+import {toFailure} from '../../core/RecorderError';
+import {ignore} from '../../core/waiting';
+import {engine} from '../../platform/engine';
 import {
   borrowPassword,
   recordLogin,
   sweepPasswords,
-} from '../store/devicesSlice';
-import {engine} from '../platform/engine';
-import {createLoginAttempts, IDLE} from './loginAttempts';
+} from '../../store/devicesSlice';
+import {IDLE} from '../loginAttempts';
+import {startConnectionTest} from './connectionTest';
+
+const UNTESTED = {...IDLE, checks: {}, offer: null, isLooking: false};
 
 /**
- * Gives the fields of IDLE, `start(device, login)` with `login` as for
- * saveDevice, and `stop()`. `onOutcome` hears how each login went, and its `device`.
+ * Gives `state`, with the fields of UNTESTED; `start(device, login)`, with `login`
+ * as for saveDevice; `stop()` and `report()`. `onOutcome` hears how each login
+ * went, and its `device`.
  */
 export const useConnectionTest = onOutcome => {
   const dispatch = useDispatch();
-  const [state, setState] = useState(IDLE);
+  const [state, setState] = useState(UNTESTED);
   const running = useRef(null);
 
   const release = () => {
@@ -28,40 +32,36 @@ export const useConnectionTest = onOutcome => {
 
   const stop = () => {
     release();
-    setState(IDLE);
+    setState(UNTESTED);
   };
 
   const connect = (run, device, login) => {
-    const client = engine.createClient(device);
-    const attempts = createLoginAttempts({
-      client,
+    const test = startConnectionTest({
+      engine,
       device,
+      password: login.password,
       onChange: changes => setState(now => ({...now, ...changes})),
       onCancel: stop,
       onOutcome: outcome => {
         // The result is on screen either way, and Save reports a list that fails.
         dispatch(recordLogin(device, outcome)).catch(ignore);
-        if (outcome.info) {
-          release();
-        }
         onOutcome({...outcome, device});
       },
     });
+    run.report = test.report;
     run.release = () => {
-      attempts.abandon();
-      client.close();
+      test.stop();
       if (login.copyFrom) {
         dispatch(sweepPasswords());
       }
     };
-    attempts.connect({password: login.password});
   };
 
   const start = async (device, login) => {
     release();
     const run = {};
     running.current = run;
-    setState({...IDLE, connecting: true});
+    setState({...UNTESTED, connecting: true});
     try {
       const passwordRef = login.copyFrom
         ? await dispatch(borrowPassword(login.copyFrom, device))
@@ -70,9 +70,13 @@ export const useConnectionTest = onOutcome => {
         connect(run, {...device, passwordRef}, login);
       }
     } catch (error) {
-      setState({...IDLE, failure: toFailure(error)});
+      if (running.current === run) {
+        setState({...UNTESTED, failure: toFailure(error)});
+      }
     }
   };
 
-  return {...state, start, stop};
+  const report = async () => (await running.current?.report?.()) ?? '';
+
+  return {state, start, stop, report};
 };
