@@ -7,7 +7,13 @@ const isForMany = host => Number(host.split('.')[0]) >= 224;
 
 export const createNativeUdpSockets = emit => {
   const sockets = new Map();
-  const network = {hosts: [], mayMulticast: true, busyPorts: [], joined: []};
+  const network = {
+    hosts: [],
+    mayMulticast: true,
+    busyPorts: [],
+    downHosts: [],
+    joined: [],
+  };
 
   const close = id => {
     sockets.get(id)?.close();
@@ -33,7 +39,11 @@ export const createNativeUdpSockets = emit => {
     setBroadcast: (id, isOn, done) => done(null),
     addMembership: (id, group) => network.joined.push(group),
     send: (id, base64, port, host, done) => {
-      if (isForMany(host) && !network.mayMulticast) {
+      if (
+        isForMany(host)
+          ? !network.mayMulticast
+          : network.downHosts.includes(host)
+      ) {
         // GCDAsyncUdpSocket closes after any failed send, and says nothing more.
         close(id);
       }

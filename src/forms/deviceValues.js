@@ -119,7 +119,12 @@ export const afterSticker = ({serialNumber, type}, values, saved) => {
     serialNumber,
     userId: values.userId,
   };
-  return afterScan(code, values, saved);
+  const {rendezvousHost, rendezvousPort, serverKey, ...changes} = afterScan(
+    code,
+    values,
+    saved,
+  );
+  return changes;
 };
 
 /** For a recorder that was found nearby. It is called `label`, unless a name was typed. */

@@ -173,7 +173,9 @@ export const detect = ({sockets, timers, signal, waitMs}, {host, port}) => {
   if (!port) {
     return atUsualPorts();
   }
+  const atPort = detectAt(waiting(NAMED_PORT_MS), {host, port});
+  // If the usual ports fail too, the named one's failure is the one to tell.
   return SDK_PORTS.includes(port)
-    ? detectAt(waiting(USUAL_PORT_MS), {host, port}).catch(atUsualPorts)
-    : detectAt(waiting(NAMED_PORT_MS), {host, port});
+    ? atPort.catch(atUsualPorts).catch(() => atPort)
+    : atPort;
 };
