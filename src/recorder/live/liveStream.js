@@ -33,7 +33,7 @@ export const startLiveStream = (
   const announce = () => {
     const notice = ladder.notice();
     const lag = endLagNotice && !ladder.tooHeavy() && 'slowLink';
-    tile.setNotices([notice, lag].filter(Boolean));
+    tile.setNotices([notice, lag, ...(video?.notices() ?? [])].filter(Boolean));
   };
 
   const noteLag = () => {

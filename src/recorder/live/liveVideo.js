@@ -28,6 +28,7 @@ export const startLiveVideo = (
   const meter = createLagMeter(isTrial ? TRIAL_LAG_MS : TOLERATED_LAG_MS);
   let output = null;
   let feedUrl = null;
+  let notices = [];
   let firstPictureAt = null;
   // The host's time at zero on the frames' timeline.
   let originAt = null;
@@ -66,6 +67,7 @@ export const startLiveVideo = (
   const onFrame = (frame, reading) => {
     if (!output && frame.key && (!isTrial || hasKeptUp())) {
       beforeShowing();
+      ({notices} = reading);
       output = tile.openOutput({
         audio: reading.audio,
         onReady: feed => (feedUrl = feed.url),
@@ -113,5 +115,14 @@ export const startLiveVideo = (
       ? {stream, takenAt: originAt + frame.timeMs}
       : null;
 
-  return {stream, opened, shown, ended, end, onPlayerFailure, describePicture};
+  return {
+    stream,
+    opened,
+    shown,
+    ended,
+    end,
+    onPlayerFailure,
+    describePicture,
+    notices: () => notices,
+  };
 };
