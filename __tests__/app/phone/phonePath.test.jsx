@@ -396,7 +396,7 @@ describe.each(isIos ? ['WebKit', 'Chromium'] : ['Chromium'])(
       'a paused single view stands on an exact frame, and steps',
       async () => {
         await playHalfPastEight();
-        await fireTap('video-double-tap', {x: 5, y: 5});
+        await fireTap('video-double-tap', {x: 60, y: 100});
         if (isIos) {
           await loadPage();
         } else {
