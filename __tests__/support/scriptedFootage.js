@@ -32,7 +32,6 @@ const pictureOf = (channel, timeMs, beforeMs) => {
     key,
     nals: key ? [...parameterSets, slice] : [slice],
     timeMs,
-    recordedAt: timeMs,
     truth: {channel, timeMs, beforeMs},
   };
 };
@@ -74,6 +73,9 @@ const createRecorder = (timers, options) => {
       Math.floor(
         (Math.min(fromMs, endMs - 1) - startMs) / frameMs / gopFrames,
       ) * gopFrames;
+    // Such a driver takes the first key frame for the time that it asked for.
+    const isEstimated = options.estimatesTime && fromMs > startMs;
+    const lateMs = isEstimated ? fromMs - startMs - index * frameMs : 0;
     let cancel;
     const sendAfter = ms => {
       cancel?.();
@@ -96,19 +98,16 @@ const createRecorder = (timers, options) => {
         (options.endsBySilence ? () => {} : sink.end)();
       } else {
         sendAfter(paceMs);
-        sink.frame(
-          pictureOf(
-            channel,
-            timeMs,
-            index++ % gopFrames ? timeMs - frameMs : null,
-          ),
-        );
+        const beforeMs = index++ % gopFrames ? timeMs - frameMs : null;
+        const picture = pictureOf(channel, timeMs, beforeMs);
+        recorder.lastSent = secondsOf(timeMs);
+        sink.frame({...picture, recordedAt: timeMs + lateMs});
       }
     };
     const source = {
       channel,
       audio: null,
-      notices: options.notices,
+      notices: isEstimated ? ['timeEstimated'] : options.notices,
       pause: () => cancel(),
       resume: () => sendAfter(0),
       close: async () => {

@@ -324,3 +324,69 @@ test('each Skip gets further, also within one long GOP', async () => {
   await pass(20000);
   assert.equal(status(), 'playing');
 });
+
+for (const endsBySilence of [false, true]) {
+  test(`with estimated times, a file that ends by ${endsBySilence ? 'silence' : 'its mark'} plays to its last frame`, async () => {
+    const {play, recorder, shown, last, until} = await openScripted({
+      files: [
+        [0, 24],
+        [3600, 3604],
+      ],
+      gopFrames: 50,
+      estimatesTime: true,
+      endsBySilence,
+    });
+    await play(18);
+    await until(() => shown().at(-1) === 22);
+    recorder.drop();
+    await until(() => last('playbackEnded'));
+    assert.deepEqual(shown(), [...framesOf(10, 24), ...framesOf(3600, 3604)]);
+  });
+}
+
+test('a 4 s gap in a split says No recording, though the times before it ran 4 s late', async () => {
+  const {play, shown, status, until} = await openScripted({
+    files: [
+      [0, 30, 1],
+      [0, 10, 2],
+      [14, 30, 2],
+    ],
+    gopFrames: 25,
+    estimatesTime: true,
+  });
+  await play(4, {channels: [1, 2]});
+  await until(() => status(2) === 'noRecording', 25000);
+  assert.equal(shown(2).at(-1), 9.8);
+  await until(() => shown(2).at(-1) === 15.8);
+  assert.deepEqual(shown(2), [...framesOf(0, 10), ...framesOf(14, 16)]);
+});
+
+test('an end that is listed in whole seconds and marked by silence holds playback under 6 s', async () => {
+  const {play, drawn, until} = await openScripted({
+    files: TWO_EVENTS,
+    endsBySilence: true,
+    listedLateMs: 800,
+  });
+  const drawnAt = time => drawn.find(({seconds}) => seconds === time)?.drawnAt;
+  await play(0);
+  await until(() => drawnAt(3600));
+  assert.ok(drawnAt(3600) - drawnAt(9.8) - 200 < 6000);
+});
+
+for (const [direction, speed] of [
+  ['reverse', 1],
+  ['reverse', 8],
+  ['forward', 8],
+]) {
+  test(`a stall does not lengthen the steps of ${speed}x ${direction}`, async () => {
+    const {play, recorder, shown, pass} = await openScripted({files: AN_HOUR});
+    await play(1800, {direction, speed});
+    await pass(3000);
+    recorder.stall(9000);
+    await pass(30000);
+    const steps = shown().map((seconds, n, all) =>
+      Math.abs(seconds - (all[n - 1] ?? seconds)),
+    );
+    assert.ok(Math.max(...steps) <= 6, `${shown()}`);
+  });
+}

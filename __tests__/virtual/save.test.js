@@ -187,3 +187,95 @@ test('8x in reverse is key frames, each for its true share of the time', async (
     ],
   );
 });
+
+for (const [name, request, times] of [
+  ['2x', {speed: 2, seconds: 10}, framesOf(0, 20)],
+  ['8x', {speed: 8, seconds: 20}, framesOf(0, 160, 2000)],
+]) {
+  test(`a stall does not thin a save at ${name}`, async () => {
+    const opened = await openScripted({files: AN_HOUR});
+    opened.timers.after(1000, () => opened.recorder.stall(3500));
+    await opened.timers.resultOf(opened.save({from: at(0), ...request}));
+    assert.deepEqual(
+      opened.picturesIn().map(({seconds}) => seconds),
+      times,
+    );
+  });
+}
+
+test("a second stall, on the way back to the first, is not a file's end", async () => {
+  // A seek in whole seconds to the key frame at 7.2 s lands on the one before.
+  const {timers, recorder, save, picturesIn, until} = await openScripted({
+    files: [[0, 10]],
+    gopFrames: 12,
+  });
+  const saving = save({from: at(0), seconds: 10});
+  for (const seconds of [7.6, 5.2]) {
+    await until(() => recorder.lastSent === seconds);
+    recorder.stall(6000);
+  }
+  await timers.resultOf(saving);
+  assert.deepEqual(
+    picturesIn().map(({seconds}) => seconds),
+    framesOf(0, 10),
+  );
+});
+
+test("times that are estimated late do not cut a file's end off", async () => {
+  const {times, notices} = await saveWith(
+    {files: [[0, 19]], gopFrames: 50, estimatesTime: true},
+    {from: at(17), seconds: 60},
+    ({recorder}) => recorder.stall(6000),
+  );
+  assert.deepEqual([times, notices], [framesOf(10, 19), ['timeEstimated']]);
+});
+
+test('where files overlap, `end` is still that of the last picture', async () => {
+  const files = [
+    [0, 5],
+    [2, 20, 1, 'event'],
+  ];
+  const {times, end} = await saveWith({files}, {from: at(0), until: at(8)});
+  assert.deepEqual([times, end], [framesOf(0, 8), at(8)]);
+
+  // The second file's key frames are not the first's, so a second is repeated.
+  files[1][0] = 1;
+  const other = await saveWith(
+    {files, gopFrames: 15},
+    {from: at(0), seconds: 8},
+  );
+  assert.deepEqual([other.times.at(-1), other.end], [6.8, at(7)]);
+});
+
+test('a save goes on in the background, and the logout waits for it', async () => {
+  let logouts = 0;
+  const {times, failure, opened} = await saveWith(
+    {driver: {close: async () => logouts++}},
+    {from: at(0), seconds: 20},
+    ({client}) => client.suspend(),
+  );
+  await opened.pass(1000);
+  assert.deepEqual([times, failure, logouts], [framesOf(0, 20), null, 1]);
+});
+
+test('a save that the phone froze for five minutes goes on from the same frame', async () => {
+  const {times, failure} = await saveWith(
+    {},
+    {from: at(0), seconds: 20},
+    ({client, timers, recorder}) => {
+      client.suspend();
+      timers.freeze(300000);
+      recorder.drop();
+    },
+  );
+  assert.deepEqual([times, failure], [framesOf(0, 20), null]);
+});
+
+for (const from of [at(0), undefined]) {
+  test(`an outage before the first picture does not end a ${from ? 'recorded' : 'live'} save`, async () => {
+    const {timers, recorder, save} = await openScripted({files: AN_HOUR});
+    recorder.restart(6000);
+    const {seconds, failure} = await timers.resultOf(save({from, seconds: 4}));
+    assert.deepEqual([seconds, failure], [4, null]);
+  });
+}

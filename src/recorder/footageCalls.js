@@ -39,6 +39,7 @@ export const createFootageCalls = ({
     cancel: search.cancel,
     /** Resolves once each save has kept what it has. */
     endSaves: saves.endAll,
+    savesEnded: saves.allEnded,
     restart: transport.restart,
     closeTile: transport.closeTile,
     onPosition: transport.onPosition,

@@ -75,12 +75,12 @@ export const createRecorderClient = ({
     footage.restart();
   };
 
-  /** Ends all that is open, and gives cameras and slots back before the logout. */
-  const windDown = async stopping => {
+  /** Ends all tiles and searches, and gives cameras and slots back before the logout. */
+  const windDown = async (stopping, saving) => {
     [...streams.keys()].forEach(closeStream);
     footage.cancel();
     media.close();
-    await footage.endSaves();
+    await saving;
     await Promise.all([stopping, sources.released()]);
   };
 
@@ -128,7 +128,8 @@ export const createRecorderClient = ({
 
     suspend: async () => {
       isSuspended = true;
-      await windDown(ptz.stopAll());
+      // A save goes on for as long as the phone lets it, and again on return.
+      await windDown(ptz.stopAll(), footage.savesEnded());
       // The app may be back already, with new work on this connection.
       if (isSuspended) {
         await session.rest();
@@ -150,7 +151,10 @@ export const createRecorderClient = ({
 
     close: () => {
       listeners.clear();
-      closing ??= windDown(timers.settledWithin(ptz.stopAll(), LAST_STOP_MS))
+      closing ??= windDown(
+        timers.settledWithin(ptz.stopAll(), LAST_STOP_MS),
+        footage.endSaves(),
+      )
         .then(ptz.close)
         .then(session.close);
       return closing;

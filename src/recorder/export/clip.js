@@ -13,7 +13,6 @@ export const createClip = (file, {timeOf, rate, lengthMs, onEnd}) => {
   const notices = new Set();
   // Each unbroken run of footage: where it starts in the file, and when it was taken.
   const runs = [];
-  let isBroken = true;
   let pictureCount = 0;
   let isOpen = true;
   let isFull = false;
@@ -35,9 +34,9 @@ export const createClip = (file, {timeOf, rate, lengthMs, onEnd}) => {
     mp4.writePicture({...frame, timeMs});
     retimer.flow(frame);
     pictureCount += 1;
-    if (isBroken) {
-      runs.push({timeMs, takenAt});
-      isBroken = false;
+    const shiftMs = timeMs - timeOf(frame);
+    if (runs.length === 0 || Math.abs(shiftMs - runs.at(-1).shiftMs) > 1) {
+      runs.push({timeMs, takenAt, shiftMs});
     }
     if (frame.key) {
       reading.notices.forEach(notice => notices.add(notice));
@@ -93,10 +92,7 @@ export const createClip = (file, {timeOf, rate, lengthMs, onEnd}) => {
     },
 
     /** What comes next does not follow on from what came last, but does in the file. */
-    skip: () => {
-      retimer.skip();
-      isBroken = true;
-    },
+    skip: retimer.skip,
 
     noteMissing: (fromMs, untilMs, error) => {
       const [start, finish] = [fromMs, untilMs]

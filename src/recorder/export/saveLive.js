@@ -1,7 +1,11 @@
 // Fills a clip with live video, and reconnects when the stream is lost.
+import {isOffline} from '../../core/failures.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {ignore, unlessAborted} from '../../core/waiting.js';
 import {FIRST_PATIENCE_MS, PATIENCE_MS, persist} from './persistence.js';
+
+// A camera that is refused from the start is seldom there a moment later.
+const REFUSAL_PATIENCE_MS = 1500;
 
 /** `onBreak({start, end, error})` hears of each time that the stream was away. */
 export const saveLive = async (services, {request, clip, signal, onBreak}) => {
@@ -41,8 +45,10 @@ export const saveLive = async (services, {request, clip, signal, onBreak}) => {
     });
   };
 
-  const patienceMs = () =>
-    clip.hasPicture() ? PATIENCE_MS : FIRST_PATIENCE_MS;
+  const patienceMs = error => {
+    const firstMs = isOffline(error) ? FIRST_PATIENCE_MS : REFUSAL_PATIENCE_MS;
+    return clip.hasPicture() ? PATIENCE_MS : firstMs;
+  };
   await persist({timers, signal, patienceMs}, async onProgress => {
     const error = await record(onProgress).then(
       () => new RecorderError('noSignal', 'The recorder ended the stream'),

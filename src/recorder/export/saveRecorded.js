@@ -1,6 +1,5 @@
 // Fills a clip with recorded footage, as fast as the recorder sends it. After a
 // failure it goes on from the same frame; what stays unreadable is passed over and noted.
-import {isOffline} from '../../core/failures.js';
 import {
   footageRequest,
   placeAt,
@@ -9,8 +8,6 @@ import {
 import {SAVE} from '../playback/slots.js';
 import {FIRST_PATIENCE_MS, PATIENCE_MS, persist} from './persistence.js';
 
-// Long enough for a disk that is starting, or a slot that is being given back.
-const REFUSAL_PATIENCE_MS = 10000;
 const FIRST_SKIP_MS = 2000;
 
 export const saveRecorded = async (services, {request, clip, signal}) => {
@@ -87,10 +84,7 @@ export const saveRecorded = async (services, {request, clip, signal}) => {
     if (skipping && error.code === 'unreadable') {
       return 0;
     }
-    if (clip.hasPicture()) {
-      return PATIENCE_MS;
-    }
-    return isOffline(error) ? FIRST_PATIENCE_MS : REFUSAL_PATIENCE_MS;
+    return clip.hasPicture() ? PATIENCE_MS : FIRST_PATIENCE_MS;
   };
 
   /** Tries further on, in short strides at first, so that a bad spot costs little more than itself. */

@@ -124,13 +124,15 @@ const startSave = (services, {request, openFile, emit}) => {
   };
 
   const result = run();
+  // The caller of `save` hears how it went.
+  const ended = result.then(ignore, ignore);
   return {
     result,
-    /** The caller of `save` hears how it went. */
+    ended,
     stop: nextState => {
       state = signal.aborted && nextState === 'cutShort' ? state : nextState;
       running.abort();
-      return result.then(ignore, ignore);
+      return ended;
     },
   };
 };
@@ -160,6 +162,7 @@ export const createSaves = (services, {emit, openFile}) => {
     },
 
     cancel: async name => saves.get(name)?.stop('cancelled'),
+    allEnded: () => Promise.all([...saves.values()].map(save => save.ended)),
     endAll: () =>
       Promise.all([...saves.values()].map(save => save.stop('cutShort'))),
   };

@@ -7,36 +7,20 @@ import {LONGEST_GOP_MS} from '../../core/limits.js';
 import {FIRST_FRAME_MS, SILENCE_MS} from '../session/patience.js';
 import {
   createSplice,
-  isSameKey,
+  isSamePicture,
   likelyLastKey,
   skippingLeadIn,
 } from './leadIn.js';
 import {createSpacing} from './spacing.js';
+import {createSpeedTrial} from './speedTrial.js';
 import {unreadable} from './unreadable.js';
 
 const NEAR_END_MS = 5000;
 const ROUNDING_MS = 1000;
 const SILENT_NEAR_END_MS = 2000;
 const SILENT_AT_END_MS = 300;
-// Frame times may be counted from the request, and then run late by a GOP.
 const OVERRUN_MS = 3000;
 const SHORTEST_HOLE_MS = 5000;
-const SPEED_TRIAL_MS = 4000;
-const SLOWEST_SHARE = 0.6;
-
-/** Gives a function that tells whether positions come too slowly. Null starts it anew. */
-const createSpeedTrial = (timers, speed) => {
-  let first = null;
-  return position => {
-    const now = timers.steadyNow();
-    first = position === null ? null : (first ?? {now, position});
-    const elapsedMs = first ? now - first.now : 0;
-    return (
-      elapsedMs > SPEED_TRIAL_MS &&
-      position - first.position < elapsedMs * speed * SLOWEST_SHARE
-    );
-  };
-};
 
 /**
  * Moves the reader's place on as frames come. Resolves to 'finished' at the
@@ -46,7 +30,7 @@ export const readFlowing = async (reader, stretch) => {
   const {read, request, place, target, timers} = reader;
   const {speed, reverse, keyFramesOnly} = request;
   const {segment} = stretch;
-  const {gop, wasSilent} = place;
+  const {gop, silentAfter} = place;
   const sign = reverse ? -1 : 1;
   const isTrickPlay = sign * speed !== 1;
   // Some recorders start at the key frame after the time asked for.
@@ -55,12 +39,17 @@ export const readFlowing = async (reader, stretch) => {
     gop?.endMs === place.timeMs &&
     gop.key.recordedAt >= segment.startMs;
   const fromMs = resumesGop ? gop.key.recordedAt : place.timeMs;
+  // Estimated times run up to a GOP late, and so past the file's end.
+  const pastEndMs = resumesGop ? Math.max(fromMs - (segment.endMs - 1), 0) : 0;
   const {splice, isRepeating} = createSplice(gop);
   const nextSpacing = createSpacing();
   const isTooSlow = createSpeedTrial(timers, speed);
+  // Stepping is quicker, but would cost a file the frames between key frames.
+  const mayStep = isTrickPlay && (keyFramesOnly || !target.isPatient);
   /** @type {'unheard' | 'leadingIn' | 'flowing' | 'finished' | 'tooSlow' | 'jumped'} */
   let state = 'unheard';
   let mayRunLate = false;
+  let lastSent = null;
 
   const restMs = () => sign * (stretch.untilMs - place.timeMs);
   const hasGained = () => place.timeMs !== stretch.fromMs;
@@ -72,15 +61,24 @@ export const readFlowing = async (reader, stretch) => {
     restMs() < NEAR_END_MS + spacingMs();
   const hasLastPicture = () =>
     !mayRunLate && Math.floor(restMs()) <= (place.spacingMs ?? 0);
+  const isWhereSilenceFell = () =>
+    silentAfter !== null &&
+    (lastSent.recordedAt === silentAfter.recordedAt ||
+      isSamePicture(lastSent, silentAfter));
+  const isAtEnd = () =>
+    isNearEnd() && (hasLastPicture() || isWhereSilenceFell());
 
   const silenceMs = usualMs => {
-    const nextMs = Math.max(Math.min(spacingMs(), restMs()), 0) / speed;
+    const leftMs = mayRunLate ? Infinity : Math.max(restMs(), 0);
+    const nextMs = Math.min(spacingMs(), leftMs) / speed;
     const isInDoubt =
       !hasGained() && !(resumesGop && restMs() <= ROUNDING_MS + spacingMs());
     if (!isNearEnd() || isInDoubt) {
       return Math.max(usualMs, SILENCE_MS + nextMs);
     }
-    return hasLastPicture() ? SILENT_AT_END_MS : SILENT_NEAR_END_MS + nextMs;
+    return hasLastPicture()
+      ? SILENT_AT_END_MS
+      : nextMs + (isAtEnd() ? SILENT_AT_END_MS : SILENT_NEAR_END_MS);
   };
 
   const longestStepMs = () => {
@@ -91,7 +89,8 @@ export const readFlowing = async (reader, stretch) => {
 
   const takePicture = (frame, reading) => {
     const stepMs = sign * (frame.recordedAt - place.timeMs);
-    const isBeyond = stepMs > restMs() + OVERRUN_MS;
+    const lateMs = mayRunLate ? place.longestGopMs + spacingMs() : 0;
+    const isBeyond = stepMs > restMs() + Math.max(OVERRUN_MS, lateMs);
     if (isBeyond && isNearEnd()) {
       state = 'finished';
       reading.finish();
@@ -111,10 +110,12 @@ export const readFlowing = async (reader, stretch) => {
     place.gop = frame.key ? {key: frame, count: 0} : place.gop;
     place.gop.count += 1;
     place.gop.endMs = place.timeMs;
-    if (
-      isTrickPlay &&
-      isTooSlow(target.isFull() ? null : sign * place.timeMs)
-    ) {
+    place.gop.untilMs = stretch.untilMs;
+    place.longestGopMs = Math.max(
+      place.longestGopMs,
+      frame.recordedAt - place.gop.key.recordedAt,
+    );
+    if (mayStep && isTooSlow(target.isFull() ? null : sign * place.timeMs)) {
       state = 'tooSlow';
       reading.finish();
     }
@@ -139,11 +140,14 @@ export const readFlowing = async (reader, stretch) => {
 
   const isLastKey =
     gop || target.isPatient
-      ? key => gop !== null && isSameKey(key, gop.key)
+      ? key => gop !== null && isSamePicture(key, gop.key)
       : likelyLastKey({fromMs, segment}, timers);
   const join = skippingLeadIn(reverse ? -Infinity : fromMs, isLastKey, take);
 
-  const onFrame = (frame, reading) => {
+  const onFrame = (sent, reading) => {
+    const frame =
+      pastEndMs > 0 ? {...sent, recordedAt: sent.recordedAt + pastEndMs} : sent;
+    lastSent = frame.kind === 'video' ? frame : lastSent;
     if (state === 'unheard' && frame.key) {
       state = 'leadingIn';
       mayRunLate =
@@ -152,16 +156,15 @@ export const readFlowing = async (reader, stretch) => {
     join(frame, reading);
   };
 
-  place.wasSilent = false;
+  place.silentAfter = null;
   try {
-    await read({...stretch, fromMs}, {onFrame, silenceMs});
+    await read({...stretch, fromMs: fromMs - pastEndMs}, {onFrame, silenceMs});
   } catch (error) {
     if (!error.details?.isSilence || !(hasGained() || isNearEnd())) {
       throw error;
     }
-    const isConfirmed = wasSilent && !hasGained();
-    place.wasSilent = !(isNearEnd() && (hasLastPicture() || isConfirmed));
-    return place.wasSilent ? 'brokenOff' : 'finished';
+    place.silentAfter = isAtEnd() ? null : lastSent;
+    return isAtEnd() ? 'finished' : 'brokenOff';
   }
   if (state === 'tooSlow') {
     return state;

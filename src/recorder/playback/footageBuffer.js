@@ -74,7 +74,10 @@ export const createFootageBuffer = start => {
         items.pop();
       }
       if (end - from > SHORTEST_GAP_MS) {
-        const position = Math.max(from, buffer.horizon + 2 * SAME_TIME_MS);
+        // Pictures past their file's end need time, unless the clock has waited for them.
+        const isPassed = cursor === items.length;
+        const last = isPassed ? Math.min(buffer.horizon, from) : buffer.horizon;
+        const position = Math.max(from, last + 2 * SAME_TIME_MS);
         items.push({position, due: end, bytesBefore: pushedBytes});
       }
       if (end > from || buffer.coveredTo === Infinity) {

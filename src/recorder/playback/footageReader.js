@@ -27,9 +27,11 @@ const SKIP_MS = 10000;
  * @typedef {object} Place How far a channel has been read.
  * @property {number} timeMs
  * @property {number} soughtMs Where reading was asked to start.
- * @property {{key: object, count: number, endMs?: number} | null} gop The last key frame, and the pictures had from it on.
+ * @property {{key: object, count: number, endMs?: number, untilMs?: number} | null} gop The last key
+ *   frame, the pictures had from it on, where they end, and where their stretch is listed to.
+ * @property {number} longestGopMs
  * @property {number | null} spacingMs Between pictures.
- * @property {boolean} wasSilent Whether the last source fell silent here.
+ * @property {object | null} silentAfter The picture after which the last source fell silent.
  * @property {boolean} isStepping
  *
  * @typedef {object} FootageTarget Where footage goes: a tile's buffer, or a file.
@@ -41,7 +43,7 @@ const SKIP_MS = 10000;
  * @property {() => number} position The instant on screen, times the direction.
  * @property {(signal, read: Function) => Promise} holdSlot For a source that flows; see `slots.js`.
  * @property {(read: Function) => Promise} inTurn For a source that gives one picture.
- * @property {boolean} [isPatient] The right first key frame matters more than an early one.
+ * @property {boolean} [isPatient] Having every picture matters more than having one soon.
  */
 
 /** @returns {FootageRequest} */
@@ -68,7 +70,8 @@ export const placeAt = timeMs => ({
   soughtMs: Math.round(timeMs),
   gop: null,
   spacingMs: null,
-  wasSilent: false,
+  longestGopMs: 0,
+  silentAfter: null,
   isStepping: false,
 });
 
@@ -113,6 +116,16 @@ export const readFootage = async (services, options) => {
       isBetweenFiles,
       signal,
     });
+
+  /** A file that broke off is not left just because its estimated times have passed its end. */
+  const findRest = async () => {
+    const {timeMs, gop} = place;
+    if (reverse || gop?.endMs !== timeMs || timeMs < gop.untilMs) {
+      return find(timeMs);
+    }
+    const rest = await find(gop.untilMs - 1);
+    return rest && {...rest, fromMs: Math.max(rest.fromMs, timeMs)};
+  };
 
   const read = (seek, listeners) =>
     sources.read({
@@ -171,7 +184,9 @@ export const readFootage = async (services, options) => {
   let endedMs = null;
   for (;;) {
     place.isStepping = mustStep();
-    const stretch = await find(place.timeMs, endedMs !== null);
+    const stretch = await (endedMs === null
+      ? findRest()
+      : find(place.timeMs, true));
     throwIfAborted(signal);
     const reachedMs = endedMs ?? place.timeMs;
     place.timeMs = stretch?.fromMs ?? place.timeMs;
@@ -180,7 +195,8 @@ export const readFootage = async (services, options) => {
       return;
     }
     // No slot is held through a gap, or while the target has enough.
-    await target.wanted(place.timeMs, signal);
+    const dueMs = sign * Math.min(sign * place.timeMs, sign * stretch.untilMs);
+    await target.wanted(dueMs, signal);
     const outcome = await readStretch(stretch);
     endedMs = null;
     if (outcome === 'tooSlow') {

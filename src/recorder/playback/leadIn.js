@@ -59,7 +59,7 @@ export const likelyLastKey = ({fromMs, segment}, timers) => {
   };
 };
 
-export const isSameKey = (one, other) =>
+export const isSamePicture = (one, other) =>
   Math.abs(one.recordedAt - other.recordedAt) < STAMP_ERROR_MS &&
   one.nals.length === other.nals.length &&
   one.nals.every((nal, index) => equalBytes(nal, other.nals[index]));
@@ -73,7 +73,7 @@ export const createSplice = gop => {
   let shiftMs = 0;
 
   const splice = frame => {
-    if (repeatsLeft === null && gop && isSameKey(frame, gop.key)) {
+    if (repeatsLeft === null && gop && isSamePicture(frame, gop.key)) {
       repeatsLeft = gop.count;
       shiftMs = gop.key.recordedAt - frame.recordedAt;
     } else if (frame.key) {

@@ -45,8 +45,10 @@ export const createReel = services => {
   const isNear = position =>
     position - user.position() <= AHEAD_MS * request.speed;
 
+  // The clock waits at a file's listed end for the pictures that run past it.
   const isFull = () =>
-    reel.buffer.bytesAhead() > MAX_BYTES_AHEAD || !isNear(reel.buffer.horizon);
+    reel.buffer.bytesAhead() > MAX_BYTES_AHEAD ||
+    !isNear(Math.min(reel.buffer.horizon, reel.buffer.coveredTo));
 
   const restartAt = position => {
     reel.buffer = createFootageBuffer(position);

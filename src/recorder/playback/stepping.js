@@ -7,6 +7,16 @@ import {likelyLastKey, skippingLeadIn} from './leadIn.js';
 const SHORTEST_STRIDE_MS = 2000;
 const STRIDE_MARGIN = 1.1;
 
+/** Gives the lesser of each time and the one before, so that one stall is not taken for a slow recorder. */
+const createUsualTime = () => {
+  let beforeMs = 0;
+  return ms => {
+    const usualMs = Math.min(ms, beforeMs);
+    beforeMs = ms;
+    return usualMs;
+  };
+};
+
 /** Gives `step(stretch)`, which moves the reader's place on. It resolves as `readFlowing` does. */
 export const createStepper = reader => {
   const {read, find, request, place, target, timers, signal} = reader;
@@ -14,6 +24,8 @@ export const createStepper = reader => {
   const sign = request.reverse ? -1 : 1;
   const lastKey = () =>
     place.gop ? sign * place.gop.key.recordedAt : -Infinity;
+  const usualSeekMs = createUsualTime();
+  const usualStepMs = createUsualTime();
   let seekMs = 0;
 
   /** After a long wait for its turn, a step goes where the clock will be. */
@@ -46,7 +58,7 @@ export const createStepper = reader => {
       {...seek, speed: 1, reverse: false, audio: false},
       {onFrame: skippingLeadIn(fromMs, likelyLastKey(seek, timers), takeFirst)},
     );
-    seekMs = timers.steadyNow() - openedAt;
+    seekMs = usualSeekMs(timers.steadyNow() - openedAt);
     return sought;
   };
 
@@ -64,9 +76,10 @@ export const createStepper = reader => {
       return 'finished';
     }
     // Slow seeks take longer strides, so that the speed is still the one asked for.
+    const stepMs = usualStepMs(timers.steadyNow() - askedAt);
     const strideMs = Math.max(
       SHORTEST_STRIDE_MS,
-      Math.round((timers.steadyNow() - askedAt) * speed * STRIDE_MARGIN),
+      target.isPatient ? 0 : Math.round(stepMs * speed * STRIDE_MARGIN),
     );
     const next = Math.min(Math.max(sought + strideMs, lastKey() + 1), last);
     place.timeMs = sign * next;
