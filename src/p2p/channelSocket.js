@@ -24,14 +24,15 @@ export const createChannelSocket = (channel, {isOpener}) => {
   let peerCredit = WINDOW_BYTES;
   let consumed = 0;
   let owesDrain = false;
-  let isEnding = false;
-  let isSilent = false;
-  let isGone = false;
-  let hasPeerEnded = false;
   let isPaused = false;
-  let isClosed = false;
+  /** @type {'open' | 'ending' | 'ended' | 'gone'} 'ending' empties the outbox first; 'gone' has no channel. */
+  let sending = 'open';
+  /** @type {'open' | 'ending' | 'closed'} 'ending' empties the inbox first. */
+  let receiving = 'open';
 
-  const canSend = () => !isSilent && channel.readyState === 'open';
+  const canSend = () =>
+    (sending === 'open' || sending === 'ending') &&
+    channel.readyState === 'open';
 
   const send = data => {
     try {
@@ -57,9 +58,9 @@ export const createChannelSocket = (channel, {isOpener}) => {
       }
       send(first.subarray(0, length));
     }
-    if (isEnding && outbox.length === 0) {
+    if (sending === 'ending' && outbox.length === 0) {
       send(JSON.stringify({end: true}));
-      isSilent = true;
+      sending = 'ended';
     } else if (owesDrain && credit > 0) {
       owesDrain = false;
       socket.emit('drain');
@@ -72,7 +73,7 @@ export const createChannelSocket = (channel, {isOpener}) => {
   };
 
   const end = () => {
-    isEnding = true;
+    sending = sending === 'open' ? 'ending' : sending;
     flush();
   };
 
@@ -80,8 +81,8 @@ export const createChannelSocket = (channel, {isOpener}) => {
     outbox = [];
     inbox = [];
     end();
-    if (!isClosed) {
-      isClosed = true;
+    if (receiving !== 'closed') {
+      receiving = 'closed';
       Promise.resolve().then(() => socket.emit('close'));
     }
   };
@@ -97,26 +98,21 @@ export const createChannelSocket = (channel, {isOpener}) => {
       peerCredit += consumed;
       consumed = 0;
     }
-    if (hasPeerEnded && inbox.length === 0) {
+    if (receiving === 'ending' && inbox.length === 0) {
       destroy();
     }
   };
   const deliverSoon = () => Promise.resolve().then(deliver);
 
   const onPeerEnd = () => {
-    hasPeerEnded = true;
+    receiving = receiving === 'open' ? 'ending' : receiving;
     outbox = [];
     end();
-    if (isOpener && !isGone) {
-      isGone = true;
+    if (isOpener && sending !== 'gone') {
+      sending = 'gone';
       channel.close();
     }
     deliver();
-  };
-
-  const forgetChannel = () => {
-    isSilent = true;
-    isGone = true;
   };
 
   const onNotice = text => {
@@ -141,7 +137,7 @@ export const createChannelSocket = (channel, {isOpener}) => {
     peerCredit -= bytes.length;
     if (peerCredit < 0 || bytes.length === 0) {
       destroy();
-    } else if (!isClosed) {
+    } else if (receiving !== 'closed') {
       inbox.push(bytes);
       deliver();
     }
@@ -150,7 +146,7 @@ export const createChannelSocket = (channel, {isOpener}) => {
   channel.binaryType = 'arraybuffer';
   channel.addEventListener('open', flush);
   channel.addEventListener('close', () => {
-    forgetChannel();
+    sending = 'gone';
     onPeerEnd();
   });
   channel.addEventListener('message', ({data}) =>
@@ -172,11 +168,11 @@ export const createChannelSocket = (channel, {isOpener}) => {
     end,
     destroy,
     abandon() {
-      forgetChannel();
+      sending = 'gone';
       destroy();
     },
     write(bytes) {
-      if (isEnding) {
+      if (sending !== 'open') {
         return false;
       }
       if (bytes.length > 0) {
