@@ -18,25 +18,36 @@ export const noTunnel = details =>
     reason: 'tunnel',
   });
 
-/** Gives `{status, headers, socket, read(listener)}`. RTSP's server never speaks first. */
+/** Gives `{status, headers, socket, read(listener)}`. */
 const readReply = (socket, asked) =>
   new Promise((resolve, reject) => {
     const parser = new HTTPParser(HTTPParser.RESPONSE);
-    let listener = null;
+    // A server that speaks first does so before anyone reads.
+    const early = [];
+    let listener = bytes => early.push(bytes);
+    const read = given => {
+      listener = given;
+      early.splice(0).forEach(bytes => listener(bytes));
+    };
     let isRaw = false;
     parser[HTTPParser.kOnHeadersComplete] = info => {
       const head = readHead(info);
-      resolve({...head, asked, socket, read: given => (listener = given)});
+      resolve({...head, asked, socket, read});
       // A stated length means nothing here, but a reverse proxy's chunks do.
       isRaw = !/chunked/i.test(head.headers['transfer-encoding']);
       return isRaw ? SKIP_BODY_AND_STOP : 0;
     };
-    parser[HTTPParser.kOnBody] = bytes => listener?.(bytes);
+    parser[HTTPParser.kOnBody] = bytes => listener(bytes);
     socket.on('data', bytes => {
       if (isRaw) {
-        listener?.(bytes);
-      } else if (parser.execute(asBuffer(bytes)) instanceof Error) {
+        listener(bytes);
+        return;
+      }
+      const used = parser.execute(asBuffer(bytes));
+      if (used instanceof Error) {
         socket.destroy();
+      } else if (isRaw && used < bytes.length) {
+        listener(bytes.subarray(used));
       }
     });
     socket.on('close', () => reject(noTunnel({asked, got: 'no HTTP reply'})));

@@ -4,6 +4,7 @@ import {randomBytes} from '@noble/hashes/utils.js';
 import {ByteQueue} from '../ByteQueue.js';
 import {concatBytes, viewOf} from '../bytes.js';
 
+export const TEXT = 1;
 export const BINARY = 2;
 export const PONG = 10;
 const CLOSE = 8;
@@ -55,18 +56,19 @@ const readHeader = bytes => {
 };
 
 /**
- * Gives `push(bytes)`. The messages are one stream of bytes, passed on as they
+ * Gives `push(bytes)`. `onData(bytes, endsMessage)` gets the messages' bytes as they
  * come, so none is held whole. `onEnd` follows a close frame or a broken one.
  */
 export const createFrameReader = ({onData, onPing, onEnd}) => {
   const queue = new ByteQueue();
   let dataLeft = 0;
+  let isFinal = false;
 
   const readNext = () => {
     if (dataLeft > 0) {
       const data = queue.take(dataLeft);
       dataLeft -= data.length;
-      onData(data);
+      onData(data, isFinal && dataLeft === 0);
       return true;
     }
     const start = queue.peek(LONGEST_HEADER);
@@ -87,6 +89,7 @@ export const createFrameReader = ({onData, onPing, onEnd}) => {
     if (opcode < CLOSE) {
       queue.skip(size);
       dataLeft = length;
+      isFinal = Boolean(start[0] & FINAL);
       return true;
     }
     if (queue.length < size + length) {
