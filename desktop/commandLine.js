@@ -14,6 +14,7 @@ const COMMAND_FILES = [
   [['simulate'], 'simulate', 'addSimulateCommand'],
   [['address-book'], 'addressBook', 'addAddressBookCommands'],
   [['rendezvous'], 'rendezvous', 'addRendezvousCommands'],
+  [['server'], 'server', 'addServerCommands'],
   [['link'], 'link', 'addLinkCommands'],
 ];
 const INTERRUPTED = 130;

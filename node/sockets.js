@@ -31,6 +31,11 @@ const peerKeyOf = socket =>
     )
     .digest('hex');
 
+const rsaKeyOf = socket => {
+  const {modulus, exponent} = socket.getPeerCertificate();
+  return modulus && {modulus, exponent};
+};
+
 const readBuffer = Buffer.allocUnsafeSlow(READ_BYTES);
 
 // Node would allocate 64 KiB for each read and pass it through its stream queue,
@@ -104,6 +109,7 @@ const connect = ({
     socket.once(useTls ? 'secureConnect' : 'connect', () => {
       try {
         socket.peerKey = useTls ? peerKeyOf(socket) : undefined;
+        socket.rsaKey = useTls ? rsaKeyOf(socket) : undefined;
       } catch {
         unreachable('tls');
         return;

@@ -1,55 +1,36 @@
 // Phones, a site link and a rendezvous on loopback: who gets in, and what
 // happens when one of them goes away.
 import assert from 'node:assert/strict';
-import {readdirSync, readFileSync, statSync} from 'node:fs';
+import {readdirSync, readFileSync, statSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {describe, test} from 'node:test';
 import {
   createGuessLimit,
   GUESS_INTERVAL_MS,
 } from '../../services/link/guesses.js';
+import {forgetPhone, listPhones} from '../../services/link/phones.js';
 import {startSimulator} from '../../simulator/index.js';
-import {openRecorder, PASSWORD} from '../support/openRecorder.js';
-import {createPhone, outcomeOf} from '../support/phone.js';
-import {startSite, throughLink} from '../support/site.js';
+import {openRecorder} from '../support/openRecorder.js';
+import {linkedRecorder as setUp} from '../support/linkedRecorder.js';
+import {outcomeOf} from '../support/phone.js';
+import {throughLink} from '../support/site.js';
 import {until} from '../support/until.js';
 
 const WRONG = {password: 'wrong horse'};
-
-const setUp = async (t, changes) => {
-  const options = {type: 'dahua', channels: 2, password: PASSWORD, ...changes};
-  const simulator = await startSimulator(options);
-  t.after(simulator.close);
-  const site = await startSite(t);
-  const enrol = () => site.enrol(options, simulator);
-  const device = await enrol();
-  await site.startLink();
-  const {recorder} = simulator;
-  await until(() => recorder.open.connections === 0);
-  recorder.peak.connections = 0;
-  const newPhone = fields =>
-    createPhone(t, {...device, ...fields}, {password: PASSWORD});
-  const restartLink = () => site.stopLinks().then(site.startLink);
-  return {site, simulator, recorder, enrol, newPhone, restartLink};
-};
+const NOT_LET_IN = {code: 'authFailed', reason: 'unpaired'};
 
 describe('a site link', {concurrency: 4}, () => {
   test('a wrong password or user ID causes no connection to the recorder', async t => {
     const {recorder, newPhone} = await setUp(t);
     const phone = await newPhone();
     const stranger = await newPhone({userId: 'nobody'});
-    assert.deepEqual(await phone.connect(WRONG), {code: 'authFailed'});
-    assert.deepEqual(await stranger.connect(), {code: 'authFailed'});
+    assert.deepEqual(await phone.connect(WRONG), NOT_LET_IN);
+    assert.deepEqual(await stranger.connect(), NOT_LET_IN);
     assert.equal(recorder.peak.connections, 0);
 
     const client = phone.openClient();
     const {route, encrypted} = await client.connect();
     assert.deepEqual([route, encrypted], ['direct', true]);
-    await client.close();
-    await until(() => recorder.open.connections === 0);
-    recorder.peak.connections = 0;
-    assert.deepEqual(await phone.connect(WRONG), {code: 'authFailed'});
-    assert.equal(recorder.peak.connections, 0, 'nor from a paired phone');
   });
 
   test('twelve guesses at once get five tries, and cannot lock out a paired phone', async t => {
@@ -201,13 +182,53 @@ describe('a site link', {concurrency: 4}, () => {
     assert.equal((await (await newPhone()).connect()).channels.length, 2);
   });
 
+  test('one phone is forgotten at once, and the other plays on', async t => {
+    const {site, newPhone, restartLink} = await setUp(t);
+    const [kept, lost] = [await newPhone(), await newPhone()];
+    const [keptClient, lostClient] = [kept.openClient(), lost.openClient()];
+    await keptClient.connect();
+    await lostClient.connect();
+    await lostClient.liveStream(1, 'sub');
+    const [latest, first] = listPhones(site.store);
+    assert.ok(forgetPhone(site.store, latest.id));
+    await until(() =>
+      lostClient.events.some(e => e.failure?.reason === 'pairing'),
+    );
+    await keptClient.searchDays('2026-03', [1]);
+    assert.deepEqual(listPhones(site.store), [first], 'on its first tunnel');
+
+    await restartLink();
+    assert.equal((await kept.connect()).route, 'direct');
+    const [again] = listPhones(site.store);
+    assert.equal(again.firstUsedAt, first.firstUsedAt);
+    assert.ok(again.lastUsedAt > first.lastUsedAt);
+    assert.equal((await lost.connect()).route, 'direct', 'by the password');
+    assert.notEqual(listPhones(site.store)[0].id, latest.id);
+    assert.equal(forgetPhone(site.store, latest.id), false);
+  });
+
+  test('damaged notes do not stop it from starting, or from counting guesses', async t => {
+    const {site, newPhone, restartLink} = await setUp(t);
+    const phone = await newPhone();
+    const [{enrolmentId}] = site.store.recorders.read();
+    for (const text of ['', 'null', `{"${enrolmentId}": "soon"}`]) {
+      for (const name of ['guesses.json', 'phones.json']) {
+        writeFileSync(join(site.dataDir, name), text);
+      }
+      await restartLink();
+      assert.deepEqual(await phone.connect(WRONG), NOT_LET_IN);
+      assert.ok(site.store.guesses.read()[enrolmentId] > Date.now());
+    }
+  });
+
   test('its files are private, and hold no password', async t => {
     const {site, newPhone} = await setUp(t);
     await (await newPhone()).connect(WRONG);
+    await (await newPhone()).connect();
     const files = readdirSync(site.dataDir).map(name =>
       join(site.dataDir, name),
     );
-    assert.equal(files.length, 4);
+    assert.equal(files.length, 5);
     for (const file of files) {
       assert.equal(statSync(file).mode & 0o777, 0o600);
       assert.doesNotMatch(readFileSync(file, 'utf8'), /horse/);

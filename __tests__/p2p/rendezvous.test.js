@@ -4,14 +4,11 @@ import assert from 'node:assert/strict';
 import {createHmac} from 'node:crypto';
 import {join} from 'node:path';
 import {describe, test} from 'node:test';
+import {openDataFolder} from '../../services/dataFolder.js';
 import {keepRegistered} from '../../services/link/registration.js';
 import {openLinkStore} from '../../services/link/store.js';
-import {freeClaim} from '../../services/rendezvous/claims.js';
-import {
-  createDialLimits,
-  DIALS_FROM_NETWORK,
-  PASSWORD_DIALS_TO_SERIAL,
-} from '../../services/rendezvous/dialLimits.js';
+import {openClaims} from '../../services/rendezvous/claims.js';
+import {PASSWORD_DIALS_TO_SERIAL} from '../../services/rendezvous/dialLimits.js';
 import {signChallenge} from '../../services/rendezvous/linkIdentity.js';
 import {
   loginSecret,
@@ -25,7 +22,7 @@ import {
   LINKS_NAMESPACE,
 } from '../../src/p2p/rendezvousClient.js';
 import {startSite, TOKEN} from '../support/site.js';
-import {enrolServer, LOGIN, openTunnel} from '../support/tunnel.js';
+import {enrolServer, LOGIN, ON_NODE, openTunnel} from '../support/tunnel.js';
 import {until} from '../support/until.js';
 
 // No offer is made in these tests, so nothing is sent to this relay.
@@ -42,14 +39,15 @@ const setUp = async (t, options) => {
 
 /** Gives the outcome of a handshake, and every message that the caller got. */
 const call = async ({address}, password) => {
-  const line = await lineThroughRendezvous(address);
+  const line = await lineThroughRendezvous(address, ON_NODE);
   const heard = [];
-  const nextWithin = async ms =>
-    heard[heard.push(await line.nextWithin(ms)) - 1];
+  const nextWithin = async (...args) =>
+    heard[heard.push(await line.nextWithin(...args)) - 1];
   const secret = loginSecret({...LOGIN, password});
   const outcome = await dialLink(
     {...line, nextWithin},
     {serial, userId, secret},
+    ON_NODE,
   )
     .then(({confirm}) => confirm({}))
     .catch(error => error);
@@ -100,7 +98,7 @@ describe('the rendezvous', {concurrency: 3}, () => {
       {...dial, serial: '../claims'},
       {...dial, share: 'f'.repeat(100000)},
     ]) {
-      const line = await lineThroughRendezvous(site.address);
+      const line = await lineThroughRendezvous(site.address, ON_NODE);
       line.send(message);
       assert.equal((await line.next()).type, 'ended');
       line.close();
@@ -116,6 +114,7 @@ describe('the rendezvous', {concurrency: 3}, () => {
       token: TOKEN,
       secretKey: randomHex(),
       serials: () => [serial],
+      timers: ON_NODE.timers,
       log: () => {},
       onLine: async line => {
         const dial = await line.next();
@@ -147,6 +146,7 @@ describe('the rendezvous', {concurrency: 3}, () => {
       await assert.rejects(site.startLink({token}), /DVR_RENDEZVOUS_TOKEN/);
     }
     const socket = await connectToRendezvous(site.address, {
+      ...ON_NODE,
       namespace: LINKS_NAMESPACE,
       auth: {token: TOKEN},
     });
@@ -174,15 +174,15 @@ describe('the rendezvous', {concurrency: 3}, () => {
       'linkOffline',
     );
 
-    assert.ok(freeClaim(site.claimsDir, serial));
+    assert.ok(openClaims(openDataFolder(site.claimsDir)).free(serial));
     await until(() => site.log.at(-1).startsWith('Registered'));
     assert.ok((await call(site, LOGIN.password)).outcome.pairing);
   });
 
   test('too many dials are refused, but not those of paired phones', async t => {
-    const site = await startSite(t);
+    const site = await setUp(t);
     const dial = async fields => {
-      const line = await lineThroughRendezvous(site.address);
+      const line = await lineThroughRendezvous(site.address, ON_NODE);
       line.send({type: 'dial', serial, ...fields});
       return (await line.next()).error;
     };
@@ -191,12 +191,5 @@ describe('the rendezvous', {concurrency: 3}, () => {
     );
     assert.equal(errors.filter(error => error === 'busy').length, 1);
     assert.equal(await dial({pairId: randomHex(16)}), 'linkOffline');
-
-    const mayDial = createDialLimits();
-    const allowed = Array.from({length: 200}, (_, n) =>
-      mayDial('a', {serial: n}),
-    );
-    assert.equal(allowed.filter(Boolean).length, DIALS_FROM_NETWORK);
-    assert.ok(mayDial('b', {serial}));
   });
 });

@@ -1,4 +1,5 @@
 // Opens a tunnel with the page's own WebRTC, and checks what an echo server returns.
+import {systemTimers} from '../../src/core/timers.js';
 import {concatBytes, equalBytes} from '../../src/net/bytes.js';
 import {createSerialRouter} from '../../src/p2p/serialRouter.js';
 
@@ -21,6 +22,7 @@ export const run = async ({device, password, rounds}) => {
   const route = await createSerialRouter({
     device,
     family: {},
+    timers: systemTimers,
     loadPeerConnection: async () => RTCPeerConnection,
     pairings: {read: async () => null, save: async () => {}},
   })({password, trust: {}, userAsked: true});

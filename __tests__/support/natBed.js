@@ -16,6 +16,7 @@ export const skipWithoutNat =
 export const RENDEZVOUS = {host: '198.18.0.1', port: 8443};
 export const SITE_PUBLIC_HOST = '198.18.0.20';
 export const RECORDER_HOST = '10.77.2.3';
+export const RECORDER_PASSWORD = 'correct horse';
 // The recorder's zone makes it about noon, so that today has footage.
 export const RECORDER_HOUR = 12;
 const zoneAtNoon = () => {
@@ -35,7 +36,7 @@ const natRules = isRandom => `table ip nat {
 }`;
 
 /** `nat` is 'plain', 'random' (which forces the relay) or 'noUdp' (at the phone). */
-export const buildNatBed = async ({addHost, folder}, nat = 'plain') => {
+export const buildNatNetwork = ({addHost}, nat = 'plain') => {
   const net = addHost('net');
   net.addSwitch(RENDEZVOUS.host);
   const addRouter = (name, address, gateway) => {
@@ -57,12 +58,32 @@ export const buildNatBed = async ({addHost, folder}, nat = 'plain') => {
     routerA.sh('nft add rule ip nat fw oifname wan meta l4proto udp drop');
   }
 
+  const recorder = routerB.addBehind('recorder', RECORDER_HOST);
+  return {
+    net,
+    routerB,
+    phone: routerA.addBehind('phone', '10.77.1.2'),
+    site: routerB.addBehind('site', '10.77.2.2'),
+    recorder,
+    simulate: type =>
+      recorder.serve(
+        ['simulate', '--type', type, '--port', 80, '--listen', RECORDER_HOST],
+        {DVR_PASSWORD: RECORDER_PASSWORD, TZ: zoneAtNoon()},
+      ),
+  };
+};
+
+/** That network, with the rendezvous and coturn running. */
+export const buildNatBed = async (namespaces, nat) => {
+  const {folder} = namespaces;
+  const network = buildNatNetwork(namespaces, nat);
+  const {net, site} = network;
   const {cert, key} = await writeCertificate(folder, RENDEZVOUS.host);
   const env = {
     NODE_EXTRA_CA_CERTS: cert,
     DVR_RENDEZVOUS_TOKEN: 'a token for links',
     DVR_TURN_SECRET: 'a-secret-for-coturn',
-    DVR_PASSWORD: 'correct horse',
+    DVR_PASSWORD: RECORDER_PASSWORD,
   };
   const config = join(folder, 'turnserver.conf');
   writeFileSync(
@@ -91,14 +112,9 @@ export const buildNatBed = async ({addHost, folder}, nat = 'plain') => {
   );
   await until(() => net.sh('ss -Htln sport = :3478').length > 0);
 
-  const site = routerB.addBehind('site', '10.77.2.2');
-  const recorder = routerB.addBehind('recorder', RECORDER_HOST);
   const dataDir = join(folder, 'link');
   return {
-    net,
-    routerB,
-    phone: routerA.addBehind('phone', '10.77.1.2'),
-    recorder,
+    ...network,
     env,
     dataDir,
     startLink: () =>
@@ -112,10 +128,7 @@ export const buildNatBed = async ({addHost, folder}, nat = 'plain') => {
     /** Starts a simulator and enrols it. Gives the fields of its QR code. */
     addRecorder: async type => {
       const where = ['--type', type, '--port', 80];
-      await recorder.serve(['simulate', ...where, '--listen', RECORDER_HOST], {
-        ...env,
-        TZ: zoneAtNoon(),
-      });
+      await network.simulate(type);
       const login = ['--host', RECORDER_HOST, '--user', 'admin'];
       const added = await site.dvrViewer(
         ['link', 'add', '--data-dir', dataDir, ...where, ...login],

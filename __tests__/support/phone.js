@@ -13,6 +13,14 @@ export const createPhone = async (t, fields, {password, ...engineOptions}) => {
     restartApp: () => {
       engine = startApp();
     },
+    /** As Save does in the device's form. */
+    savePassword: async typed => {
+      const {device} = phone;
+      phone.device = {
+        ...device,
+        passwordRef: await engine.passwords.save('phone', device, typed),
+      };
+    },
     openClient: () => {
       const client = engine.createClient(phone.device);
       const events = [];
@@ -33,4 +41,9 @@ export const createPhone = async (t, fields, {password, ...engineOptions}) => {
 };
 
 export const outcomeOf = (client, request) =>
-  client.connect(request).catch(({code, details}) => ({code, ...details}));
+  client
+    .connect(request)
+    .catch(({code, details: {asked, got, ...details} = {}}) => ({
+      code,
+      ...details,
+    }));

@@ -19,7 +19,9 @@ const entry = {
 };
 
 const addressBook = await startAddressBook({database: ':memory:'});
-const browser = await launchBrowser();
+const bookUrl = process.argv[3] ?? addressBook.url;
+// The only certificate in this namespace is the test bed's own.
+const browser = await launchBrowser(['--ignore-certificate-errors']);
 
 const tap = (scope, name) =>
   scope.getByRole('button', {name, exact: true}).last().tap();
@@ -33,7 +35,7 @@ const openProfile = async (how, prepare) => {
   page.setDefaultTimeout(PATIENCE_MS);
   await prepare?.(page);
   await page.getByRole('tab', {name: 'Address Book'}).tap();
-  await page.getByLabel('Server').fill(addressBook.url);
+  await page.getByLabel('Server').fill(bookUrl);
   await page.getByLabel('E-mail').fill('owner@example.com');
   await page.getByLabel('Account password').fill('an account password');
   if (how === 'Sign up') {

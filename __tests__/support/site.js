@@ -25,7 +25,7 @@ export const startSite = async (t, rendezvousOptions) => {
     ...rendezvousOptions,
   };
   let rendezvous = await startRendezvous(settings);
-  const address = {host: listen, port: rendezvous.port};
+  const address = {host: settings.listen, port: rendezvous.port};
   const links = new Set();
   const log = [];
 

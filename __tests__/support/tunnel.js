@@ -1,8 +1,11 @@
 // A tunnel to any TCP server, for tests and benchmarks of the tunnel itself.
 import {nodeSockets} from '../../node/sockets.js';
 import {loadNodePeerConnection} from '../../node/webRtc.js';
+import {systemTimers} from '../../src/core/timers.js';
 import {loginSecret} from '../../src/p2p/handshake.js';
 import {createSerialRouter} from '../../src/p2p/serialRouter.js';
+
+export const ON_NODE = {sockets: nodeSockets, timers: systemTimers};
 
 export const LOGIN = {
   serial: 'PLAINTCP1',
@@ -22,7 +25,7 @@ export const openTunnel = (rendezvous, host) =>
   createSerialRouter({
     device: {...rendezvous, serialNumber: LOGIN.serial, userId: LOGIN.userId},
     family: {},
-    sockets: nodeSockets,
+    ...ON_NODE,
     loadPeerConnection: loadNodePeerConnection,
     pairings: {read: async () => null, save: async () => {}},
     ...host,

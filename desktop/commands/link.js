@@ -1,89 +1,18 @@
 // link: the program at the site that makes its recorders reachable by serial number.
-import {RecorderError} from '../../src/core/RecorderError.js';
-import {createBareRecorder} from '../../src/p2p/bareRecorder.js';
-import {findRecorders} from '../../src/p2p/findWay.js';
-import {FAMILIES} from '../../src/families/index.js';
-import {openLinkStore} from '../../services/link/store.js';
-import {nodeSockets} from '../../node/sockets.js';
 import {nodeUdp} from '../../node/udp.js';
-import {pinningSockets} from '../knownRecorders.js';
-import {connectAsking} from './connect.js';
-import {readDevice, withDeviceOptions} from './deviceOptions.js';
+import {forgetPhone, listPhones} from '../../services/link/phones.js';
+import {openLinkStore} from '../../services/link/store.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
+import {withDeviceOptions} from './deviceOptions.js';
+import {checkRecorder, enrol} from './enrolment.js';
+import {setUp} from './linkSetup.js';
 import {hostAndPort, serialNumber} from './optionValues.js';
 import {printJson, printProgress, serveUntilStopped} from './output.js';
-import {NAME_OPTION, printQrCode} from './qr.js';
-import {readPassword, readSecret} from './secrets.js';
+import {NAME_OPTION} from './qr.js';
+import {readSecret} from './secrets.js';
 
-/** The confirmed local address of a recorder that was named by its serial number. */
-const locate = async (device, options) => {
-  const family = FAMILIES[device.type];
-  const openAt = address => ({address});
-  const bare = createBareRecorder({
-    device,
-    family,
-    sockets: nodeSockets,
-    openAt,
-  });
-  const seen = await findRecorders({
-    udp: options.lan ? nodeUdp : null,
-    probe: family.probe,
-    serial: device.serialNumber,
-  });
-  const choose = answer => {
-    const request = {...answer, trust: {}};
-    bare.hear(request);
-    return request.trust.localAddress
-      ? bare.open(request.trust)
-      : bare.fallBack(request, seen);
-  };
-  return (await connectAsking(choose, options)).address;
-};
-
-const add = async options => {
-  const device = readDevice(options);
-  if (!FAMILIES[device.type].p2p) {
-    throw new RecorderError('badInput', `${device.type} has no peer-to-peer`);
-  }
-  const password = await readPassword();
-  if (password === '') {
-    throw new RecorderError(
-      'badInput',
-      'Anyone with the serial number could get in: give the recorder a password first',
-    );
-  }
-  const bySerial = device.connectionMethod === 'p2p';
-  const {checkEnrolment} = await import('../../services/link/enrol.js');
-  const {recorder, login} = await checkEnrolment({
-    device: {
-      ...device,
-      ...(bySerial && (await locate(device, options))),
-      connectionMethod: 'ipPort',
-    },
-    password,
-    label: options.label ?? device.serialNumber,
-    sockets: pinningSockets(device, options.acceptCertificate),
-  });
-  const store = openLinkStore(options.dataDir);
-  store.enrol(recorder, login);
-
-  const {host, port} =
-    bySerial && device.host ? device : (store.rendezvous.read() ?? {});
-  printProgress(`Enrolled ${recorder.model} as ${recorder.serial}.`);
-  if (!host) {
-    printProgress(
-      'This code works on the local network only. For one that names a rendezvous, start "link run --rendezvous" first, or use "dvr-viewer qr".',
-    );
-  }
-  await printQrCode({
-    type: device.type,
-    connectionMethod: 'p2p',
-    host,
-    port,
-    serialNumber: recorder.serial,
-    userId: device.userId,
-    name: options.name,
-  });
-};
+const add = async options =>
+  enrol(openLinkStore(options.dataDir), await checkRecorder(options));
 
 const list = ({dataDir}) =>
   printJson(
@@ -103,9 +32,26 @@ const remove = (serial, {dataDir}) => {
   printJson({serialNumber: serial});
 };
 
+const phones = ({dataDir}) => printJson(listPhones(openLinkStore(dataDir)));
+
+const forget = (typed, {dataDir}) => {
+  const id = typed.normalize('NFKC').trim().toLowerCase();
+  if (!forgetPhone(openLinkStore(dataDir), id)) {
+    throw new RecorderError(
+      'badInput',
+      'No paired phone has that ID: see "link phones"',
+    );
+  }
+  printProgress('It can pair again until the recorder’s password is changed.');
+  printJson({id});
+};
+
 const run = async ({dataDir, rendezvous, lan}) => {
-  if (!rendezvous && !lan) {
-    throw new RecorderError('badInput', 'With --no-lan, give --rendezvous');
+  if (!rendezvous && !lan && !openLinkStore(dataDir).membership.read()) {
+    throw new RecorderError(
+      'badInput',
+      'With --no-lan, run "link setup" first, or give --rendezvous',
+    );
   }
   const {startLink} = await import('../../services/link/index.js');
   const {close} = await startLink({
@@ -128,20 +74,38 @@ export const addLinkCommands = program => {
       .description(description)
       .requiredOption('--data-dir <folder>', 'the link’s private folder');
 
-  withDeviceOptions(
-    command('add', 'check a login, enrol it, and print its QR code'),
+  const enrolling = (...named) =>
+    withDeviceOptions(command(...named))
+      .option(
+        '--label <serial>',
+        'the serial number on its label',
+        serialNumber,
+      )
+      .option(...NAME_OPTION);
+
+  enrolling(
+    'setup',
+    'join a server by DVR_INVITATION, and enrol the recorders nearby or the one named',
   )
-    .option('--label <serial>', 'the serial number on its label', serialNumber)
-    .option(...NAME_OPTION)
-    .action(add);
+    .option('--install-service', 'run the link under systemd without asking')
+    .action(setUp)
+    .options.filter(({long}) => long !== '--data-dir')
+    .forEach(option => option.makeOptionMandatory(false));
+  enrolling('add', 'check a login, enrol it, and print its QR code').action(
+    add,
+  );
   command('list', 'list the enrolled recorders').action(list);
   command('remove', 'drop a recorder, and disconnect its phones')
     .argument('<serial>', 'its serial number', serialNumber)
     .action(remove);
+  command('phones', 'list the paired phones').action(phones);
+  command('forget', 'disconnect a phone, and end its pairing')
+    .argument('<id>', 'its ID in "link phones"')
+    .action(forget);
   command('run', 'serve the enrolled recorders')
     .option(
       '--rendezvous <host:port>',
-      'register there, with DVR_RENDEZVOUS_TOKEN',
+      'register there with DVR_RENDEZVOUS_TOKEN, and not at the server joined',
       hostAndPort,
     )
     .option('--no-lan', 'take no calls from the local network')

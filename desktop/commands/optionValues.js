@@ -7,6 +7,7 @@ import {
   parsePort,
   parseSerial,
 } from '../../src/devices/address.js';
+import {parseName} from '../../src/devices/names.js';
 import {
   fixedZone,
   formatLocalTime,
@@ -81,6 +82,10 @@ export const moment = reader(text => {
 }, "the recorder's local time, such as 2026-03-01T00:30:00 or 2026-03-01T00:30:00+09:00");
 
 export const serialNumber = reader(parseSerial, '8 to 32 letters and digits');
+
+export const siteName = reader(parseName, 'a name of 1 to 40 characters');
+
+export const hostMaybeWithPort = reader(parseAddress, 'HOST or HOST:PORT');
 
 export const hostAndPort = reader(text => {
   const address = parseAddress(text);

@@ -1,10 +1,16 @@
 // rendezvous: where phones meet site links.
+import {openDataFolder} from '../../services/dataFolder.js';
+import {openClaims} from '../../services/rendezvous/claims.js';
 import {formatHostPort} from '../../src/net/hosts.js';
 import {RecorderError} from '../../src/core/RecorderError.js';
 import {serialNumber, turnUrl} from './optionValues.js';
 import {printJson, printProgress, serveUntilStopped} from './output.js';
 import {readSecret} from './secrets.js';
-import {readServerOptions, withServerOptions} from './serverOptions.js';
+import {
+  readDataDir,
+  readServerOptions,
+  withServerOptions,
+} from './serverOptions.js';
 
 const DATA_DIR_OPTION = [
   '--data-dir <folder>',
@@ -34,12 +40,7 @@ const serve = async ({dataDir, turn, ...options}) => {
 };
 
 const free = async (serial, options, command) => {
-  const {dataDir} = command.optsWithGlobals();
-  if (!dataDir) {
-    throw new RecorderError('badInput', 'Give --data-dir');
-  }
-  const {freeClaim} = await import('../../services/rendezvous/claims.js');
-  if (!freeClaim(dataDir, serial)) {
+  if (!openClaims(openDataFolder(readDataDir(command))).free(serial)) {
     throw new RecorderError('badInput', `No link holds ${serial}`);
   }
   printJson({serialNumber: serial});

@@ -6,9 +6,14 @@ import {RecorderError} from '../../src/core/RecorderError.js';
 import {listenAddress, listenPort} from './optionValues.js';
 
 // --port is checked below: a required option would be demanded of subcommands too.
-export const withServerOptions = command =>
+export const withServerOptions = (command, defaultPort) =>
   command
-    .option('--port <port>', 'the port to listen on (required)', listenPort)
+    .option(
+      '--port <port>',
+      `the port to listen on${defaultPort ? '' : ' (required)'}`,
+      listenPort,
+      defaultPort,
+    )
     .option(
       '--listen <address>',
       'the address to listen on',
@@ -22,8 +27,24 @@ export const withServerOptions = command =>
       'one proxy in front does the TLS, and sets X-Forwarded-For',
     );
 
-const readTls = (certFile, keyFile) => {
-  const tls = {cert: readFileSync(certFile), key: readFileSync(keyFile)};
+/** `--data-dir`, which may stand before or after a subcommand. */
+export const readDataDir = command => {
+  const {dataDir} = command.optsWithGlobals();
+  if (!dataDir) {
+    throw new RecorderError('badInput', 'Give --data-dir');
+  }
+  return dataDir;
+};
+
+/** `{cert, key}` as read from their files, if given. */
+export const readCertificate = ({cert, key}) => {
+  if (Boolean(cert) !== Boolean(key)) {
+    throw new RecorderError('badInput', 'Give --cert and --key together');
+  }
+  if (!cert) {
+    return undefined;
+  }
+  const tls = {cert: readFileSync(cert), key: readFileSync(key)};
   try {
     createSecureContext(tls);
   } catch (error) {
@@ -46,15 +67,12 @@ export const readServerOptions = ({
   if (port === undefined) {
     throw new RecorderError('badInput', 'Give --port');
   }
-  if (Boolean(cert) !== Boolean(key)) {
-    throw new RecorderError('badInput', 'Give --cert and --key together');
-  }
-  if (!cert && !behindProxy && !isLoopback(listen)) {
+  const tls = readCertificate({cert, key});
+  if (!tls && !behindProxy && !isLoopback(listen)) {
     throw new RecorderError(
       'badInput',
       `Listening on ${listen} needs TLS: give --cert and --key, or --behind-proxy`,
     );
   }
-  const tls = cert && readTls(cert, key);
   return {port, listen, tls, behindProxy};
 };

@@ -1,7 +1,14 @@
 // The link's side of the handshake. Until it has passed, a caller has reached
 // no port and no WebRTC code, and has learnt no address.
 import {createHmac} from 'node:crypto';
-import {ID_BYTES, randomHex, startHandshake} from '../../src/p2p/handshake.js';
+import {toFailure} from '../../src/core/RecorderError.js';
+import {
+  ID_BYTES,
+  passwordTagOf,
+  randomHex,
+  startHandshake,
+} from '../../src/p2p/handshake.js';
+import {loginOf} from './store.js';
 
 const STEP_TIMEOUT_MS = 10_000;
 const MAX_OPEN_HANDSHAKES = 64;
@@ -17,7 +24,7 @@ const isDial = ({type, userId, pairId, sid}) =>
   isId(sid) &&
   (pairId === undefined || isId(pairId));
 
-// Derived, so that the link stores nothing for a phone, and a new seed revokes all.
+// Derived, so that the link stores no phone's key, and a new seed revokes all.
 const pairingKey = (login, pairId) =>
   createHmac('sha256', login.pairingSeed).update(pairId).digest('hex');
 
@@ -26,7 +33,7 @@ const newPairing = login => {
   return {pairId, key: pairingKey(login, pairId)};
 };
 
-// An unknown user ID must look like a wrong password.
+// An unknown user ID, or a forgotten phone, must look like a wrong password.
 const secretFor = (login, pairId) => {
   if (!login) {
     return randomHex();
@@ -43,10 +50,17 @@ const attempt = step => {
 };
 
 /**
- * Gives `admit(line, {isLoopback})`, which resolves to `{recorder, login, cipher,
- * bothOnLoopback}`, or to null once it has closed the line.
+ * Gives `admit(line, {isLoopback})`, which resolves to `{serial, login, pairId,
+ * passwordTag, cipher, bothOnLoopback}`, or to null once it has closed the line.
  */
-export const createAdmission = ({findRecorder, guesses, log}) => {
+export const createAdmission = ({
+  enrolled,
+  phones,
+  guesses,
+  checkPassword,
+  timers,
+  log,
+}) => {
   // The oldest makes room, so idle callers cannot keep anyone out.
   const waiting = {dial: new Set(), password: new Set(), pairing: new Set()};
   const nextMessage = async (line, queue) => {
@@ -55,7 +69,7 @@ export const createAdmission = ({findRecorder, guesses, log}) => {
       queue.delete(oldest);
       oldest.close();
     }
-    const message = await line.nextWithin(STEP_TIMEOUT_MS);
+    const message = await line.nextWithin(timers, STEP_TIMEOUT_MS);
     queue.delete(line);
     return message;
   };
@@ -68,12 +82,13 @@ export const createAdmission = ({findRecorder, guesses, log}) => {
     };
 
     const dial = await nextMessage(line, waiting.dial);
-    const recorder = isDial(dial) && findRecorder(dial.serial);
+    const recorder = isDial(dial) && enrolled.find(dial.serial);
     if (!recorder) {
       return refuse('linkOffline');
     }
     const {serial, userId, pairId, sid} = dial;
-    const login = recorder.logins.find(known => known.userId === userId);
+    const login =
+      !(pairId && phones.isForgotten(pairId)) && loginOf(recorder, userId);
     const secret = secretFor(login, pairId);
     const handshake = startHandshake({secret, serial, userId, sid});
     const cipher = attempt(() => handshake.finish(dial.share));
@@ -101,9 +116,29 @@ export const createAdmission = ({findRecorder, guesses, log}) => {
       return refuse('authFailed');
     }
 
+    let passwordTag;
+    try {
+      passwordTag = pairId
+        ? await checkPassword(dial, hello)
+        : passwordTagOf(secret);
+    } catch (error) {
+      const {cause, ...refusal} = toFailure(error);
+      log(
+        `A paired phone was refused for ${serial}: ${cause ?? error.message}`,
+      );
+      return refuse('authFailed', {box: cipher.seal({refusal})});
+    }
+
     const bothOnLoopback = isLoopback && hello.isLoopback === true;
     const pairing = pairId ? undefined : newPairing(login);
     line.send({type: 'accept', box: cipher.seal({pairing, bothOnLoopback})});
-    return {recorder, login, cipher, bothOnLoopback};
+    const caller = {
+      serial,
+      login,
+      pairId: pairId ?? pairing.pairId,
+      passwordTag,
+    };
+    phones.noteUse(caller);
+    return {...caller, cipher, bothOnLoopback};
   };
 };

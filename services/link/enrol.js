@@ -4,6 +4,7 @@ import {nodeSockets} from '../../node/sockets.js';
 import {parseSerial} from '../../src/devices/address.js';
 import {RecorderError} from '../../src/core/RecorderError.js';
 import {cancelled, ignore} from '../../src/core/waiting.js';
+import {recorderUnreachable} from '../../src/p2p/callFailures.js';
 import {loginSecret} from '../../src/p2p/handshake.js';
 import {isSerialOf} from '../../src/p2p/lanSearch.js';
 import {FAMILIES} from '../../src/families/index.js';
@@ -12,6 +13,7 @@ import {
   streamPortOf,
 } from '../../src/recorder/session/addressRoute.js';
 import {openConnection} from '../../src/recorder/session/connection.js';
+import {hardwareAddressOf} from './hardwareAddress.js';
 
 const STREAM_TRIAL_MS = 10_000;
 
@@ -52,13 +54,14 @@ export const checkEnrolment = async ({
   password,
   label,
   sockets = nodeSockets,
+  trace,
 }) => {
   const {type, host, port, userId} = device;
   const family = FAMILIES[type];
   const trust = {...device.trust};
   const direct = openAddressRoute({sockets, device});
   let streamPort = device.streamPort ?? null;
-  let mediaPort;
+  let mediaPort, hardwareAddress;
   let reported = null;
   const route = {
     ...direct,
@@ -73,14 +76,16 @@ export const checkEnrolment = async ({
       if (service === 'media') {
         mediaPort = options.reportedPort;
       }
-      return direct.dial(service, options);
+      const socket = await direct.dial(service, options);
+      hardwareAddress ??= hardwareAddressOf(socket.remoteAddress);
+      return socket;
     },
   };
 
   const connection = await openConnection({
     device,
-    family,
-    route,
+    family: trace?.watchFamily(family) ?? family,
+    route: trace?.watchRoute(route) ?? route,
     password,
     trust,
     timers,
@@ -91,7 +96,7 @@ export const checkEnrolment = async ({
     const serial = serialFor(family, {label, reported, shortForm});
     await tryStream(connection);
     const tls = Boolean(device.tls);
-    const {peerKey} = trust;
+    const {peerKey, allowBasic = false} = trust;
     return {
       recorder: {
         serial,
@@ -101,6 +106,8 @@ export const checkEnrolment = async ({
         port,
         tls,
         peerKey,
+        hardwareAddress,
+        allowBasic,
         streamPort,
         mediaPort,
       },
@@ -109,4 +116,29 @@ export const checkEnrolment = async ({
   } finally {
     await connection.close();
   }
+};
+
+/** One login at an enrolled recorder. Rejects as any login does. */
+export const checkLogin = async (recorder, {userId, password}, reach) => {
+  // The first release did not note it, and a phone's own login takes the same wire.
+  const {serial, type, host, port, tls, allowBasic = true} = recorder;
+  const family = FAMILIES[type];
+  const connection = await openConnection({
+    device: {type, connectionMethod: 'ipPort', host, port, tls, userId},
+    family,
+    route: {
+      kind: 'ip',
+      dial: (service, {signal}) => reach.connect(serial, service, signal),
+      checkSerial: reported => {
+        if (reported && !isSerialOf(family.probe, reported, serial)) {
+          throw recorderUnreachable();
+        }
+      },
+      close: ignore,
+    },
+    password,
+    trust: {allowBasic},
+    timers,
+  });
+  await connection.close();
 };

@@ -1,15 +1,4 @@
-// Joins a phone's channel to the enrolled recorder. The channel's label picks
-// one of its ports; nothing that the phone sends names a host or a port.
-import {nodeSockets} from '../../node/sockets.js';
-
-const targetOf = ({host, port, tls, streamPort, mediaPort}, label) => {
-  if (label === 'control') {
-    return {host, port, tls};
-  }
-  const other =
-    label === 'media' ? mediaPort : label === 'stream' && streamPort;
-  return other ? {host, port: other} : null;
-};
+// Joins a phone's channel to a connection to the enrolled recorder.
 
 const pipe = (from, to) => {
   from.on('data', bytes => to.write(bytes) || from.pause());
@@ -17,30 +6,21 @@ const pipe = (from, to) => {
   from.once('close', () => to.end());
 };
 
-export const forward = async (channel, label, recorder) => {
-  const fail = failed => {
-    channel.notify({failed});
-    channel.destroy();
-  };
-  const target = targetOf(recorder, label);
-  if (!target) {
-    fail('service');
-    return;
-  }
+/** `connect(signal)` gives the recorder's socket. */
+export const forward = (channel, connect) => {
   const connecting = new AbortController();
   channel.once('close', () => connecting.abort());
-  const socket = await nodeSockets
-    .connect({...target, signal: connecting.signal})
-    .catch(() => null);
-  if (!socket) {
-    fail('unreachable');
-  } else if (target.tls && socket.peerKey !== recorder.peerKey) {
-    socket.destroy();
-    fail('certificate');
-  } else {
-    channel.notify({connected: true});
-    pipe(socket, channel);
-    pipe(channel, socket);
-    channel.once('close', () => socket.destroySoon());
-  }
+  connect(connecting.signal).then(
+    socket => {
+      channel.notify({connected: true});
+      pipe(socket, channel);
+      pipe(channel, socket);
+      channel.once('close', () => socket.destroySoon());
+    },
+    ({details}) => {
+      const isCertificate = details?.reason === 'linkCertificate';
+      channel.notify({failed: isCertificate ? 'certificate' : 'unreachable'});
+      channel.destroy();
+    },
+  );
 };

@@ -4,23 +4,28 @@ import {
   guardAgainstMiscount,
   loadNodePeerConnection,
 } from '../../node/webRtc.js';
-import {isLoopback} from '../../src/net/hosts.js';
+import {systemTimers as timers} from '../../src/core/timers.js';
 import {ignore} from '../../src/core/waiting.js';
-import {createPeers} from '../../src/p2p/peers.js';
+import {isLoopback} from '../../src/net/hosts.js';
+import {passwordTagOf} from '../../src/p2p/handshake.js';
 import {createAdmission} from './admit.js';
-import {forward} from './forward.js';
+import {checkLogin} from './enrol.js';
 import {createGuessLimit} from './guesses.js';
 import {listenOnLan} from './lanListener.js';
-import {keepRegistered} from './registration.js';
-import {openLinkStore} from './store.js';
+import {createPasswordCheck} from './passwordChange.js';
+import {createPhoneRecords} from './phones.js';
+import {createReach} from './reach.js';
+import {isTurnedAway, keepRegistered} from './registration.js';
+import {loginOf, openLinkStore} from './store.js';
+import {createTunnels} from './tunnels.js';
 
-const MAX_TUNNELS = 64;
-const MAX_CHANNELS_A_TUNNEL = 256;
-
-/** `rendezvous` is `{host, port}`, if any. Without `udp`, it keeps off the local network. */
+/**
+ * Registers at `rendezvous` with `token`, or else at the server that the folder has
+ * joined, if any. Without `udp`, it keeps off the local network.
+ */
 export const startLink = async ({
   dataDir,
-  rendezvous = null,
+  rendezvous,
   token,
   udp,
   log = ignore,
@@ -28,83 +33,95 @@ export const startLink = async ({
   const PeerConnection = await loadNodePeerConnection();
   guardAgainstMiscount(PeerConnection);
   const store = openLinkStore(dataDir);
-  const tunnels = new Map();
+  const server = rendezvous
+    ? {address: rendezvous, token}
+    : store.membership.read();
   let recorders = store.recorders.read();
+  let registration = null;
   let isClosed = false;
 
-  const findRecorder = serial => recorders.find(one => one.serial === serial);
-  const isStillEnrolled = ({recorder, login}) =>
-    findRecorder(recorder.serial)?.logins.some(
-      ({pairingSeed}) => pairingSeed === login.pairingSeed,
-    );
-  const guesses = createGuessLimit({file: store.guesses, log});
-  const admit = createAdmission({findRecorder, guesses, log});
-
-  const serve = async (line, signallingHost) => {
-    const caller = await admit(line, {isLoopback: isLoopback(signallingHost)});
-    if (!caller || isClosed || !isStillEnrolled(caller)) {
-      line.close();
-      return;
-    }
-    if (tunnels.size >= MAX_TUNNELS) {
-      const [oldest] = tunnels.keys();
-      oldest.close();
-    }
-    const peers = createPeers({
-      ...caller,
-      PeerConnection,
-      line,
-      iceServers: [],
-    });
-    let channelCount = 0;
-    tunnels.set(peers, caller);
-    peers.on('close', () => tunnels.delete(peers));
-    peers.on('socket', (channel, label) => {
-      channel.once('close', () => channelCount--);
-      return ++channelCount > MAX_CHANNELS_A_TUNNEL
-        ? channel.destroy()
-        : forward(channel, label, findRecorder(caller.recorder.serial));
-    });
+  const logError = error => log(error.message);
+  const enrolled = {
+    find: serial => recorders.find(one => one.serial === serial),
+    amend: (serial, changesTo) => {
+      store.amend(serial, changesTo);
+      reload();
+    },
   };
-  const onLine = (line, host) => serve(line, host).catch(line.close);
+  const phones = createPhoneRecords({store, log});
+  const guesses = createGuessLimit({file: store.guesses, log});
+  const parts = {enrolled, phones, guesses, timers, log};
+  const reach = createReach({...parts, udp});
+  const checkPassword = createPasswordCheck({
+    ...parts,
+    logIn: (recorder, login) => checkLogin(recorder, login, reach),
+  });
+  const admit = createAdmission({...parts, checkPassword});
+  const tunnels = createTunnels({PeerConnection, timers, reach});
 
-  store.rendezvous.write(rendezvous);
-  const secretKey = store.secretKey();
-  const lan = udp && (await listenOnLan({udp, onLine}));
-  const registration =
-    rendezvous &&
-    keepRegistered({
-      address: rendezvous,
-      token,
-      secretKey,
-      serials: () => recorders.map(({serial}) => serial),
-      onLine: line => onLine(line, rendezvous.host),
-      log,
-    });
+  const isStillAllowed = ({serial, login, pairId, passwordTag}) => {
+    const present = loginOf(enrolled.find(serial), login.userId);
+    return (
+      present?.pairingSeed === login.pairingSeed &&
+      passwordTagOf(present.secret) === passwordTag &&
+      !phones.isForgotten(pairId)
+    );
+  };
 
-  const stopWatching = store.recorders.watch(() => {
+  const reload = () => {
     try {
       recorders = store.recorders.read();
+      tunnels.closeWhere(caller => !isStillAllowed(caller));
+      registration?.renew();
     } catch (error) {
-      log(error.message);
+      logError(error);
     }
-    tunnels.forEach(
-      (caller, peers) => isStillEnrolled(caller) || peers.close(),
-    );
-    registration?.renew();
-  });
+  };
+
+  const serve = async (line, host, isThroughServer = false) => {
+    try {
+      const caller = await admit(line, {isLoopback: isLoopback(host)});
+      if (caller && !isClosed && isStillAllowed(caller)) {
+        tunnels.open(line, {...caller, isThroughServer});
+        return;
+      }
+    } catch (error) {
+      logError(error);
+    }
+    line.close();
+  };
+
+  store.rendezvous.write(server?.address ?? null);
+  const secretKey = store.secretKey();
+  const lan = udp && (await listenOnLan({udp, onLine: serve}));
+  registration =
+    server &&
+    keepRegistered({
+      ...server,
+      secretKey,
+      serials: () => recorders.map(({serial}) => serial),
+      onLine: line => serve(line, server.address.host, true),
+      onTurnedAway: () => tunnels.closeWhere(caller => caller.isThroughServer),
+      timers,
+      log,
+    });
+  const watching = [store.recorders, store.forgotten].map(file =>
+    file.watch(reload),
+  );
+  recorders.forEach(one => reach.learnHardwareAddress(one).catch(logError));
 
   const close = async () => {
     isClosed = true;
-    stopWatching();
+    watching.forEach(stop => stop());
     registration?.close();
     lan?.close();
-    await Promise.all([...tunnels.keys()].map(peers => peers.close()));
+    await tunnels.closeWhere(() => true);
   };
 
-  // A rendezvous that is down may come up, but a wrong token stays wrong.
+  // A server that is down may come up, but a wrong token stays wrong.
+  // A revoked site still serves the phones on its own network.
   const failure = await registration?.firstTry;
-  if (failure?.details?.reason === 'token') {
+  if (failure && isTurnedAway(failure) && (rendezvous || !lan)) {
     await close();
     throw failure;
   }

@@ -1,17 +1,41 @@
-// Keeps a link registered at its rendezvous, through restarts of either.
-import {systemTimers as timers} from '../../src/core/timers.js';
+// Joins a link to its server, and keeps it registered through restarts of either.
+import {nodeSockets as sockets} from '../../node/sockets.js';
+import {RecorderError} from '../../src/core/RecorderError.js';
+import {keepTrying} from '../../src/core/retry.js';
 import {ignore} from '../../src/core/waiting.js';
+import {parseName} from '../../src/devices/names.js';
 import {createLine} from '../../src/p2p/line.js';
 import {
   connectToRendezvous,
-  LINKS_NAMESPACE,
+  LINKS_NAMESPACE as namespace,
 } from '../../src/p2p/rendezvousClient.js';
-import {retryDelayMs} from '../../src/core/retry.js';
+import {siteTokenFor} from '../rendezvous/invitation.js';
 import {signChallenge} from '../rendezvous/linkIdentity.js';
 
 const REPLY_TIMEOUT_MS = 10_000;
 // The operator may free a serial number that another link held.
-const RENEW_MS = 10_000;
+const CLAIM_AGAIN_MS = 10_000;
+
+export const isTurnedAway = ({details}) => details?.reason === 'token';
+
+export const describeTaken = serials =>
+  `Another link holds ${serials.join(', ')}: at the server, revoke its site or run "dvr-viewer rendezvous free"`;
+
+const serverLost = () =>
+  new RecorderError('rendezvousUnreachable', 'Lost the server');
+
+const ask = (socket, ...question) =>
+  socket
+    .timeout(REPLY_TIMEOUT_MS)
+    .emitWithAck(...question)
+    .catch(() => Promise.reject(serverLost()));
+
+/** Gives those of `serials` that another link holds. */
+const claim = async (socket, event, {secretKey, serials}) => {
+  const proof = signChallenge(secretKey, await ask(socket, 'challenge'));
+  const held = await ask(socket, event, {...proof, serials});
+  return serials.filter(serial => !held.includes(serial));
+};
 
 const takeCalls = (socket, onLine) => {
   const lines = new Map();
@@ -33,6 +57,32 @@ const takeCalls = (socket, onLine) => {
   socket.on('disconnect', () => lines.forEach(line => line.close()));
 };
 
+/** Spends an invitation, and reserves `serials`. Gives those that another link holds. */
+export const joinServer = async ({store, invitation, serials, timers}) => {
+  const {address, secret} = invitation;
+  const secretKey = store.secretKey();
+  const token = siteTokenFor(secret, secretKey);
+  const auth = {token, invitation: secret};
+  const socket = await connectToRendezvous(address, {
+    namespace,
+    auth,
+    sockets,
+    timers,
+  }).catch(error => {
+    throw isTurnedAway(error)
+      ? new RecorderError('authFailed', error.message)
+      : error;
+  });
+  try {
+    const site = parseName(await ask(socket, 'site')) ?? address.host;
+    store.membership.write({address, token, site});
+    store.rendezvous.write(address);
+    return await claim(socket, 'reserve', {secretKey, serials});
+  } finally {
+    socket.close();
+  }
+};
+
 /** `firstTry` resolves to the first attempt's error, or to null. */
 export const keepRegistered = ({
   address,
@@ -40,13 +90,16 @@ export const keepRegistered = ({
   secretKey,
   serials,
   onLine,
+  onTurnedAway = ignore,
+  timers,
   log,
 }) => {
   const running = new AbortController();
   const {signal} = running;
-  const firstTry = {};
-  firstTry.promise = new Promise(resolve => Object.assign(firstTry, {resolve}));
+  let onFirstTry;
+  const firstTry = new Promise(resolve => (onFirstTry = resolve));
   let socket = null;
+  let taken = [];
   let lastStatus = null;
 
   const report = status => {
@@ -57,50 +110,65 @@ export const keepRegistered = ({
   };
 
   const register = async () => {
-    const ask = (...args) =>
-      socket.timeout(REPLY_TIMEOUT_MS).emitWithAck(...args);
-    const proof = signChallenge(secretKey, await ask('challenge'));
     const wanted = serials();
-    const held = await ask('register', {...proof, serials: wanted});
-    const taken = wanted.filter(serial => !held.includes(serial));
+    taken = await claim(socket, 'register', {secretKey, serials: wanted});
     report(
       taken.length > 0
-        ? `Another link holds ${taken.join(', ')}: run "dvr-viewer rendezvous free" at the rendezvous`
-        : `Registered at the rendezvous: ${wanted.join(', ') || 'no recorder yet'}`,
+        ? describeTaken(taken)
+        : `Registered at the server: ${wanted.join(', ') || 'no recorder yet'}`,
     );
   };
-  const renew = () =>
-    socket?.connected && register().catch(() => socket.close());
 
-  const run = async () => {
-    for (let failures = 0; !signal.aborted; failures++) {
-      try {
-        const options = {namespace: LINKS_NAMESPACE, auth: {token}, signal};
-        socket = await connectToRendezvous(address, options);
-        const gone = new Promise(resolve => socket.once('disconnect', resolve));
-        takeCalls(socket, onLine);
-        await register();
-        firstTry.resolve(null);
-        failures = 0;
-        await gone;
-        report('Lost the rendezvous; trying again');
-      } catch (error) {
-        socket?.close();
-        firstTry.resolve(error);
-        report(error.message);
-      }
-      await timers.sleep(retryDelayMs(timers, failures), signal).catch(ignore);
+  const renew = () => {
+    const used = socket;
+    // The next connection registers afresh.
+    return used?.connected && register().catch(() => used.close());
+  };
+
+  const stayRegistered = async ({markWorking}) => {
+    socket = await connectToRendezvous(address, {
+      namespace,
+      auth: {token},
+      sockets,
+      timers,
+      signal,
+    });
+    const gone = new Promise(resolve => socket.once('disconnect', resolve));
+    let spreadMs = 0;
+    socket.on('spread', ms => (spreadMs = ms));
+    takeCalls(socket, onLine);
+    await register();
+    markWorking();
+    onFirstTry(null);
+    await gone;
+    report(serverLost().message);
+    // A server with many links asks them not to return all at once.
+    await timers.sleep(spreadMs * timers.random(), signal);
+    throw serverLost();
+  };
+
+  const onFailure = error => {
+    socket?.close();
+    onFirstTry(error);
+    report(error.message);
+    if (isTurnedAway(error)) {
+      onTurnedAway();
     }
   };
-  const timer = setInterval(renew, RENEW_MS);
-  run();
+
+  // Only closing ends it.
+  keepTrying({timers, signal, onFailure}, stayRegistered).catch(ignore);
+  const stopClaiming = timers.every(
+    CLAIM_AGAIN_MS,
+    () => taken.length > 0 && renew(),
+  );
 
   return {
-    firstTry: firstTry.promise,
+    firstTry,
     renew,
     close: () => {
       running.abort();
-      clearInterval(timer);
+      stopClaiming();
       socket?.close();
     },
   };

@@ -1,49 +1,40 @@
 // A site link's folder. It is as sensitive as the recorders' passwords.
-// `link add` and `link remove` write the recorders; `link run` writes the rest.
-import {readFileSync, unwatchFile, watchFile} from 'node:fs';
-import {join} from 'node:path';
-import {RecorderError} from '../../src/core/RecorderError.js';
 import {randomHex} from '../../src/p2p/handshake.js';
-import {writePrivateFile} from '../privateFile.js';
-
-const WATCH_INTERVAL_MS = 500;
-
-const jsonFile = (path, whenMissing) => ({
-  read: () => {
-    try {
-      return JSON.parse(readFileSync(path, 'utf8'));
-    } catch (error) {
-      if (error.code === 'ENOENT') {
-        return whenMissing;
-      }
-      // A parser's message quotes the file.
-      const cause = error.code ?? 'it is damaged';
-      throw new RecorderError('badInput', `Cannot read ${path}: ${cause}`);
-    }
-  },
-  write: value => writePrivateFile(path, JSON.stringify(value, null, 2)),
-  /** Gives the way to stop. */
-  watch: onChange => {
-    watchFile(path, {interval: WATCH_INTERVAL_MS}, onChange);
-    return () => unwatchFile(path, onChange);
-  },
-});
+import {openDataFolder} from '../dataFolder.js';
 
 /**
- * A recorder is `{serial, type, model, host, port, tls, peerKey, streamPort,
- * mediaPort?, enrolmentId, logins: [{userId, secret, pairingSeed}]}`.
+ * @typedef {object} EnrolledLogin
+ * @property {string} userId
+ * @property {string} secret See `loginSecret`.
+ * @property {string} pairingSeed Every pairing key derives from it, so a new one revokes all.
+ * @property {string} [firstPasswordTag] Of the enrolled password, once a phone has brought another.
+ *
+ * @typedef {object} EnrolledRecorder `{serial, type, model, host, port, tls, streamPort, mediaPort?}`, and:
+ * @property {string} [peerKey] Its TLS key at enrolment.
+ * @property {string} [hardwareAddress] Where it is on the link's own network.
+ * @property {boolean} [allowBasic]
+ * @property {string} enrolmentId What guesses are counted under.
+ * @property {EnrolledLogin[]} logins
  */
+
+export const loginOf = (recorder, userId) =>
+  recorder?.logins.find(login => login.userId === userId);
+
 export const openLinkStore = dataDir => {
-  const file = (name, whenMissing) =>
-    jsonFile(join(dataDir, `${name}.json`), whenMissing);
-  const recorders = file('recorders', []);
-  const identity = file('identity', null);
+  const {json} = openDataFolder(dataDir);
+  const recorders = json('recorders', []);
+  const identity = json('identity');
 
   return {
     recorders,
-    guesses: file('guesses', {}),
-    /** Where `link run` last registered, for the code that `link add` prints. */
-    rendezvous: file('rendezvous', null),
+    guesses: json('guesses'),
+    /** Only `link run` writes the phones, and only `link forget` the forgotten. */
+    phones: json('phones'),
+    forgotten: json('forgotten', []),
+    /** `{address, token, site}`, once `link setup` has joined a server. */
+    membership: json('membership'),
+    /** The server last used, for the code that `link add` prints. */
+    rendezvous: json('rendezvous'),
 
     secretKey: () => {
       if (!identity.read()) {
@@ -64,6 +55,16 @@ export const openLinkStore = dataDir => {
         {...recorder, enrolmentId: randomHex(8), logins},
       ]);
     },
+
+    /** `changesTo(recorder)` gives the fields that change. */
+    amend: (serial, changesTo) =>
+      recorders.write(
+        recorders
+          .read()
+          .map(one =>
+            one.serial === serial ? {...one, ...changesTo(one)} : one,
+          ),
+      ),
 
     /** Whether it was enrolled. */
     remove: serial => {

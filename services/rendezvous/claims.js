@@ -1,35 +1,32 @@
-// Which link's key holds each serial number. The first keeps it until the
-// operator frees it. On disk that is one file a serial, so that `free` works
-// beside a running server.
-import {existsSync, mkdirSync, readFileSync, rmSync} from 'node:fs';
-import {join} from 'node:path';
-import {writePrivateFile} from '../privateFile.js';
+// Who holds each serial number: a site's ID, or the key of a link that uses the
+// shared token. The first keeps it until the operator frees it. That is one file
+// a serial, so that commands work beside a running server.
 
-const claimFile = (dataDir, serial) => join(dataDir, 'claims', serial);
+const fileOf = serial => `claims/${serial}`;
 
-const filesIn = dataDir => {
-  mkdirSync(join(dataDir, 'claims'), {recursive: true, mode: 0o700});
+export const openClaims = folder => {
+  const holderOf = serial => folder.read(fileOf(serial));
+  /** Whether there was a claim to free. */
+  const free = serial => folder.remove(fileOf(serial));
+
   return {
-    has: serial => existsSync(claimFile(dataDir, serial)),
-    get: serial => readFileSync(claimFile(dataDir, serial), 'utf8'),
-    set: (serial, key) => writePrivateFile(claimFile(dataDir, serial), key),
-  };
-};
+    holderOf,
+    free,
 
-/** Gives `claim(serial, publicKey)`: whether that key holds it now. */
-export const openClaims = dataDir => {
-  const holders = dataDir ? filesIn(dataDir) : new Map();
-  return (serial, publicKey) => {
-    if (!holders.has(serial)) {
-      holders.set(serial, publicKey);
-    }
-    return holders.get(serial) === publicKey;
-  };
-};
+    /** Whether `holder` has it now. A link that becomes a site keeps what its key held. */
+    claim: (serial, {holder, publicKey}) => {
+      const before = holderOf(serial);
+      const isAllowed = [null, holder, publicKey].includes(before);
+      if (isAllowed && before !== holder) {
+        folder.write(fileOf(serial), holder);
+      }
+      return isAllowed;
+    },
 
-/** Whether there was a claim to free. */
-export const freeClaim = (dataDir, serial) => {
-  const wasClaimed = existsSync(claimFile(dataDir, serial));
-  rmSync(claimFile(dataDir, serial), {force: true});
-  return wasClaimed;
+    freeAllOf: holder =>
+      folder
+        .list('claims')
+        .filter(serial => holderOf(serial) === holder)
+        .forEach(free),
+  };
 };

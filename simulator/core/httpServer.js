@@ -2,7 +2,7 @@
 import {createServer} from 'node:http';
 import {createServer as createTlsServer} from 'node:https';
 import {buffer} from 'node:stream/consumers';
-import {makeCertificate} from './certificate.js';
+import {makeCertificate} from '../../node/certificate.js';
 import {INSIDE_HOST, serve} from './tcpServer.js';
 
 const readRequest = async (incoming, scheme, {insideAddress}) => {
@@ -62,7 +62,7 @@ export const startHttpServer = (
   };
 
   const server = tls
-    ? createTlsServer(makeCertificate(), answer)
+    ? createTlsServer(makeCertificate('recorder'), answer)
     : createServer(answer);
   // A tunnel's POST never ends.
   server.requestTimeout = 0;
@@ -77,7 +77,7 @@ export const startHttpServer = (
   });
   if (tls) {
     recorder.on('replaceCertificate', () =>
-      server.setSecureContext(makeCertificate()),
+      server.setSecureContext(makeCertificate('recorder')),
     );
   }
   return serve(recorder, server, port);

@@ -1,6 +1,5 @@
 // Looks for a serial number on the local network and at the rendezvous at the
 // same time. Nothing here uses a password in a way that could be checked.
-import {systemTimers as timers} from '../core/timers.js';
 import {isLoopback} from '../net/hosts.js';
 import {ignore} from '../core/waiting.js';
 import {isSerialOf, linkProbe, searchLan} from './lanSearch.js';
@@ -13,20 +12,18 @@ const HEAD_START_MS = 250;
 const LOCAL_CONNECT_MS = 2000;
 const MAX_LOCAL_LINKS = 8;
 
-export const callThroughRendezvous = async (address, login, signal) => ({
-  ...(await dialLink(
-    await lineThroughRendezvous(address, signal),
-    login,
-    signal,
-  )),
+/** `via` is `{sockets, timers, signal?}`. */
+export const callThroughRendezvous = async (address, login, via) => ({
+  ...(await dialLink(await lineThroughRendezvous(address, via), login, via)),
   isLoopback: isLoopback(address.host),
 });
 
-const callLocally = async (sockets, {host, port}, login, signal) => {
+const callLocally = async ({host, port}, login, via) => {
+  const {sockets, signal} = via;
   const timeoutMs = LOCAL_CONNECT_MS;
   const socket = await sockets.connect({host, port, timeoutMs, signal});
   return {
-    ...(await dialLink(lineOverSocket(socket), login, signal)),
+    ...(await dialLink(lineOverSocket(socket), login, via)),
     isLoopback: isLoopback(host),
     localHost: host,
   };
@@ -40,15 +37,18 @@ const callLocally = async (sockets, {host, port}, login, signal) => {
 export const findWay = ({
   sockets,
   udp,
+  timers,
   probe,
   rendezvous,
   login,
   knownHosts,
   isTrusted,
 }) =>
-  new Promise(resolve => {
+  new Promise((resolve, reject) => {
     const searching = new AbortController();
     const {signal} = searching;
+    const via = {sockets, timers, signal};
+    // The end of the search cuts it short.
     const headStart = timers
       .sleep(udp ? HEAD_START_MS : 0, signal)
       .catch(ignore);
@@ -68,7 +68,8 @@ export const findWay = ({
     const onLink = link => {
       const key = `${link.host} ${link.port}`;
       if (!localCalls.has(key) && localCalls.size < MAX_LOCAL_LINKS) {
-        const calling = callLocally(sockets, link, login, signal);
+        // Any link nearby answers the probe, and those of other recorders hang up.
+        const calling = callLocally(link, login, via);
         localCalls.set(
           key,
           calling.then(call => settle({call}), ignore),
@@ -87,11 +88,12 @@ export const findWay = ({
     };
 
     const search = (wanted, onFound) =>
-      udp && searchLan({udp, probe: wanted, knownHosts, onFound, signal});
+      udp &&
+      searchLan({udp, timers, probe: wanted, knownHosts, onFound, signal});
 
     const askRendezvous = async () => {
       try {
-        const call = await callThroughRendezvous(rendezvous, login, signal);
+        const call = await callThroughRendezvous(rendezvous, login, via);
         await headStart;
         await Promise.all(trustedAnswers);
         settle({call});
@@ -106,11 +108,11 @@ export const findWay = ({
       rendezvous && askRendezvous(),
     ])
       .then(() => Promise.all([...localCalls.values(), ...trustedAnswers]))
-      .then(() => settle(seen));
+      .then(() => settle(seen), reject);
   });
 
 /** One whole search for bare recorders. Gives `{recorders, others}`, as `findWay` does. */
-export const findRecorders = async ({udp, probe, serial}) => {
+export const findRecorders = async ({udp, timers, probe, serial}) => {
   const seen = {recorders: [], others: []};
   const onFound = found =>
     (isSerialOf(probe, found.serialNumber, serial)
@@ -118,6 +120,7 @@ export const findRecorders = async ({udp, probe, serial}) => {
       : seen.others
     ).push(found);
   const {signal} = new AbortController();
-  await (udp && searchLan({udp, probe, knownHosts: [], onFound, signal}));
+  await (udp &&
+    searchLan({udp, timers, probe, knownHosts: [], onFound, signal}));
   return seen;
 };

@@ -2,7 +2,7 @@
 // cipher a direction. Shares, session IDs and sealed boxes travel as hex or base64.
 import {chacha20poly1305} from '@noble/ciphers/chacha.js';
 import {expand} from '@noble/hashes/hkdf.js';
-import {sha512} from '@noble/hashes/sha2.js';
+import {sha256, sha512} from '@noble/hashes/sha2.js';
 import {bytesToHex, hexToBytes, randomBytes} from '@noble/hashes/utils.js';
 import {toBytes, toText, viewOf} from '../net/bytes.js';
 import {joinWithLengths, startCpace} from './cpace.js';
@@ -21,6 +21,9 @@ export const randomHex = (length = KEY_BYTES) =>
 /** Not stretched, as a phone is too slow for that: guard it like the password. */
 export const loginSecret = ({serial, userId, password}) =>
   bytesToHex(sha512(joinTexts(serial, userId, password)));
+
+/** Names a password to one who knows it. It opens no handshake. */
+export const passwordTagOf = secret => bytesToHex(sha256(hexToBytes(secret)));
 
 /** Each call gives the cipher for the next message, so none can be replayed or dropped. */
 const cipherSequence = (sharedKey, direction) => {

@@ -3,7 +3,6 @@
 // A probe is `{port, replyPort?, group?, request(round), readReply(bytes)}`: it
 // goes to `port` of its multicast `group`, or else by broadcast. `udp.open({port,
 // group, onMessage(bytes, host)})` gives `{send(bytes, host, port), close()}`.
-import {systemTimers} from '../core/timers.js';
 import {toBytes, toText} from '../net/bytes.js';
 import {ignore} from '../core/waiting.js';
 
@@ -58,7 +57,7 @@ export const readProbeReply = (probe, bytes) => {
  */
 export const searchLan = async ({
   udp,
-  timers = systemTimers,
+  timers,
   probe,
   knownHosts,
   listensUntil,
@@ -75,6 +74,7 @@ export const searchLan = async ({
   // A maker's own tool may hold the port; some devices answer any other too.
   const socket = await openOn(probe.replyPort ?? 0)
     .catch(() => openOn(0))
+    // Without a network there is no socket, and nothing to find.
     .catch(ignore);
   if (!socket) {
     return;

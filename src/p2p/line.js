@@ -2,12 +2,11 @@
 //
 //   phone  {type: 'dial', serial, userId, pairId?, sid, share}
 //   link   {type: 'answer', share}
-//   phone  {type: 'sealed', box}      its proof
+//   phone  {type: 'sealed', box}      its proof: {isLoopback, passwordTag?, password?}
 //   link   {type: 'accept', box}      the rendezvous adds `iceServers`, and tells
 //                                     the link the same as {type: 'ice'}
 //   both   {type: 'sealed', box}      offers, answers and candidates
-//   any    {type: 'ended', error, secondsLeft?}
-import {systemTimers as timers} from '../core/timers.js';
+//   any    {type: 'ended', error, secondsLeft?, reason?, since?, box?}
 import {toBytes, toText} from '../net/bytes.js';
 import {cancelled} from '../core/waiting.js';
 
@@ -43,7 +42,7 @@ export const createLine = transport => {
     send: message => isClosed || transport.send(message),
     /** The next message; an `ended` one once the line has closed. */
     next,
-    nextWithin: ms =>
+    nextWithin: (timers, ms) =>
       timers.withDeadline(next(), ms, cancelled).catch(() => ENDED),
     receive: message => {
       if (

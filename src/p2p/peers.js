@@ -22,6 +22,7 @@ const addressIn = candidate => candidate.split(' ')[4];
  */
 export const createPeers = ({
   PeerConnection,
+  timers,
   line,
   cipher,
   iceServers,
@@ -33,7 +34,7 @@ export const createPeers = ({
   let silence = 0;
   let silentHeartbeats = FIRST_SILENT_HEARTBEATS;
   let isClosed = false;
-  let releaseTimer;
+  let cancelRelease;
   let onReleased;
   const released = new Promise(resolve => {
     onReleased = resolve;
@@ -54,17 +55,17 @@ export const createPeers = ({
     });
 
   const release = () => {
-    clearTimeout(releaseTimer);
+    cancelRelease();
     peers.splice(0).forEach(({connection}) => connection.close());
     onReleased();
   };
 
   const stop = releaseMs => {
     isClosed = true;
-    clearInterval(heartbeatTimer);
+    stopHeartbeat();
     line.close();
     peers.forEach(({sockets}) => sockets.forEach((_, one) => one.abandon()));
-    releaseTimer = setTimeout(release, releaseMs);
+    cancelRelease = timers.after(releaseMs, release);
     events.emit('close');
   };
 
@@ -78,9 +79,8 @@ export const createPeers = ({
   };
 
   // ICE takes half a minute to give up on a peer that has lost power.
-  const heartbeatTimer = setInterval(
-    () => (++silence > silentHeartbeats ? close() : sayToAll('.')),
-    HEARTBEAT_MS,
+  const stopHeartbeat = timers.every(HEARTBEAT_MS, () =>
+    ++silence > silentHeartbeats ? close() : sayToAll('.'),
   );
 
   const adopt = (peer, channel, isOpener = false) => {
@@ -96,7 +96,7 @@ export const createPeers = ({
     const connection = new PeerConnection({
       iceServers: servers.map(server => ({...server})),
     });
-    const heartbeat = connection.createDataChannel('pulse', {
+    const heartbeat = connection.createDataChannel('heartbeat', {
       negotiated: true,
       id: 0,
     });
@@ -121,7 +121,7 @@ export const createPeers = ({
       events.emit('open', peer);
     });
     heartbeat.addEventListener('close', () =>
-      isClosed ? setTimeout(release) : onLost(),
+      isClosed ? timers.after(0, release) : onLost(),
     );
     heartbeat.addEventListener('message', ({data}) =>
       data === GOODBYE ? onLost() : heard(),
@@ -156,6 +156,7 @@ export const createPeers = ({
     return peers[index].connection.setLocalDescription({type, sdp});
   };
 
+  // A step that fails ends the tunnel, which its user hears of as 'close'.
   const inTurn = (peer, step) => {
     peer.steps = peer.steps.then(() => isClosed || step()).catch(close);
   };
@@ -194,6 +195,7 @@ export const createPeers = ({
       }
     }
   };
+  // A message that does not open was forged or lost, and none after it can.
   readLine().catch(close);
 
   return Object.assign(events, {

@@ -2,60 +2,81 @@
 import {io} from 'socket.io-client';
 import {formatHostPort, isLoopback} from '../net/hosts.js';
 import {RecorderError} from '../core/RecorderError.js';
-import {cancelled, onAbort, throwIfAborted} from '../core/waiting.js';
+import {throwIfAborted, unlessAborted} from '../core/waiting.js';
 import {createLine} from './line.js';
+import {pinnedTransport} from './pinnedTransport.js';
+
+/**
+ * @typedef {object} ServerAddress
+ * @property {string} host
+ * @property {number} port
+ * @property {string} [serverKey] The only key to accept. Without it, the
+ *   system must trust the server's certificate.
+ */
 
 export const LINKS_NAMESPACE = '/links';
 const CONNECT_TIMEOUT_MS = 8000;
 
-const connectTo = (url, {auth, signal}) =>
-  new Promise((resolve, reject) => {
-    throwIfAborted(signal);
-    const socket = io(url, {
-      auth,
-      transports: ['websocket'],
-      forceNew: true,
-      reconnection: false,
-    });
-    const stopWaiting = () => {
-      clearTimeout(timer);
-      stopWatching();
-    };
-    const fail = error => {
-      stopWaiting();
-      socket.close();
-      reject(error);
-    };
-    const unreachable = ({message, description, data}) =>
-      fail(
-        new RecorderError(
-          'rendezvousUnreachable',
-          `Cannot use the rendezvous at ${url}: ${description?.message ?? message}`,
-          {reason: data?.reason},
-        ),
-      );
-    const timer = setTimeout(unreachable, CONNECT_TIMEOUT_MS, {
-      message: 'no answer',
-    });
-    const stopWatching = onAbort(signal, () => fail(cancelled()));
-    socket.once('connect_error', unreachable);
-    socket.once('connect', () => {
-      stopWaiting();
-      resolve(socket);
-    });
+const connectTo = async (url, transport, {auth, timers, signal}) => {
+  throwIfAborted(signal);
+  const socket = io(url, {
+    auth,
+    transports: [transport],
+    forceNew: true,
+    reconnection: false,
   });
+  const unreachable = (cause, reason) =>
+    new RecorderError(
+      'rendezvousUnreachable',
+      `Cannot use the server at ${url}: ${cause}`,
+      {reason},
+    );
+  const connected = new Promise((resolve, reject) => {
+    socket.once('connect', resolve);
+    socket.once('connect_error', ({message, description: cause, data}) =>
+      reject(
+        unreachable(
+          cause?.message ?? message,
+          (cause?.details ?? data)?.reason,
+        ),
+      ),
+    );
+  });
+  try {
+    await timers.withDeadline(
+      unlessAborted(connected, signal),
+      CONNECT_TIMEOUT_MS,
+      () => unreachable('no answer'),
+    );
+    return socket;
+  } catch (error) {
+    socket.close();
+    throw error;
+  }
+};
 
-/** Gives a connected socket.io socket. Plain text is tried on loopback only. */
-export const connectToRendezvous = (address, {namespace = '', ...options}) => {
-  const over = scheme =>
-    connectTo(`${scheme}://${formatHostPort(address)}${namespace}`, options);
+/**
+ * Gives a connected socket.io socket. Plain text is tried on loopback only.
+ * @param {ServerAddress} address
+ */
+export const connectToRendezvous = (address, {namespace = '', ...via}) => {
+  const over = (scheme, transport = 'websocket') =>
+    connectTo(
+      `${scheme}://${formatHostPort(address)}${namespace}`,
+      transport,
+      via,
+    );
+  if (address.serverKey) {
+    return over('wss', pinnedTransport(address, via));
+  }
+  // Where both fail, the likelier one's failure is told.
   return isLoopback(address.host)
     ? over('ws').catch(error => over('wss').catch(() => Promise.reject(error)))
     : over('wss');
 };
 
-export const lineThroughRendezvous = async (address, signal) => {
-  const socket = await connectToRendezvous(address, {signal});
+export const lineThroughRendezvous = async (address, via) => {
+  const socket = await connectToRendezvous(address, via);
   const line = createLine({
     send: message => socket.send(message),
     close: () => socket.close(),

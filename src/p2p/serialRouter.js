@@ -1,15 +1,20 @@
 // From a serial number to a route: decides which secret may be used, and when.
-import {sha256} from '@noble/hashes/sha2.js';
-import {bytesToHex, hexToBytes} from '@noble/hashes/utils.js';
-import {systemTimers as timers} from '../core/timers.js';
 import {RecorderError} from '../core/RecorderError.js';
 import {ignore} from '../core/waiting.js';
 import {createBareRecorder} from './bareRecorder.js';
 import {callThroughRendezvous, findWay} from './findWay.js';
-import {loginSecret, randomHex} from './handshake.js';
+import {loginSecret, passwordTagOf, randomHex} from './handshake.js';
 import {openTunnelRoute} from './tunnelRoute.js';
 
-// Sixteen tiles retry by turns, and a rendezvous limits calls.
+/**
+ * @typedef {object} Pairing
+ * @property {string} pairId
+ * @property {string} key
+ * @property {string | null} passwordTag Of the password that the link last took
+ *   from this phone; null once the link is known to hold another.
+ */
+
+// Sixteen tiles retry by turns.
 const RETRY_SPACING_MS = 1500;
 
 const pairingRefused = () =>
@@ -34,15 +39,23 @@ export const createSerialRouter = ({
   family,
   sockets,
   udp,
+  timers,
   loadPeerConnection,
   pairings,
   openAt,
 }) => {
-  const {serialNumber: serial, userId, host, port} = device;
-  const rendezvous = host ? {host, port} : null;
+  const {serialNumber: serial, userId, host, port, serverKey} = device;
+  const rendezvous = host ? {host, port, serverKey} : null;
   const bare = createBareRecorder({device, family, sockets, openAt});
+  /** @type {Pairing | null} */
   let pairing = null;
-  let lastTriedAt = 0;
+  let nextRetryAt = 0;
+
+  const keep = given => {
+    pairing = given;
+    // If it cannot be saved, the next visit uses the password again.
+    pairings.save(pairing).catch(ignore);
+  };
 
   const enter = async (call, {trust, passwordTag}) => {
     const PeerConnection = await loadPeerConnection().catch(error => {
@@ -54,28 +67,22 @@ export const createSerialRouter = ({
     if (call.localHost) {
       trust.linkHost = call.localHost;
     }
-    if (given) {
-      pairing = {pairId: given.pairId, key: given.key, passwordTag};
-      // If it cannot be saved, the next visit pairs again.
-      pairings.save(pairing).catch(ignore);
+    if (given || pairing.passwordTag !== passwordTag) {
+      const {pairId, key} = given ?? pairing;
+      keep({pairId, key, passwordTag});
     }
     const isLocal = Boolean(call.localHost);
-    return openTunnelRoute({...accepted, PeerConnection, isLocal});
+    return openTunnelRoute({...accepted, PeerConnection, timers, isLocal});
   };
 
-  const pairedLogin = () => ({
-    serial,
-    userId,
-    pairId: pairing.pairId,
-    secret: pairing.key,
-  });
-
-  /** `onCall(call)` gives the route through a link that has answered. */
-  const open = async (login, request, onCall) => {
+  /** `onCall(call, request)` gives the route through a link that has answered. */
+  const open = async (secrets, request, onCall = enter) => {
     const {trust} = request;
+    const login = {serial, userId, ...secrets};
     const way = await findWay({
       sockets,
       udp,
+      timers,
       probe: family.probe,
       rendezvous,
       login,
@@ -86,57 +93,69 @@ export const createSerialRouter = ({
       return way.recorder ? bare.open(trust) : bare.fallBack(request, way);
     }
     try {
-      return await onCall(way.call);
+      return await onCall(way.call, request);
     } catch (error) {
       // A false link on this Wi-Fi must not keep a paired phone from the real one.
-      if (!way.call.localHost || !rendezvous || !pairing) {
+      const mayBeFalse = way.call.localHost && !error.isSealed;
+      if (!mayBeFalse || !rendezvous || !login.pairId) {
         throw error;
       }
-      const call = await callThroughRendezvous(rendezvous, pairedLogin()).catch(
-        () => Promise.reject(error),
-      );
+      const call = await callThroughRendezvous(rendezvous, login, {
+        sockets,
+        timers,
+      })
+        // With no second opinion to be had, the first stands.
+        .catch(() => Promise.reject(error));
       return enter(call, request);
     }
   };
 
-  return async request => {
-    const {password, userAsked} = request;
+  /** A password that the link has not taken from this phone goes to it sealed. */
+  const openPaired = request => {
+    const {password, passwordTag} = request;
+    const {pairId, key: secret} = pairing;
+    const isNew = pairing.passwordTag !== passwordTag;
+    const hello = {passwordTag, ...(isNew && {password})};
+    return open({pairId, secret, hello}, request);
+  };
+
+  /** Throws, unless the password may now be tried in place of the pairing. */
+  const hearRefusal = (error, {userAsked, passwordTag}) => {
+    if (error.isSealed && pairing.passwordTag === passwordTag) {
+      keep({...pairing, passwordTag: null});
+    }
+    if (error.isSealed || error.code !== 'authFailed') {
+      throw error;
+    }
+    // The user is told first: a link's word alone never draws the password.
+    if (!userAsked || !pairings.refusedIds.has(pairing.pairId)) {
+      pairings.refusedIds.add(pairing.pairId);
+      throw pairingRefused();
+    }
+  };
+
+  return async asked => {
+    const {password, userAsked, signal} = asked;
     if (!userAsked) {
-      const sinceMs = Math.max(Date.now() - lastTriedAt, 0);
-      await timers.sleep(Math.max(RETRY_SPACING_MS - sinceMs, 0));
+      await timers.sleep(Math.max(nextRetryAt - timers.steadyNow(), 0), signal);
     }
-    lastTriedAt = Date.now();
-    bare.hear(request);
+    nextRetryAt = timers.steadyNow() + RETRY_SPACING_MS;
+    bare.hear(asked);
 
-    // A pairing stands for one password: another must be put to the link.
     const secret = loginSecret({serial, userId, password});
-    const passwordTag = bytesToHex(sha256(hexToBytes(secret)));
-    if (pairing?.passwordTag !== passwordTag) {
-      const saved = await pairings.read();
-      pairing = saved?.passwordTag === passwordTag ? saved : null;
-    }
-
-    const attempt = {...request, passwordTag};
-    const signIn = login => open(login, attempt, call => enter(call, attempt));
-    if (pairing) {
-      const {pairId} = pairing;
+    const request = {...asked, passwordTag: passwordTagOf(secret)};
+    pairing ??= await pairings.read();
+    if (pairing && (userAsked || pairing.passwordTag === request.passwordTag)) {
       try {
-        return await signIn(pairedLogin());
+        return await openPaired(request);
       } catch (error) {
-        if (error.code !== 'authFailed') {
-          throw error;
-        }
-        // The user is told first: a link's word alone never draws the password.
-        if (!userAsked || !pairings.refusedIds.has(pairId)) {
-          pairings.refusedIds.add(pairId);
-          throw pairingRefused();
-        }
+        hearRefusal(error, request);
       }
     }
     if (userAsked) {
-      return signIn({serial, userId, secret});
+      return open({secret}, request);
     }
-    return open({serial, userId, secret: randomHex()}, attempt, call => {
+    return open({secret: randomHex()}, request, call => {
       call.close();
       throw notPaired();
     });

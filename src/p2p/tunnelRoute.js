@@ -1,8 +1,8 @@
 // The phone's end of a tunnel, as a route: `dial` opens a channel that names a
 // service. The link alone knows which address and port that is.
-import {systemTimers as timers} from '../core/timers.js';
 import {RecorderError} from '../core/RecorderError.js';
 import {ignore, throwIfAborted, unlessAborted} from '../core/waiting.js';
+import {recorderUnreachable} from './callFailures.js';
 import {createPeers, PEER_COUNT} from './peers.js';
 
 const OPEN_TIMEOUT_MS = 10000;
@@ -19,19 +19,6 @@ const noPath = () =>
 
 const tunnelLost = () =>
   new RecorderError('linkOffline', 'The site link stopped answering');
-
-const recorderUnreachable = cause =>
-  cause === 'certificate'
-    ? new RecorderError(
-        'unreachable',
-        'The recorder has a new certificate: enrol it at the site link again',
-        {reason: 'linkCertificate'},
-      )
-    : new RecorderError(
-        'unreachable',
-        'The site link cannot reach the recorder',
-        {reason: 'behindLink'},
-      );
 
 const isRelayed = async ({connection}) => {
   const stats = new Map();
@@ -63,6 +50,7 @@ const untilConnected = socket =>
 
 /** `call` is an accepted one; see linkCall.js. The route's `lost` resolves when it dies. */
 export const openTunnelRoute = async ({isLocal, ...call}) => {
+  const {timers} = call;
   const peers = createPeers(call);
   let isLost = false;
   const lost = new Promise(resolve => peers.once('close', resolve)).then(() => {
@@ -100,7 +88,8 @@ export const openTunnelRoute = async ({isLocal, ...call}) => {
 
   const route = {kind: isLocal ? 'local' : 'direct', lost, close: peers.close};
 
-  // ICE may begin on the relay and then find a direct path.
+  // ICE may begin on the relay and then find a direct path. The kind is only a
+  // label, so statistics that cannot be read leave it as it is.
   const refreshKind = async () => {
     if (!isLocal) {
       route.kind = (await isRelayed(peers.opened()[0])) ? 'relay' : 'direct';

@@ -88,6 +88,14 @@ test('video comes through a tunnel, and the native codec decodes every frame', a
   );
 });
 
+test('a server with another key is refused', async () => {
+  openClient({...outside.linked, serverKey: '0'.repeat(64)});
+  await expect(client.connect({password})).rejects.toMatchObject({
+    code: 'rendezvousUnreachable',
+    details: {reason: 'key'},
+  });
+});
+
 test('a recorder is found by multicast, even when the reply port is taken', async () => {
   Object.assign(udp.network, {hosts: [outside.answersAt], busyPorts: [37810]});
   openClient(homeOnly());
