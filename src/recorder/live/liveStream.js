@@ -95,6 +95,13 @@ export const startLiveStream = (
         noteLag();
       });
 
+  /** A camera that gives stills is there, and may only be slow. */
+  const onOverdue = error => {
+    if (error.details.reason !== 'late' || !tile.status().stillUrl) {
+      showFailure(error);
+    }
+  };
+
   const startVideo = (stream, isTrial) =>
     startLiveVideo(services, {
       tile,
@@ -103,7 +110,7 @@ export const startLiveStream = (
       isTrial,
       beforeShowing: stopStills,
       onLag: () => (canStepDown() ? video.end(linkTooSlow()) : noteLag()),
-      onOverdue: showFailure,
+      onOverdue,
     });
 
   /** The last picture bridges the change, for no longer than a silence would. */
