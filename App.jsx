@@ -14,12 +14,14 @@ import {keepSweeping} from './src/platform/share';
 import {Routes} from './src/routes';
 import {createAppStore} from './src/store';
 import {loadList} from './src/store/devicesSlice';
+import {loadViews} from './src/store/viewsSlice';
 
 export const App = () => {
   const [store] = useState(createAppStore);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   usePhoneLanguage();
   useEffect(() => {
+    store.dispatch(loadViews());
     store.dispatch(loadList());
   }, [store]);
   useEffect(() => keepSweeping(), []);

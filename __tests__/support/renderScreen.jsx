@@ -3,6 +3,7 @@ import {useNetInfo} from '@react-native-community/netinfo';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {act, render} from '@testing-library/react-native';
+import {useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
@@ -22,6 +23,15 @@ AppState.addEventListener = (type, listener) => {
   }
   return {remove: () => appStateListeners.delete(listener)};
 };
+
+let network = {type: 'wifi', isConnected: true};
+const networkListeners = new Set();
+const watchNetwork = listener => {
+  networkListeners.add(listener);
+  return () => networkListeners.delete(listener);
+};
+const useNetwork = () => useSyncExternalStore(watchNetwork, () => network);
+useNetInfo.mockImplementation(useNetwork);
 
 /** One screen in a stack of its own. For the whole app, render `<App />`. */
 export const renderScreen = (Screen, {params, state, store} = {}) => {
@@ -54,9 +64,10 @@ export const setAppState = state =>
     [...appStateListeners].forEach(listener => listener(state));
   });
 
-/** Takes effect at the next render. */
-export const setOffline = offline =>
-  useNetInfo.mockReturnValue({
-    type: offline ? 'none' : 'wifi',
-    isConnected: !offline,
+export const setNetwork = type =>
+  act(() => {
+    network = {type, isConnected: type !== 'none'};
+    [...networkListeners].forEach(listener => listener());
   });
+
+export const setOffline = offline => setNetwork(offline ? 'none' : 'wifi');

@@ -9,12 +9,13 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {createFakeClient} from './fakeClient';
+import {OpenRecorder} from '../../src/hooks/video/OpenRecorder';
 import {createAppStore} from '../../src/store';
 import {loadList} from '../../src/store/devicesSlice';
 import {engine} from '../../src/platform/engine';
 import {renderScreen, setAppState, setOffline} from './renderScreen';
 
-const DEVICE = {
+export const DEVICE = {
   id: 'shop',
   name: 'Shop',
   type: 'onvif',
@@ -43,7 +44,12 @@ export const openScreen = async (Screen, script, device, orientation) => {
   engine.demoDevices = async () => [{...DEVICE, ...device}];
   const store = createAppStore();
   await store.dispatch(loadList());
-  renderScreen(Screen, {params: {deviceId: DEVICE.id}, store});
+  const Connected = props => (
+    <OpenRecorder deviceId={DEVICE.id}>
+      <Screen {...props} />
+    </OpenRecorder>
+  );
+  renderScreen(Connected, {params: {deviceId: DEVICE.id}, store});
   await pass();
   return Object.assign(client, {
     store,

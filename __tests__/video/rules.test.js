@@ -3,12 +3,14 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
 import {dayBounds, parsePosixZone} from '../../src/core/zone.js';
+import {DEFAULT_VIEW, fitView} from '../../src/store/gridState.js';
 import {liveActions, liveReducer} from '../../src/store/liveSlice.js';
 import {
   playbackActions,
   playbackReducer,
 } from '../../src/store/playbackSlice.js';
 import * as paging from '../../src/store/paging.js';
+import {layOutTiles, NAME_HEIGHT, slotAt} from '../../src/store/tileFrames.js';
 import * as timeline from '../../src/hooks/search/timeline.js';
 import {panBy, pinchBy, UNZOOMED} from '../../src/hooks/video/zoom.js';
 
@@ -87,19 +89,50 @@ test('two double taps return to the same page, with the audio off', () =>
     );
   }));
 
-test('tiles cover the grid, and a touch finds the tile under it', () =>
-  check(layouts, sizes, (layout, size) => {
-    let area = 0;
-    for (let slot = 0; slot < layout; slot += 1) {
-      const {left, top, width, height} = paging.slotFrame(slot, layout, size);
-      area += width * height;
-      assert.equal(
-        paging.slotAt({x: left + 1, y: top + height - 1}, layout, size),
-        slot,
-      );
-    }
-    assert.equal(area, size.width * size.height);
+test('tiles and their names stay inside the grid, and a touch finds the tile under it', () =>
+  check(layouts, sizes, fc.option(between(0.5, 4)), (layout, size, aspect) => {
+    const tiling = layOutTiles(layout, size, aspect);
+    const nameRoom = tiling.naming === 'below' ? NAME_HEIGHT : 0;
+    assert.equal(tiling.frames.length, layout);
+    tiling.frames.forEach(({left, top, width, height}, slot) => {
+      const [right, bottom] = [left + width, top + height + nameRoom];
+      assert.ok(left >= 0 && right <= size.width);
+      assert.ok(top >= 0 && bottom <= size.height);
+      assert.equal(slotAt({x: left + 1, y: top + 1}, tiling), slot);
+      assert.equal(slotAt({x: right - 2, y: bottom - 2}, tiling), slot);
+    });
   }));
+
+test('an upright phone’s splits fill its height, with no name on a 16-split’s pictures', () => {
+  const size = {width: 360, height: 530};
+  for (const layout of [4, 9, 16]) {
+    const {frames} = layOutTiles(layout, size);
+    const last = frames.at(-1);
+    assert.ok(last.top + last.height - frames[0].top > size.height * 0.9);
+    assert.ok(last.width > (size.width / Math.sqrt(layout)) * 1.25);
+  }
+  assert.equal(layOutTiles(16, size).naming, 'below');
+  assert.equal(layOutTiles(16, {width: 740, height: 360}).naming, 'number');
+});
+
+test('a remembered view fits any list of channels, and follows its camera', () =>
+  check(
+    channelLists,
+    channelLists,
+    layouts,
+    fc.nat(63),
+    (then, now, layout, page) => {
+      const listOf = numbers => numbers.map(number => ({number}));
+      const left = fitView({...DEFAULT_VIEW, layout, page}, listOf(then));
+      const view = fitView(left, listOf(now));
+      const shown = paging.channelsOnPage(now, view.layout, view.page);
+      assert.ok(shown.length > 0);
+      assert.deepEqual(fitView(view, listOf(now)), view);
+      if (now.includes(left.camera)) {
+        assert.deepEqual(shown, [left.camera]);
+      }
+    },
+  ));
 
 test('Auto is the main stream alone and the sub stream in a split; the others are fixed', () => {
   const kinds = type =>

@@ -1,4 +1,4 @@
-// A connected client for a saved device, for as long as a screen shows it.
+// A connected client for a saved device, for as long as it is asked for.
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Toast from 'react-native-toast-message';
@@ -98,6 +98,7 @@ export const useRecorder = deviceId => {
       unsubscribe();
       attempts.abandon();
       client.close();
+      setSession(null);
     };
   }, [key, loginRef, ownRefs, dispatch]);
 

@@ -4,6 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {useTheme} from 'react-native-paper';
+import {OpenRecorder} from '../hooks/video/OpenRecorder';
 import {DeviceFormScreen} from '../screens/DeviceFormScreen';
 import {ReceivePasswordsScreen} from '../screens/handover/ReceivePasswordsScreen';
 import {SendPasswordsScreen} from '../screens/handover/SendPasswordsScreen';
@@ -17,11 +18,19 @@ import {darkLayout, darkOptions} from './darkScreens';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator();
+const VIDEO_SCREENS = ['Live', 'Search'];
 // From iOS 26 the back swipe starts anywhere, and would take the swipe between pages.
 const VIDEO_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
 const headerLeft = Platform.select({
   web: props => <BrowserBackButton {...props} />,
 });
+
+const withOpenRecorder = ({state, children}) => {
+  const video = state.routes.find(({name}) => VIDEO_SCREENS.includes(name));
+  return (
+    <OpenRecorder deviceId={video?.params.deviceId}>{children}</OpenRecorder>
+  );
+};
 
 export const Routes = () => {
   const {t} = useTranslation();
@@ -32,6 +41,7 @@ export const Routes = () => {
       theme={theme.navigation}
       documentTitle={{enabled: false}}>
       <Stack.Navigator
+        layout={withOpenRecorder}
         screenOptions={{
           headerBackButtonDisplayMode: 'minimal',
           headerBackTitle: t('common.back'),

@@ -3,6 +3,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useSelector, useStore} from 'react-redux';
 import {Notice} from '../components/Notice';
+import {useSaveStill} from '../components/save/useSaveStill';
 import {MomentButtons} from '../components/search/MomentButtons';
 import {SearchControls} from '../components/search/SearchControls';
 import {SearchFailure, SearchStatus} from '../components/search/SearchStatus';
@@ -12,27 +13,33 @@ import {Transport} from '../components/search/Transport';
 import {useMoments} from '../components/search/useMoments';
 import {useTimelineRange} from '../components/search/useTimelineRange';
 import {WhenButtons} from '../components/search/WhenButtons';
-import {GridControls} from '../components/video/GridControls';
+import {ControlButton} from '../components/video/ControlButton';
+import {SaveStillButton} from '../components/video/SaveStillButton';
+import {ToolButton} from '../components/video/ToolButton';
 import {useFullScreen} from '../components/video/useFullScreen';
-import {VideoHeader} from '../components/video/VideoHeader';
 import {VideoScreenFrame} from './video/VideoScreenFrame';
 import {CalendarModal} from '../modals/CalendarModal';
+import {ClipModal} from '../modals/ClipModal';
 import {StartTimeModal} from '../modals/StartTimeModal';
 import {fromLocalTime, parseLocalTime, toLocalTime} from '../core/zone';
 import {playbackActions, selectTransport} from '../store/playbackSlice';
 import {PLAYBACK_LAYOUTS} from '../store/paging';
-import {footageRange} from '../hooks/search/timeline';
+import {useClipDraft} from '../hooks/save/useClipDraft';
+import {useReplay} from '../hooks/search/useReplay';
+import {footageRange, HOUR_MS} from '../hooks/search/timeline';
+import {useCrossing} from '../hooks/video/useCrossing';
 import {useGrid} from '../hooks/video/useGrid';
 import {usePlayback} from '../hooks/search/usePlayback';
 import {useRecorderDay} from '../hooks/search/useRecorderDay';
 import {useRecorderSession} from '../hooks/video/useRecorderSession';
 import {useClockSearch, useSegments} from '../hooks/search/useRecordings';
 
-export const SearchScreen = ({route, navigation}) => {
+export const SearchScreen = () => {
   const {t} = useTranslation();
   const store = useStore();
-  const session = useRecorderSession(route.params.deviceId);
+  const session = useRecorderSession();
   const grid = useGrid('playback', playbackActions, session);
+  const {goLive} = useCrossing(session, grid);
   const {client, info} = session;
   const {numbers} = grid;
   const liveOnly = info?.supportsPlayback === false;
@@ -61,10 +68,22 @@ export const SearchScreen = ({route, navigation}) => {
     [client, paused, isScrubbing],
   );
 
+  useReplay(session, time => {
+    control.playFrom(time, {direction: 'forward'});
+    view.setSpan(HOUR_MS);
+  });
+  const still = useSaveStill(session, grid, {isLive: false});
+  const clip = useClipDraft(session, grid, {
+    date,
+    segments,
+    pause: moments.pause,
+  });
+
   const [picker, setPicker] = useState(null);
   const [initialTime, setInitialTime] = useState({hour: 0, minute: 0});
-  const fullScreen = useFullScreen(picker !== null);
-  const {landscape} = fullScreen;
+  const fullScreen = useFullScreen(
+    picker !== null || clip.draft !== null || still.busy,
+  );
   const closePicker = () => setPicker(null);
 
   const askForTime = () => {
@@ -94,25 +113,17 @@ export const SearchScreen = ({route, navigation}) => {
       onPickTime={askForTime}
     />
   );
-  const header = (
-    <VideoHeader
-      session={session}
-      details={[
-        t('video.search'),
-        foreignOffset &&
-          !liveOnly &&
-          t('video.recorderTime', {offset: foreignOffset}),
-      ]}>
-      {landscape && when}
-    </VideoHeader>
-  );
+  const zoneLabel =
+    foreignOffset &&
+    !liveOnly &&
+    t('video.recorderTime', {offset: foreignOffset});
   const liveOnlyNotice = liveOnly && (
     <Notice
       icon="harddisk-remove"
       title={t('video.liveOnly')}
       hint={t('video.liveOnlyHint')}
       actionLabel={t('video.openLive')}
-      onAction={() => navigation.replace('Live', route.params)}
+      onAction={goLive}
     />
   );
   const status = (
@@ -148,6 +159,17 @@ export const SearchScreen = ({route, navigation}) => {
       onPause={moments.pause}
     />
   );
+  const live = (
+    <ControlButton
+      icon={!fullScreen.landscape && 'access-point'}
+      caption={t('video.live')}
+      onPress={goLive}
+    />
+  );
+  const saveStill = grid.layout === 1 && <SaveStillButton {...still} />;
+  const saveClip = (
+    <ToolButton icon="content-cut" label={t('save.clip')} {...clip.button} />
+  );
 
   return (
     <>
@@ -155,8 +177,19 @@ export const SearchScreen = ({route, navigation}) => {
         session={session}
         grid={grid}
         fullScreen={fullScreen}
-        header={header}
-        aspect={16 / 9}
+        details={[zoneLabel || t('video.search')]}
+        layouts={PLAYBACK_LAYOUTS}
+        status={status}
+        notices={started && search.failure && <SearchFailure search={search} />}
+        headerButton={live}
+        beside={{
+          right: (
+            <>
+              {saveClip}
+              {saveStill}
+            </>
+          ),
+        }}
         substitute={liveOnlyNotice}
         playing={!paused}
         idle={Boolean(info) && !started}
@@ -164,33 +197,30 @@ export const SearchScreen = ({route, navigation}) => {
         playback={playback}
         retryStreams={control?.retry}
         onSkip={({skipTo}) => control.seek(skipTo)}>
-        {notices => (
-          <SearchControls
-            landscape={landscape}
-            pages={<GridControls layouts={PLAYBACK_LAYOUTS} grid={grid} />}
-            when={when}
-            timeline={timeline}
-            moments={
-              day && (
-                <MomentButtons
-                  moments={moments}
-                  isSingle={grid.layout === 1}
-                  isActive={session.active}
-                />
-              )
-            }
-            zoom={day && <TimelineZoom view={view} />}
-            transport={transport}
-            status={status}
-            notices={
-              <>
-                {started && search.failure && <SearchFailure search={search} />}
-                {notices}
-              </>
-            }
-          />
-        )}
+        <SearchControls
+          rowCount={numbers.length}
+          when={when}
+          timeline={timeline}
+          zoom={day && <TimelineZoom view={view} />}
+          transport={transport}
+          moments={
+            <MomentButtons
+              moments={moments}
+              isSingle={grid.layout === 1}
+              isActive={session.active && Boolean(day)}
+            />
+          }
+          live={live}
+          saveStill={saveStill}
+          saveClip={saveClip}
+        />
       </VideoScreenFrame>
+      <ClipModal
+        session={session}
+        draft={clip.draft}
+        onSeek={control?.seek}
+        onClose={clip.close}
+      />
       {date && (
         <>
           <CalendarModal

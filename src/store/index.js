@@ -4,6 +4,7 @@ import {addressBookReducer} from './addressBookSlice';
 import {devicesReducer} from './devicesSlice';
 import {liveReducer} from './liveSlice';
 import {playbackReducer} from './playbackSlice';
+import {viewsReducer} from './viewsSlice';
 
 export const createAppStore = preloadedState =>
   configureStore({
@@ -12,6 +13,7 @@ export const createAppStore = preloadedState =>
       devices: devicesReducer,
       live: liveReducer,
       playback: playbackReducer,
+      views: viewsReducer,
     },
     preloadedState,
     // These development checks walk the whole state, up to 2,000 devices, at

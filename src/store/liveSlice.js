@@ -9,7 +9,7 @@ const liveSlice = createSlice({
   initialState,
   reducers: {
     ...gridReducers,
-    opened: (state, {payload: deviceId}) => ({...initialState, deviceId}),
+    opened: (state, {payload}) => ({...initialState, ...payload}),
     closed: () => initialState,
     /** An unchanged reading redraws nothing. */
     alarmsReported: (state, {payload: states}) => {

@@ -16,29 +16,6 @@ export const channelsOnPage = (channels, layout, page) =>
 export const pageAfterLayoutChange = (page, layout, nextLayout) =>
   Math.floor((page * layout) / nextLayout);
 
-/** Where tile `slot` lies in a grid. Edges are whole points, so no seam shows. */
-export const slotFrame = (slot, layout, {width, height}) => {
-  const side = Math.sqrt(layout);
-  const edge = (step, length) => Math.round((step * length) / side);
-  const column = slot % side;
-  const row = Math.floor(slot / side);
-  const left = edge(column, width);
-  const top = edge(row, height);
-  return {
-    left,
-    top,
-    width: edge(column + 1, width) - left,
-    height: edge(row + 1, height) - top,
-  };
-};
-
-export const slotAt = ({x, y}, layout, {width, height}) => {
-  const side = Math.sqrt(layout);
-  const step = (offset, length) =>
-    Math.max(0, Math.min(side - 1, Math.floor((offset * side) / length)));
-  return step(y, height) * side + step(x, width);
-};
-
 /** The recorder's stream for a device's stream type. */
 export const streamKindFor = (streamType, layout) =>
   streamType === 'main' || (streamType === 'auto' && layout === 1)

@@ -36,7 +36,7 @@ const playbackSlice = createSlice({
     ...gridReducers,
     layoutChosen: leavingReverse(gridReducers.layoutChosen),
     singleViewToggled: leavingReverse(gridReducers.singleViewToggled),
-    opened: (state, {payload: deviceId}) => ({...initialState, deviceId}),
+    opened: (state, {payload}) => ({...initialState, ...payload}),
     closed: () => initialState,
     dateChosen: (state, {payload: date}) => ({...state, ...STOPPED, date}),
     /** Only the user's own pause outlasts a seek. */

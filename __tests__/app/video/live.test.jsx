@@ -1,11 +1,11 @@
 // The Live screen on the scripted client.
-import {useNetInfo} from '@react-native-community/netinfo';
 import {useKeepAwake} from '@sayem314/react-native-keep-awake';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {fakeInfo} from '../../support/fakeClient';
+import {shareText} from '../../../src/platform/share';
 import {LiveScreen} from '../../../src/screens/LiveScreen';
-import {setAppState, setOffline} from '../../support/renderScreen';
+import {setAppState, setNetwork} from '../../support/renderScreen';
 import {
   button,
   openScreen,
@@ -22,12 +22,13 @@ jest.mock('../../../src/platform/engine', () => ({
   engine: {passwords: {sweep: async () => {}}},
 }));
 jest.mock('../../../src/platform/players/Player', () => ({Player: 'Player'}));
+jest.mock('../../../src/platform/share', () => ({shareText: jest.fn()}));
 jest.useFakeTimers({now: Date.UTC(2026, 10, 10, 20)});
 
 const openLive = (script, device) => openScreen(LiveScreen, script, device);
 const kinds = client =>
   [...client.streams.values()].map(({channel, kind}) => `${channel} ${kind}`);
-const doubleTapTopRight = () => tapGesture('video-double-tap', {x: 300, y: 10});
+const doubleTapTopRight = () => tapGesture('video-double-tap', {x: 300, y: 60});
 const hasButton = name => screen.queryByRole('button', {name}) !== null;
 
 describe('the grid', () => {
@@ -110,8 +111,13 @@ describe('the grid', () => {
     expect(client.openChannels()).toEqual([5, 6, 7, 8]);
   });
 
-  test('a single camera opens alone, and is asked for no other stream', async () => {
+  test('a single camera opens alone, stays so, and is asked for no other stream', async () => {
     const client = await openLive({info: fakeInfo({channelCount: 1})});
+    await doubleTapTopRight();
+    expect([hasButton('4-split'), hasButton('Next page')]).toEqual([
+      false,
+      false,
+    ]);
     expect(kinds(client)).toEqual(['1 main']);
     expect(client.callsOf('liveStream')).toHaveLength(1);
   });
@@ -201,6 +207,18 @@ describe('tile states', () => {
     client.script.failures = {};
     await press('Retry');
     expect(client.openChannels()).toEqual([1, 2, 3, 4]);
+  });
+
+  test('a fault offers its report, and a question has none', async () => {
+    const failure = {code: 'noSignal'};
+    await openLive({states: {2: {state: 'noSignal', failure}}});
+    await press('Share report');
+    expect(shareText.mock.calls[0][0].text).toMatch(/A scripted trace$/);
+    screen.unmount();
+    await openLive({failures: {connect: {code: 'passwordNeeded'}}});
+    expect(
+      screen.queryByLabelText('Share report', {includeHiddenElements: true}),
+    ).toBeNull();
   });
 
   test('a refused login offers Edit and no Retry, in a split and alone', async () => {
@@ -392,12 +410,12 @@ describe('the phone', () => {
 
   test('"No network" replaces the grid, and another network reconnects', async () => {
     const client = await openLive();
-    setOffline(true);
     await press('Next page');
+    setNetwork('none');
     expect(screen.getByText('No network')).toBeOnTheScreen();
     expect(client.openChannels()).toEqual([]);
-    useNetInfo.mockReturnValue({type: 'cellular', isConnected: true});
-    await turnPhone('landscape');
+    setNetwork('cellular');
+    await pass();
     expect(client.callsOf('reconnect')).toHaveLength(1);
     expect(client.openChannels()).toEqual([5, 6, 7, 8]);
   });

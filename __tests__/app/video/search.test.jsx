@@ -329,7 +329,7 @@ describe('playing', () => {
     await tapHour(8);
     await press('Audio');
     expect(heard()).toEqual([true, false, false, false]);
-    await tapGesture('video-tap', {x: 300, y: 10});
+    await tapGesture('video-tap', {x: 300, y: 60});
     expect(heard()).toEqual([false, true, false, false]);
     expect(lastPlayback(client)[3].audio).toBe(2);
     await press('Fast forward');

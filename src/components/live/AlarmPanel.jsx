@@ -5,6 +5,9 @@ import {ActivityIndicator, Switch, Text, useTheme} from 'react-native-paper';
 import {TOUCH_SIZE} from '../../../assets/styles/themes';
 import {PillButton} from '../PillButton';
 import {channelCaption} from '../video/tileText';
+import {LivePanel} from './LivePanel';
+
+const COLUMN_WIDTH = 260;
 
 /** The whole row is the switch, which gives it a target of a thumb's size. */
 const AlarmRow = ({number, channel, on, waiting, onSwitch}) => {
@@ -53,29 +56,34 @@ const AlarmRow = ({number, channel, on, waiting, onSwitch}) => {
   );
 };
 
-export const AlarmPanel = ({alarms: {outputs, switchAlarm}}) => {
+export const AlarmPanel = ({alarms: {outputs, switchAlarm}, onClose}) => {
   const {t} = useTranslation();
   return (
-    <ScrollView style={styles.list}>
-      {outputs?.map((output, index) => (
-        <AlarmRow
-          key={index}
-          number={index + 1}
-          {...output}
-          onSwitch={on => switchAlarm(index, on)}
-        />
-      ))}
-      {!outputs?.length && (
-        <Text variant="bodyMedium">
-          {outputs ? t('video.noAlarmOutputs') : t('video.alarmOutputsUnknown')}
-        </Text>
-      )}
-    </ScrollView>
+    <LivePanel title={t('video.alarm')} width={COLUMN_WIDTH} onClose={onClose}>
+      <ScrollView style={styles.list}>
+        {outputs?.map((output, index) => (
+          <AlarmRow
+            key={index}
+            number={index + 1}
+            {...output}
+            onSwitch={on => switchAlarm(index, on)}
+          />
+        ))}
+        {!outputs?.length && (
+          <Text variant="bodyMedium" style={styles.none}>
+            {outputs
+              ? t('video.noAlarmOutputs')
+              : t('video.alarmOutputsUnknown')}
+          </Text>
+        )}
+      </ScrollView>
+    </LivePanel>
   );
 };
 
 const styles = StyleSheet.create({
   list: {maxHeight: 4.5 * TOUCH_SIZE},
+  none: {padding: 4},
   output: {flexDirection: 'row'},
   off: {minHeight: TOUCH_SIZE, paddingHorizontal: 8},
   row: {

@@ -20,7 +20,6 @@ export const PresetRow = ({client, channel, onFailure}) => {
 
   const renderPreset = ({item: {id, name}}) => (
     <ControlButton
-      icon="map-marker-outline"
       caption={name || t('video.preset', {id})}
       style={[styles.preset, {borderColor: colors.inputBorder}]}
       onPress={() => client.goToPreset(channel, id).catch(onFailure)}
@@ -43,6 +42,6 @@ export const PresetRow = ({client, channel, onFailure}) => {
 
 const styles = StyleSheet.create({
   row: {flexGrow: 0},
-  presets: {gap: 6},
-  preset: {borderWidth: 1},
+  presets: {flexGrow: 1, justifyContent: 'center', gap: 4},
+  preset: {borderWidth: 1, paddingHorizontal: 12},
 });

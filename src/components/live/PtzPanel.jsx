@@ -8,9 +8,13 @@ import {TOUCH_SIZE} from '../../../assets/styles/themes';
 import {failureText} from '../../locales/failureText';
 import {toFailure} from '../../core/RecorderError';
 import {showError} from '../ToastHost';
+import {useLandscape} from '../video/useFullScreen';
+import {LivePanel} from './LivePanel';
 import {PresetRow} from './PresetRow';
 
 const KEY_SIZE = TOUCH_SIZE;
+const KEY_GAP = 4;
+const PAD_SIZE = 3 * KEY_SIZE + 2 * KEY_GAP;
 const NUDGE_MS = 400;
 const ACTIONS = [{name: 'activate'}];
 
@@ -93,7 +97,8 @@ const PtzKey = ({icon, label, move, send}) => {
   );
 };
 
-export const PtzPanel = ({client, channel}) => {
+export const PtzPanel = ({client, channel, onClose}) => {
+  const landscape = useLandscape();
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {directions, zoomIn, zoomOut} = useMemo(() => keysFor(t), [t]);
@@ -108,49 +113,51 @@ export const PtzPanel = ({client, channel}) => {
   );
 
   return (
-    <View style={styles.panel}>
-      {/* Above the keys, so that they do not move from under a finger when the presets come. */}
-      <PresetRow client={client} channel={channel} onFailure={onFailure} />
-      <View style={styles.keys}>
-        <View style={styles.pad}>
-          {directions.map(direction =>
-            direction ? (
-              <PtzKey key={direction.icon} {...direction} send={send} />
-            ) : (
-              <View key="centre" style={styles.key}>
-                <Icon source="cctv" size={22} color={colors.secondaryText} />
-              </View>
-            ),
-          )}
-        </View>
-        <View style={styles.lens}>
-          <PtzKey {...zoomIn} send={send} />
-          <Text
-            variant="bodySmall"
-            style={[
-              styles.caption,
-              {color: colors.secondaryText, backgroundColor: colors.card},
-            ]}>
-            {t('video.lens')}
-          </Text>
-          <PtzKey {...zoomOut} send={send} />
+    <LivePanel title={t('video.ptz')} width={PAD_SIZE} onClose={onClose}>
+      <View style={[styles.panel, landscape && styles.atFoot]}>
+        {/* Above the keys, so that they do not move from under a finger when the presets come. */}
+        <PresetRow client={client} channel={channel} onFailure={onFailure} />
+        <View style={landscape ? styles.stackedKeys : styles.keys}>
+          <View style={styles.pad}>
+            {directions.map(direction =>
+              direction ? (
+                <PtzKey key={direction.icon} {...direction} send={send} />
+              ) : (
+                <View key="centre" style={styles.key}>
+                  <Icon source="cctv" size={22} color={colors.secondaryText} />
+                </View>
+              ),
+            )}
+          </View>
+          <View style={[styles.lens, landscape && styles.lensRow]}>
+            <PtzKey {...zoomIn} send={send} />
+            <Text
+              variant="bodySmall"
+              maxFontSizeMultiplier={1.3}
+              style={{color: colors.secondaryText}}>
+              {t('video.lens')}
+            </Text>
+            <PtzKey {...zoomOut} send={send} />
+          </View>
         </View>
       </View>
-    </View>
+    </LivePanel>
   );
 };
 
 const styles = StyleSheet.create({
   panel: {gap: 8},
-  keys: {flexDirection: 'row', justifyContent: 'center', gap: 16},
+  atFoot: {flex: 1, justifyContent: 'flex-end'},
+  stackedKeys: {gap: 8},
+  keys: {flexDirection: 'row', justifyContent: 'center', gap: 32},
   pad: {
-    width: KEY_SIZE * 3 + 12,
+    width: PAD_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: 6,
+    gap: KEY_GAP,
   },
   lens: {alignItems: 'center', justifyContent: 'space-between'},
-  caption: {paddingHorizontal: 4, borderRadius: 8},
+  lensRow: {flexDirection: 'row-reverse'},
   key: {
     width: KEY_SIZE,
     height: KEY_SIZE,

@@ -2,36 +2,25 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ActivityIndicator, useTheme} from 'react-native-paper';
 import {shallowEqual, useSelector} from 'react-redux';
-import {TOUCH_SIZE} from '../../../assets/styles/themes';
 import {selectTransport} from '../../store/playbackSlice';
 import {ControlButton} from '../video/ControlButton';
 
 const JUMP_MS = 10000;
 
-const spinner = () => <ActivityIndicator size={20} aria-hidden />;
-
 /** An event may be days away, so the button shows that it is looking. */
-const EventButton = ({icon, onFind, ...props}) => {
+const EventButton = ({onFind, ...props}) => {
   const [searches, setSearches] = useState(0);
   const find = async () => {
     setSearches(count => count + 1);
     await onFind();
     setSearches(count => count - 1);
   };
-  return (
-    <ControlButton
-      icon={searches > 0 ? spinner : icon}
-      onPress={find}
-      {...props}
-    />
-  );
+  return <ControlButton busy={searches > 0} onPress={find} {...props} />;
 };
 
 export const MomentButtons = ({moments, isSingle, isActive}) => {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const {started, paused} = useSelector(selectTransport, shallowEqual);
   const stepsFrames = isSingle && started && paused;
   const move = (direction, byMs) => ({
@@ -41,7 +30,7 @@ export const MomentButtons = ({moments, isSingle, isActive}) => {
   });
 
   return (
-    <View style={[styles.keys, {backgroundColor: colors.card}]}>
+    <View style={styles.keys}>
       <EventButton
         icon="skip-previous"
         label={t('search.previousEvent')}
@@ -74,6 +63,5 @@ const styles = StyleSheet.create({
     maxWidth: 240,
     flexDirection: 'row',
     justifyContent: 'space-between',
-    borderRadius: TOUCH_SIZE / 2,
   },
 });

@@ -1,76 +1,62 @@
 // Lays out Search's controls so that all are in sight, down to 320 by 568 points.
-// The timeline takes the height that is left, and only notices scroll.
-import {useState} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useTheme} from 'react-native-paper';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {CONTENT_WIDTH} from '../../../assets/styles/themes';
+import {useLandscape} from '../video/useFullScreen';
 
-const LANDSCAPE_TIMELINE_HEIGHT = 58;
-const SHORTEST_ROOMY_SCREEN = 640;
-const NARROWEST_WITH_MARGINS = 600;
+// Of the screen's height.
+const TIMELINE_SHARE = 0.19;
+const CROWDED_TIMELINE_SHARE = 0.23;
+const MOST_UNCROWDED_ROWS = 4;
 
-/** `timeline(height)` draws it within that height. `status` lies over the tiles, which then have no picture to hide. */
+/**
+ * `timeline(height)` draws it within that height. The frame places `live` in
+ * portrait, and `saveStill` and `saveClip` in landscape.
+ */
 export const SearchControls = ({
-  landscape,
-  pages,
+  rowCount,
   when,
   timeline,
-  moments,
   zoom,
   transport,
-  status,
-  notices,
+  moments,
+  live,
+  saveStill,
+  saveClip,
 }) => {
-  const {colors} = useTheme();
-  const screen = useWindowDimensions();
-  const gap = screen.height < SHORTEST_ROOMY_SCREEN ? 4 : 8;
-  const [height, setHeight] = useState(Infinity);
+  const {height} = useWindowDimensions();
+  const share =
+    rowCount > MOST_UNCROWDED_ROWS ? CROWDED_TIMELINE_SHARE : TIMELINE_SHARE;
+  const rows = timeline(height * share);
 
-  if (landscape) {
+  if (useLandscape()) {
     return (
-      <>
-        <ScrollView
-          style={styles.floating}
-          contentContainerStyle={styles.cards}>
-          {status}
-          {notices}
-        </ScrollView>
-        <View
-          style={[
-            styles.band,
-            screen.width < NARROWEST_WITH_MARGINS && styles.edgeToEdge,
-            {backgroundColor: colors.barOverVideo},
-          ]}>
-          <View style={styles.row}>
-            <View>{moments}</View>
-            <View style={styles.grow}>
-              {timeline(LANDSCAPE_TIMELINE_HEIGHT)}
-            </View>
-            {zoom}
-          </View>
-          <View style={[styles.row, styles.wrapping]}>
-            {pages}
-            {transport}
-          </View>
+      <View style={styles.band}>
+        <View style={styles.row}>
+          {when}
+          <View style={styles.grow}>{rows}</View>
+          {zoom}
         </View>
-      </>
+        <View style={[styles.row, styles.keys]}>
+          {moments}
+          {transport}
+          {live}
+        </View>
+      </View>
     );
   }
   return (
-    <View style={[styles.grow, styles.upright, {gap, paddingVertical: gap}]}>
-      <View style={styles.overTiles}>{status}</View>
-      <View style={styles.row}>{pages}</View>
-      {when}
-      <ScrollView
-        onLayout={({nativeEvent: {layout}}) => setHeight(layout.height)}
-        contentContainerStyle={{gap}}>
-        {timeline(height)}
-        {notices}
-      </ScrollView>
-      <View style={styles.row}>
-        {moments}
+    <View style={styles.upright}>
+      <View style={[styles.row, styles.heading]}>
+        {when}
         {zoom}
       </View>
-      <View style={styles.row}>{transport}</View>
+      <View style={styles.timeline}>{rows}</View>
+      <View style={[styles.row, styles.keys]}>{transport}</View>
+      <View style={[styles.row, styles.keys]}>
+        <View style={styles.tool}>{saveStill}</View>
+        {moments}
+        <View style={styles.tool}>{saveClip}</View>
+      </View>
     </View>
   );
 };
@@ -82,18 +68,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  upright: {paddingHorizontal: 8},
-  overTiles: {
-    position: 'absolute',
-    bottom: '100%',
-    left: 8,
-    right: 8,
-    paddingBottom: 4,
-    pointerEvents: 'box-none',
-  },
-  floating: {flexGrow: 0},
-  cards: {paddingHorizontal: 12, gap: 4},
-  band: {paddingHorizontal: 12, paddingVertical: 4, gap: 4},
-  edgeToEdge: {paddingHorizontal: 0},
-  wrapping: {flexWrap: 'wrap'},
+  keys: {width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center'},
+  band: {paddingHorizontal: 2, paddingBottom: 2, gap: 4},
+  upright: {padding: 4, gap: 4},
+  heading: {paddingLeft: 4},
+  timeline: {paddingRight: 8},
+  tool: {width: 68, flexDirection: 'row'},
 });

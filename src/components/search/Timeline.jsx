@@ -9,7 +9,7 @@ import {TOUCH_SIZE} from '../../../assets/styles/themes';
 import {eventNear} from '../../hooks/search/moments';
 import {holds, spanOf, timeAt, xOf} from '../../hooks/search/timeline';
 import {AXIS_HEIGHT, TimelineRows} from './TimelineRows';
-import {LEGEND_HEIGHT, TimelineLegend} from './TimelineTools';
+import {LEGEND_HEIGHT, NUMBERS_WIDTH, TimelineLegend} from './TimelineTools';
 import {useTimelineGesture} from './useTimelineGesture';
 
 const STEPS_ACROSS = 24;
@@ -17,7 +17,8 @@ const ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 const ROWS_HEIGHT = 144;
 const TALLEST_ROW = 56;
-const SHORTEST_ROW = 10;
+const SHORTEST_ROW = 6;
+const SHORTEST_NUMBERED_ROW = 9;
 const SHORTEST_ROW_WITH_LEGEND = 14;
 
 /** The legend goes before the rows get too thin to read or to tap. */
@@ -69,6 +70,9 @@ export const Timeline = ({
   const [width, setWidth] = useState(0);
   const {day, range} = view;
   const {rowHeight, hasLegend} = fitInto(height, channels.length);
+  // Rows too thin for a number each have one on every other.
+  const rowsPerNumber = rowHeight < SHORTEST_NUMBERED_ROW ? 2 : 1;
+  const lineHeight = rowHeight * rowsPerNumber;
 
   const onTap = ({x, y}) => {
     const rows = channels.map(
@@ -96,23 +100,34 @@ export const Timeline = ({
 
   return (
     <View>
-      <View style={styles.rows}>
-        <View aria-hidden style={styles.numbers}>
-          {channels.map(channel => (
-            <Text
-              key={channel}
-              variant="bodySmall"
-              allowFontScaling={false}
-              style={{
-                fontSize: Math.min(rowHeight - 1, 12),
-                lineHeight: rowHeight,
-                color: segments.failures.has(channel)
-                  ? colors.error
-                  : colors.secondaryText,
-              }}>
-              {channel}
-            </Text>
-          ))}
+      <View
+        style={[
+          styles.rows,
+          {height: AXIS_HEIGHT + channels.length * rowHeight},
+        ]}>
+        <View
+          aria-hidden
+          style={[
+            styles.numbers,
+            {marginVertical: (rowHeight - lineHeight) / 2},
+          ]}>
+          {channels
+            .filter((_, row) => row % rowsPerNumber === 0)
+            .map(channel => (
+              <Text
+                key={channel}
+                variant="bodySmall"
+                allowFontScaling={false}
+                style={{
+                  fontSize: Math.min(lineHeight - 1, 12),
+                  lineHeight,
+                  color: segments.failures.has(channel)
+                    ? colors.error
+                    : colors.secondaryText,
+                }}>
+                {channel}
+              </Text>
+            ))}
         </View>
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
@@ -141,7 +156,9 @@ export const Timeline = ({
           </View>
         </GestureDetector>
       </View>
-      {hasLegend && <TimelineLegend searching={segments.searching} />}
+      {hasLegend && (
+        <TimelineLegend range={range} searching={segments.searching} />
+      )}
     </View>
   );
 };
@@ -150,7 +167,7 @@ const styles = StyleSheet.create({
   rows: {flexDirection: 'row'},
   grow: {flex: 1},
   numbers: {
-    minWidth: 22,
+    minWidth: NUMBERS_WIDTH,
     paddingTop: AXIS_HEIGHT,
     paddingRight: 6,
     alignItems: 'flex-end',

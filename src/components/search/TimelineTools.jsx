@@ -12,15 +12,23 @@ import {ControlButton} from '../video/ControlButton';
 import {KINDS} from './TimelineRows';
 
 export const LEGEND_HEIGHT = 20;
-const SWATCH_SIZE = 16;
+export const NUMBERS_WIDTH = 22;
+const SWATCH_SIZE = 14;
 
-export const TimelineLegend = ({searching}) => {
+export const TimelineLegend = ({range, searching}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const quiet = {color: colors.secondaryText};
   const names = {normal: t('video.normal'), event: t('video.event')};
 
   return (
     <View style={[styles.row, styles.legend]}>
+      <Text
+        variant="bodySmall"
+        maxFontSizeMultiplier={1.2}
+        style={[styles.span, quiet]}>
+        {t('video.hours', {hours: Math.round(spanOf(range) / HOUR_MS)})}
+      </Text>
       {searching && (
         <ActivityIndicator size={14} aria-label={t('video.searching')} />
       )}
@@ -33,7 +41,7 @@ export const TimelineLegend = ({searching}) => {
               backgroundColor: colors[color],
             }}
           />
-          <Text variant="bodySmall" maxFontSizeMultiplier={1.2}>
+          <Text variant="bodySmall" maxFontSizeMultiplier={1.2} style={quiet}>
             {names[kind]}
           </Text>
         </View>
@@ -54,9 +62,6 @@ export const TimelineZoom = ({view: {day, range, setSpan}}) => {
         disabled={span >= spanOf(day)}
         onPress={() => setSpan(spanZoomedOut(span))}
       />
-      <Text variant="bodySmall" allowFontScaling={false} style={styles.span}>
-        {t('video.hours', {hours: Math.round(span / HOUR_MS)})}
-      </Text>
       <ControlButton
         icon="magnify-plus-outline"
         label={t('video.timelineIn')}
@@ -69,7 +74,7 @@ export const TimelineZoom = ({view: {day, range, setSpan}}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
-  legend: {height: LEGEND_HEIGHT, justifyContent: 'flex-end', gap: 12},
+  legend: {height: LEGEND_HEIGHT, paddingLeft: NUMBERS_WIDTH, gap: 12},
   entry: {gap: 6},
-  span: {minWidth: 38, textAlign: 'center'},
+  span: {flex: 1},
 });

@@ -3,6 +3,7 @@ import {format, parseISO} from 'date-fns';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {CARD_RADIUS} from '../../../assets/styles/themes';
 import {useDateLocale} from '../../locales';
 import {formatLocalTime} from '../../core/zone';
 import {ControlButton} from '../video/ControlButton';
@@ -18,14 +19,12 @@ export const WhenButtons = ({zone, date, onPickDate, onPickTime}) => {
   return (
     <View style={styles.row}>
       <ControlButton
-        icon="calendar-month-outline"
         caption={dateText}
         label={`${t('video.date')}, ${dateText}`}
         style={styles.date}
         onPress={onPickDate}
       />
       <ControlButton
-        icon="clock-outline"
         caption={time ?? t('video.startTime')}
         label={[t('video.startTime'), time].filter(Boolean).join(', ')}
         style={styles.time}
@@ -36,7 +35,7 @@ export const WhenButtons = ({zone, date, onPickDate, onPickTime}) => {
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: 8},
-  date: {flexGrow: 1, flexShrink: 1, paddingHorizontal: 10},
-  time: {minWidth: 116, paddingHorizontal: 10},
+  row: {flexShrink: 1, flexDirection: 'row', gap: 4},
+  date: {flexShrink: 1, paddingHorizontal: 8, borderRadius: CARD_RADIUS},
+  time: {minWidth: 80, paddingHorizontal: 8, borderRadius: CARD_RADIUS},
 });

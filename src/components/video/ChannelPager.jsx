@@ -13,7 +13,7 @@ const SNAP = {type: 'timing', duration: 180};
 export const ChannelPager = ({
   channels,
   grid,
-  frames,
+  tiling: {frames, naming},
   size,
   slide,
   pinchRef,
@@ -78,6 +78,7 @@ export const ChannelPager = ({
                 key={channel.number}
                 channel={channel}
                 frame={frames[slot]}
+                naming={naming}
               />
             ))}
         </View>

@@ -1,12 +1,11 @@
-// The layout buttons, and the page arrows with their indicator.
+// The layout buttons, and the page arrows with their indicator. Each is a row, or a column if `upright`.
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 import Svg, {Path} from 'react-native-svg';
-import {TOUCH_SIZE} from '../../../assets/styles/themes';
 import {ControlButton} from './ControlButton';
 
-const GLYPH_SIZE = 22;
+const GLYPH_SIZE = 18;
 
 const layoutGlyph = (layout, color) => {
   const side = Math.sqrt(layout);
@@ -24,64 +23,60 @@ const layoutGlyph = (layout, color) => {
   );
 };
 
-export const GridControls = ({layouts, grid}) => {
+export const LayoutButtons = ({layouts, grid, upright}) => {
   const {t} = useTranslation();
-  const group = [styles.group, {backgroundColor: useTheme().colors.card}];
-  const {page, pages, actions} = grid;
+  const {colors} = useTheme();
 
+  const layoutButton = layout => {
+    const selected = layout === grid.layout;
+    return (
+      <ControlButton
+        key={layout}
+        icon={({color}) =>
+          layoutGlyph(layout, selected ? color : colors.secondaryText)
+        }
+        label={
+          layout === 1 ? t('video.singleView') : t('video.split', {layout})
+        }
+        selected={selected}
+        onPress={() => grid.actions.layoutChosen(layout)}
+      />
+    );
+  };
   return (
-    <View style={styles.row}>
-      <View style={group}>
-        {layouts.map(layout => (
-          <ControlButton
-            key={layout}
-            icon={({color}) => layoutGlyph(layout, color)}
-            label={
-              layout === 1 ? t('video.singleView') : t('video.split', {layout})
-            }
-            selected={layout === grid.layout}
-            onPress={() => actions.layoutChosen(layout)}
-          />
-        ))}
-      </View>
-      <View style={group}>
-        <ControlButton
-          icon="chevron-left"
-          label={t('video.previousPage')}
-          disabled={page === 0}
-          onPress={() => actions.pageChosen(page - 1)}
-        />
-        <Text
-          variant="labelLarge"
-          aria-label={t('video.page', {page: page + 1, pages})}
-          aria-live="polite"
-          maxFontSizeMultiplier={1.3}
-          style={styles.indicator}>
-          {`${page + 1}/${pages}`}
-        </Text>
-        <ControlButton
-          icon="chevron-right"
-          label={t('video.nextPage')}
-          disabled={page === pages - 1}
-          onPress={() => actions.pageChosen(page + 1)}
-        />
-      </View>
+    <View style={!upright && styles.row}>{layouts.map(layoutButton)}</View>
+  );
+};
+
+export const PageButtons = ({grid: {page, pages, actions}, upright}) => {
+  const {t} = useTranslation();
+  return (
+    <View style={!upright && styles.row}>
+      <ControlButton
+        icon="chevron-left"
+        label={t('video.previousPage')}
+        disabled={page === 0}
+        onPress={() => actions.pageChosen(page - 1)}
+      />
+      <Text
+        variant={upright ? 'labelMedium' : 'labelLarge'}
+        aria-label={t('video.page', {page: page + 1, pages})}
+        aria-live="polite"
+        maxFontSizeMultiplier={1.2}
+        style={styles.indicator}>
+        {`${page + 1}/${pages}`}
+      </Text>
+      <ControlButton
+        icon="chevron-right"
+        label={t('video.nextPage')}
+        disabled={page === pages - 1}
+        onPress={() => actions.pageChosen(page + 1)}
+      />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: 8,
-  },
-  group: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: TOUCH_SIZE / 2,
-  },
-  indicator: {minWidth: 42, textAlign: 'center'},
+  row: {flexDirection: 'row', alignItems: 'center'},
+  indicator: {minWidth: 40, textAlign: 'center'},
 });

@@ -49,6 +49,7 @@ export const GridNotices = ({
         ([cause, group]) => (
           <FailureLine
             key={cause}
+            compact
             title={titleFor(group)}
             failure={group[0].failure}
             onRemedy={onRemedy}

@@ -5,8 +5,9 @@ import {StyleSheet, View} from 'react-native';
 import {ActivityIndicator, Icon, useTheme} from 'react-native-paper';
 import {isAwaitingPicture} from '../../hooks/video/tileStatus';
 import {TileCover} from './TileCover';
+import {TileName} from './TileName';
 import {TilePicture} from './TilePicture';
-import {channelCaption, stateText} from './tileText';
+import {stateText} from './tileText';
 import {VideoPill} from './VideoPill';
 
 // In a narrower tile the word would hide the picture, so the icon alone marks stills.
@@ -22,20 +23,29 @@ const statusOf = (tile, streamlessStatus) => {
 };
 
 /** The tile's edge and name. Alone, it stands for a channel on a page beside this one. */
-export const TileFrame = ({channel, frame, badge, children}) => {
-  const {t} = useTranslation();
+export const TileFrame = ({
+  channel,
+  frame,
+  naming,
+  isSingle,
+  badge,
+  children,
+}) => {
   const {colors} = useTheme();
+  const edge = !isSingle && [styles.edge, {borderColor: colors.video}];
   return (
-    <View
-      testID={children && `tile-${channel.number}`}
-      style={[styles.tile, frame, {borderColor: colors.background}]}>
-      {children ?? (
-        <View style={[styles.fill, {backgroundColor: colors.card}]} />
-      )}
-      <VideoPill text={channelCaption(t, channel)} style={styles.name}>
+    <>
+      <View
+        testID={children && `tile-${channel.number}`}
+        style={[styles.tile, frame, edge]}>
+        {children ?? (
+          <View style={[styles.fill, {backgroundColor: colors.card}]} />
+        )}
+      </View>
+      <TileName channel={channel} frame={frame} naming={naming}>
         {badge}
-      </VideoPill>
-    </View>
+      </TileName>
+    </>
   );
 };
 
@@ -47,6 +57,8 @@ export const Tile = memo(
   ({
     channel,
     frame,
+    naming,
+    isSingle,
     streams,
     streamlessStatus,
     audible,
@@ -77,7 +89,12 @@ export const Tile = memo(
     }
 
     return (
-      <TileFrame channel={channel} frame={frame} badge={badge}>
+      <TileFrame
+        channel={channel}
+        frame={frame}
+        naming={naming}
+        isSingle={isSingle}
+        badge={badge}>
         <View
           accessible
           role="img"
@@ -90,6 +107,7 @@ export const Tile = memo(
               tile={tile}
               streams={streams}
               frame={frame}
+              isSingle={isSingle}
               muted={!audible}
               playback={playback}
               {...pictureProps}
@@ -100,6 +118,7 @@ export const Tile = memo(
           <TileCover
             status={status}
             frame={frame}
+            isSingle={isSingle}
             seeThrough={isStarting || Boolean(tile?.firstStillUrl)}
             onRemedy={onRemedy}
           />
@@ -119,6 +138,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   fill: {position: 'absolute', inset: 0, pointerEvents: 'none'},
-  name: {top: 3, left: 3},
+  edge: {borderWidth: 1},
   stills: {bottom: 3, right: 3},
 });

@@ -14,15 +14,16 @@ const ICONS = {
   offline: 'lan-disconnect',
 };
 const SHORTEST_WITH_ICON = 80;
+const SHORTEST_WITH_ICON_AND_CAUSE = 240;
 
-/** Smaller tiles give only their state; the cause then goes under the grid. */
-export const fitsCause = ({width, height}) => width >= 300 && height >= 196;
+/** A split, or a smaller tile, gives only the state; the cause then goes under the grid. */
+export const fitsCause = ({width, height}) => width >= 300 && height >= 172;
 
-export const TileCover = ({status, frame, seeThrough, onRemedy}) => {
+export const TileCover = ({status, frame, isSingle, seeThrough, onRemedy}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {state, failure} = status;
-  const roomy = fitsCause(frame);
+  const roomy = isSingle && fitsCause(frame);
   const size = roomy ? 32 : 20;
   const symbol =
     state === 'connecting' ? (
@@ -30,6 +31,8 @@ export const TileCover = ({status, frame, seeThrough, onRemedy}) => {
     ) : (
       <Icon source={ICONS[state]} size={size} color={colors.secondaryText} />
     );
+  const shortestWithIcon =
+    roomy && failure ? SHORTEST_WITH_ICON_AND_CAUSE : SHORTEST_WITH_ICON;
   const hasWords = state !== 'idle';
 
   return (
@@ -42,7 +45,7 @@ export const TileCover = ({status, frame, seeThrough, onRemedy}) => {
         ]}
       />
       <View style={styles.words}>
-        {(frame.height >= SHORTEST_WITH_ICON || !hasWords) && symbol}
+        {(frame.height >= shortestWithIcon || !hasWords) && symbol}
         {hasWords && (
           <Text
             variant={roomy ? 'titleSmall' : 'bodySmall'}

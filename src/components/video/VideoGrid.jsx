@@ -11,7 +11,7 @@ import Animated, {
 import {useForeground} from '../../hooks/useForeground';
 import {pixelWidthOf} from '../../media/codecs/pixelShape';
 import {PlayerStage} from '../../platform/players/PlayerStage';
-import {slotAt, slotFrame} from '../../store/paging';
+import {layOutTiles, slotAt} from '../../store/tileFrames';
 import {ChannelPager} from './ChannelPager';
 import {Tile} from './Tile';
 import {useZoomGesture} from './useZoomGesture';
@@ -32,31 +32,31 @@ const aspectOf = tile => {
   return size?.width ? (size.width * pixelWidthOf(size)) / size.height : null;
 };
 
-/** `tileProps` go to every Tile. */
+const tallestAspect = tiles => {
+  const known = tiles.map(aspectOf).filter(Boolean);
+  return known.length > 0 ? Math.min(...known) : null;
+};
+
+/** Its gestures start anywhere in `size`, also beside the tiles. `tileProps` go to every Tile. */
 export const VideoGrid = memo(
   ({channels, grid, size, audibleChannel, onTap, ...tileProps}) => {
     const {t} = useTranslation();
     const {colors} = useTheme();
     const inFront = useForeground();
     const {streams} = tileProps;
-    const {layout, pages, visible, zoom, actions} = grid;
-    const frames = useMemo(
-      () =>
-        Array.from({length: layout}, (_, slot) => ({
-          ...slotFrame(slot, layout, size),
-          borderWidth: layout === 1 ? 0 : 1,
-        })),
-      [layout, size],
+    const {layout, pages, canSplit, visible, zoom, actions} = grid;
+    const aspect = useSyncExternalStore(streams.subscribe, () =>
+      tallestAspect(visible.map(({number}) => streams.getTiles().get(number))),
     );
+    const tiling = useMemo(
+      () => layOutTiles(layout, size, aspect),
+      [layout, size, aspect],
+    );
+    const {frames, naming} = tiling;
     const slide = useSharedValue(0);
     const sliding = useAnimatedStyle(() => ({
       transform: [{translateX: slide.get()}],
     }));
-    const aspect = useSyncExternalStore(streams.subscribe, () =>
-      layout === 1
-        ? aspectOf(streams.getTiles().get(visible[0]?.number))
-        : null,
-    );
     const {
       view,
       gesture: zoomGesture,
@@ -65,11 +65,13 @@ export const VideoGrid = memo(
 
     const toggleSingleView = useCallback(
       channel =>
-        actions.singleViewToggled({
-          index: channels.indexOf(channel),
-          channel: channel.number,
-        }),
-      [actions, channels],
+        canSplit
+          ? actions.singleViewToggled({
+              index: channels.indexOf(channel),
+              channel: channel.number,
+            })
+          : actions.zoomed(1),
+      [actions, canSplit, channels],
     );
     // A screen reader has one gesture for both kinds of tap.
     const activate = useCallback(
@@ -81,7 +83,7 @@ export const VideoGrid = memo(
     );
 
     const gesture = useMemo(() => {
-      const channelAt = point => visible[slotAt(point, layout, size)];
+      const channelAt = point => visible[slotAt(point, tiling)];
       const doubleTap = tap('video-double-tap', point => {
         if (channelAt(point)) {
           toggleSingleView(channelAt(point));
@@ -98,7 +100,7 @@ export const VideoGrid = memo(
           singleTap,
         ),
       );
-    }, [actions, layout, onTap, size, toggleSingleView, visible, zoomGesture]);
+    }, [actions, onTap, tiling, toggleSingleView, visible, zoomGesture]);
 
     return (
       <GestureDetector gesture={gesture}>
@@ -110,7 +112,7 @@ export const VideoGrid = memo(
             key={`${layout} ${pages} ${size.width}`}
             channels={channels}
             grid={grid}
-            frames={frames}
+            tiling={tiling}
             size={size}
             slide={slide}
             {...pinch}
@@ -136,6 +138,7 @@ export const VideoGrid = memo(
                   key={channel.number}
                   channel={channel}
                   frame={frames[slot]}
+                  naming={naming}
                   view={view}
                   zoom={zoom}
                   isSingle={layout === 1}

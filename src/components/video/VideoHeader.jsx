@@ -1,39 +1,66 @@
-// The video screens' own header: the navigator's could not float over the picture.
+// The video screens' own header: the navigator's has no second line.
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Text, useTheme} from 'react-native-paper';
 import {ControlButton} from './ControlButton';
 
-/** `details` are the parts of the second line; `children` go at the far end. */
-export const VideoHeader = ({session: {device, info}, details, children}) => {
+export const BackButton = () => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ControlButton
+      icon={Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left'}
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+};
+
+/**
+ * `details` are the parts of the second line, and `children` go at the far end.
+ * A `slim` header is one line of text, with no button.
+ */
+export const VideoHeader = ({
+  session: {device, info},
+  details,
+  slim,
+  children,
+}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const navigation = useNavigation();
   const route = {
     local: t('video.routeLocal'),
     direct: t('video.routeDirect'),
     relay: t('video.routeRelay'),
   }[info?.route];
 
-  return (
+  const titles = (
+    <View style={slim ? styles.line : styles.titles}>
+      <Text
+        variant={slim ? 'labelMedium' : 'titleMedium'}
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={styles.name}>
+        {device?.name}
+      </Text>
+      <Text
+        variant="bodySmall"
+        numberOfLines={slim ? 1 : 2}
+        maxFontSizeMultiplier={1.3}
+        style={{color: colors.secondaryText}}>
+        {[...details, route].filter(Boolean).join(' · ')}
+      </Text>
+    </View>
+  );
+
+  return slim ? (
+    titles
+  ) : (
     <View style={styles.header}>
-      <ControlButton
-        icon={Platform.OS === 'ios' ? 'chevron-left' : 'arrow-left'}
-        label={t('common.back')}
-        onPress={() => navigation.goBack()}
-      />
-      <View style={styles.titles}>
-        <Text variant="titleMedium" role="heading" numberOfLines={1}>
-          {device?.name}
-        </Text>
-        <Text
-          variant="bodySmall"
-          numberOfLines={2}
-          style={{color: colors.secondaryText}}>
-          {[...details, route].filter(Boolean).join(' · ')}
-        </Text>
-      </View>
+      <BackButton />
+      {titles}
       {children}
     </View>
   );
@@ -41,12 +68,14 @@ export const VideoHeader = ({session: {device, info}, details, children}) => {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 56,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    gap: 4,
     paddingLeft: 4,
     paddingRight: 12,
   },
   titles: {flex: 1},
+  line: {flexDirection: 'row', justifyContent: 'center', gap: 8, padding: 2},
+  name: {flexShrink: 1},
 });

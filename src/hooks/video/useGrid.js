@@ -1,42 +1,68 @@
 // The page on screen, and the ways to change it, for the `live` or `playback` slice.
+// It opens as the device was last left.
 import {bindActionCreators} from '@reduxjs/toolkit';
-import {useLayoutEffect, useMemo, useState} from 'react';
-import {shallowEqual, useDispatch, useSelector} from 'react-redux';
-import {channelsOnPage, clampPage, pageCount} from '../../store/paging';
+import {useEffect, useLayoutEffect, useMemo} from 'react';
+import {shallowEqual, useSelector, useStore} from 'react-redux';
+import {fitView, initialGrid, viewOf} from '../../store/gridState';
+import {channelsOnPage, pageCount} from '../../store/paging';
+import {rememberView, selectLastView} from '../../store/viewsSlice';
 
-export const useGrid = (sliceName, sliceActions, {device, info, channels}) => {
-  const dispatch = useDispatch();
+// Each step holds before the store has heard of it, or another page's streams would be opened first.
+const selectGrid = (state, screen, deviceId) =>
+  state[screen].deviceId === deviceId
+    ? state[screen]
+    : {...initialGrid, ...selectLastView(state, screen, deviceId)};
+
+const useView = (screen, actions, {device, info, channels}) => {
+  const store = useStore();
+  const deviceId = device?.id;
+  const asked = useSelector(
+    state => viewOf(selectGrid(state, screen, deviceId)),
+    shallowEqual,
+  );
+  const view = useMemo(() => fitView(asked, channels), [asked, channels]);
+
+  useLayoutEffect(() => {
+    const grid = selectGrid(store.getState(), screen, deviceId);
+    actions.opened({deviceId, ...viewOf(grid)});
+    return () => {
+      actions.closed();
+    };
+  }, [store, screen, actions, deviceId]);
+
+  // Channels that are only presumed must not change what is remembered.
+  const areKnown = Boolean(info?.isDescribed);
+  useLayoutEffect(() => {
+    if (areKnown && !shallowEqual(view, asked)) {
+      actions.viewFitted(view);
+    }
+  }, [actions, areKnown, view, asked]);
+
+  useEffect(() => {
+    store.dispatch(rememberView(screen, deviceId, asked));
+  }, [store, screen, deviceId, asked]);
+
+  return view;
+};
+
+export const useGrid = (screen, sliceActions, session) => {
+  const {device, channels} = session;
+  const {dispatch} = useStore();
   const actions = useMemo(
     () => bindActionCreators(sliceActions, dispatch),
     [sliceActions, dispatch],
   );
+  const {layout, page} = useView(screen, actions, session);
   // Chosen one by one, so that the playback clock re-renders nothing from here.
-  const view = useSelector(state => {
-    const {layout, page, focusedChannel, zoom, audioOn} = state[sliceName];
-    return {layout, page, focusedChannel, zoom, audioOn};
+  const rest = useSelector(state => {
+    const {focusedChannel, zoom, audioOn} = selectGrid(
+      state,
+      screen,
+      device?.id,
+    );
+    return {focusedChannel, zoom, audioOn};
   }, shallowEqual);
 
-  const deviceId = device?.id;
-  useLayoutEffect(() => {
-    actions.opened(deviceId);
-    return () => {
-      actions.closed();
-    };
-  }, [actions, deviceId]);
-
-  // A single camera has nothing to split. That holds before the store has heard
-  // of it, or the split's sub stream would be opened first.
-  const isCamera = info?.channels.length === 1;
-  const [wasCamera, setWasCamera] = useState(false);
-  useLayoutEffect(() => {
-    setWasCamera(isCamera);
-    if (isCamera) {
-      actions.layoutChosen(1);
-    }
-  }, [actions, isCamera]);
-
-  const layout = isCamera && !wasCamera ? 1 : view.layout;
-  const page = clampPage(view.page, channels.length, layout);
   const visible = useMemo(
     () => channelsOnPage(channels, layout, page),
     [channels, layout, page],
@@ -49,8 +75,9 @@ export const useGrid = (sliceName, sliceActions, {device, info, channels}) => {
   );
 
   const pages = pageCount(channels.length, layout);
+  const canSplit = channels.length > 1;
   return useMemo(
-    () => ({...view, layout, page, pages, visible, numbers, actions}),
-    [view, layout, page, pages, visible, numbers, actions],
+    () => ({...rest, layout, page, pages, canSplit, visible, numbers, actions}),
+    [rest, layout, page, pages, canSplit, visible, numbers, actions],
   );
 };

@@ -1,93 +1,50 @@
-// What Live and Search share: header, grid, notices and controls. Both
-// orientations use one tree, so that turning the phone restarts no player.
-import {useNavigation} from '@react-navigation/native';
+// What Live and Search share. No control lies over a picture: they go below it, or beside
+// it in landscape. Both orientations use one tree, so that turning the phone restarts no player.
+import {useIsFocused} from '@react-navigation/native';
 import {useKeepAwake} from '@sayem314/react-native-keep-awake';
-import {
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SystemBars} from 'react-native-edge-to-edge';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {ConnectionPromptModal} from '../../modals/ConnectionPromptModal';
-import {slotFrame} from '../../store/paging';
-import {policyOf} from '../../core/failures';
 import {Notice} from '../../components/Notice';
-import {GridNotices, NoticeWatch} from '../../components/video/GridNotices';
-import {fitsCause} from '../../components/video/TileCover';
-import {VideoGrid} from '../../components/video/VideoGrid';
+import {LayoutButtons, PageButtons} from '../../components/video/GridControls';
+import {NoticeWatch} from '../../components/video/GridNotices';
+import {BackButton, VideoHeader} from '../../components/video/VideoHeader';
+import {ConnectionPromptModal} from '../../modals/ConnectionPromptModal';
+import {VideoStage} from './VideoStage';
 
 const StayAwake = () => {
   useKeepAwake();
   return null;
 };
 
-/** A stable function, so that the tiles need not re-render for it. */
-const useRemedy = ({device, failure, retry}, retryStreams, skip) => {
-  const navigation = useNavigation();
-  const latest = useRef(null);
-  useEffect(() => {
-    latest.current = {
-      edit: () => navigation.navigate('DeviceForm', {deviceId: device.id}),
-      retry: () => (failure ? retry() : retryStreams()),
-      skip,
-    };
-  });
-  return useCallback((remedy, cause) => latest.current[remedy](cause), []);
-};
-
 /**
- * In portrait the grid is `aspect` times as wide as high, and `centred` in the
- * spare room or else at the top. `substitute` is a Notice to show in its
- * place. `children` gets the grid's notices and returns the controls.
+ * `substitute` is a Notice to show in the grid's place. In landscape, `beside` has
+ * `{left, right}`, the screen's own buttons for each side, or a `{panel}` in place of
+ * both sides. `children` go at the foot, and other props to the VideoStage.
  */
 export const VideoScreenFrame = ({
-  session,
-  grid,
   fullScreen,
-  header,
-  aspect,
-  centred = false,
+  details,
+  headerButton,
+  layouts,
   substitute,
   playing,
-  idle = false,
-  audibleChannel,
-  playback,
-  retryStreams,
-  onSkip,
+  beside,
   children,
+  ...stage
 }) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const screen = useWindowDimensions();
-  const [stageHeight, setStageHeight] = useState(Infinity);
-  const {streams, channels, failure, offline, active, prompt} = session;
-  const {landscape, reveal} = fullScreen;
-  const onRemedy = useRemedy(session, retryStreams, onSkip);
+  const isFocused = useIsFocused();
+  const {session, grid, idle} = stage;
+  const {streams, failure, offline, active, prompt} = session;
+  const {landscape, reveal, prolong} = fullScreen;
   // The first render of grid and controls is slow, and must not hold up the request for video.
   const drawsBody = useDeferredValue(true, false);
-
-  const width = screen.width - insets.left - insets.right;
-  const height = Math.round(
-    landscape
-      ? Math.min(screen.height, stageHeight)
-      : Math.min(width / aspect, centred ? stageHeight : screen.height / 2),
-  );
-  const size = useMemo(() => ({width, height}), [width, height]);
-
-  const streamlessStatus = useMemo(() => {
-    if (failure) {
-      return {state: policyOf(failure).tileState, failure};
-    }
-    return {state: idle ? 'idle' : 'connecting'};
-  }, [failure, idle]);
 
   const notice = offline ? (
     <Notice
@@ -98,103 +55,86 @@ export const VideoScreenFrame = ({
   ) : (
     substitute
   );
+  const isFullScreen = landscape && !notice;
   // With nothing to watch, the way on must not hide behind a tap.
-  const controlsShown =
-    fullScreen.controlsShown || idle || Boolean(notice || failure);
-  const floats = landscape && !notice;
-  const sides = {paddingLeft: insets.left, paddingRight: insets.right};
-  const keepShown = () => {
-    if (landscape) {
-      reveal();
-    }
-    return false;
-  };
+  const isBare = isFullScreen && !(fullScreen.controlsShown || idle || failure);
+  const hasControls = !isBare && !notice && drawsBody;
+  const hasRails = hasControls && landscape && !beside.panel;
 
-  // In landscape a timeline lies over the tiles, and over their buttons.
-  const hidesTiles = landscape && !centred;
-  const notices = streams && (
-    <GridNotices
-      session={session}
-      grid={grid}
-      tilesSayWhy={!hidesTiles && fitsCause(slotFrame(0, grid.layout, size))}
-      audibleChannel={audibleChannel}
-      onRemedy={onRemedy}
-    />
+  const layoutButtons = grid.canSplit && (
+    <LayoutButtons layouts={layouts} grid={grid} upright={landscape} />
+  );
+  const pageButtons = grid.canSplit && (
+    <PageButtons grid={grid} upright={landscape} />
   );
 
   return (
     <View
+      onStartShouldSetResponderCapture={prolong}
       style={[
-        styles.screen,
-        {backgroundColor: landscape ? colors.video : colors.background},
+        styles.grow,
+        {
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          backgroundColor: isFullScreen ? colors.video : colors.background,
+        },
+        !isBare && {paddingTop: insets.top, paddingBottom: insets.bottom},
       ]}>
       {active && playing && <StayAwake />}
-      {floats && <SystemBars hidden />}
-      {floats && streams && <NoticeWatch streams={streams} onNews={reveal} />}
-      {controlsShown && (
-        <View
-          onStartShouldSetResponderCapture={keepShown}
-          style={[
-            styles.bar,
-            sides,
-            {
-              paddingTop: insets.top,
-              backgroundColor: floats ? colors.barOverVideo : colors.background,
-            },
-          ]}>
-          {header}
-        </View>
+      {isFullScreen && isFocused && <SystemBars hidden />}
+      {isFullScreen && streams && (
+        <NoticeWatch streams={streams} onNews={reveal} />
       )}
-      {notice || (
-        <View
-          onLayout={({nativeEvent: {layout}}) =>
-            setStageHeight(layout.height || Infinity)
-          }
-          style={[
-            styles.stage,
-            centred && styles.spare,
-            landscape && StyleSheet.absoluteFill,
-          ]}>
-          {streams && drawsBody && (
-            <VideoGrid
-              channels={channels}
-              grid={grid}
-              size={size}
-              streams={streams}
-              streamlessStatus={streamlessStatus}
-              audibleChannel={audibleChannel}
-              playback={playback}
-              onTap={reveal}
-              onRemedy={onRemedy}
-            />
+      <View style={styles.across}>
+        {hasRails && (
+          <View style={styles.rail}>
+            <BackButton />
+            {layoutButtons}
+            {beside.left}
+          </View>
+        )}
+        <View style={styles.grow}>
+          {!isBare && (
+            <VideoHeader
+              session={session}
+              details={details}
+              slim={isFullScreen}>
+              {!notice && headerButton}
+            </VideoHeader>
           )}
+          {notice ||
+            (streams && drawsBody && (
+              <VideoStage {...stage} showsWords={!isBare} onTap={reveal} />
+            ))}
+        </View>
+        {hasRails && (
+          <View style={styles.rail}>
+            <View>{beside.right}</View>
+            {pageButtons}
+          </View>
+        )}
+        {hasControls && landscape && beside.panel}
+      </View>
+      {hasControls && !landscape && grid.canSplit && (
+        <View style={styles.pages}>
+          {layoutButtons}
+          {pageButtons}
         </View>
       )}
-      {controlsShown && !notice && drawsBody && (
-        <View
-          onStartShouldSetResponderCapture={keepShown}
-          style={[
-            styles.controls,
-            sides,
-            {paddingBottom: insets.bottom},
-            (landscape || !centred) && styles.spare,
-          ]}>
-          {children(notices)}
-        </View>
-      )}
-      <ConnectionPromptModal prompt={prompt} />
+      {hasControls && children}
+      <ConnectionPromptModal prompt={isFocused ? prompt : null} />
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  screen: {flex: 1},
-  bar: {zIndex: 1},
-  stage: {alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
-  spare: {flex: 1},
-  controls: {
-    flexShrink: 1,
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
+  grow: {flex: 1},
+  across: {flex: 1, flexDirection: 'row'},
+  rail: {justifyContent: 'space-between', padding: 2},
+  pages: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: 4,
+    paddingTop: 4,
   },
 });
