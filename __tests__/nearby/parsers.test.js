@@ -9,6 +9,8 @@ import {readSticker} from '../../src/devices/sticker.js';
 import {hanwhaProbe} from '../../src/families/hanwha/discovery.js';
 import {onvifProbe} from '../../src/families/onvif/discovery.js';
 import {neighboursOf} from '../../src/recorder/nearby/sweep.js';
+import {runInHermes, skipWithoutHermes} from '../support/hermes.js';
+import {run} from './readersOnPhone.js';
 
 const check = (...property) =>
   fc.assert(fc.property(...property), {seed: 15, numRuns: 300});
@@ -184,3 +186,13 @@ test('a printer that answers WS-Discovery is no ONVIF device', () => {
     '<Envelope><Body><ProbeMatches><ProbeMatch><Types>wsdp:Device</Types><XAddrs>http://10.0.0.9:3911/</XAddrs></ProbeMatch></ProbeMatches></Body></Envelope>';
   assert.equal(onvifProbe.readReply(Buffer.from(reply)), null);
 });
+
+test(
+  'Hermes reads and masks as Node does',
+  {skip: skipWithoutHermes},
+  async () =>
+    assert.deepEqual(
+      await runInHermes(new URL('./readersOnPhone.js', import.meta.url), {}),
+      run(),
+    ),
+);

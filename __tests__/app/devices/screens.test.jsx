@@ -201,10 +201,12 @@ describe('Device Form', () => {
     ]);
   });
 
-  test('a pasted RTSP address keeps its path, unless that holds a password', async () => {
+  test('a pasted RTSP address keeps its path, which may not hold the password', async () => {
     await open();
     await press('Add device');
     await type('Host', 'rtsp://viewer:right@cam.example/live?pwd=right');
+    expect(valueOf('Main stream path')).toBe('/live?pwd={password}');
+    await type('Main stream path', '/live?pwd=right');
     await press('Save');
     await see('Write {password} in place of the password');
     await type('Main stream path', '/live?pwd={password}');

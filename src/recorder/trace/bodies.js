@@ -13,6 +13,9 @@ const SENTENCE =
 // eslint-disable-next-line no-control-regex
 const BINARY = /[\x00-\x08\x0e-\x1f]/;
 
+const namesEventItem = (element, attribute) =>
+  element.endsWith('SimpleItem') && attribute === 'Name';
+
 const showXml = (text, mask) =>
   Array.from(
     text.replace(/<!(--|\[CDATA\[)[^]*?(-->|\]\]>|$)/g, '…').matchAll(XML_TAG),
@@ -20,7 +23,8 @@ const showXml = (text, mask) =>
       const shown = Array.from(attributes.matchAll(XML_ATTRIBUTE))
         .filter(([, key]) => !key.startsWith('xmlns'))
         .map(
-          ([, key, a, b]) => ` ${mask.words(key)}="${mask.value(key, a ?? b)}"`,
+          ([, key, a, b]) =>
+            ` ${mask.words(key)}="${mask.value(namesEventItem(name, key) ? 'event' : key, a ?? b)}"`,
         );
       const value = mask.value(
         closes || isEmpty ? '' : name,

@@ -6,7 +6,7 @@ const PASSWORD_NAME = /pass|pwd?$|loginpas/i;
 const SECRET_NAME =
   /token|nonce|digest|cookie|session|secret|auth|opaque|salt|key$|pin$|^response$|(verif|safe|secur|regist|check)\w*code|serial|^sn$|uid|deviceid/i;
 const PRIVATE_NAME =
-  /name$|user|mac|host|addr|gateway|domain|dns|mail|phone|ssid|itude|realm|contact/i;
+  /name$|user|mac|host|addr|gateway|domain|dns|mail|phone|ssid|itude|realm|contact|plate/i;
 const TECHNICAL_NAME =
   /(model|types?|version|ver|build\w*|manufacturer|vendor|class|code|codec|encoding|compression|format|profile|resolution|status|string|state|result|ret|error|errormsg|reason|details?|text|mode|action|cmd|op|command|msubmenu|event|events|flags?|stream|zone|tz|time|timeout|date|topic\w*|protocol|transport|namespace|xmlns|opt|qop|algorithm|stale|server|connection|public|allow|accept|upgrade|require|range|scale|frames|control|immediate|rtp-info|message|asked|got|cause|kind|trackid|typeinfo|hardware|strg|descriptor|weekday|app|keep-alive)$/i;
 

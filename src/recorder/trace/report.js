@@ -2,7 +2,7 @@
 import {showBody} from './bodies.js';
 
 const CHALLENGE_PART =
-  /([\w-]+)\s*=\s*(?:"([^"]*)"|([^\s,]*))|\b(?:Basic|Digest|Bearer)\b/gi;
+  /\b([\w-]{1,40}) ?= ?(?:"([^"]*)"|([^\s,]*))|\b(?:Basic|Digest|Bearer)\b/gi;
 
 const showField = (name, value, mask) => {
   if (/^www-authenticate$/i.test(name)) {
