@@ -64,7 +64,9 @@ for (const [name, more, recovery] of [
   test(`a nonce is reused on one connection, and one that is ${name} is no refusal`, async t => {
     let nonce = 'one';
     const {get, requests, sockets, context} = await open(t, head =>
-      nonceOf(head) === nonce ? reply(200) : challenge(nonce, more),
+      nonceOf(head) === nonce
+        ? reply(200)
+        : challenge(nonce, nonceOf(head) ? more : ''),
     );
     await get();
     await get();

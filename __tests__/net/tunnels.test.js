@@ -63,6 +63,10 @@ for (const tunnel of [HTTP, WEB_SOCKET]) {
     ['in the clear', {}],
     ['over TLS', {tls: true}],
     ['behind a login of its own', {tunnelLogin: true}],
+    [
+      'behind an Amcrest’s one-use nonces',
+      {tunnelLogin: true, nonces: 'oneUse'},
+    ],
   ]) {
     test(`${tunnel.kind} ${name} plays, and leaves nothing open`, async t => {
       const {context, recorder} = await startRecorder(t, settings);

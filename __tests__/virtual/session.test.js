@@ -102,11 +102,12 @@ describe('the app never locks an account', () => {
   test('a stream port that refuses the login is tried by one stream at a time, and twice in all', async () => {
     const failing = {openLive: failure('authFailed')};
     const live = await openVirtualLive({failing});
-    await live.openTiles(channelsUpTo(16));
+    const ids = await live.openTiles(channelsUpTo(16));
     await live.timers.advance(60000);
     assert.equal(live.callsOf('openLive').length, 2);
-    const reported = live.events.filter(({type}) => type === 'failure');
-    assert.deepEqual(causesIn(reported), ['authFailed video']);
+    assert.ok(ids.every(id => live.tile(id).failure.code === 'forbidden'));
+    assert.equal(live.tile(ids[8]).failure.reason, 'video');
+    assert.ok(live.events.every(({type}) => type !== 'failure'));
   });
 
   test('cameras that this user may not see are forbidden, and the others play', async () => {

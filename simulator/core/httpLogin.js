@@ -54,7 +54,9 @@ export const createHttpLogin = (
     const {nonce} = fields;
     if (!nonces.take(nonce)) {
       recorder.refusedNonces++;
-      return recorder.quirks.nonces ? 'missing' : 'stale';
+      return recorder.quirks.nonces && !recorder.quirks.usedNoncesAreStale
+        ? 'missing'
+        : 'stale';
     }
     const algorithm = fields.algorithm?.toUpperCase() ?? 'MD5';
     const hash = (...parts) =>
@@ -103,7 +105,8 @@ export const createHttpLogin = (
               `nonce="${nonce}"`,
               qop && 'qop="auth"',
               algorithms.join() !== 'MD5' && `algorithm=${algorithm}`,
-              verdict === 'stale' && 'stale=true',
+              (verdict === 'stale' || recorder.quirks.alwaysStale) &&
+                'stale=true',
             ]
               .filter(Boolean)
               .join(', '),

@@ -40,8 +40,7 @@ export const createHttpClient = (
   context,
   {maxInFlight = 3, openAhead = 0, inspect} = {},
 ) => {
-  const guard = context.loginGuard;
-  const authenticate = createAuthenticator(context, guard);
+  const authenticate = context.login && createAuthenticator(context);
   const limit = pLimit(maxInFlight);
   const pool = createConnectionPool(context);
   let speaksHttp = false;
@@ -112,7 +111,6 @@ export const createHttpClient = (
   };
 
   return {
-    guard,
     request: start,
     /** Holds a place under the cap only until the reply's head has come. */
     stream: options => start({...options, streamed: true}),

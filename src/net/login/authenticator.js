@@ -23,24 +23,24 @@ export const challengeOf = reply =>
   chooseChallenge(reply.headers['www-authenticate']);
 
 /**
- * What one port has shown of its nonces. Some take each once, and some know only
- * the last that they gave out, so that requests must take `turns`.
+ * What one door has shown, kept while the app runs. Some take each nonce once, and
+ * some know only the last that they gave out, so that requests must take `turns`.
  */
-export const createNonceRules = () => ({
-  lifeMs: Infinity,
+const newHabits = () => ({
+  nonceLifeMs: Infinity,
   turns: null,
+  callsAllStale: false,
   hasAccepted: false,
+  acceptedRealm: null,
 });
 
-/**
- * An RTSP nonce belongs to its connection, so each has an authenticator with
- * `isPerConnection`, the `nonceRules` of them all, and the guard's `door` and `recheck`.
- */
+/** An RTSP nonce belongs to its connection, so each has an authenticator with `isPerConnection`. */
 export const createAuthenticator = (
-  {login, trust, timers},
-  guard,
-  {door, recheck, isPerConnection, nonceRules = createNonceRules()} = {},
+  {login, loginGuard: guard, memory, trust, timers},
+  {door = 'web', recheck, isPerConnection} = {},
 ) => {
+  memory.doors ??= {};
+  const habits = (memory.doors[door] ??= newHabits());
   let current = null;
   let isLoggedIn = false;
 
@@ -66,29 +66,50 @@ export const createAuthenticator = (
     return current;
   };
 
+  /** A nonce cannot be stale where none was sent. Who says so says it of a wrong password too. */
+  const adoptUnasked = challenge => {
+    habits.callsAllStale = Boolean(challenge?.stale);
+    return adopt(challenge ?? current);
+  };
+
+  const shortenLife = ms => {
+    habits.nonceLifeMs = Math.min(habits.nonceLifeMs, ms);
+  };
+
+  const noteAccepted = ({scheme, realm}) => {
+    if (scheme === 'digest') {
+      trust.usedDigest = true;
+    }
+    isLoggedIn = true;
+    Object.assign(habits, {hasAccepted: true, acceptedRealm: realm || null});
+  };
+
   const answer = async (challenge, request, send) => {
     for (let stale = 0; stale <= MAX_STALE_NONCES; stale++) {
+      const isSecondUse = challenge.count === 1;
       const reply = await send(answerChallenge(challenge, login, request));
       if (reply.status !== 401 && !request.isRefusal?.(reply)) {
-        if (challenge.scheme === 'digest') {
-          trust.usedDigest = true;
-        }
-        isLoggedIn = true;
-        nonceRules.hasAccepted = true;
+        noteAccepted(challenge);
         return Object.assign(reply, {signed: true});
       }
-      if (!challengeOf(reply)?.stale) {
+      if (!challengeOf(reply)?.stale || habits.callsAllStale) {
         throw loginRefused();
+      }
+      if (isSecondUse && ageOf(challenge) < SHORT_LIFE_MS) {
+        shortenLife(0);
       }
       challenge = adopt(challengeOf(reply));
     }
-    throw new RecorderError('badReply', 'Every new nonce is called stale');
+    // Other requests may be using the nonces up, and the guard has this one go alone.
+    throw isLoggedIn
+      ? loginRefused()
+      : new RecorderError('badReply', 'Every new nonce is called stale');
   };
 
   const answerAfresh = async (request, send) => {
     const reply = await send();
     return reply.status === 401
-      ? answer(adopt(challengeOf(reply) ?? current), request, send)
+      ? answer(adoptUnasked(challengeOf(reply)), request, send)
       : reply;
   };
 
@@ -103,16 +124,16 @@ export const createAuthenticator = (
       }
       if (challenge && !isLoggedIn) {
         // Even a new nonce may have been used up by another connection.
-        learn = nonceRules.hasAccepted ? ignore : null;
+        learn = habits.hasAccepted ? ignore : null;
         return answer(current, request, send);
       }
-      if (ageOf(current) < nonceRules.lifeMs) {
+      if (ageOf(current) < habits.nonceLifeMs) {
         const lifeMs = ageOf(current) > SHORT_LIFE_MS ? SHORT_LIFE_MS : 0;
-        learn = () => (nonceRules.lifeMs = Math.min(nonceRules.lifeMs, lifeMs));
+        learn = () => shortenLife(lifeMs);
         return answer(current, request, send);
       }
       if (!isPerConnection) {
-        learn = () => (nonceRules.turns ??= pLimit(1));
+        learn = () => (habits.turns ??= pLimit(1));
       }
       return afresh();
     };
@@ -145,7 +166,7 @@ export const createAuthenticator = (
       ) {
         return reply;
       }
-      adopt(challenge);
+      adoptUnasked(challenge);
     }
     // The first request to be accepted asks who the recorder is, which is harmless to repeat.
     const repeat = () =>
@@ -156,11 +177,14 @@ export const createAuthenticator = (
     const run = () =>
       guard.run(first, {
         door,
+        hasKnownUsers: Object.values(memory.doors).some(
+          ({acceptedRealm}) => acceptedRealm === current.realm,
+        ),
         retry,
         recheck: recheck ?? repeat,
         isInSession: isPerConnection && isLoggedIn,
         signal: request.signal,
       });
-    return nonceRules.turns ? nonceRules.turns(run) : run();
+    return habits.turns ? habits.turns(run) : run();
   };
 };

@@ -13,13 +13,16 @@ const PROOF_LASTS_MS = 1000;
 // Refusals come quickly, so a dead channel holds the others up no longer than this.
 const FIRST_LEAD_MS = 5000;
 const LATER_LEAD_MS = 1000;
-// The first may be one forbidden camera; a second suggests a port with a password of its own.
+// A port that has never taken the password may lead to another device, whose
+// count of failed logins no fresh login of ours resets.
 const REFUSALS_AT_NEW_DOOR = 2;
 
 /**
  * @typedef {object} GuardOptions
  * @property {string} [door] What checks the password: 'web', 'stream', or a family's own.
  *   One door may refuse what another took.
+ * @property {boolean} [hasKnownUsers] The door checks a list of users that has taken the
+ *   password, so whatever it refuses while the password holds is a missing right.
  * @property {boolean} [isInSession] Sent on a connection that has logged in, where
  *   the recorder may not check again. Its acceptance speaks only for its like.
  * @property {boolean} [isLogin] Nothing but the password can be the cause of its refusal.
@@ -35,9 +38,9 @@ export const loginRefused = () =>
 export const notPermitted = () =>
   new RecorderError('forbidden', 'This user is not allowed to do that');
 
-const videoLoginRefused = () =>
+const videoRefused = () =>
   new RecorderError(
-    'authFailed',
+    'forbidden',
     'The recorder took the login, and refuses it for video',
     {reason: 'video'},
   );
@@ -91,6 +94,10 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
     }
     const held = waiting.filter(entry => !refusal && !isVouchedFor(entry));
     const leaders = held.filter(({door}) => door);
+    if (refusalCounts.size > 0) {
+      // Forbidden cameras tend to be neighbours.
+      leaders.reverse();
+    }
     // Without a proof, a request that has just set out does as well as a lead.
     if (justSent.size === 0 || isRecent(provenAt)) {
       lead ??= leaders.find(({isInSession}) => !isInSession) ?? leaders[0];
@@ -165,19 +172,17 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
     } else {
       provenAt = renewed(provenAt);
       openDoors.add(door);
+      refusalCounts.delete(door);
       freshLogin ??= recheck;
     }
   };
 
-  const onRefusal = (error, {door, isLogin, retry}) => {
+  const onRefusal = (error, {door, hasKnownUsers, isLogin, retry}) => {
     if (isLogin || !freshLogin) {
       throw refuse(error);
     }
-    if (!openDoors.has(door)) {
+    if (!openDoors.has(door) && !hasKnownUsers) {
       refusalCounts.set(door, (refusalCounts.get(door) ?? 0) + 1);
-      if (refusalCounts.get(door) >= REFUSALS_AT_NEW_DOOR) {
-        throw refuse(videoLoginRefused());
-      }
     }
     isInQuestion = true;
     return settle(() =>
@@ -202,6 +207,9 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
       }
       throwIfRefused();
       throwIfAborted(signal);
+      if (refusalCounts.get(door) >= REFUSALS_AT_NEW_DOOR) {
+        throw videoRefused();
+      }
       const limitMs = openDoors.has(door) ? LATER_LEAD_MS : FIRST_LEAD_MS;
       stopTimer = timers.after(limitMs, () => leave(entry));
       const doubtsBefore = doubtCount;

@@ -1,6 +1,6 @@
 // RTSP to one recorder: a connection for each stream, and one login guard for all.
 import {unlessAborted, cancelled, onAbort} from '../../core/waiting.js';
-import {createAuthenticator, createNonceRules} from '../login/authenticator.js';
+import {createAuthenticator} from '../login/authenticator.js';
 import {connectionLost, encodePath, otherProtocol} from '../messages.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {noTunnel} from '../tunnel/handshake.js';
@@ -19,6 +19,8 @@ const TUNNELS = {http: openHttpTunnel, webSocket: openWebSocketTunnel};
  * @property {string} [protocol] The WebSocket subprotocol.
  */
 
+export const isNoTunnel = error => error.details?.reason === 'tunnel';
+
 /** `20260301T003000Z`, as `Range: clock=` and replay addresses write UTC. */
 export const formatClock = ms =>
   new Date(ms).toISOString().replace(/[-:]|\.000/g, '');
@@ -29,7 +31,6 @@ export const formatClock = ms =>
  */
 export const createRtspClient = (context, clientOptions = {}) => {
   const {device, authority, hostName, timers, loginGuard: guard} = context;
-  const nonceRules = createNonceRules();
   const sessions = new Set();
   let speaksRtsp = false;
   let closed = false;
@@ -54,10 +55,9 @@ export const createRtspClient = (context, clientOptions = {}) => {
       : `rtsp://${hostName}:${device.streamPort ?? reportedPort ?? DEFAULT_PORT}`;
   };
 
-  const authenticatorFor = ({service, path, reportedPort, tunnel}, habits) =>
-    createAuthenticator(context, guard, {
-      ...habits,
-      door: 'stream',
+  const authenticatorFor = ({service, path, reportedPort, tunnel}, settings) =>
+    createAuthenticator(context, {
+      ...settings,
       recheck: loginGuard =>
         createRtspClient({...context, loginGuard}, clientOptions).describe({
           service,
@@ -73,7 +73,9 @@ export const createRtspClient = (context, clientOptions = {}) => {
         dial: context.dial,
         authority,
         timers,
-        authenticate: authenticatorFor(options),
+        // Each request of a tunnel answers a challenge of its own.
+        authenticate: (request, send) =>
+          authenticatorFor(options, {door: 'tunnel'})(request, send),
         uri: encodePath(tunnel.path ?? options.path),
         signal: options.signal,
       },
@@ -90,15 +92,13 @@ export const createRtspClient = (context, clientOptions = {}) => {
       socket.destroy();
       throw cancelled();
     }
-    // An RTSP nonce belongs to its connection; on another it counts as a refusal.
-    const authenticate = authenticatorFor(options, {
-      isPerConnection: true,
-      nonceRules,
-    });
     const link = {
       socket,
       timers,
-      authenticate,
+      authenticate: authenticatorFor(options, {
+        door: 'stream',
+        isPerConnection: true,
+      }),
       explainHangUp: () => explainHangUp(tunnel),
       origin: originOf(options),
     };
@@ -129,7 +129,7 @@ export const createRtspClient = (context, clientOptions = {}) => {
 
   /**
    * options: `{path, reportedPort, audio, signal, setupHeaders, playHeaders, replay,
-   * tunnel, everyVideoTrack}`. The last sets up a track of each codec, and plays the one that flows.
+   * tunnel, beforePlay}`. PLAY waits for `beforePlay()`, which may reject.
    * `playHeaders` may be a function of the replies so far. With `replay`, which is
    * `{fromMs, rtpScale}`, frames carry `recordedAt`.
    */

@@ -17,9 +17,24 @@ const isOpen = ({status, headers}) =>
   !/html|xml|json|image|multipart/i.test(headers['content-type']) &&
   (/rtsp/i.test(headers['content-type']) || !('content-length' in headers));
 
-const openPost = async (link, headers) => {
+const askForChallenge = async (link, headers) => {
+  const unsigned = {...link, authenticate: (_, send) => send()};
+  const reply = await shakeHands(
+    unsigned,
+    headers,
+    ({status}) => status === 401,
+  );
+  reply.socket.destroy();
+  return reply;
+};
+
+const openPost = async (link, headers, needsLogin) => {
   const {dial, authority, authenticate, uri, signal} = link;
   const send = async authorization => {
+    if (needsLogin && !authorization) {
+      // The GET's nonce may be used up, and this request shows no refusal until too late.
+      return askForChallenge(link, {...headers, Accept: MEDIA_TYPE});
+    }
     const request = formatMessage(`POST ${uri} HTTP/1.1`, {
       Host: authority,
       ...headers,
@@ -43,7 +58,7 @@ export const openHttpTunnel = async link => {
     'Cache-Control': 'no-cache',
   };
   const get = await shakeHands(link, {...headers, Accept: MEDIA_TYPE}, isOpen);
-  const post = await openPost(link, headers).catch(error => {
+  const post = await openPost(link, headers, get.signed).catch(error => {
     get.socket.destroy();
     throw error;
   });
