@@ -11,6 +11,8 @@ const TELLING_BYTES = 5;
 // Text has none of these after a `$`, but for a line end.
 const LOW_CHANNELS = 32;
 const SHORTEST_PACKET = 8;
+// A stray `$` that passed for a long packet would swallow seconds of video.
+const LONGEST_UNEXPECTED_PACKET = 1500;
 const MAX_STRAY_BYTES = 1024 * 1024;
 
 export const writePacket = (channel, packet) =>
@@ -30,11 +32,19 @@ export const createRtspReader = ({onMessage, onPacket, hasChannel}) => {
     onMessage(message);
   });
 
-  /** Straight after a packet or a message, one need not be RTP to be passed over whole. */
-  const isPacketAt = (bytes, at, size) =>
-    (bytes[at + 1] < LOW_CHANNELS || hasChannel(bytes[at + 1])) &&
-    (looseBytes === 0 ||
-      (size >= SHORTEST_PACKET && bytes[at + HEADER_BYTES] >> 6 === 2));
+  /** It takes two signs of three: following on a packet or a message, being RTP, and being expected. */
+  const isPacketAt = (bytes, at, size) => {
+    const channel = bytes[at + 1];
+    if (channel >= LOW_CHANNELS && !hasChannel(channel)) {
+      return false;
+    }
+    const followsOn = looseBytes === 0;
+    const isRtp =
+      size >= SHORTEST_PACKET && bytes[at + HEADER_BYTES] >> 6 === 2;
+    return followsOn === isRtp
+      ? isRtp
+      : size <= LONGEST_UNEXPECTED_PACKET || hasChannel(channel);
+  };
 
   const hold = (bytes, at, count) => {
     held.push(partOf(bytes, at, bytes.length));
