@@ -71,6 +71,9 @@ const serveConnection = (recorder, dialect, login, socket, overLimit) => {
     if (!source || !exists(source.channel)) {
       return {refusal: {status: 404}};
     }
+    if (quirks.subOffStatus && source.stream === 'sub') {
+      return {refusal: {status: quirks.subOffStatus}};
+    }
     const stream = source.playback
       ? recorder.recordedStream(source.stream)
       : source.stream;

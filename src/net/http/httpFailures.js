@@ -41,6 +41,22 @@ export const wrongType = reply => {
   });
 };
 
+/** A recorder's web server starts well before the program behind it. */
+export const isStarting = ({status}) => status === 502 || status === 504;
+
+export const stillStarting = reply =>
+  new RecorderError(
+    'unreachable',
+    'The recorder is not ready, and may be restarting',
+    {reason: 'lost', ...exchangeOf(reply)},
+  );
+
+/** As `wrongType`, for a recorder that may be starting. Nothing has made it busy yet. */
+export const unrecognised = reply =>
+  isStarting(reply) || reply.status === 503
+    ? stillStarting(reply)
+    : wrongType(reply);
+
 export const httpFailure = reply =>
   new RecorderError(
     CODES[reply.status] ?? 'badReply',

@@ -18,6 +18,7 @@ export const createRtpReceiver = ({replay, timers}, sink) => {
   const tracks = [];
   // Of several that were set up, the one that flows.
   let video = null;
+  let haveAlternated = false;
   const origin = {timeMs: 0, recordedAt: replay?.fromMs};
   let latest = origin;
   let hasOwnTimes = false;
@@ -55,10 +56,21 @@ export const createRtpReceiver = ({replay, timers}, sink) => {
       : stated;
   };
 
+  const isListedAfter = (track, other) =>
+    tracks.includes(other) && tracks.indexOf(track) > tracks.indexOf(other);
+
+  /** Where two tracks flow together the first is played. A recording can also change its codec. */
+  const isSecondPicture = track =>
+    track.isVideo &&
+    (!replay || haveAlternated) &&
+    isListedAfter(track, video) &&
+    track.channel !== video.channel;
+
   const follow = track => {
     if (video && !tracks.includes(video)) {
       latest = origin;
     }
+    haveAlternated ||= isListedAfter(video, track);
     video?.depacketiser.stop();
     video = track;
   };
@@ -129,7 +141,7 @@ export const createRtpReceiver = ({replay, timers}, sink) => {
     if (video && track !== video && isNext(video, packet.sequence)) {
       video.sharedSequence = packet.sequence;
     }
-    if (track) {
+    if (track && !isSecondPicture(track)) {
       pushRtp(track, packet);
     }
   };

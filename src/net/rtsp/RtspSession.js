@@ -144,6 +144,7 @@ export class RtspSession {
       async (format, headers) =>
         (await this.stepAt('SETUP', format, headers)).reply,
     );
+    await this.options.beforePlay?.();
     await this.sendPlay();
     this.playing = true;
     if (this.ended) {

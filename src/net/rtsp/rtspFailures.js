@@ -19,6 +19,7 @@ const CODES = {
 const TRANSPORT_REFUSALS = [406, 415, 461, 462];
 // In playback these can be about the recording too.
 const LIVE_TRANSPORT_REFUSALS = [400, 451, 501];
+export const NO_VIDEO_TRACK = 'no video track';
 
 export const udpOnly = details =>
   new RecorderError(
@@ -66,7 +67,7 @@ export const unplayableVideo = offer => {
   if (!offer) {
     return new RecorderError('noSignal', 'The stream has no video', {
       asked,
-      got: 'no video track',
+      got: NO_VIDEO_TRACK,
     });
   }
   if (offer.isSecure) {

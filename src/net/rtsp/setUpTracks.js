@@ -5,14 +5,16 @@ import {readSetup} from './sdp.js';
 
 const MAX_VIDEO_FORMATS = 4;
 
-/** Two tracks of one codec are two pictures, of which only the first is wanted. */
-const chooseVideos = ({video, videos}, everyVideoTrack) =>
+/**
+ * A Hanwha describes a track for each codec, whichever it will send. Two tracks
+ * of one codec are two pictures, of which only the first is wanted.
+ */
+const chooseVideos = ({video, videos}) =>
   videos
     .filter(
       format =>
         format.path === video.path ||
-        (everyVideoTrack &&
-          format === videos.find(({codec}) => codec === format.codec)),
+        format === videos.find(({codec}) => codec === format.codec),
     )
     .slice(0, MAX_VIDEO_FORMATS);
 
@@ -56,7 +58,7 @@ export const setUpTracks = async (
       return null;
     });
 
-  for (const format of chooseVideos(description, options.everyVideoTrack)) {
+  for (const format of chooseVideos(description)) {
     const channel = await channelOf(format);
     if (channel !== null) {
       receiver.addVideo(channel, format);

@@ -1,15 +1,19 @@
 // Which picture a live tile shows: the stream that is wanted, else the other one,
 // else stills. Each stream that is ruled out keeps the error that ruled it out.
-import {isUnplayable} from '../../core/failures.js';
+import {gaveNoVideo, isUnplayable} from '../../core/failures.js';
+import {NO_VIDEO_TRACK} from '../../net/rtsp/rtspFailures.js';
 import {isSlowLink} from './slowLink.js';
 
-const isClientError = status => status >= 400 && status < 500;
-
-/** Switched off at the recorder, or of a kind that it will not send. */
-const isAbsent = ({code, details}) =>
-  code === 'unsupported' ||
-  ['path', 'streamRefused'].includes(details?.reason) ||
-  (code === 'noSignal' && isClientError(details.status));
+/** Switched off at the recorder, which says so with any status, or by describing no video. */
+const isAbsent = error => {
+  const {status, got, reason} = error.details ?? {};
+  return (
+    error.code === 'unsupported' ||
+    status === 403 ||
+    (gaveNoVideo(error) &&
+      Boolean(status || reason === 'path' || got === NO_VIDEO_TRACK))
+  );
+};
 
 /** The main stream is no answer to a lack of decoders, or of bandwidth. */
 const mainMayDoBetter = subError =>
