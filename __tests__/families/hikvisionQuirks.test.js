@@ -18,6 +18,16 @@ import {until} from '../support/until.js';
 describe('Hikvision quirks', {concurrency: 4}, () => {
   const open = opener('hikvision');
 
+  test('a recorder that stamps its frames in local time plays at the true time', async t => {
+    const {driver} = await open(t, {localStamps: true});
+    assert.deepEqual((await playNoon(driver)).notices, []);
+  });
+
+  test('footage whose sub stream is MJPEG plays from the main stream', async t => {
+    const {driver} = await open(t, {mjpegSub: true});
+    assert.equal((await playNoon(driver, {stream: 'sub'})).stream, 'main');
+  });
+
   for (const timeZone of ['Asia/Seoul', 'America/New_York']) {
     for (const [form, utcTimes] of [
       ['nvr', true],

@@ -60,8 +60,15 @@ export const controlCalls = recorder => {
 
   return {
     snapshot: ({query}) => {
-      const body = recorder.still(videoChannel(recorder, query));
+      const body = recorder.still(
+        videoChannel(recorder, query, recorder.quirks.stillsFromZero),
+      );
       return body ? {type: 'image/jpeg', body} : BAD_REQUEST;
+    },
+
+    'eventManager getEventIndexes': () => {
+      const channels = recorder.quirks.deadChannels?.map(number => number - 1);
+      return channels?.length > 0 ? valuesReply({channels}) : BAD_REQUEST;
     },
 
     'ptz getCurrentProtocolCaps': ({query}) => {

@@ -42,7 +42,11 @@ export const recordingCalls = recorder => {
   let nextId = FIRST_OBJECT_ID;
 
   const itemsOf = file => [
-    {file, type: 'dav', stream: 'Main'},
+    {
+      file,
+      type: 'dav',
+      stream: quirks.mainOnMotion && file.kind !== 'event' ? 'Extra1' : 'Main',
+    },
     ...(quirks.listsSubFiles ? [{file, type: 'dav', stream: 'Extra1'}] : []),
     ...Array(Number(quirks.listsPictures ?? 0)).fill({
       file,
@@ -90,6 +94,9 @@ export const recordingCalls = recorder => {
 
     'mediaFileFind findNextFile': withFinder((finder, query) => {
       const count = Number(query.get('count'));
+      if (count > quirks.emptyAbovePage) {
+        return valuesReply({found: 0});
+      }
       if (
         count > quirks.largestPage ||
         finder.pageCount++ >= quirks.finderLifePages

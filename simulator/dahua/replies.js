@@ -22,5 +22,12 @@ export const channelNamed = ({channel, quirks}, text) =>
   );
 
 /** The number of the channel that a stream, a still or a download names. */
-export const videoChannel = ({quirks}, query) =>
-  Number(query.get('channel') ?? 1) + (quirks.videoFromZero ? 1 : 0);
+export const videoChannel = (
+  {quirks},
+  query,
+  fromZero = quirks.videoFromZero,
+) =>
+  Math.max(
+    Number(query.get('channel') ?? 1) + (fromZero ? 1 : 0),
+    quirks.zeroMeansOne ? 1 : 0,
+  );

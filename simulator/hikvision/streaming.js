@@ -1,4 +1,5 @@
 // Hikvision's RTSP addresses and habits, which differ between recorders and cameras.
+import {replayExtension} from '../core/rtp.js';
 import {isCamera, readStreamId} from './device.js';
 
 const ADDRESS = /^(?:\/ISAPI)?\/Streaming\/(channels|tracks)\/(\d+)\/?$/i;
@@ -53,6 +54,11 @@ export const hikvisionDialect = (recorder, time) => ({
   ...(isCamera(recorder) ? cameraHabits : recorderHabits)(recorder),
   login: {realm: 'Embedded Net DVR'},
   localClock: time.isLocal,
+  alwaysExtends: !!recorder.quirks.localStamps,
+  extension: (frame, marks) => {
+    const aheadMs = recorder.localClock.offsetMinutes(frame.timeMs) * 60000;
+    return replayExtension({...frame, timeMs: frame.timeMs + aheadMs}, marks);
+  },
   scalesTimestamps: !!recorder.quirks.scalesTimestamps,
   route({path, query}) {
     const [, kind, id] = ADDRESS.exec(path) ?? [];

@@ -1,7 +1,8 @@
 // What a Dahua device says of itself. Each answer is kept, and a failed one is asked for again.
 import {expectClock} from '../../core/recorderClock.js';
+import {askTwice} from '../shared/askTwice.js';
 import {enteredChannels} from '../shared/enteredChannels.js';
-import {ifKnownSoon, orElse} from '../shared/facts.js';
+import {ifKnownSoon, orElse, orUnknown} from '../shared/facts.js';
 import {readKeyValues} from '../shared/keyValues.js';
 import {onceEach} from '../shared/onceEach.js';
 import {cgiPath} from './cgiPath.js';
@@ -24,7 +25,9 @@ export const createDevice = ({device, timers}, {web, cgi, finders}) => {
     cgi('magicBox', {action: 'getDeviceType'}).catch(orElse(NONE)),
   );
   const alarmOutputCount = onceEach(() =>
-    cgi('alarm', {action: 'getOutSlots'}).then(read.readResult, orElse(0)),
+    askTwice(() =>
+      cgi('alarm', {action: 'getOutSlots'}).then(read.readResult),
+    ).catch(orElse(0)),
   );
 
   const clock = onceEach(async () => {
@@ -102,11 +105,20 @@ export const createDevice = ({device, timers}, {web, cgi, finders}) => {
     };
   };
 
+  const hasLostVideo = async number => {
+    const indexes = await cgi('eventManager', {
+      action: 'getEventIndexes',
+      code: 'VideoLoss',
+    }).catch(orUnknown);
+    return [...(indexes ?? NONE).values()].includes(`${number - 1}`);
+  };
+
   return {
     connect,
     describe,
     clock: () => clock().then(expectClock),
     alarmOutputCount,
+    hasLostVideo,
     channels: () => channels,
     streamPort: async () =>
       device.streamPort ??

@@ -1,27 +1,18 @@
 // Dahua recorders and cameras, and their rebadges: CGI, with RTSP for video.
 import {createRtspClient} from '../../net/rtsp/rtspClient.js';
 import {readKeyValues} from '../shared/keyValues.js';
-import {createTunnelChoice} from '../shared/tunnels.js';
 import {createWebApi} from '../shared/webApi.js';
 import {createAlarms} from './alarms.js';
+import {createCallNumbers} from './callNumbers.js';
 import {cgiPath} from './cgiPath.js';
 import {createDevice} from './device.js';
 import {createFinders} from './finders.js';
+import {createLive} from './live.js';
 import {createNumbering} from './numbering.js';
 import {createPlayback, PLAYBACK} from './playback.js';
 import {createPtz} from './ptz.js';
 import {createRecordings} from './recordings.js';
 import {readFailure} from './replies.js';
-
-const WEB_SOCKET = {
-  kind: 'webSocket',
-  path: '/rtspoverwebsocket',
-  protocol: 'binary',
-};
-
-const livePath = (number, stream, tunnel) =>
-  `/cam/realmonitor?channel=${number}&subtype=${stream === 'sub' ? 1 : 0}` +
-  (tunnel === WEB_SOCKET ? '&proto=Private3' : '');
 
 export const createDahuaDriver = context => {
   const web = createWebApi(context, readFailure);
@@ -35,28 +26,14 @@ export const createDahuaDriver = context => {
   const device = createDevice(context, {web, cgi, finders});
   const recordings = createRecordings(context, {cgi, finders, device});
   const numbering = createNumbering(context, {device, recordings, takeStill});
-  const {markPtz, ...steering} = createPtz(context, {cgi, numbering});
-  const withTunnel = createTunnelChoice([WEB_SOCKET, {kind: 'http'}]);
-
-  const withStreamNumber = numbering.forCalls(async number =>
-    rtsp.describe({
-      path: livePath(number, 'main'),
-      reportedPort: await device.streamPort(),
-    }),
-  );
-  const openLive = async (number, {stream, tunnel, audio, signal}, sink) =>
-    rtsp.openSource(
-      {
-        path: livePath(number, stream, tunnel),
-        reportedPort: await device.streamPort(),
-        tunnel,
-        audio,
-        signal,
-      },
-      sink,
-    );
-
-  const withWebNumber = numbering.forCalls(takeStill);
+  const numbers = createCallNumbers(context, {device, numbering});
+  const {markPtz, ...steering} = createPtz(context, {cgi, numbering, numbers});
+  const {withStreamNumber, ...live} = createLive({
+    rtsp,
+    device,
+    numbers,
+    takeStill,
+  });
 
   return {
     connect: device.connect,
@@ -65,19 +42,7 @@ export const createDahuaDriver = context => {
       return {...facts, channels: await markPtz(facts.channels)};
     },
 
-    openLive: (request, sink) =>
-      withStreamNumber(request.channel, number =>
-        openLive(number, request, sink),
-      ),
-    openLiveOnWebPort: (request, sink) =>
-      withTunnel(tunnel =>
-        withWebNumber(request.channel, number =>
-          openLive(number, {...request, tunnel}, sink),
-        ),
-      ),
-    // No call is known for a smaller one.
-    still: ({channel, signal}) =>
-      withWebNumber(channel, number => takeStill(number, signal)),
+    ...live,
 
     segments: numbering.segments,
     playback: PLAYBACK,
@@ -86,7 +51,7 @@ export const createDahuaDriver = context => {
       rtsp,
       device,
       withStreamNumber,
-      withWebNumber,
+      withDownloadNumber: numbers.likeSearches('stills', takeStill),
     }),
 
     ...steering,

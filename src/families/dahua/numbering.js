@@ -1,11 +1,11 @@
 // Most firmware counts channels from 1 in requests and from 0 in search results.
 // Some counts both from 0 and some both from 1, and some takes 0 as another name
 // for 1. So it proves nothing that channel 0 is answered.
-import {isDeclined} from '../../core/failures.js';
 import {unlessAborted} from '../../core/waiting.js';
 import {orElse} from '../shared/facts.js';
-import {createFallback, isTurnedAway} from '../shared/fallback.js';
 import {onceEach} from '../shared/onceEach.js';
+import {countsFromZero} from './callNumbers.js';
+import {bestCopies} from './copies.js';
 
 const MONTH_MS = 30 * 24 * 3600000;
 
@@ -19,20 +19,6 @@ export const createNumbering = (
   let hasEchoed = false;
   const awaitedPages = new Set();
 
-  /** Such calls refuse the last camera's number, and take the one before the first's. */
-  const countsFromZero = onceEach(async sample => {
-    const takes = number =>
-      sample(number).then(
-        () => true,
-        error =>
-          isTurnedAway(error) || isDeclined(error)
-            ? false
-            : Promise.reject(error),
-      );
-    const numbers = device.channels().map(({number}) => number);
-    return !(await takes(Math.max(...numbers))) && takes(numbers[0] - 1);
-  });
-
   const probe = onceEach(async () => {
     const {skewMs} = await device.clock();
     const aroundMs = latestSearch?.startMs ?? timers.now() + skewMs;
@@ -44,25 +30,27 @@ export const createNumbering = (
     // Without footage of the first camera, only another kind of call can tell.
     memory.searchesFromZero = (await listsFirstCamera(index))
       ? !(await listsFirstCamera(index + 1))
-      : hasEchoed && (await countsFromZero(takeStill));
+      : hasEchoed && (await countsFromZero(device, takeStill));
     first ??= memory.searchesFromZero ? 0 : 1;
   });
 
   const settle = async () => first ?? probe();
 
   const listAs = (number, search, onFiles) =>
-    recordings.listFiles({
-      ...search,
-      number,
-      onPage: ({files, isFull, isFirst}) => {
-        onFiles?.(files);
-        const isRightCamera = first === number - search.channel + 1;
-        // After a short first page the whole answer is likely one round trip away.
-        if (isRightCamera && (isFull || !isFirst)) {
-          search.onPage?.(files);
-        }
-      },
-    });
+    recordings
+      .listFiles({
+        ...search,
+        number,
+        onPage: ({files, isFull, isFirst}) => {
+          onFiles?.(files);
+          const isRightCamera = first === number - search.channel + 1;
+          // After a short first page the whole answer is likely one round trip away.
+          if (isRightCamera && (isFull || !isFirst)) {
+            search.onPage?.(files);
+          }
+        },
+      })
+      .then(bestCopies);
 
   /** Asks the usual way. Files that come back under the number before settle the matter. */
   const tryFromOne = search => {
@@ -95,22 +83,5 @@ export const createNumbering = (
     return first === 0 ? listAs(search.channel - 1, search) : files;
   };
 
-  /**
-   * Gives `withNumber(channel, call)` for one kind of call, since each can count in
-   * its own way. `sample(number)` is a harmless call of that kind.
-   */
-  const forCalls = sample => {
-    const withFirst = createFallback([1, 0]);
-    return async (channel, call) => {
-      // With one camera, no number can lead to the wrong one.
-      if (device.channels().length === 1) {
-        return withFirst(each => call(channel - 1 + each));
-      }
-      return call(
-        first === 0 && (await countsFromZero(sample)) ? channel - 1 : channel,
-      );
-    };
-  };
-
-  return {segments, settle, forCalls, isFromZero: () => first === 0};
+  return {segments, settle, isFromZero: () => first === 0};
 };

@@ -1,9 +1,8 @@
 // Plays a Dahua recording over RTSP, or over the web port where that is closed.
 import {RecorderError} from '../../core/RecorderError.js';
 import {openDatedDownload} from '../shared/datedDownload.js';
-import {isTurnedAway} from '../shared/fallback.js';
 import {localWindow, spacedLocalTime} from '../shared/localSpans.js';
-import {createReplay, ifSpeedRefused} from '../shared/replay.js';
+import {createReplay, ifSpeedRefused, orMainStream} from '../shared/replay.js';
 import {noticesOfTime, wholeSecond} from '../shared/statedTime.js';
 import {cgiPath} from './cgiPath.js';
 
@@ -20,7 +19,7 @@ export const PLAYBACK = {
 
 export const createPlayback = (
   {timers},
-  {web, rtsp, device, withStreamNumber, withWebNumber},
+  {web, rtsp, device, withStreamNumber, withDownloadNumber},
 ) => {
   const openReplay = createReplay(rtsp);
   const mainOnlyChannels = new Set();
@@ -31,21 +30,25 @@ export const createPlayback = (
       text => text.replace(/\D/g, '_'),
     );
     const copy = subtype === 1 ? '&subtype=1' : '';
-    return withStreamNumber(channel, async number =>
-      openReplay(
-        {
-          ...place,
-          path: `/cam/playback?channel=${number}${copy}&starttime=${start}&endtime=${end}`,
-          reportedPort: await device.streamPort(),
-          audio,
-          signal,
-          playHeaders: {
-            Range: 'npt=0.000-',
-            Scale: speed > 1 ? `${speed}` : undefined,
+    return withStreamNumber(
+      channel,
+      async (number, {beforePlay, notices = []} = {}) =>
+        openReplay(
+          {
+            ...place,
+            notices: [...place.notices, ...notices],
+            beforePlay,
+            path: `/cam/playback?channel=${number}${copy}&starttime=${start}&endtime=${end}`,
+            reportedPort: await device.streamPort(),
+            audio,
+            signal,
+            playHeaders: {
+              Range: 'npt=0.000-',
+              Scale: speed > 1 ? `${speed}` : undefined,
+            },
           },
-        },
-        sink,
-      ),
+          sink,
+        ),
     ).catch(ifSpeedRefused(request));
   };
 
@@ -56,7 +59,7 @@ export const createPlayback = (
       place.fromMs,
       untilMs,
     ).map(spacedLocalTime);
-    const reply = await withWebNumber(request.channel, channel =>
+    const reply = await withDownloadNumber(request.channel, channel =>
       web.stream(
         cgiPath('loadfile', {
           action: 'startLoad',
@@ -77,7 +80,9 @@ export const createPlayback = (
     const untilMs = Math.min(asked.untilMs, fromMs + LONGEST_WINDOW_MS);
     const request = {...asked, untilMs, subtype};
     const notices = noticesOfTime(zone, fromMs);
-    const place = {zone, fromMs, segment: asked.segment, notices};
+    // A part of a file need not open with a key frame.
+    const {file: segment = asked.segment} = asked.segment;
+    const place = {zone, fromMs, segment, notices};
     return stream(place, request, sink).catch(error =>
       error.code === 'streamPortClosed'
         ? download(place, request, sink)
@@ -117,15 +122,19 @@ export const createPlayback = (
   };
 
   return async (request, sink) => {
-    if (request.stream !== 'sub' || mainOnlyChannels.has(request.channel)) {
-      return openCopy(0, request, sink);
+    const {channel, segment} = request;
+    if (segment.stream === 'sub') {
+      return openCopy(1, request, sink);
     }
-    return openSubCopy(request, sink).catch(async error => {
-      if (!isTurnedAway(error)) {
-        throw error;
+    const wanted = mainOnlyChannels.has(channel) ? 'main' : request.stream;
+    return orMainStream(wanted, async copy => {
+      if (copy === 'sub') {
+        return openSubCopy(request, sink);
       }
       const source = await openCopy(0, request, sink);
-      mainOnlyChannels.add(request.channel);
+      if (wanted === 'sub') {
+        mainOnlyChannels.add(channel);
+      }
       return source;
     });
   };

@@ -30,10 +30,10 @@ const commandFor = ({pan, tilt, zoom}, head) => {
     : {code: upOrDown, arg1: 0, arg2: middle(head.tiltSpeeds)};
 };
 
-export const createPtz = ({timers}, {cgi, numbering}) => {
+export const createPtz = ({timers}, {cgi, numbering, numbers}) => {
   const heads = new Map();
   const lastMoves = new Map();
-  const withNumber = numbering.forCalls(channel =>
+  const withNumber = numbers.likeSearches('ptz', channel =>
     cgi('ptz', {action: 'getCurrentProtocolCaps', channel}),
   );
   const call = (action, channel, query, options) =>

@@ -1,6 +1,8 @@
 // Reads the replies of Dahua's CGI into plain data.
 import {RecorderError} from '../../core/RecorderError.js';
 import {parseLocalTime} from '../../core/zone.js';
+import {httpFailure} from '../../net/http/httpFailures.js';
+import {notPermitted} from '../../net/login/loginGuard.js';
 import {isTrue, readRows} from '../shared/keyValues.js';
 import {expectTimes} from '../shared/localSpans.js';
 
@@ -12,14 +14,8 @@ export const readFailure = (status, text) => {
       secondsLeft,
     });
   }
-  if (status === 401) {
-    return new RecorderError('authFailed', 'The login was refused.');
-  }
-  if (status === 403 || /^(Error\s+Invalid )?Authority\b/.test(text)) {
-    return new RecorderError('forbidden', 'This user may not do that.');
-  }
-  if (status === 503) {
-    return new RecorderError('busy', 'The recorder is busy.');
+  if (status !== 401 && /^(Error\s+Invalid )?Authority\b/.test(text)) {
+    return notPermitted();
   }
   if (
     [400, 404, 501].includes(status) ||
@@ -30,9 +26,7 @@ export const readFailure = (status, text) => {
         status <= 400 && !/Not Implemented|Unavailable|Internal/i.test(text),
     });
   }
-  return status === 200
-    ? null
-    : new RecorderError('badReply', `The recorder answered HTTP ${status}.`);
+  return status === 200 ? null : httpFailure({status});
 };
 
 /** Recorders call themselves `31` and some cameras `IP Camera`: a model has letters and digits. */
@@ -64,7 +58,10 @@ export const readStreamPort = values =>
 /** The number that `getOutSlots` and the like answer with. */
 export const readResult = values => {
   if (!/^\d+$/.test(values.get('result'))) {
-    throw new RecorderError('badReply', 'The reply holds no result.');
+    throw new RecorderError('badReply', 'The reply holds no result.', {
+      // Some firmware answers so to a call that it lacks.
+      fault: values.size === 0 && 'empty',
+    });
   }
   return Number(values.get('result'));
 };

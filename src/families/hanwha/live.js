@@ -1,14 +1,14 @@
 // Hanwha's live video, key frames and stills.
 import {RecorderError} from '../../core/RecorderError.js';
+import {isNoTunnel} from '../../net/rtsp/rtspClient.js';
 import {createFallback} from '../shared/fallback.js';
-import {createTunnelChoice} from '../shared/tunnels.js';
 import {withOptions} from './streams.js';
 import {sunapiPath} from './sunapi.js';
 
 const TUNNELS = [{kind: 'webSocket', path: '/StreamingServer'}, {kind: 'http'}];
 
 export const createLive = ({web, rtsp, sunapi, streams}) => {
-  const withTunnel = createTunnelChoice(TUNNELS);
+  const withTunnel = createFallback(TUNNELS, isNoTunnel);
   const withStillProfile = createFallback([true, false]);
 
   const locate = async (channel, stream, signal) => {

@@ -1,8 +1,7 @@
 // Plays a Hanwha recording.
 import {formatClock} from '../../net/rtsp/rtspClient.js';
-import {isTurnedAway} from '../shared/fallback.js';
 import {compactLocalTime, localWindow} from '../shared/localSpans.js';
-import {createReplay, ifSpeedRefused} from '../shared/replay.js';
+import {createReplay, ifSpeedRefused, orMainStream} from '../shared/replay.js';
 import {wholeSecond} from '../shared/statedTime.js';
 import {withOptions} from './streams.js';
 
@@ -53,8 +52,6 @@ export const createPlayback = ({rtsp, device, streams}) => {
         segment,
         audio,
         signal,
-        // The description has a track for each codec, whichever was recorded.
-        everyVideoTrack: true,
         setupHeaders: {Require},
         playHeaders: {
           Require,
@@ -68,11 +65,6 @@ export const createPlayback = ({rtsp, device, streams}) => {
     ).catch(ifSpeedRefused(request));
   };
 
-  // Not every recorder keeps the sub stream.
   return (request, sink) =>
-    open(request, sink).catch(error =>
-      request.stream === 'sub' && isTurnedAway(error)
-        ? open({...request, stream: 'main'}, sink)
-        : Promise.reject(error),
-    );
+    orMainStream(request.stream, stream => open({...request, stream}, sink));
 };

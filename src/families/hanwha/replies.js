@@ -1,6 +1,7 @@
 // Reads what Hanwha's SUNAPI says of the device into plain data. Its channels
 // count from 0 and ours from 1.
 import {RecorderError} from '../../core/RecorderError.js';
+import {httpFailure} from '../../net/http/httpFailures.js';
 import {asList, parseXml} from '../../net/xml.js';
 import {measureClock, unreadableClock} from '../../core/recorderClock.js';
 import {
@@ -12,7 +13,6 @@ import {
 import {isTrue, readRows} from '../shared/keyValues.js';
 
 const UTC = fixedZone(0);
-const ACCOUNT_BLOCKED = 490;
 // An unknown call, parameter or value; not implemented; not authorised; not configured.
 // Any other code is a fault that may pass.
 const DECLINED_CODES = {
@@ -27,25 +27,11 @@ const DECLINED_CODES = {
 };
 const EMPTY_SLOT = /^(Off|Deactiv)/i;
 const CHANNEL_KEY = /^Channel\.(\d+)\.(.+)/;
-const HTTP_FAILURES = {
-  400: ['unsupported', 'The recorder refused the call.'],
-  401: ['authFailed', 'The login was refused.'],
-  403: ['forbidden', 'This user may not do that.'],
-  404: ['unsupported', 'The recorder does not know the call.'],
-  [ACCOUNT_BLOCKED]: ['lockedOut', 'The account is blocked.'],
-  501: ['unsupported', 'The recorder does not know the call.'],
-  503: ['busy', 'The recorder is busy.'],
-};
 
 /** The failure that a reply stands for, or null. Refusals come under HTTP 200, as `NG`. */
 export const readFailure = (status, text) => {
   if (status !== 200) {
-    return new RecorderError(
-      ...(HTTP_FAILURES[status] ?? [
-        'badReply',
-        `The recorder answered HTTP ${status}.`,
-      ]),
-    );
+    return httpFailure({status});
   }
   if (!/^\s*NG\b/.test(text)) {
     return null;

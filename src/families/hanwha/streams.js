@@ -62,8 +62,7 @@ export const createStreams = ({view}, device) => {
           path: `${sensorFolder(channel)}/profile${profile ?? CAMERA_MAIN_PROFILE}/media.smp`,
         };
 
-  /** The `{path, port}` of a live stream. */
-  const locate = async (channel, profile, signal) => {
+  const askAddress = async (channel, profile, signal) => {
     const query = {
       Channel: channel - 1,
       Profile: profile,
@@ -77,14 +76,21 @@ export const createStreams = ({view}, device) => {
     const values = await view('media/streamuri', query, {signal}).catch(
       orElse(NONE),
     );
-    return values.get('URI')
-      ? splitUrl(values.get('URI'))
-      : usualAddress(channel, profile);
+    return values.get('URI') ? splitUrl(values.get('URI')) : null;
   };
 
+  /** The `{path, port}` of a live stream. */
+  const locate = async (channel, profile, signal) =>
+    (await askAddress(channel, profile, signal)) ??
+    usualAddress(channel, profile);
+
+  // Naming no profile saves a round trip, where the device allows it.
   const streamPort = onceEach(async () => {
     const [{number}] = device.channels();
-    return (await locate(number, (await profilesOf(number)).main)).port;
+    const {port} =
+      (await askAddress(number).catch(orUnknown)) ??
+      (await locate(number, (await profilesOf(number)).main));
+    return port;
   });
 
   return {profilesOf, sessionOption, sensorFolder, locate, streamPort};

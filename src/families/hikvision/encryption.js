@@ -6,7 +6,7 @@ import {ifKnownSoon, orElse} from '../shared/facts.js';
 import {onceEach} from '../shared/onceEach.js';
 
 // The question is asked beside a handshake of several round trips, so its answer is seldom waited for.
-const LONGEST_WAIT_MS = 300;
+const SETTING_WAIT_MS = 300;
 
 // No source gives the name of the reply's root.
 const readIsOn = reply =>
@@ -24,7 +24,7 @@ export const createEncryptionCheck = ({timers}, isapi) => {
     // Its failure is returned below, unless encryption explains it.
     const source = await opening.catch(ignore);
     try {
-      if (await ifKnownSoon(timers, asking, LONGEST_WAIT_MS)) {
+      if (await ifKnownSoon(timers, asking, SETTING_WAIT_MS)) {
         // The owner may switch it off, and retry.
         isOn.forget();
         throw new RecorderError(

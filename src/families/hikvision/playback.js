@@ -6,7 +6,7 @@ import {openDatedDownload} from '../shared/datedDownload.js';
 import {orUnknown} from '../shared/facts.js';
 import {createFallback} from '../shared/fallback.js';
 import {compactLocalTime, localWindow} from '../shared/localSpans.js';
-import {createReplay, ifSpeedRefused} from '../shared/replay.js';
+import {createReplay, ifSpeedRefused, orMainStream} from '../shared/replay.js';
 import {noticesOfTime, wholeSecond} from '../shared/statedTime.js';
 import {streamId} from './recordings.js';
 import {readScales} from './searchReplies.js';
@@ -64,15 +64,15 @@ export const createPlayback = (
     return subFiles.get(channel).files;
   };
 
-  /** The sub stream where it was recorded throughout, else the main stream. */
-  const chooseFile = async request => {
-    const {channel, stream, segment, fromMs, untilMs} = request;
+  /** Null unless the sub stream is wanted, and was recorded throughout. */
+  const findSubCopy = async request => {
+    const {stream, fromMs, untilMs} = request;
     const sub =
       stream === 'sub' &&
       nextStretch(await listSubFiles(request), fromMs, {crossesFiles: true});
     return sub?.fromMs === fromMs && sub.untilMs + ENDS_APART_MS >= untilMs
-      ? {id: streamId(channel, 'sub'), segment: sub.segment}
-      : {id: streamId(channel), segment};
+      ? sub.segment
+      : null;
   };
 
   const stream = async (place, request, sink) =>
@@ -107,10 +107,9 @@ export const createPlayback = (
       );
     });
 
-  return async (request, sink) => {
+  const open = async ({id, segment}, request, sink) => {
     const {zone} = await device.clock();
     const zoneOfZ = await recordings.zoneOfZ();
-    const {id, segment} = await chooseFile(request);
     const fromMs = wholeSecond(request.fromMs);
     const [start, end] = localWindow(zoneOfZ, fromMs, request.untilMs).map(
       compactLocalTime,
@@ -128,5 +127,13 @@ export const createPlayback = (
       }
       return download(place, request, sink);
     });
+  };
+
+  return async (request, sink) => {
+    const {channel, segment} = request;
+    const copies = {main: segment, sub: await findSubCopy(request)};
+    return orMainStream(copies.sub ? 'sub' : 'main', copy =>
+      open({id: streamId(channel, copy), segment: copies[copy]}, request, sink),
+    );
   };
 };

@@ -2,13 +2,11 @@
 import {RecorderError} from '../../core/RecorderError.js';
 import {formatClock} from '../../net/rtsp/rtspClient.js';
 import {unlessAborted} from '../../core/waiting.js';
-import {fixedZone} from '../../core/zone.js';
 import {askTwice} from '../shared/askTwice.js';
 import {orElse} from '../shared/facts.js';
 import {overlayEvents} from '../shared/overlayEvents.js';
-import {createReplay, ifSpeedRefused} from '../shared/replay.js';
+import {createReplay, ifSpeedRefused, orMainStream} from '../shared/replay.js';
 import {topicFilter} from './envelope.js';
-import {orInstead} from './faults.js';
 import {readUri, streamSetup} from './media.js';
 import {createRecordings} from './recordings.js';
 import {createSearchSessions} from './searchSessions.js';
@@ -136,7 +134,7 @@ export const createFootage = (context, {soap, rtsp, facts}) => {
         fromMs,
         // Segments are cut at midnight and at motion, so none is known to open with a key frame.
         segment: {},
-        zone: fixedZone(0),
+        zone: soap.clock.current().zone,
         notices: [
           isAssumed && 'cameraAssumed',
           soap.clock.isInDoubt() && 'timeEstimated',
@@ -155,14 +153,10 @@ export const createFootage = (context, {soap, rtsp, facts}) => {
     if (!recording) {
       throw new RecorderError('noRecording', 'This channel has no recording');
     }
-    const replayMain = () => replay(recording, request, sink);
-    return stream === 'sub' && sub.length === 1
-      ? replay(sub[0], request, sink).catch(error =>
-          error.code === 'noRecording'
-            ? replayMain()
-            : orInstead(replayMain)(error),
-        )
-      : replayMain();
+    const copies = {main: recording, sub: sub[0]};
+    return orMainStream(sub.length === 1 ? stream : 'main', each =>
+      replay(copies[each], request, sink),
+    );
   };
 
   return {playback, prepare, segments, openPlayback, close: search.close};

@@ -1,7 +1,7 @@
 // Calls a device's services.
 import pLimit from 'p-limit';
 import {createHttpClient} from '../../net/http/httpClient.js';
-import {httpFailure, wrongType} from '../../net/http/httpFailures.js';
+import {httpFailure, unrecognised} from '../../net/http/httpFailures.js';
 import {isSuccess} from '../../net/http/replies.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {unlessAborted} from '../../core/waiting.js';
@@ -16,7 +16,6 @@ export const DEVICE_PATH = '/onvif/device_service';
 export const CLOCK_CALL = 'tds:GetSystemDateAndTime';
 // With these, and no SOAP, devices answer a request whose form they do not take.
 const FORM_STATUSES = [200, 400, 415, 500];
-const BAD_GATEWAY = 502;
 
 export const createSoapClient = context => {
   const limit = pLimit(MAX_IN_FLIGHT);
@@ -100,8 +99,8 @@ export const createSoapClient = context => {
 
   const perform = async request => {
     const reply = await postInEitherForm(request);
-    if (!speaksSoap && reply.status < BAD_GATEWAY) {
-      throw wrongType(reply);
+    if (!speaksSoap) {
+      throw unrecognised(reply);
     }
     if (reply.soap?.fault) {
       throw faultError(reply.soap.fault, reply.asked);

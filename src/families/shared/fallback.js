@@ -1,20 +1,15 @@
 // Models differ in how they want to be asked, and only a refusal shows it.
-
-const ABOUT_THE_REQUEST = [
-  'unsupported',
-  'badReply',
-  'noRecording',
-  'noSignal',
-];
+import {gaveNoVideo} from '../../core/failures.js';
 
 /** Whether the recorder answered, and might take the same thing asked another way. */
-export const isTurnedAway = error => ABOUT_THE_REQUEST.includes(error.code);
+export const isTurnedAway = error =>
+  error.code === 'unsupported' || gaveNoVideo(error);
 
 /**
  * Gives a function that runs `attempt(way)` for each way until one is taken, and
  * starts with that one next time. If none is, it rejects as the first did.
  */
-export const createFallback = ways => {
+export const createFallback = (ways, isWrongWay = isTurnedAway) => {
   let usual = ways[0];
   return async attempt => {
     let refusal;
@@ -24,7 +19,7 @@ export const createFallback = ways => {
         usual = way;
         return answer;
       } catch (error) {
-        if (!isTurnedAway(error)) {
+        if (!isWrongWay(error)) {
           throw error;
         }
         refusal ??= error;

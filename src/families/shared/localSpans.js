@@ -41,9 +41,10 @@ export const placeLocalSpans = (zone, spans) => {
   return spans
     .filter(({start, end}) => start && end)
     .map(({start, end, ...rest}) => {
-      const startMs = fromLocalTime(zone, start, reached.get(rest.kind));
+      const series = `${rest.kind} ${rest.stream}`;
+      const startMs = fromLocalTime(zone, start, reached.get(series));
       const endMs = fromLocalTime(zone, end, startMs + 1);
-      reached.set(rest.kind, Math.max(startMs, endMs - OVERRUN_MS));
+      reached.set(series, Math.max(startMs, endMs - OVERRUN_MS));
       return {startMs, endMs, ...rest};
     })
     .filter(({startMs, endMs}) => endMs > startMs);

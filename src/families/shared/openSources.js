@@ -5,7 +5,7 @@ export const createSourceCounter = () => {
   return {
     count: () => open.size,
     /** The same source, counted until it is closed. */
-    track(source) {
+    add(source) {
       open.add(source);
       return {
         ...source,

@@ -31,7 +31,7 @@ const rangeBeyond = (files, {startMs, endMs}) => {
 export const distinctFiles = files => {
   const longest = new Map();
   for (const file of files) {
-    const key = `${file.startMs} ${file.kind}`;
+    const key = `${file.startMs} ${file.kind} ${file.stream}`;
     if (!(longest.get(key)?.endMs >= file.endMs)) {
       longest.set(key, file);
     }

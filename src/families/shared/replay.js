@@ -1,6 +1,6 @@
 // RTSP playback from recorders whose packets may not say when they were recorded.
 import {RecorderError} from '../../core/RecorderError.js';
-import {parseLocalTime} from '../../core/zone.js';
+import {offsetMinutesAt, parseLocalTime} from '../../core/zone.js';
 import {isTurnedAway} from './fallback.js';
 import {isFileStart, placeNear} from './statedTime.js';
 
@@ -20,6 +20,26 @@ export const ifSpeedRefused =
       : error;
   };
 
+/** Not every recorder keeps the sub stream, or keeps it in a codec that plays. */
+export const orMainStream = (stream, open) =>
+  open(stream).catch(error =>
+    stream === 'sub' &&
+    (isTurnedAway(error) || error.code === 'unsupportedCodec')
+      ? open('main')
+      : Promise.reject(error),
+  );
+
+const isLanding = ({fromMs, segment}, ms) =>
+  Math.abs(ms - fromMs) <= FARTHEST_LANDING_MS || isFileStart(segment, ms);
+
+/** What to add to a recorder's own stamps: one that writes local time for UTC may do so there too. */
+const stampShiftMs = (place, stampMs) => {
+  const offsetMs = offsetMinutesAt(place.zone, place.fromMs) * 60000;
+  return !isLanding(place, stampMs) && isLanding(place, stampMs - offsetMs)
+    ? -offsetMs
+    : 0;
+};
+
 /** Where the reply to PLAY says that playback began, or null. */
 const readLanding = ({headers}, {zone, fromMs, segment}) => {
   const [, whole, fraction = 0] =
@@ -28,8 +48,7 @@ const readLanding = ({headers}, {zone, fromMs, segment}) => {
     return null;
   }
   const ms = placeNear(zone, parseLocalTime(whole), fromMs) + fraction * 1000;
-  const isNear = Math.abs(ms - fromMs) <= FARTHEST_LANDING_MS;
-  return isNear || isFileStart(segment, ms) ? ms : null;
+  return isLanding({fromMs, segment}, ms) ? ms : null;
 };
 
 /**
@@ -52,15 +71,19 @@ export const createReplay = rtsp => {
       },
     );
 
-    const landedMs = readLanding(source.replies.play, {zone, fromMs, segment});
+    const place = {zone, fromMs, segment};
+    const landedMs = readLanding(source.replies.play, place);
     const shiftMs = (landedMs ?? fromMs) - fromMs;
     tellsLandings ||= shiftMs !== 0;
     const isExact =
       (landedMs !== null && tellsLandings) || isFileStart(segment, fromMs);
-    const placed = frame =>
-      source.hasOwnTimes()
-        ? frame
-        : {...frame, recordedAt: frame.recordedAt + shiftMs};
+    let ownShiftMs;
+    const placed = frame => {
+      if (source.hasOwnTimes()) {
+        ownShiftMs ??= stampShiftMs(place, frame.recordedAt);
+      }
+      return {...frame, recordedAt: frame.recordedAt + (ownShiftMs ?? shiftMs)};
+    };
 
     const waiting = early;
     early = null;

@@ -1,23 +1,21 @@
 // The web port of a family that logs in by Digest and words its own refusals.
 import pLimit from 'p-limit';
-import {RecorderError} from '../../core/RecorderError.js';
 import {unlessAborted} from '../../core/waiting.js';
 import {createHttpClient} from '../../net/http/httpClient.js';
 import {
   exchangeOf,
   expectJpeg,
-  wrongType,
+  stillStarting,
+  unrecognised,
 } from '../../net/http/httpFailures.js';
 
 // Their web servers are small: a dozen calls at once can wedge one.
 const MAX_IN_FLIGHT = 4;
 const JPEG_FIRST_BYTE = 0xff;
-const SERVER_FAULTS = [500, 502, 503, 504];
 
-/** A recorder's web server starts well before the program behind it. */
-const isStarting = ({status, signed, text}) =>
-  SERVER_FAULTS.includes(status) ||
-  (status === 200 && signed && text.trim() === '');
+/** More signs of a start than other families give. */
+const isNotReady = ({status, signed, text}) =>
+  status === 500 || (status === 200 && signed && text.trim() === '');
 
 const withExchange = (failure, reply) => {
   Object.assign(failure.details, exchangeOf(reply));
@@ -54,18 +52,12 @@ export const createWebApi = (context, readFailure) => {
 
   const whyUnidentified = reply => {
     const failure = readFailure(reply.status, reply.text);
-    if (isStarting(reply) || failure?.code === 'busy') {
-      return new RecorderError(
-        'unreachable',
-        'The recorder is not ready, and may be restarting.',
-        {
-          reason: 'lost',
-        },
-      );
+    if (isNotReady(reply) || failure?.code === 'busy') {
+      return stillStarting(reply);
     }
     return reply.signed && failure?.code === 'forbidden'
       ? failure
-      : wrongType(reply);
+      : unrecognised(reply);
   };
 
   const askWhatItIs = async (paths, mark, signal) => {

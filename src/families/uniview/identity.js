@@ -1,5 +1,5 @@
 // What a Uniview device says about itself: a driver's `connect` and `describe`.
-import {wrongType} from '../../net/http/httpFailures.js';
+import {unrecognised} from '../../net/http/httpFailures.js';
 import {askOnvifZone} from '../onvif/openClock.js';
 import {askTwice} from '../shared/askTwice.js';
 import {ifKnownSoon, orElse, orUnknown} from '../shared/facts.js';
@@ -12,7 +12,6 @@ import {dataOf, listOf} from './replies.js';
 const CHANNEL_LIST = 'Channels/System/ChannelDetailInfos';
 const EMPTY_SLOT = 2;
 const [CAMERA, RECORDER] = [0, 1];
-const BAD_GATEWAY = 502;
 
 /** A recorder's cameras, or all its slots while it has none. A camera lists nothing, or itself as 0. */
 export const readChannels = ({DetailInfos}) => {
@@ -34,8 +33,8 @@ export const createIdentity = (context, api) => {
 
   const askDevice = async signal => {
     const reply = await api.request(() => DEVICE_INFO, {signal});
-    if (!reply.lapi && reply.status < BAD_GATEWAY) {
-      throw wrongType(reply);
+    if (!reply.lapi) {
+      throw unrecognised(reply);
     }
     return dataOf(reply);
   };

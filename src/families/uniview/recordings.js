@@ -1,8 +1,9 @@
 // Days with recordings, and the recordings of a time range.
+import {isDeclined} from '../../core/failures.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {askTwice} from '../shared/askTwice.js';
 import {markedDates} from '../shared/calendar.js';
-import {orElse} from '../shared/facts.js';
+import {createFallback} from '../shared/fallback.js';
 import {overlayEvents} from '../shared/overlayEvents.js';
 import {listOf, unreadable} from './replies.js';
 
@@ -36,24 +37,22 @@ export const readSegments = ({RecordInfos}) =>
 /** `findEvents(search)` is for recorders that list no kinds. */
 export const createRecordings = (api, findEvents) => {
   // Firmware has one of the two.
-  let calendarPaths = ['0/Records', 'Records'];
+  const withCalendar = createFallback(['0/Records', 'Records'], isDeclined);
   let listsKinds = false;
 
-  const days = async ({channel, month, signal}) => {
-    const [year, number] = month.split('-').map(Number);
-    for (const path of calendarPaths) {
+  const days = ({channel, month, signal}) =>
+    withCalendar(async path => {
+      const [year, number] = month.split('-').map(Number);
       const name = `${streamsOf(channel)}/${path}/DailyDistribution?Year=${year}&Month=${number}`;
       const dates = readDays(
         month,
-        await askTwice(() => api.get(name, signal)).catch(orElse({})),
+        await askTwice(() => api.get(name, signal)),
       );
-      if (dates) {
-        calendarPaths = [path];
-        return dates;
+      if (!dates) {
+        throw new RecorderError('unsupported', 'The recorder has no calendar');
       }
-    }
-    throw new RecorderError('unsupported', 'The recorder has no calendar');
-  };
+      return dates;
+    });
 
   const segments = async search => {
     const {channel, startMs, endMs, signal, onPage} = search;

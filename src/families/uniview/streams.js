@@ -1,12 +1,12 @@
 // Live and recorded video, over RTSP at the addresses that the recorder names, and stills.
-import {isDeclined} from '../../core/failures.js';
 import {unlessAborted} from '../../core/waiting.js';
 import {splitUrl} from '../../net/messages.js';
 import {askTwice} from '../shared/askTwice.js';
 import {orElse} from '../shared/facts.js';
+import {createFallback} from '../shared/fallback.js';
 import {nameOf} from '../shared/names.js';
 import {onceEach} from '../shared/onceEach.js';
-import {createReplay, ifSpeedRefused} from '../shared/replay.js';
+import {createReplay, ifSpeedRefused, orMainStream} from '../shared/replay.js';
 import {wholeSecond} from '../shared/statedTime.js';
 import {rangeQuery, streamsOf} from './recordings.js';
 import {unreadable} from './replies.js';
@@ -28,8 +28,8 @@ export const readAddress = (data, stream) => {
 export const createStreams = ({api, rtsp, identity}) => {
   const askLive = onceEach(name => askTwice(() => api.get(name)));
   const openReplay = createReplay(rtsp);
+  const withSmallStill = createFallback(['sub', 'main']);
   let namedPort;
-  let hasSmallStills = true;
 
   const liveAddress = async ({channel, stream, signal}) => {
     const number = STREAM_NUMBERS[stream];
@@ -79,14 +79,7 @@ export const createStreams = ({api, rtsp, identity}) => {
       };
       return openReplay(options, sink).catch(ifSpeedRefused(request));
     };
-    // The sub stream is not always recorded.
-    return open(request.stream).catch(error => {
-      const isAbsent = error.code === 'noRecording' || isDeclined(error);
-      if (request.stream === 'main' || !isAbsent) {
-        throw error;
-      }
-      return open('main');
-    });
+    return orMainStream(request.stream, open);
   };
 
   const still = async ({channel, small, signal}) => {
@@ -95,13 +88,7 @@ export const createStreams = ({api, rtsp, identity}) => {
         `${identity.pathOf(channel)}/Media/Video/Streams/${STREAM_NUMBERS[stream]}/Snapshot`,
         signal,
       );
-    if (!small || !hasSmallStills) {
-      return take('main');
-    }
-    const smallOne = await askTwice(() => take('sub')).catch(orElse(null));
-    const jpeg = smallOne ?? (await take('main'));
-    hasSmallStills = smallOne !== null;
-    return jpeg;
+    return small ? withSmallStill(take) : take('main');
   };
 
   return {openLive, openPlayback, still};

@@ -4,7 +4,7 @@ import {fixedZone, offsetMinutesAt, parseLocalTime} from '../../core/zone.js';
 
 const SUMMER_SHIFT_MINUTES = 60;
 const LAST_WEEK = 5;
-const WELL_SET_MS = 29 * 60000;
+const UNDER_HALF_SHIFT_MS = 29 * 60000;
 
 /**
  * `Week` 0 makes `Day` a date. A Sunday entered for this year stands for that
@@ -64,6 +64,6 @@ export const readClock = ({time, timeZone, location, nowMs}) => {
   );
   const includesSummer =
     offsetMinutesAt(asSummer.zone, nowMs) === offsetMinutes &&
-    Math.abs(asSummer.skewMs) < WELL_SET_MS;
+    Math.abs(asSummer.skewMs) < UNDER_HALF_SHIFT_MS;
   return includesSummer ? asSummer : asWinter;
 };

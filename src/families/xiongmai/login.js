@@ -7,7 +7,7 @@ import {readReply} from './results.js';
 
 const ALPHABET =
   '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
-const LOGIN_TIMEOUT_MS = 6000;
+const LOGIN_REPLY_MS = 6000;
 const USUAL_ALIVE_SECONDS = 20;
 
 /** The device accepts this in place of the password, so it is as secret. */
@@ -69,7 +69,7 @@ export const logIn = async (connection, {userId, password}, isKnownDevice) => {
   try {
     const payload = await connection.requestOrClose(
       {id: MESSAGE.login, session: 0, body},
-      LOGIN_TIMEOUT_MS,
+      LOGIN_REPLY_MS,
     );
     return readLogin(readReply(payload, 'Login'));
   } catch (error) {

@@ -86,6 +86,6 @@ export const createPlaybackOpener = recorder => {
       frame: seek.pass,
       end: sink.end,
     });
-    return playing.track({...(await stream.opened), notices});
+    return playing.add({...(await stream.opened), notices});
   };
 };

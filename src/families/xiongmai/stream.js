@@ -29,9 +29,9 @@ const UNUSUAL_SILENCE_MS = 3000;
 // without naming a cause is full, if it still knows our login.
 const explainRefusal = async (error, link) => {
   const {reason, ...details} = error.details ?? {};
-  const isTurnedAway =
+  const mayBeFull =
     namesNoCause(error) || reason === 'closed' || reason === 'refused';
-  if (!isTurnedAway) {
+  if (!mayBeFull) {
     return error;
   }
   await link.keepAlive();

@@ -1,8 +1,7 @@
 // Turns a container's time stamps, which wrap and which jump where two files
 // join, into one continuous time that starts at 0 with the first picture.
+import {LONGEST_FRAME_MS} from '../../core/limits.js';
 
-// Cameras offer one picture in 16 seconds.
-const LONGEST_STEP_MS = 20000;
 // B-frames step back a little.
 const LONGEST_STEP_BACK_MS = 1000;
 const USUAL_STEP_MS = 40;
@@ -15,7 +14,7 @@ export const createStampClock = wrapMs => {
   const sinceLastPicture = stampMs => {
     const stepMs =
       ((stampMs - lastStampMs + wrapMs * 1.5) % wrapMs) - wrapMs / 2;
-    return stepMs < -LONGEST_STEP_BACK_MS || stepMs > LONGEST_STEP_MS
+    return stepMs < -LONGEST_STEP_BACK_MS || stepMs > LONGEST_FRAME_MS
       ? null
       : stepMs;
   };

@@ -4,7 +4,7 @@ import {keepTrying} from '../../core/retry.js';
 import {ignore} from '../../core/waiting.js';
 
 // Some facts never come, and the recorder should not be pestered for them.
-const LONGEST_DELAY_MS = 30000;
+const LONGEST_FACT_DELAY_MS = 30000;
 
 const notSaid = name =>
   new RecorderError('badReply', `The recorder did not give its ${name}`, {
@@ -48,7 +48,7 @@ export const followFacts = ({driver, timers, signal}, first, notBefore) => {
   };
 
   const described = Promise.resolve(notBefore).then(ask);
-  const retrying = {timers, signal, longestDelayMs: LONGEST_DELAY_MS};
+  const retrying = {timers, signal, longestDelayMs: LONGEST_FACT_DELAY_MS};
   // Only the connection's end makes this reject.
   described.then(() => keepTrying(retrying, askUntilKnown)).catch(ignore);
 

@@ -6,7 +6,7 @@ import {streamPortOf} from './addressRoute.js';
 import {recorderLost} from './outage.js';
 
 // A port that is not forwarded is often silent, and stills should not wait 10 s.
-const TRIAL_MS = 4000;
+const PORT_TRIAL_MS = 4000;
 // Short at first, since a recorder that is starting opens its web port before this one.
 const FIRST_CLOSED_MS = 5000;
 const LONGEST_CLOSED_MS = 30000;
@@ -41,7 +41,7 @@ export const createStreamPort = ({device, timers, sightings}, open) => {
     const controller = new AbortController();
     try {
       const connecting = connect(options, controller);
-      return await timers.withDeadline(connecting, TRIAL_MS, recorderLost);
+      return await timers.withDeadline(connecting, PORT_TRIAL_MS, recorderLost);
     } catch (cause) {
       controller.abort();
       if (!isOffline(cause)) {

@@ -131,7 +131,7 @@ export const createPlayback = (link, findFiles) => {
   const openCopy = async (...args) => {
     openingCount += 1;
     try {
-      return playing.track(await tryRoutes(...args));
+      return playing.add(await tryRoutes(...args));
     } finally {
       openingCount -= 1;
     }

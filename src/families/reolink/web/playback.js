@@ -1,12 +1,16 @@
 // Playback of one file, by whichever route the device has.
 import {isDeclined, isUnplayable} from '../../../core/failures.js';
 import {RecorderError} from '../../../core/RecorderError.js';
-import {httpFailure} from '../../../net/http/httpFailures.js';
+import {
+  httpFailure,
+  isStarting,
+  stillStarting,
+} from '../../../net/http/httpFailures.js';
 import {createSourceCounter} from '../../shared/openSources.js';
 import {createCopyChooser, isOwnFailure, noPlaybackFree} from '../copies.js';
 import {openRecordingSource} from './recordingSource.js';
 import {createRoutes} from './routes.js';
-import {isHangUp, isStarting, stillStarting} from './transport.js';
+import {isHangUp} from './transport.js';
 
 const DOWNLOAD_SPEEDS = [1, 2, 4, 8];
 const USUAL_GOP_SECONDS = 2;
@@ -61,18 +65,18 @@ export const createPlayback = (link, findFiles) => {
     if (source.isWholeFile) {
       abilities.speeds = DOWNLOAD_SPEEDS;
     }
-    return playing.track(source);
+    return playing.add(source);
   };
 
   const openCopy = async (copy, request, sink) => {
     if (provenRoute) {
       return openByRoute(provenRoute, copy, request, sink).catch(error => {
         // The route works, so being turned away beside other playbacks means "full".
-        const isTurnedAway =
+        const mayBeFull =
           isHangUp(error) ||
           error.code === 'unsupported' ||
           error.code === 'badReply';
-        throw playing.count() > 0 && isTurnedAway ? noPlaybackFree() : error;
+        throw playing.count() > 0 && mayBeFull ? noPlaybackFree() : error;
       });
     }
     const failures = [];

@@ -1,16 +1,15 @@
 // The one token that a device is asked for. Sessions are few, and a token that
 // is not logged out holds its place for an hour.
-import {wrongType} from '../../../net/http/httpFailures.js';
+import {unrecognised} from '../../../net/http/httpFailures.js';
 import {RecorderError} from '../../../core/RecorderError.js';
 import {cancelled, ignore} from '../../../core/waiting.js';
 import {NOT_LOGGED_IN, parseResults, valueOf} from './replies.js';
-import {isStarting, resultsOf, stillStarting} from './transport.js';
+import {resultsOf} from './transport.js';
 
 const LONGEST_FIELD = 31;
 const USUAL_LEASE_SECONDS = 3600;
 const RENEW_EARLY_MS = 5 * 60000;
-const LOGOUT_TIMEOUT_MS = 1000;
-const UNAVAILABLE = 503;
+const LOGOUT_REPLY_MS = 1000;
 
 const checkLength = (text, reason, label) => {
   if ([...text].length > LONGEST_FIELD) {
@@ -39,11 +38,8 @@ export const createTokenKeeper = (transport, {login, loginGuard, timers}) => {
   // The login holds the password itself, which a router's page must not get.
   const recognise = async () => {
     const reply = await transport.post([{cmd: 'GetDevInfo'}]);
-    if (isStarting(reply) || reply.status === UNAVAILABLE) {
-      throw stillStarting(reply);
-    }
     if (!parseResults(reply.text)) {
-      throw wrongType(reply);
+      throw unrecognised(reply);
     }
   };
 
@@ -54,7 +50,7 @@ export const createTokenKeeper = (transport, {login, loginGuard, timers}) => {
     if (name) {
       // A token that cannot be given back expires by itself.
       await transport
-        .post([{cmd: 'Logout'}], {token: name, timeoutMs: LOGOUT_TIMEOUT_MS})
+        .post([{cmd: 'Logout'}], {token: name, timeoutMs: LOGOUT_REPLY_MS})
         .catch(ignore);
     }
   };

@@ -1,13 +1,16 @@
 // Commands over HTTP, and the rule for when the password itself may be sent.
 import {createHttpClient} from '../../../net/http/httpClient.js';
-import {httpFailure} from '../../../net/http/httpFailures.js';
+import {
+  httpFailure,
+  isStarting,
+  stillStarting,
+} from '../../../net/http/httpFailures.js';
 import {basicNeedsConsent} from '../../../net/login/authenticator.js';
 import {RecorderError} from '../../../core/RecorderError.js';
 import {parseResults} from './replies.js';
 
 // A recorder under load answers this now and then.
 const BAD_GATEWAY = 502;
-const GATEWAY_FAILURES = [BAD_GATEWAY, 504];
 const RETRY_PAUSES_MS = [100, 500];
 
 export const commandPath = (cmd, fields) =>
@@ -18,14 +21,6 @@ export const commandPath = (cmd, fields) =>
         `&${name}=${encodeURIComponent(value).replace(/%2F/g, '/')}`,
     )
     .join('')}`;
-
-/** The web server of a recorder that is restarting answers before the API behind it. */
-export const isStarting = ({status}) => GATEWAY_FAILURES.includes(status);
-
-export const stillStarting = ({status}) =>
-  new RecorderError('unreachable', 'The device is not ready to answer.', {
-    got: `HTTP ${status}`,
-  });
 
 /** A device closes a route that it lacks without a byte. */
 export const isHangUp = error => error.details?.reason === 'closed';
