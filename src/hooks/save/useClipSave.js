@@ -2,6 +2,7 @@
 // lets its file go.
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AppState} from 'react-native';
 import {toFailure} from '../../core/RecorderError';
 import {onAbort} from '../../core/waiting';
 import {freeBytes, releaseClip, shareClip} from '../../platform/share';
@@ -56,8 +57,10 @@ export const useClipSave = ({device, client}) => {
         extension: 'mp4',
       });
       const saved = {...result, name};
-      // What is missing is read before anything is handed over.
-      await (result.failure ? show({progress: null, saved}) : share(saved));
+      // What is missing is read first, and no share sheet opens from the background.
+      const waitsForTap =
+        result.failure || AppState.currentState === 'background';
+      await (waitsForTap ? show({progress: null, saved}) : share(saved));
     });
   };
 
