@@ -42,7 +42,9 @@ test('a name tells apart an hour that came twice, and owns up to an estimate', (
   assert.match(at('01:30-04:00'), / 01\.30\.00 UTC-0400\.mp4$/);
   assert.match(at('01:30-05:00'), / 01\.30\.00 UTC-0500\.mp4$/);
   assert.match(at('02:00-05:00'), / 02\.00\.00\.mp4$/);
-  assert.match(nameOf({notices: ['timeEstimated']}), /5 \(time uncertain\)\./);
+  for (const notice of ['timeEstimated', 'slowLink']) {
+    assert.match(nameOf({notices: [notice]}), /5 \(time uncertain\)\./);
+  }
 });
 
 test('any names give one that every file system takes, with its time whole', () => {

@@ -1,13 +1,13 @@
 // Save clip: choose the camera and the ends, watch it save, and hand it over.
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {PillButton} from '../components/PillButton';
 import {ClipCamera, ClipEnds} from '../components/save/ClipEditor';
 import {
   ClipFailure,
   ClipGaps,
-  ClipLength,
+  ClipHeading,
   ClipProgress,
   SavedClip,
 } from '../components/save/ClipStatus';
@@ -42,7 +42,7 @@ const ClipButtons = ({clip, canSave, onSave, onClose}) => {
   if (clip.progress) {
     // The gap is where Save clip was, so that a second tap on that cancels nothing.
     return [
-      button(t('common.cancel'), clip.reset),
+      button(t('common.cancel'), clip.cancel),
       <View key="gap" style={styles.button} />,
     ];
   }
@@ -50,10 +50,14 @@ const ClipButtons = ({clip, canSave, onSave, onClose}) => {
     return [
       button(t('save.done'), onClose),
       clip.saved.failure && button(t('common.retry'), onSave),
-      button(t('save.share'), clip.share, {
-        mode: 'filled',
-        busy: clip.isSharing,
-      }),
+      button(
+        Platform.OS === 'web' ? t('save.download') : t('save.share'),
+        clip.share,
+        {
+          mode: 'filled',
+          busy: clip.isSharing,
+        },
+      ),
     ];
   }
   return [
@@ -78,46 +82,46 @@ export const ClipModal = ({session, draft: openDraft, onSeek, onClose}) => {
   const lengthMs = range.endMs - range.startMs;
   const gapMs = unrecordedMs(rows.get(channel), range);
   const recordedMs = lengthMs - gapMs;
-  const isEditing = !clip.progress && !clip.saved;
+  const finished = clip.progress ? null : clip.saved;
 
   const edit = change => {
-    clip.reset();
+    clip.cancel();
     setEdits({...edited, ...change});
   };
   const moveEnd = (moved, end) =>
     edit({range: moved, previewTime: Math.min(moved[end], moved.endMs - 1)});
-  // Only Cancel ends a save: a stray tap must not.
   const close = () => {
-    if (!clip.progress) {
-      clip.reset();
-      onClose();
-    }
+    clip.discard();
+    onClose();
   };
+  // A stray tap must not end a save, or lose a part that has yet to be shared.
+  const dismiss = () => clip.progress || clip.saved?.failure || close();
 
-  // It stays open under the share sheet, which iOS would take away with it.
+  // It stays open under the share sheet, which iOS would take away with it. Text
+  // that comes and goes lies above the keys, so that none moves under a finger.
   return (
-    <SheetModal visible={openDraft !== null} onClose={close}>
+    <SheetModal visible={openDraft !== null} onClose={dismiss}>
       <View style={styles.stack}>
-        <ClipCamera
-          camera={camera}
-          cameras={isEditing ? cameras : [camera]}
-          onChoose={({number}) => edit({channel: number})}
-        />
-        {isEditing && (
+        <ClipHeading lengthMs={finished ? finished.seconds * 1000 : lengthMs} />
+        {clip.progress && <ClipProgress {...clip.progress} />}
+        {finished && <SavedClip zone={zone} saved={finished} />}
+        {gapMs > 0 && <ClipGaps gapMs={gapMs} isEmpty={recordedMs === 0} />}
+        {clip.failure && <ClipFailure failure={clip.failure} />}
+        {!clip.progress && !finished && (
           <>
+            <ClipCamera
+              camera={camera}
+              cameras={cameras}
+              onChoose={({number}) => edit({channel: number})}
+            />
             <ClipEnds
               zone={zone}
               range={range}
               reach={reach}
               onMove={moveEnd}
             />
-            <ClipLength lengthMs={lengthMs} />
           </>
         )}
-        {clip.progress && <ClipProgress {...clip.progress} />}
-        {clip.saved && <SavedClip zone={zone} saved={clip.saved} />}
-        {gapMs > 0 && <ClipGaps gapMs={gapMs} isEmpty={recordedMs === 0} />}
-        {clip.failure && <ClipFailure failure={clip.failure} />}
         <View style={styles.buttons}>
           <ClipButtons
             clip={clip}

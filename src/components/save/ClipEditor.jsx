@@ -80,11 +80,7 @@ export const ClipCamera = ({camera, cameras, onChoose}) => {
 
   return (
     <View style={styles.camera}>
-      <Text
-        variant="titleMedium"
-        role="heading"
-        numberOfLines={1}
-        style={styles.name}>
+      <Text variant="bodyLarge" numberOfLines={1} style={styles.name}>
         {words.filter(Boolean).join(' · ')}
       </Text>
       {arrow('chevron-left', t('save.previousCamera'), -1)}

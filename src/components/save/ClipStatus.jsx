@@ -9,9 +9,13 @@ import {clockText} from './ClipEditor';
 
 const MEGABYTE = 1e6;
 
-/** `0:36` or `12:05`. */
-const lengthText = ms =>
-  new Date(ms + 500).toISOString().slice(14, 19).replace(/^0/, '');
+const lengthText = (t, ms) => {
+  const seconds = Math.round(ms / 1000);
+  return t('save.duration', {
+    minutes: Math.floor(seconds / 60),
+    seconds: String(seconds % 60).padStart(2, '0'),
+  });
+};
 
 /** `tone` names a colour of the theme. */
 const Line = ({tone = 'secondaryText', children}) => (
@@ -23,15 +27,20 @@ const Line = ({tone = 'secondaryText', children}) => (
   </Text>
 );
 
-export const ClipLength = ({lengthMs}) => {
+export const ClipHeading = ({lengthMs}) => {
   const {t} = useTranslation();
-  const length = lengthText(lengthMs);
+  const length = lengthText(t, lengthMs);
   return (
-    <Line>
-      {lengthMs === LONGEST_CLIP_MS
-        ? t('save.longest', {length})
-        : t('save.length', {length})}
-    </Line>
+    <View style={styles.heading}>
+      <Text variant="titleMedium" role="heading">
+        {t('save.clip')}
+      </Text>
+      <Line>
+        {lengthMs === LONGEST_CLIP_MS
+          ? t('save.longest', {length})
+          : t('save.length', {length})}
+      </Line>
+    </View>
   );
 };
 
@@ -41,7 +50,7 @@ export const ClipGaps = ({gapMs, isEmpty}) => {
     <Line tone="warning">
       {isEmpty
         ? t('failures.noRecording')
-        : t('save.unrecorded', {length: lengthText(gapMs)})}
+        : t('save.unrecorded', {length: lengthText(t, gapMs)})}
     </Line>
   );
 };
@@ -70,16 +79,13 @@ export const ClipProgress = ({share, bytes}) => {
 
 export const SavedClip = ({zone, saved}) => {
   const {t} = useTranslation();
-  const {name, seconds, missing, failure, notices} = saved;
+  const {name, missing, failure, notices} = saved;
   const spans = missing
     .map(({start, end}) => `${clockText(zone, start)}–${clockText(zone, end)}`)
     .join(', ');
   return (
     <>
-      <View>
-        <Text variant="bodyLarge">{name}</Text>
-        <Line>{t('save.length', {length: lengthText(seconds * 1000)})}</Line>
-      </View>
+      <Text variant="bodyLarge">{name}</Text>
       {failure && (
         <Line tone="error">
           {t('save.missing', {spans})}{' '}
@@ -108,5 +114,12 @@ export const ClipFailure = ({failure}) => {
 };
 
 const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
   bar: {height: 8, borderRadius: 4},
 });

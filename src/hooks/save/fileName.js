@@ -30,7 +30,14 @@ const comesTwice = (zone, time) => {
   return Boolean(shiftMs) && [time - shiftMs, time + shiftMs].some(readsAlike);
 };
 
-const DOUBTS_OF_TIME = ['timeEstimated', 'hourAmbiguous'];
+// On a slow link, how late a live picture is can be misjudged by seconds.
+const DOUBTS_OF_TIME = [
+  'timeEstimated',
+  'hourAmbiguous',
+  'slowLink',
+  'slowLinkSub',
+  'slowLinkStills',
+];
 
 /** `Shop - CH2 Till - 2026-03-01 23.14.05.mp4`. `time` and `notices` are the first picture's. */
 export const fileName = (

@@ -29,14 +29,14 @@ const settledTile = async (streams, channel) => {
 };
 
 const frameOnScreen = async ({client, streams}, tile) => {
-  const {channel, id, feed, notices} = tile;
+  const {channel, id, feed} = tile;
   const {jpegBase64, recordedAt, timeMs} = await streams.takePicture(channel);
   // A single view of footage always plays the main stream.
   const {stream, time} =
     recordedAt === null
       ? await client.describeLivePicture(id, {feedUrl: feed.url, timeMs})
       : {stream: 'main', time: recordedAt};
-  return {jpegBase64, time, origin: stream, notices};
+  return {jpegBase64, time, origin: stream};
 };
 
 /** Has a live tile show the main stream for one picture. Null if it cannot. */
@@ -86,7 +86,7 @@ const liveStill = async (services, tile, audio) => {
     return borrowed;
   }
   return services.client.still(tile.channel).then(
-    still => ({...still, origin: 'recorder', notices: []}),
+    still => ({...still, origin: 'recorder'}),
     error => shown || Promise.reject(error),
   );
 };
@@ -100,5 +100,6 @@ export const takeStill = async (services, {channel, isLive, audio}) => {
   if (!tile.hasPicture && !tile.stillUrl) {
     throw fromFailure(tile.failure);
   }
-  return (isLive ? liveStill : frameOnScreen)(services, tile, audio);
+  const take = isLive ? liveStill : frameOnScreen;
+  return {...(await take(services, tile, audio)), notices: tile.notices};
 };

@@ -27,15 +27,15 @@ export const useClipDraft = (
   const [draft, setDraft] = useState(null);
 
   /** Near midnight, a clip can reach into a date that the timeline does not show. */
-  const footageOf = async (channel, reach) => {
+  const footageOf = async (channel, reach, fresh) => {
     const dates = new Set(
       [reach.startMs, reach.endMs].map(time => dateAt(info.zone, time)),
     );
     const lists = await Promise.all(
       [...dates].map(
         each =>
-          (each === date && segments.found.get(channel)) ||
-          client.segments(each, [channel]),
+          (each === date && !fresh && segments.found.get(channel)) ||
+          client.segments(each, [channel], {fresh}),
       ),
     );
     const found = lists
@@ -46,7 +46,10 @@ export const useClipDraft = (
 
   const onPress = async () => {
     const {position} = store.getState().playback;
-    const reach = reachFrom(position, Date.now() + info.skewMs);
+    const nowMs = Date.now() + info.skewMs;
+    const reach = reachFrom(position, nowMs);
+    // The timeline's list lacks the latest seconds, which would pass for a gap.
+    const fresh = reach.endMs === nowMs;
     setBusy(true);
     pause();
     const likeliestFirst = [...numbers].sort(
@@ -57,7 +60,7 @@ export const useClipDraft = (
         likeliestFirst.map(async channel => [
           channel,
           // The save searches again, and tells of a failure.
-          await footageOf(channel, reach).catch(() => null),
+          await footageOf(channel, reach, fresh).catch(() => null),
         ]),
       ),
     );

@@ -4,50 +4,56 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppState} from 'react-native';
 import {toFailure} from '../../core/RecorderError';
-import {onAbort} from '../../core/waiting';
 import {freeBytes, releaseClip, shareClip} from '../../platform/share';
 import {fileName} from './fileName';
 import {saveClip} from './saveClip';
 
-const UNSAVED = {progress: null, saved: null, isSharing: false, failure: null};
+const AT_REST = {progress: null, isSharing: false, failure: null};
 
-/** `progress` is set while it saves, and `saved`, the engine's result with a `name`, after. */
+/** `progress` is set while it saves. `saved` is the engine's result, with a `name`. */
 export const useClipSave = ({device, client}) => {
   const {t} = useTranslation();
-  const [state, setState] = useState(UNSAVED);
-  const attempt = useRef(null);
-  useEffect(() => () => attempt.current?.abort(), []);
+  const [status, setStatus] = useState(AT_REST);
+  const [saved, setSaved] = useState(null);
+  const running = useRef(null);
+  useEffect(() => () => running.current?.abort(), []);
+  useEffect(() => () => saved && releaseClip(saved.file), [saved]);
 
-  const reset = () => {
-    attempt.current?.abort();
-    setState(UNSAVED);
+  const cancel = () => {
+    running.current?.abort();
+    setStatus(AT_REST);
   };
 
-  /** Runs `work(show, signal)`, which shows nothing more once its attempt is over. */
-  const during = async ({signal}, work) => {
-    const show = change =>
-      signal.aborted || setState(before => ({...before, ...change}));
-    await work(show, signal).catch(error => show({failure: toFailure(error)}));
-    show({progress: null, isSharing: false});
+  /** Runs `work(show, signal)`, which shows nothing more once it is cancelled. */
+  const run = work => {
+    cancel();
+    running.current = new AbortController();
+    const {signal} = running.current;
+    const show = change => signal.aborted || setStatus({...AT_REST, ...change});
+    return work(show, signal).then(
+      () => show(),
+      error => show({failure: toFailure(error)}),
+    );
   };
 
-  const share = saved =>
-    during(attempt.current, show => {
-      show({progress: null, saved, isSharing: true, failure: null});
-      return shareClip(saved);
-    });
+  const handOver = (clip, show) => {
+    show({isSharing: true});
+    return shareClip(clip);
+  };
 
-  const save = ({camera, zone, ...request}) => {
-    reset();
-    attempt.current = new AbortController();
-    return during(attempt.current, async (show, signal) => {
+  const save = ({camera, zone, ...request}) =>
+    run(async (show, signal) => {
       const onProgress = progress => show({progress});
       onProgress({share: 0, bytes: 0});
       const result = await saveClip(
         {client, freeBytes, releaseClip},
         {...request, channel: camera.number, signal, onProgress},
       );
-      onAbort(signal, () => releaseClip(result.file));
+      // A retry that gets less must not cost what was had.
+      if (result.failure && result.seconds < saved?.seconds) {
+        await releaseClip(result.file);
+        return;
+      }
       const name = fileName(t, {
         deviceName: device.name,
         camera,
@@ -56,13 +62,22 @@ export const useClipSave = ({device, client}) => {
         notices: result.notices,
         extension: 'mp4',
       });
-      const saved = {...result, name};
+      setSaved({...result, name});
       // What is missing is read first, and no share sheet opens from the background.
-      const waitsForTap =
-        result.failure || AppState.currentState === 'background';
-      await (waitsForTap ? show({progress: null, saved}) : share(saved));
+      if (!result.failure && AppState.currentState !== 'background') {
+        await handOver({...result, name}, show);
+      }
     });
-  };
 
-  return {...state, save, reset, share: () => share(state.saved)};
+  return {
+    ...status,
+    saved,
+    save,
+    cancel,
+    share: () => run(show => handOver(saved, show)),
+    discard: () => {
+      cancel();
+      setSaved(null);
+    },
+  };
 };
