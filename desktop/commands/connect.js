@@ -1,12 +1,12 @@
 // A command's connection to its recorder, and the question that may come first.
 import {constants} from 'node:os';
-import {createInterface} from 'node:readline/promises';
 import {parseAddress} from '../../src/devices/address.js';
 import {RecorderError} from '../../src/core/RecorderError.js';
 import {pinningSockets} from '../knownRecorders.js';
 import {createNodeEngine} from '../nodeEngine.js';
 import {nodeUdp} from '../../node/udp.js';
 import {readDevice} from './deviceOptions.js';
+import {askYesOrNo} from './questions.js';
 import {readPassword} from './secrets.js';
 
 const readLocalAddress = ({local, lan, serial}) => {
@@ -20,13 +20,7 @@ const readLocalAddress = ({local, lan, serial}) => {
   return address;
 };
 
-const agreesTo = async found => {
-  const terminal = createInterface(process.stdin, process.stderr);
-  const answer = await terminal
-    .question(`${found} Send it the password? [y/N] `)
-    .finally(() => terminal.close());
-  return /^y(es)?$/i.test(answer.trim());
-};
+const agreesTo = found => askYesOrNo(`${found} Send it the password?`);
 
 /** Runs `connect(request)`, and again if the user confirms a recorder found locally. */
 export const connectAsking = async (connect, options, password) => {
