@@ -13,6 +13,7 @@ const valueOf = (entry, field) =>
 export const differingFields = (one, other) =>
   ENTRY_FIELDS.filter(
     field =>
+      one[field] !== other[field] &&
       valueOf(one, field) !== valueOf(other, field) &&
       !(
         field === 'groupName' && groupKey(one[field]) === groupKey(other[field])
