@@ -100,6 +100,7 @@ export const keepRegistered = ({
   const firstTry = new Promise(resolve => (onFirstTry = resolve));
   let socket = null;
   let taken = [];
+  let spreadMs = 0;
   let lastStatus = null;
 
   const report = status => {
@@ -126,6 +127,8 @@ export const keepRegistered = ({
   };
 
   const stayRegistered = async ({markWorking}) => {
+    // A server with many links asks them never to come all at once.
+    await timers.sleep(spreadMs * timers.random(), signal);
     socket = await connectToRendezvous(address, {
       namespace,
       auth: {token},
@@ -134,16 +137,12 @@ export const keepRegistered = ({
       signal,
     });
     const gone = new Promise(resolve => socket.once('disconnect', resolve));
-    let spreadMs = 0;
     socket.on('spread', ms => (spreadMs = ms));
     takeCalls(socket, onLine);
     await register();
     markWorking();
     onFirstTry(null);
     await gone;
-    report(serverLost().message);
-    // A server with many links asks them not to return all at once.
-    await timers.sleep(spreadMs * timers.random(), signal);
     throw serverLost();
   };
 

@@ -7,7 +7,7 @@ import {digestOf, matchesDigest, openSites} from './sites.js';
 
 const MAX_SERIALS_A_LINK = 256;
 // After a restart, links return at a rate that one core keeps up with.
-const RETURNS_A_SECOND = 200;
+const RETURNS_A_SECOND = 100;
 
 const whyRefused = ({token, invitation}) => {
   if (invitation) {

@@ -29,6 +29,8 @@ Object.assign(NativeModules, {
 const {engine} = require('../../../src/platform/engine');
 const {phoneUdp} = require('../../../src/platform/engine/udp');
 const {FAMILIES} = require('../../../src/families');
+// Else Jest would compile it in the middle of a handshake.
+require('react-native-webrtc');
 
 let child;
 let outside;
