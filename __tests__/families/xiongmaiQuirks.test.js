@@ -42,6 +42,23 @@ describe('Xiongmai quirks', {concurrency: 6}, () => {
     assert.deepEqual(recorder.alarmSettings, owners);
   });
 
+  test('a stop that a stalled link swallows is sent again, though none is ever answered', async t => {
+    const link = {};
+    const {client, recorder, proxy, until} = await open(
+      t,
+      {silentControls: true},
+      {link},
+    );
+    await client.ptz(1, {pan: 1, tilt: 0, zoom: 0});
+    await until(() => recorder.ptzLog.length > 0);
+    link.isStalled = true;
+    await assert.rejects(client.ptz(1, 'stop'), {code: 'unreachable'});
+    proxy.cut();
+    link.isStalled = false;
+    await client.reconnect();
+    await until(() => recorder.ptzLog.at(-1).pan === 0);
+  });
+
   test('of five playbacks four play', async t => {
     const {play, tile, until} = await open(t, {}, {channels: 5});
     const ids = await play(NOON + 10000, {channels: [1, 2, 3, 4, 5]});

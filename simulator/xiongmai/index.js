@@ -57,11 +57,12 @@ const steerPtz = async ({recorder, session}, {Command, Parameter = {}}) => {
   // One socket carries the commands, so they take effect in order.
   session.ptzTurn = Promise.resolve(session.ptzTurn).then(() => {
     if (Parameter.Preset === PTZ_START) {
-      session.moves.set(channel, Command);
+      recorder.ptzCommands.set(channel, Command);
       return recorder.movePtz(channel, {pan, tilt, zoom});
     }
     const isStop =
-      Parameter.Preset === PTZ_STOP && session.moves.get(channel) === Command;
+      Parameter.Preset === PTZ_STOP &&
+      recorder.ptzCommands.get(channel) === Command;
     return isStop && recorder.movePtz(channel);
   });
   await session.ptzTurn;
@@ -126,7 +127,6 @@ const createSessions = recorder => {
       id: nextId++,
       aliveSeconds,
       claims: new Set(),
-      moves: new Map(),
       hear() {
         cancelTimeout?.();
         // How late a keep-alive may be is not known.
@@ -156,6 +156,7 @@ export const startXiongmai = async (recorder, {port}) => {
   const {quirks} = recorder;
   recorder.serial ??= 'a1660000000051b4';
   recorder.alarmSettings = recorder.alarms.map(automaticOutput);
+  recorder.ptzCommands = new Map();
   quirks.audioCodec ??= 'pcma';
   const sessions = createSessions(recorder);
 

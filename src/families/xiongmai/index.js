@@ -27,7 +27,7 @@ export const createXiongmaiDriver = context => {
     segments: search => searchSegments(session, facts().clock.zone, search),
     openPlayback: (request, sink) =>
       openPlayback(facts().clock.zone, request, sink),
-    ...createPtz(session),
+    ...createPtz(session, context.memory),
     readAlarms: () => alarms.read(facts().alarmOutputCount),
     setAlarm: alarms.set,
     close: session.close,

@@ -31,11 +31,12 @@ const commandFor = ({pan, tilt, zoom}) => {
     : ['ZoomWide', null, 'ZoomTile'][zoom + 1];
 };
 
-export const createPtz = session => {
-  const running = new Map();
+export const createPtz = (session, memory) => {
+  // A move outlasts the connection that began it.
+  const running = (memory.ptzCommands ??= new Map());
 
-  const send = async (channel, command, preset) =>
-    (await session.current()).command({
+  const send = (link, channel, command, preset) =>
+    link.command({
       id: MESSAGE.ptz,
       name: 'OPPTZControl',
       value: {
@@ -55,15 +56,20 @@ export const createPtz = session => {
     });
 
   const ptz = async ({channel, ...move}) => {
+    const link = await session.current();
     const command = commandFor(move);
     const previous = running.get(channel);
     if (!command || (previous && previous !== command)) {
-      await send(channel, previous ?? 'DirectionUp', STOP);
+      const answer = await send(link, channel, previous ?? 'DirectionUp', STOP);
+      // Some firmware never answers, but then nor does a link that has gone.
+      if (!answer && !command) {
+        await link.keepAlive();
+      }
       running.delete(channel);
     }
     if (command) {
       running.set(channel, command);
-      await send(channel, command, START);
+      await send(link, channel, command, START);
     }
   };
 
@@ -75,7 +81,7 @@ export const createPtz = session => {
         channel,
       ),
     goToPreset: async ({channel, id}) => {
-      await send(channel, 'GotoPreset', Number(id));
+      await send(await session.current(), channel, 'GotoPreset', Number(id));
     },
   };
 };
