@@ -33,6 +33,35 @@ test('video that brings no key frame is named as such', async () => {
   assert.equal(tile(id).failure.reason, 'keyFrame');
 });
 
+test('a camera that sends nothing is Connecting for 10 s at most, and is blamed only after 18', async () => {
+  const {id, tile, timers} = await watchOne({
+    frozenChannels: [1],
+    failing: {still: failure('unsupported')},
+  });
+  await timers.advance(10000);
+  assert.deepEqual(
+    [tile(id).state, tile(id).failure.reason],
+    ['noSignal', 'late'],
+  );
+  await timers.advance(8000);
+  assert.deepEqual(
+    [tile(id).state, tile(id).failure.reason],
+    ['noSignal', undefined],
+  );
+});
+
+test('a link that stalls is never blamed on the camera', async () => {
+  const {recorder, id, tile, events, plays, until} = await watchOne();
+  await plays('sub');
+  await until(() => events.at(-1).state === 'playing');
+  Object.assign(recorder, {isStalled: true, frozenChannels: [1]});
+  await until(() => tile(id).state === 'offline', 40000);
+  assert.deepEqual(
+    events.flatMap(({failure}) => (failure ? [failure.reason] : [])),
+    ['stalled', 'timeout'],
+  );
+});
+
 test('a frozen camera loses its picture within 5 s, and gets it back', async () => {
   const {timers, recorder, id, tile, plays, until} = await watchOne();
   await plays('sub');

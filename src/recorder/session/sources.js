@@ -1,7 +1,8 @@
 // Opens a driver's live or playback source, and watches it until it is over.
+import {isOffline} from '../../core/failures.js';
+import {REPLY_TIMEOUT_MS} from '../../core/limits.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {cancelled, ignore, onAbort, unlessAborted} from '../../core/waiting.js';
-import {isOffline} from '../../core/failures.js';
 import {
   createPatience,
   createTrickleWatch,
@@ -24,6 +25,16 @@ const noVideo = () =>
   new RecorderError('noSignal', 'No video is arriving on this channel', {
     isSilence: true,
   });
+// A camera that has died and a link that has stalled look alike until the next try.
+const stalled = () =>
+  new RecorderError('noSignal', 'The video has stopped arriving', {
+    reason: 'stalled',
+    isSilence: true,
+  });
+const noPictureYet = () =>
+  new RecorderError('noSignal', 'Connected, but no picture has come yet', {
+    reason: 'late',
+  });
 const noKeyFrame = () =>
   new RecorderError(
     'noSignal',
@@ -39,7 +50,7 @@ export const createSources = (session, timers) => {
    * Resolves when the source ends or `onFrame(frame, reading)` finishes it, and
    * rejects when it fails or falls silent; `released` then waits for its slot.
    * `silenceMs(usualMs)` may change how long a flowing source can be quiet. With
-   * `onOverdue(error)`, one that sends nothing is reported there, and kept for a whole GOP.
+   * `onOverdue(error)`, one that sends nothing is reported there, first as late, and kept for a whole GOP.
    * `onSkipped(picture)` hears of those that come before the first key frame, and
    * `onTrickle(ms)` of how long an unfinished one has been arriving.
    */
@@ -134,7 +145,7 @@ export const createSources = (session, timers) => {
         const limitMs =
           trickleMs > 0 ? FIRST_KEY_FRAME_MS : silenceMs(patience.silenceMs());
         if (quietMs > limitMs) {
-          finish(noVideo());
+          finish(stalled());
         }
       } else if (source?.hasHeardVideo?.()) {
         if (quietMs > FIRST_KEY_FRAME_MS) {
@@ -144,6 +155,8 @@ export const createSources = (session, timers) => {
         finish(noVideo());
       } else if (quietMs === FIRST_FRAME_MS) {
         onOverdue?.(noVideo());
+      } else if (quietMs === REPLY_TIMEOUT_MS && state === 'awaitingPicture') {
+        onOverdue?.(noPictureYet());
       }
     };
 
