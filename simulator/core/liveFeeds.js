@@ -1,5 +1,5 @@
 // Live video. Each camera stream has one encoder that all its viewers share, so
-// a new viewer joins in the middle of a group of pictures, as on a real device.
+// a new viewer joins in the middle of a GOP, as on a real device.
 import {
   audioFrames,
   keyIndexFrom,
@@ -80,7 +80,7 @@ const createEncoder = (recorder, channel, stream) => {
       viewers.delete(viewer);
       schedule();
     },
-    restartGroup() {
+    restartGop() {
       const next = viewers.size > 0 ? tick : currentTick();
       phase = keyIndexFrom(clip, next + phase, 1) - next;
     },
@@ -111,7 +111,7 @@ export const createLiveFeeds = recorder => {
       outlet.on('close', close);
       encoder.add(viewer);
       if (recorder.quirks.keyFrameOnOpen) {
-        encoder.restartGroup();
+        encoder.restartGop();
       }
       if (outlet.destroyed) {
         close();
@@ -122,7 +122,7 @@ export const createLiveFeeds = recorder => {
     requestKeyFrame(channel, stream) {
       recorder.keyFrameRequests.push({channel, stream});
       if (!recorder.quirks.ignoresKeyFrameRequests) {
-        encoderFor(channel, stream).restartGroup();
+        encoderFor(channel, stream).restartGop();
       }
     },
   };

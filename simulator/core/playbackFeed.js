@@ -39,7 +39,7 @@ function* walkForward(footage, clip, {channel, fromMs, untilMs = Infinity}) {
   }
 }
 
-// Groups of pictures come newest first, each one in forward order.
+// GOPs come newest first, each one in forward order.
 function* walkBackward(footage, clip, {channel, fromMs, untilMs = -Infinity}) {
   let beforeMs = fromMs + 1;
   let isFirst = true;

@@ -35,6 +35,8 @@
  * @property {(options?: {isUrgent}) => Promise} close Resolves once the recorder's slot is
  *   free. `isUrgent`: the link is full, so what is still on its way must not be read.
  * @property {() => boolean} [hasHeardVideo] True also before the first key frame.
+ * @property {('timeEstimated' | 'cameraAssumed' | 'hourAmbiguous' | 'mainUnplayable')[]} [notices]
+ *   What the user must be told of its footage. Estimated times run up to a GOP late.
  *
  * @typedef {object} Sink Where a source delivers.
  * @property {(frame: Frame) => void} frame
@@ -64,7 +66,8 @@
  *
  * @typedef {object} Route The way to one recorder, by address or through a tunnel.
  * @property {string} kind
- * @property {(service: 'control' | 'stream', options: {reportedPort?: number, signal?: AbortSignal}) => Promise<Socket>} dial
+ * @property {(service: 'control' | 'stream' | 'media', options: {reportedPort?: number, signal?: AbortSignal}) => Promise<Socket>} dial
+ *   'media' is a family's own extra port.
  * @property {Promise} [lost] Resolves if the route breaks.
  * @property {(serialNumber: string) => void} [checkSerial] Throws if it led to another recorder.
  * @property {Function} close
@@ -86,8 +89,9 @@
  * @typedef {object} Facts What a driver learns of its recorder.
  * @property {string} model
  * @property {string} serialNumber
+ * @property {string} [longSerial] Where the label shows only a part of the serial number.
  * @property {Channel[]} channels
- * @property {{zone: object, skewMs: number}} clock See `recorderClock.js`.
+ * @property {{zone: object, skewMs: number} | null} clock See `recorderClock.js`.
  * @property {number | null} alarmOutputCount
  * @property {number[]} [alarmOutputChannels] Where the outputs are cameras' sirens, each one's channel.
  * @property {boolean} supportsReverse
@@ -133,9 +137,11 @@
  * @property {(options: {signal, isSearchWaiting}) => Promise<Facts>} connect Costs one login.
  *   While `isSearchWaiting()`, it may start what a search needs and leave names to `describe`.
  * @property {(options: {signal}) => Promise<Partial<Facts>>} [describe] Slower facts, while tiles already open.
+ *   It is repeated while any is unknown, and then asks only for those.
  * @property {(request: LiveRequest, sink: Sink) => Promise<Source>} openLive
+ * @property {Driver['openLive']} [openLiveOnWebPort] For when the stream port is closed.
  * @property {(request: {channel, stream}) => Promise} [requestKeyFrame]
- * @property {(request: {channel, signal}) => Promise<Uint8Array>} [still] A JPEG.
+ * @property {(request: {channel, small, signal}) => Promise<Uint8Array>} [still] A JPEG.
  * @property {(request: {channel, startMs, endMs, signal, onPage}) => Promise<Segment[]>} [segments]
  *   Every recording that overlaps. It may pass each page of a long list to `onPage`.
  * @property {(request: {channel, month, signal}) => Promise<string[]>} [days]
@@ -146,7 +152,9 @@
  * @property {{speeds: number[], reverseSpeeds: number[], crossesFiles: boolean}} [playback] What the recorder does by itself.
  * @property {(request: PlaybackRequest, sink: Sink) => Promise<Source>} [openPlayback]
  * @property {(request: {channel, pan, tilt, zoom}) => Promise} [ptz] All zero stops.
- * @property {() => Promise<(boolean | null)[]>} [readAlarms]
+ * @property {(request: {channel, signal}) => Promise<{id, name: string}[]>} [presets]
+ * @property {(request: {channel, id}) => Promise} [goToPreset]
+ * @property {() => Promise<(boolean | null)[]>} [readAlarms] Never from an earlier reading.
  * @property {(index: number, on: boolean) => Promise} [setAlarm]
  * @property {() => Promise} close Logs out.
  */

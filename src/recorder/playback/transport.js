@@ -5,7 +5,7 @@ import {startPlayback} from './playback.js';
 import {createReel} from './reel.js';
 
 /** The reels of the channels on screen. */
-export const createReels = services => {
+const createReels = services => {
   const reels = new Map();
   return {
     of: channel =>
