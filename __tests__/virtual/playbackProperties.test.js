@@ -14,6 +14,7 @@ const RUNS = Number(process.env.DVR_PROPERTY_RUNS ?? 1000);
 const FRAME_MS = 1000;
 // How far from the time shown a tile's picture may be, at 1x.
 const APART_SECONDS = 6;
+const BRIEF_TROUBLE_MS = 7000;
 
 const upTo = max => fc.integer({min: 1, max});
 const tagged = (name, ...args) => fc.tuple(fc.constant(name), ...args);
@@ -38,6 +39,8 @@ const recorders = fc.record({
   gopFrames: fc.constantFrom(2, 4),
   seekMs: fc.constantFrom(50, 900),
   slots: fc.constantFrom(1, 4, 4),
+  // Today's lists are asked for again sooner.
+  nowMs: fc.constantFrom(undefined, at(30000)),
   seed: fc.nat(),
 });
 const faults = fc.oneof(
@@ -106,12 +109,18 @@ const checkPlayback = async (options, script) => {
           ),
           `moved to ${seconds}`,
         );
+        check(!view.isInGap || seconds === view.seconds, `left for ${seconds}`);
         view.seconds = seconds;
       }
     },
   });
   const {client, recorder, play, status, last, pass, until} = opened;
-  const show = exact => play(view.seconds, {...view, exact});
+  const recordedAround = channel =>
+    recordedBetween(channel, view.seconds - 3, view.seconds + 4);
+  const show = exact => {
+    view.isInGap = exact && view.channels.flatMap(recordedAround).length === 0;
+    return play(view.seconds, {...view, exact});
+  };
   const user = {
     seek: seconds => Object.assign(view, {seconds}) && show(false),
     page: channels => Object.assign(view, {channels}) && show(true),
@@ -124,13 +133,8 @@ const checkPlayback = async (options, script) => {
     await (user[name] ?? recorder[name])(...args);
     await pass(waitMs);
     for (const channel of view.channels) {
-      const around = recordedBetween(
-        channel,
-        view.seconds - 3,
-        view.seconds + 4,
-      );
       check(
-        status(channel) !== 'noRecording' || around.length < 6,
+        status(channel) !== 'noRecording' || recordedAround(channel).length < 6,
         `no recording on ${channel}`,
       );
     }
@@ -177,7 +181,13 @@ const checkSave = async (options, script, [from, length], awayAtMs) => {
   const result = await timers
     .resultOf(save({from: at(from), until: at(from + length)}))
     .catch(error => error);
+  const troubleMs = script
+    .flatMap(([, [, ...lengths]]) => lengths)
+    .reduce((sum, ms) => sum + ms, awayAtMs === null ? 0 : Infinity);
+  const mustBeWhole =
+    wanted.length > 0 && troubleMs < BRIEF_TROUBLE_MS && script.length < 3;
   if (result instanceof Error) {
+    assert.ok(!mustBeWhole && !wanted.includes(recorder.lastSent), 'no file');
     assert.match(
       result.code,
       wanted.length > 0
@@ -201,26 +211,36 @@ const checkSave = async (options, script, [from, length], awayAtMs) => {
   );
   assert.equal(result.start, at(times[0]));
   assert.equal(result.failure !== null, result.missing.length > 0);
+  assert.ok(!(mustBeWhole && result.failure), 'gave up');
+  const lastsMs = result.end - at(times.at(-1));
+  assert.ok(lastsMs > 0 && lastsMs <= FRAME_MS, `ends ${lastsMs} ms later`);
+  assert.equal(
+    Math.round(result.seconds * 1000),
+    Math.round(picturesIn().at(-1).showMs + lastsMs),
+  );
 };
 
-test('playback skips no footage, calls none absent, and shows none under another time', () =>
-  fc.assert(
-    fc.asyncProperty(
-      recorders,
-      scripts(fc.oneof(faults, actions)),
-      checkPlayback,
-    ),
-    {seed: 11, numRuns: RUNS},
-  ));
+const failureOf = (...property) =>
+  fc
+    .assert(fc.asyncProperty(...property), {seed: 11, numRuns: RUNS})
+    .catch(error => error);
 
-test('a save holds each frame asked for, or lists it as missing', () =>
-  fc.assert(
-    fc.asyncProperty(
-      recorders,
-      scripts(faults),
-      fc.tuple(fc.nat(10), upTo(30)),
-      fc.option(fc.nat(9000), {freq: 2}),
-      checkSave,
-    ),
-    {seed: 11, numRuns: RUNS},
-  ));
+// Outside `test`, whose tracking of every promise would double their time.
+const playbackFailure = await failureOf(
+  recorders,
+  scripts(fc.oneof(faults, actions)),
+  checkPlayback,
+);
+const saveFailure = await failureOf(
+  recorders,
+  scripts(faults),
+  fc.tuple(fc.nat(10), upTo(30)),
+  fc.option(fc.nat(9000), {freq: 2}),
+  checkSave,
+);
+
+test('playback skips no footage, calls none absent, and shows none under another time', () =>
+  assert.ifError(playbackFailure));
+
+test('a save holds each frame asked for, or lists it as missing, and says truly what it holds', () =>
+  assert.ifError(saveFailure));
