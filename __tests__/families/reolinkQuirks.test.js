@@ -39,8 +39,13 @@ describe('Reolink quirks', {concurrency: 6}, () => {
     ],
   ]) {
     test(`plays back ${what}`, async t => {
-      const {play, watch} = await open(t, quirks, {password: 'plain@9'});
-      const [first] = await watch((await play(NOON + 1000))[0], 1);
+      const {play, watch, tile} = await open(t, quirks, {password: 'plain@9'});
+      const [id] = await play(NOON + 1000);
+      const [first] = await watch(id, 1);
+      assert.equal(
+        tile(id).notices.includes('mainUnplayable'),
+        stream === 'sub',
+      );
       assert.deepEqual(
         [first.stream, first.timeMs, first.recordedAt],
         [stream, NOON, NOON],

@@ -57,7 +57,7 @@ test('a link that stalls is never blamed on the camera', async () => {
   Object.assign(recorder, {isStalled: true, frozenChannels: [1]});
   await until(() => tile(id).state === 'offline', 40000);
   assert.deepEqual(
-    events.flatMap(({failure}) => (failure ? [failure.reason] : [])),
+    events.flatMap(event => (event.failure ? [event.failure.reason] : [])),
     ['stalled', 'timeout'],
   );
 });

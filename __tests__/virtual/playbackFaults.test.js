@@ -1,6 +1,7 @@
 // Silence, slowness or refusal is never "nothing was recorded".
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
+import {RecorderError} from '../../src/core/RecorderError.js';
 import {at, framesOf, openScripted} from '../support/scriptedFootage.js';
 
 const TWO_EVENTS = [
@@ -390,3 +391,32 @@ for (const [direction, speed] of [
     assert.ok(Math.max(...steps) <= 6, `${shown()}`);
   });
 }
+
+test('a channel that froze is back within seconds, however long that lasted', async () => {
+  for (const frozenMs of [8000, 20000, 40000]) {
+    const {play, recorder, status, pass} = await openScripted({files: AN_HOUR});
+    await play(0, {channels: [1, 2]});
+    await pass(3000);
+    recorder.stall(frozenMs, 2);
+    await pass(frozenMs + 7000);
+    assert.equal(status(2), 'playing', `${frozenMs} ms`);
+  }
+});
+
+test('a request that has worked is tried again, though a starting recorder declines it', async () => {
+  const {play, recorder, shown, failures, pass} = await openScripted({
+    files: AN_HOUR,
+  });
+  const {openPlayback} = recorder.driver;
+  await play(0);
+  await pass(3000);
+  recorder.driver.openPlayback = async () => {
+    throw new RecorderError('unsupported', 'HTTP 400');
+  };
+  recorder.drop();
+  await pass(5000);
+  recorder.driver.openPlayback = openPlayback;
+  await pass(20000);
+  assert.deepEqual(shown().slice(0, 50), framesOf(0, 10));
+  assert.deepEqual(failures(), ['unreachable', 'unreadable']);
+});

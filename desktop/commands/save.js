@@ -17,6 +17,8 @@ const NOTICES = {
     'The recorder does not say which camera this recording is from. It was matched by order.',
   hourAmbiguous:
     'This hour occurs twice on that date, and the recorder cannot tell the two apart.',
+  mainUnplayable:
+    'The recorder would not send the main stream, so the file holds the sub stream, wholly or in part.',
 };
 
 const describe = (saved, zone, isLive) => {

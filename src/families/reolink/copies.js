@@ -18,6 +18,13 @@ export const isOwnFailure = error =>
   error.code !== 'cancelled' &&
   error.code !== 'busy';
 
+const inPlaceOfMain = source => ({
+  ...source,
+  get notices() {
+    return [...source.notices, 'mainUnplayable'];
+  },
+});
+
 /**
  * `findFiles` is the driver's `segments`, and `openCopy({stream, segment}, request, sink)`
  * gives a source. Gives `open(preferredStream, request, sink)`, which tries both copies.
@@ -50,7 +57,9 @@ export const createCopyChooser = (findFiles, openCopy) => {
         const segment =
           stream === 'main' ? request.segment : await findSubFile(request);
         if (segment) {
-          return await openCopy({stream, segment}, request, sink);
+          const source = await openCopy({stream, segment}, request, sink);
+          const isStepDown = stream === 'sub' && request.stream === 'main';
+          return isStepDown ? inPlaceOfMain(source) : source;
         }
       } catch (error) {
         if (!isOwnFailure(error)) {

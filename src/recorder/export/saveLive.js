@@ -2,6 +2,7 @@
 import {isOffline} from '../../core/failures.js';
 import {RecorderError} from '../../core/RecorderError.js';
 import {ignore, unlessAborted} from '../../core/waiting.js';
+import {createLiveOpener} from '../live/liveOpener.js';
 import {FIRST_PATIENCE_MS, PATIENCE_MS, persist} from './persistence.js';
 
 // A camera that is refused from the start is seldom there a moment later.
@@ -13,6 +14,7 @@ export const saveLive = async (services, {request, clip, signal, onBreak}) => {
   const {channel, stream} = request;
   const {info} = await unlessAborted(session.connection(), signal);
   const skewMs = info().skewMs ?? 0;
+  const openLive = createLiveOpener(timers);
   let pictureAt = null;
   let lostBy = null;
 
@@ -21,7 +23,8 @@ export const saveLive = async (services, {request, clip, signal, onBreak}) => {
     return sources.read({
       signal,
       open: (driver, sink, openSignal) =>
-        driver.openLive(
+        openLive(
+          driver,
           {channel, stream, audio: true, signal: openSignal},
           sink,
         ),

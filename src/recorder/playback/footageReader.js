@@ -82,6 +82,9 @@ const checkAbility = ({supportsPlayback, supportsReverse}, reverse) => {
   }
 };
 
+/** A disk that is starting makes a recorder say this of a request that has just worked. */
+const blamesRequest = ({code}) => code === 'unsupported' || code === 'badInput';
+
 /** Skip goes a little way on in a file that has given pictures, and past one that has given none. */
 const skipFrom = ({timeMs, soughtMs, gop}, {startMs, endMs}, reverse) => {
   const keyMs = gop?.key.recordedAt;
@@ -170,7 +173,8 @@ export const readFootage = async (services, options) => {
       error => {
         throwIfAborted(signal);
         search.doubtDisk();
-        throw gaveNoVideo(error) ? failure(error) : error;
+        const isLapse = place.gop !== null && blamesRequest(error);
+        throw gaveNoVideo(error) || isLapse ? failure(error) : error;
       },
     );
     throwIfAborted(signal);

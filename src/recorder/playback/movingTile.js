@@ -92,7 +92,8 @@ export const createMovingTile = ({timers, reels}, options) => {
       quietMs() < CATCH_UP_MS + (reel.place.spacingMs ?? 0) / speed;
     trailingSince = isTrailing ? (trailingSince ?? timers.steadyNow()) : null;
     if (isTrailing && timers.steadyNow() - trailingSince > CATCH_UP_MS) {
-      leadMs = Math.min(leadMs + lagMs(), LONGEST_GOP_MS);
+      // The lag may be that of a stall, and says little of how long a seek takes.
+      leadMs = Math.min(2 * leadMs, LONGEST_GOP_MS);
       load(aimAhead());
     }
   };
