@@ -112,6 +112,7 @@
  * @property {string} hostName
  * @property {string} authority
  * @property {Route['dial']} dial
+ * @property {Function} [dialAhead] Starts on the next stream's socket, while its address is asked for.
  * @property {{userId: string, password: string}} login
  * @property {object} loginGuard Whatever carries the password passes it; see `loginGuard.js`.
  * @property {object} memory Kept for this recorder from one login to the next.
@@ -134,8 +135,9 @@
  * @property {boolean} [keyFramesOnly]
  *
  * @typedef {object} Driver Only what is particular to one family.
- * @property {(options: {signal, isSearchWaiting}) => Promise<Facts>} connect Costs one login.
+ * @property {(options: {signal, isSearchWaiting, isLiveWaiting}) => Promise<Facts>} connect Costs one login.
  *   While `isSearchWaiting()`, it may start what a search needs and leave names to `describe`.
+ *   While `isLiveWaiting()`, it may leave the clock too.
  * @property {(options: {signal}) => Promise<Partial<Facts>>} [describe] Slower facts, while tiles already open.
  *   It is repeated while any is unknown, and then asks only for those.
  * @property {(request: LiveRequest, sink: Sink) => Promise<Source>} openLive

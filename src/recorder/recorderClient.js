@@ -3,6 +3,7 @@
 import {cancelled, ignore} from '../core/waiting.js';
 import {createControlCalls} from './controlCalls.js';
 import {createFootageCalls} from './footageCalls.js';
+import {untilFirstPicture} from './live/firstPicture.js';
 import {createLive} from './live/index.js';
 import {createStillCalls} from './live/stillCalls.js';
 import {createPtzQueue} from './ptzQueue.js';
@@ -84,11 +85,13 @@ export const createRecorderClient = ({
     await Promise.all([stopping, sources.released()]);
   };
 
+  const subscribe = listener => {
+    listeners.add(listener);
+    return () => listeners.delete(listener);
+  };
+
   return {
-    subscribe: listener => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
 
     connect: inUse((userRequest = {}) => {
       const connecting = session.connect(userRequest);
@@ -97,6 +100,8 @@ export const createRecorderClient = ({
       return connecting;
     }),
 
+    prepareLive: async () =>
+      session.liveOnLogin(() => untilFirstPicture(subscribe, timers)),
     liveStream: inUse((channel, kind, {audio = false, adapts = false} = {}) => {
       if ([...streams.values()].some(({tile}) => tile.status().feed)) {
         session.expectBurst();

@@ -21,7 +21,7 @@ export const createOnvifDriver = context => {
   const soap = createSoapClient(context);
   const rtsp = createRtspClient(context);
   const media = createMedia({soap, rtsp});
-  const stills = createStills(context, media);
+  const takeStill = createStills(context, {media, pool: soap.pool});
   const ptz = createPtz(soap);
   const relays = createRelays(soap);
   const facts = createFacts(context, {soap, media, ptz, relays});
@@ -65,7 +65,7 @@ export const createOnvifDriver = context => {
     ),
     still: async ({channel, small, signal}) => {
       const {main, sub} = channelOf(channel);
-      return stills.take(small ? [sub, main] : [main, sub], signal);
+      return takeStill(small ? [sub, main] : [main, sub], signal);
     },
     requestKeyFrame: async ({channel, stream}) =>
       media.requestKeyFrame(channelOf(channel)[stream]),
@@ -88,7 +88,6 @@ export const createOnvifDriver = context => {
     setAlarm: relays.set,
 
     close: async () => {
-      stills.close();
       await Promise.all([rtsp.close(), footage.close(), relays.close()]);
       soap.close();
     },

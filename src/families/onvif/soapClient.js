@@ -140,6 +140,7 @@ export const createSoapClient = context => {
       );
       return clockReading;
     },
+    pool: http.pool,
     close: http.close,
   };
 };

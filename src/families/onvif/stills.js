@@ -12,9 +12,10 @@ const STILLS_AT_ONCE = 2;
 const noStills = got =>
   new RecorderError('unsupported', 'The device’s stills cannot be had', {got});
 
-export const createStills = (context, media) => {
+/** Gives `take(tokens, signal)`. The `pool` has connections open already. */
+export const createStills = (context, {media, pool}) => {
   const {memory} = context;
-  const http = createHttpClient(context, {maxInFlight: STILLS_AT_ONCE});
+  const http = createHttpClient(context, {maxInFlight: STILLS_AT_ONCE, pool});
   // One at a time until the login is known to work here, since each refusal counts against it.
   const inTurn = pLimit(1);
 
@@ -54,9 +55,6 @@ export const createStills = (context, media) => {
       ),
     );
 
-  return {
-    take: (tokens, signal) =>
-      unlessAborted(inTurn(takeEither, tokens, signal), signal),
-    close: http.close,
-  };
+  return (tokens, signal) =>
+    unlessAborted(inTurn(takeEither, tokens, signal), signal);
 };

@@ -84,11 +84,11 @@ export const createIdentity = (session, {device, timers}) => {
     };
   };
 
-  // A waiting search goes ahead of the names, and of the list of empty slots
+  // A waiting screen goes ahead of the names, and of the list of empty slots
   // if there were none last time.
   const canWait = list => list === TITLES || device.channelCount === slotCount;
 
-  const connect = async ({signal, isSearchWaiting} = {}) => {
+  const connect = async ({signal, isSearchWaiting, isLiveWaiting} = {}) => {
     const {channelCount} = await session.current();
     const {analogueCount, digitalCount, ...stated} = readSystemInfo(
       (await askSystemInfo(signal)) ?? {},
@@ -99,9 +99,12 @@ export const createIdentity = (session, {device, timers}) => {
     }
     // How a hybrid numbers its statuses is not known, so all its slots are shown.
     wantedLists = digitalCount === slotCount ? [TITLES, STATUSES] : [TITLES];
-    const clock = await askClock(signal).catch(orUnknown);
+    const clock = isLiveWaiting?.()
+      ? null
+      : await askClock(signal).catch(orUnknown);
+    const isAwaited = isSearchWaiting?.() || isLiveWaiting?.();
     const listed = await askChannels(
-      wantedLists.filter(list => !(isSearchWaiting?.() && canWait(list))),
+      wantedLists.filter(list => !(isAwaited && canWait(list))),
     );
     facts = {...stated, ...listed, clock, supportsReverse: true};
     return facts;

@@ -34,15 +34,20 @@ const formatRequest = (authority, request, authorization) => {
  * `inspect(reply)` sees every whole reply before the login logic does, and may
  * throw: that is how a family turns its lock-out body into 'lockedOut'.
  * `openAhead` connections are opened on the first reply, so that their
- * handshakes overlap the login and not the requests that follow it.
+ * handshakes overlap the login and not the requests that follow it. Clients with
+ * different logins may share a `pool`, which closes with either.
  */
 export const createHttpClient = (
   context,
-  {maxInFlight = 3, openAhead = 0, inspect} = {},
+  {
+    maxInFlight = 3,
+    openAhead = 0,
+    inspect,
+    pool = createConnectionPool(context),
+  } = {},
 ) => {
   const authenticate = context.login && createAuthenticator(context);
   const limit = pLimit(maxInFlight);
-  const pool = createConnectionPool(context);
   let speaksHttp = false;
 
   const sendBytes = async (bytes, request, idle) => {
@@ -114,6 +119,7 @@ export const createHttpClient = (
     request: start,
     /** Holds a place under the cap only until the reply's head has come. */
     stream: options => start({...options, streamed: true}),
+    pool,
     close: pool.close,
   };
 };

@@ -56,7 +56,7 @@ const checkSerial = (trust, serialNumber) => {
 /**
  * `signal` ends the login at any point. `needless` ends it only while no
  * socket is open, since after that the answer may be a refusal.
- * `waitingSearch()` gives the promise of a search that waits for this login, if one does.
+ * `waitingTask()` gives the `{kind, done}` that waits for this login, if one does.
  */
 export const openConnection = async ({
   device,
@@ -68,7 +68,7 @@ export const openConnection = async ({
   timers,
   signal: closing,
   needless,
-  waitingSearch = ignore,
+  waitingTask = ignore,
 }) => {
   const {streamsOnControlPort} = family;
   const sightings = createSightings(memory, timers);
@@ -82,7 +82,8 @@ export const openConnection = async ({
   });
   const lifetime = new AbortController();
   const {signal} = lifetime;
-  const isSearchWaiting = () => Boolean(waitingSearch());
+  const isSearchWaiting = () => waitingTask()?.kind === 'search';
+  const isLiveWaiting = () => waitingTask()?.kind === 'live';
   let driver, first, onRefused;
   const refused = new Promise(resolve => (onRefused = resolve));
   const loginGuard = createLoginGuard(timers, onRefused);
@@ -96,6 +97,14 @@ export const openConnection = async ({
     dialer.close();
   };
 
+  // The first stream's handshake overlaps the rest of the login, which reports any failure.
+  loginGuard
+    .whenProven(signal)
+    .then(
+      () => loginGuard.isProven() && isLiveWaiting() && dialer.dialAhead(),
+      ignore,
+    );
+
   const listening = [
     onAbort(closing, () => lifetime.abort()),
     onAbort(needless, () => dialer.reached || lifetime.abort()),
@@ -105,6 +114,7 @@ export const openConnection = async ({
       device,
       ...addressing(device, family),
       dial: dialer.dial,
+      dialAhead: dialer.dialAhead,
       login: {userId: device.userId, password},
       loginGuard,
       memory,
@@ -112,7 +122,10 @@ export const openConnection = async ({
       timers,
     });
     first = await timers.withDeadline(
-      unlessAborted(driver.connect({signal, isSearchWaiting}), signal),
+      unlessAborted(
+        driver.connect({signal, isSearchWaiting, isLiveWaiting}),
+        signal,
+      ),
       LOGIN_TIMEOUT_MS,
       noAnswer,
     );
@@ -126,7 +139,11 @@ export const openConnection = async ({
   }
 
   sightings.noteLogin();
-  const facts = followFacts({driver, timers, signal}, first, waitingSearch());
+  const facts = followFacts(
+    {driver, timers, signal},
+    first,
+    waitingTask()?.done,
+  );
 
   const info = () => {
     const known = facts.known();

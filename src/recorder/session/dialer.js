@@ -50,7 +50,13 @@ export const createDialer = ({
     if (socket.peerKey) {
       pin(socket);
     }
-    const counter = byteCounters.get(options.signal);
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+    return socket;
+  };
+
+  const counted = (socket, service, signal) => {
+    const counter = byteCounters.get(signal);
     if (counter) {
       // Only the last port dialled carries the video.
       counter.service = service;
@@ -59,26 +65,26 @@ export const createDialer = ({
         ({length}) => counter.service === service && counter.count(length),
       );
     }
-    sockets.add(socket);
-    socket.once('close', () => sockets.delete(socket));
     return socket;
   };
 
-  const dialStream = createStreamPort({device, timers, sightings}, (...args) =>
+  const streamPort = createStreamPort({device, timers, sightings}, (...args) =>
     open('stream', ...args),
   );
 
   dialer.dial = async (service, options = {}) => {
     if (service === 'stream' && !streamsOnControlPort) {
-      return dialStream(options);
+      return counted(await streamPort.dial(options), service, options.signal);
     }
     const socket = await open(service, options);
     dialer.reached = true;
     if (service !== 'media') {
       dialer.encrypted = Boolean(socket.encrypted);
     }
-    return socket;
+    return counted(socket, service, options.signal);
   };
+
+  dialer.dialAhead = () => streamsOnControlPort || streamPort.dialAhead();
 
   /** `count(bytes)` hears of what arrives on the sockets that are dialled with `signal`. */
   dialer.countBytes = (signal, count) => byteCounters.set(signal, {count});

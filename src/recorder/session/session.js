@@ -16,7 +16,7 @@ import {waitOutOutage} from './outage.js';
  * @property {Promise} opened Gives the connection.
  * @property {AbortController} dropping
  * @property {boolean} isUsers The user asked for it.
- * @property {Promise} [search] A search that waits for it.
+ * @property {{kind: 'search' | 'live', done: Promise}} [task] What the screen waits to do.
  *
  * @typedef {object} SessionState
  * @property {'unused' | 'loggedOut' | 'loggingIn' | 'connected' | 'refused' | 'closed'} name
@@ -98,7 +98,7 @@ export const createSession = ({emit, ...settings}) => {
       throwIfAborted(login.dropping.signal);
     }
     return logins.open(userRequest, {
-      waitingSearch: () => login.search,
+      waitingTask: () => login.task,
       // The user waits for the answer to their own login, whatever else happens.
       needless: userRequest ? null : login.dropping.signal,
     });
@@ -134,6 +134,19 @@ export const createSession = ({emit, ...settings}) => {
     throw cancelled();
   };
 
+  /** Has `run(connection)` follow the login under way, if any, ahead of the recorder's slower facts. */
+  const putFirst = (kind, run) => {
+    const {name, login} = state;
+    if (name === 'loggingIn') {
+      // After a login that was dropped, it would cause another.
+      const done = login.opened
+        .then(opened => state.login === login && run(opened))
+        // The screen's own calls follow, and report any failure.
+        .catch(ignore);
+      login.task = {kind, done};
+    }
+  };
+
   return {
     connection,
     drop,
@@ -157,17 +170,8 @@ export const createSession = ({emit, ...settings}) => {
       return opened.info();
     },
 
-    /** Has `search(connection)` follow the login under way, if any, ahead of the recorder's slower facts. */
-    searchOnLogin: search => {
-      const {name, login} = state;
-      if (name === 'loggingIn') {
-        // After a login that was dropped, a search would cause another.
-        login.search = login.opened
-          .then(opened => state.login === login && search(opened))
-          // The screen's own search follows, and reports any failure.
-          .catch(ignore);
-      }
-    },
+    searchOnLogin: search => putFirst('search', search),
+    liveOnLogin: showPicture => putFirst('live', showPicture),
 
     /** Many requests are about to set out, and the password may have changed. */
     expectBurst: () => state.connection?.loginGuard.expectBurst(),

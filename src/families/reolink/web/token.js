@@ -29,7 +29,8 @@ export const readToken = result => {
   return {name, leaseMs: (Number(leaseTime) || USUAL_LEASE_SECONDS) * 1000};
 };
 
-export const createTokenKeeper = (transport, {login, loginGuard, timers}) => {
+export const createTokenKeeper = (transport, context) => {
+  const {device, login, loginGuard, timers} = context;
   let token = null;
   let renewing = null;
   let loggingIn = null;
@@ -37,6 +38,11 @@ export const createTokenKeeper = (transport, {login, loginGuard, timers}) => {
 
   // The login holds the password itself, which a router's page must not get.
   const recognise = async () => {
+    // A certificate is saved only once a login has been taken behind it.
+    const savedKey = device.trust?.peerKey;
+    if (savedKey && (await transport.connect()).peerKey === savedKey) {
+      return;
+    }
     const reply = await transport.post([{cmd: 'GetDevInfo'}]);
     if (!parseResults(reply.text)) {
       throw unrecognised(reply);

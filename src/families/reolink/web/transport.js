@@ -66,6 +66,13 @@ export const createTransport = context => {
     request,
     stream: retrying(http.stream),
 
+    /** Opens the connection for the next request, and gives its socket. */
+    async connect() {
+      const connection = await http.pool.open();
+      http.pool.giveBack(connection);
+      return connection.socket;
+    },
+
     /** `commands` are `{cmd, param}`. Their callers keep to a cap of their own. */
     post: (commands, {token, ...options} = {}) =>
       request({
