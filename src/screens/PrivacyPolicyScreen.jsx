@@ -6,6 +6,8 @@ const TOPICS = [
   'summary',
   'phone',
   'saving',
+  'reports',
+  'finding',
   'recorders',
   'p2p',
   'addressBook',
