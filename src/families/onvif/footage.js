@@ -116,6 +116,7 @@ export const createFootage = (context, {soap, rtsp, facts}) => {
 
   const replay = async ({token, isAssumed}, request, sink) => {
     const {fromMs, audio, signal} = request;
+    rtsp.dialAhead();
     const {path, port} = readUri(
       await soap.call(
         'trp:GetReplayUri',

@@ -54,6 +54,7 @@ export const createStreams = ({api, rtsp, identity}) => {
 
   const openPlayback = async (request, sink) => {
     const {channel, fromMs, untilMs, speed, audio, signal} = request;
+    rtsp.dialAhead();
     const data = await api.get(
       `${streamsOf(channel)}/RecordURL?${rangeQuery(fromMs, untilMs)}`,
       signal,

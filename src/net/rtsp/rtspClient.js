@@ -176,6 +176,7 @@ export const createRtspClient = (context, clientOptions = {}) => {
   return {
     describe: redirectable(describe),
     openSource: redirectable(openSource),
+    dialAhead: () => context.dialAhead?.(),
     close,
   };
 };
