@@ -91,6 +91,14 @@ test('peerKey names the key of the certificate', async () => {
   expect(keys[2]).not.toBe(keys[0]);
 });
 
+test('a known modulus with an exponent of 1 does not pass for that key', async () => {
+  const port = await serve(echo, makeCertificate());
+  jest
+    .spyOn(tcpSockets.nativeModule, 'getPeerCertificate')
+    .mockResolvedValueOnce({modulus: 'C0FFEE', exponent: '0x1'});
+  expect(await failureOf({port, tls: true})).toEqual(['unreachable', 'tls']);
+});
+
 test('each failure to connect has its reason, and leaves no listener', async () => {
   const notTls = await serve(socket =>
     socket.write('HTTP/1.1 400 Bad\r\n\r\n'),

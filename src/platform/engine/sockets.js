@@ -30,6 +30,9 @@ const reasonIn = text =>
 const keysOf = async native => {
   const {modulus, exponent, pubkey, fingerprint256} =
     await native.getPeerCertificate();
+  if (Number(exponent) === 1) {
+    throw new Error('Anyone could sign for a modulus with this exponent');
+  }
   return {
     peerKey: bytesToHex(sha256(toBytes(modulus ?? pubkey ?? fingerprint256))),
     rsaKey: modulus && {modulus, exponent},
