@@ -12,6 +12,8 @@ test('slots stay with the same channels across files, seeks, speeds and a pause'
       files: SHORT_FILES,
       slots: 4,
       seekMs: 600,
+      frameMs: 500,
+      gopFrames: 4,
       seed,
     });
     const channels = channelsUpTo(9);
