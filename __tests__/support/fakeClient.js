@@ -93,6 +93,7 @@ export const createFakeClient = (overrides = {}) => {
     liveStream: (channel, kind, {audio = false} = {}) =>
       openStream({channel, kind, audio}),
     closeStream: id => streams.delete(id),
+    prepareLive: () => {},
     prepareSearch: () => {},
     searchDays: (month, channels) => [
       ...new Set(
