@@ -3,11 +3,12 @@
 /** Gives `hold({width, height, insets})`, which makes the page that phone. */
 export const phoneHolder = async page => {
   const session = await page.context().newCDPSession(page);
+  // The app reads the insets at a resize, from a padding that would be in transition.
+  await page.addStyleTag({content: 'body > div {transition: none !important}'});
   return async ({insets, ...size}) => {
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
     await page.setViewportSize(size);
-    // The page hears of its new size before the next frame.
-    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.evaluate(() => dispatchEvent(new Event('resize')));
   };
 };
 

@@ -82,7 +82,7 @@ export const SearchScreen = () => {
   const [picker, setPicker] = useState(null);
   const [initialTime, setInitialTime] = useState({hour: 0, minute: 0});
   const fullScreen = useFullScreen(
-    picker !== null || clip.draft !== null || still.busy,
+    picker !== null || clip.draft !== null || still.busy || isScrubbing,
   );
   const closePicker = () => setPicker(null);
 

@@ -16,13 +16,6 @@ export const useFullScreen = inUse => {
   const [taps, setTaps] = useState(1);
   const reveal = useCallback(() => setTaps(count => count + 1), []);
   const revealed = taps > 0;
-  // For `onStartShouldSetResponderCapture`: it hears of every touch, and takes none.
-  const prolong = () => {
-    if (landscape && revealed) {
-      reveal();
-    }
-    return false;
-  };
 
   const [wasLandscape, setWasLandscape] = useState(landscape);
   if (landscape !== wasLandscape) {
@@ -38,5 +31,5 @@ export const useFullScreen = inUse => {
     return () => clearTimeout(timer);
   }, [landscape, taps, inUse]);
 
-  return {landscape, controlsShown: !landscape || revealed, reveal, prolong};
+  return {landscape, controlsShown: !landscape || revealed, reveal};
 };

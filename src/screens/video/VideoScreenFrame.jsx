@@ -42,7 +42,7 @@ export const VideoScreenFrame = ({
   const isFocused = useIsFocused();
   const {session, grid, idle} = stage;
   const {streams, failure, offline, active, prompt} = session;
-  const {landscape, reveal, prolong} = fullScreen;
+  const {landscape, reveal} = fullScreen;
   // The first render of grid and controls is slow, and must not hold up the request for video.
   const drawsBody = useDeferredValue(true, false);
 
@@ -60,6 +60,13 @@ export const VideoScreenFrame = ({
   const isBare = isFullScreen && !(fullScreen.controlsShown || idle || failure);
   const hasControls = !isBare && !notice && drawsBody;
   const hasRails = hasControls && landscape && !beside.panel;
+  // It hears of every touch, and takes none.
+  const keepControls = () => {
+    if (landscape && hasControls) {
+      reveal();
+    }
+    return false;
+  };
 
   const layoutButtons = grid.canSplit && (
     <LayoutButtons layouts={layouts} grid={grid} upright={landscape} />
@@ -70,7 +77,7 @@ export const VideoScreenFrame = ({
 
   return (
     <View
-      onStartShouldSetResponderCapture={prolong}
+      onStartShouldSetResponderCapture={keepControls}
       style={[
         styles.grow,
         {
