@@ -39,6 +39,7 @@ test(
   async t => {
     const {page, touch, recorder} = await openLive(t);
     await waitForChannels(page, [1, 2, 3, 4]);
+    const {x} = await page.getByTestId('tile-1').boundingBox();
     const {y} = await centreOf(page.getByTestId('tile-1'));
     await touch.drag([
       {x: 300, y},
@@ -46,7 +47,7 @@ test(
     ]);
     await waitForChannels(page, [5, 6, 7, 8]);
     await page.getByText('2/4').waitFor();
-    assert.equal((await page.getByTestId('tile-5').boundingBox()).x, 0);
+    assert.equal((await page.getByTestId('tile-5').boundingBox()).x, x);
     assert.equal(recorder.peak.liveStreams, 4);
   },
 );

@@ -7,7 +7,6 @@ const FIXED = {
   backdrop: 'rgba(0,0,0,0.4)',
   video: '#000000',
   overVideo: 'rgba(36,32,32,0.75)',
-  barOverVideo: 'rgba(15,15,15,0.88)',
   onVideo: '#ffffff',
 };
 

@@ -57,7 +57,8 @@ export const layOutTiles = (layout, size, aspect) => {
   const width = Math.min(widest, (rowRoom - nameRoom) * WIDE);
   const shape = Math.max(TALL, Math.min(aspect ?? WIDE, WIDE));
   const height = Math.min(rowRoom - nameRoom, width / shape);
-  const pitch = height + nameRoom;
+  // Spare height goes under a name, so that it is read with the picture above.
+  const pitch = Math.min(rowRoom, height + nameRoom * 1.6);
 
   const frames = Array.from({length: layout}, (_, slot) => {
     const x = size.width / 2 + ((slot % columns) - columns / 2) * width;
