@@ -65,10 +65,14 @@ test(
 
     for (let drags = 0; drags < 5; drags++) {
       await touch.drag([
-        {x: 180, y: y - 80},
-        {x: 180, y: y + 80},
+        {x: 100, y: y - 80},
+        {x: 260, y: y + 80},
       ]);
     }
-    await boxesOnce(({grid, picture}) => isNear(picture.y, grid.y));
+    // A picture that is still lower than the grid stays in its middle.
+    await boxesOnce(({grid, picture}) => {
+      const spare = Math.max(0, grid.height - (picture.width * 9) / 16);
+      return isNear(picture.x, grid.x) && isNear(picture.y, grid.y + spare / 2);
+    });
   },
 );

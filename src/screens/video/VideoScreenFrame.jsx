@@ -79,7 +79,7 @@ export const VideoScreenFrame = ({
     <View
       onStartShouldSetResponderCapture={keepControls}
       style={[
-        styles.grow,
+        styles.screen,
         {
           paddingLeft: insets.left,
           paddingRight: insets.right,
@@ -135,6 +135,8 @@ export const VideoScreenFrame = ({
 };
 
 const styles = StyleSheet.create({
+  // A phone's browser would zoom out for a timeline that has yet to hear of a narrower window.
+  screen: {flex: 1, overflow: 'hidden'},
   grow: {flex: 1},
   across: {flex: 1, flexDirection: 'row'},
   rail: {justifyContent: 'space-between', padding: 2},
