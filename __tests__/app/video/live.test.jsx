@@ -32,6 +32,11 @@ const doubleTapTopRight = () => tapGesture('video-double-tap', {x: 300, y: 60});
 const hasButton = name => screen.queryByRole('button', {name}) !== null;
 
 describe('the grid', () => {
+  test('the first picture is announced while the login is under way', async () => {
+    const client = await openLive({silent: ['connect']});
+    expect(client.callsOf('prepareLive')).toEqual([[]]);
+  });
+
   test('pages run over the recorder’s own numbers, and say when some are left out', async () => {
     const channels = [1, 2, 5, 9, 33].map(number => ({
       number,
