@@ -1,4 +1,4 @@
-// How the list lies in async-storage; docs/devices.md shows the keys.
+// How the list lies in async-storage; docs/storage.md shows the keys.
 //
 // Revisions alternate between two slots, so the one before stays whole as the
 // last good copy. A slot is split over several values, since Android cannot
