@@ -42,6 +42,9 @@ const createRecorder = (timers, options) => {
     gopFrames = 10,
     seekMs = 100,
     listedLateMs = 0,
+    // The share of real time that the link carries, and how far apart its deliveries are.
+    linkPace = 1,
+    burstMs = 0,
   } = options;
   const sources = new Set();
   const until = {};
@@ -65,10 +68,17 @@ const createRecorder = (timers, options) => {
     }
   };
 
+  const overLink = deliver =>
+    burstMs > 0
+      ? timers.after(burstMs - (timers.steadyNow() % burstMs), deliver)
+      : deliver();
+
   const openSource = (request, sink, {startMs, endMs, fromMs}) => {
     const {channel, speed = 1} = request;
     const paceMs =
-      request.unpaced && options.sendsFast ? UNPACED_FRAME_MS : frameMs / speed;
+      request.unpaced && options.sendsFast
+        ? UNPACED_FRAME_MS
+        : frameMs / speed / linkPace;
     let index =
       Math.floor(
         (Math.min(fromMs, endMs - 1) - startMs) / frameMs / gopFrames,
@@ -95,13 +105,13 @@ const createRecorder = (timers, options) => {
           gopFrames;
         send();
       } else if (damage || timeMs >= endMs) {
-        (options.endsBySilence ? () => {} : sink.end)();
+        overLink(() => options.endsBySilence || sink.end());
       } else {
         sendAfter(paceMs);
         const beforeMs = index++ % gopFrames ? timeMs - frameMs : null;
         const picture = pictureOf(channel, timeMs, beforeMs);
         recorder.lastSent = secondsOf(timeMs);
-        sink.frame({...picture, recordedAt: timeMs + lateMs});
+        overLink(() => sink.frame({...picture, recordedAt: timeMs + lateMs}));
       }
     };
     const source = {

@@ -3,6 +3,7 @@
 // Listed ends are only roughly right, and many recorders mark one by silence
 // alone, which a stalled link also makes. So silence short of the last picture
 // ends a file only if a second source gets as far, and falls silent there too.
+// Silence is only what outlasts the delays that these sources have come back from.
 import {LONGEST_GOP_MS} from '../../core/limits.js';
 import {FIRST_FRAME_MS, SILENCE_MS} from '../session/patience.js';
 import {
@@ -19,6 +20,7 @@ const NEAR_END_MS = 5000;
 const ROUNDING_MS = 1000;
 const SILENT_NEAR_END_MS = 2000;
 const SILENT_AT_END_MS = 300;
+const DELAYS_OUTLASTED = 2;
 const OVERRUN_MS = 3000;
 const SHORTEST_HOLE_MS = 5000;
 
@@ -50,6 +52,7 @@ export const readFlowing = async (reader, stretch) => {
   let state = 'unheard';
   let mayRunLate = false;
   let lastSent = null;
+  let delayMs = silentAfter?.delayMs ?? 0;
 
   const restMs = () => sign * (stretch.untilMs - place.timeMs);
   const hasGained = () => place.timeMs !== stretch.fromMs;
@@ -63,12 +66,13 @@ export const readFlowing = async (reader, stretch) => {
     !mayRunLate && Math.floor(restMs()) <= (place.spacingMs ?? 0);
   const isWhereSilenceFell = () =>
     silentAfter !== null &&
-    (lastSent.recordedAt === silentAfter.recordedAt ||
-      isSamePicture(lastSent, silentAfter));
+    (lastSent.recordedAt === silentAfter.picture.recordedAt ||
+      isSamePicture(lastSent, silentAfter.picture));
   const isAtEnd = () =>
     isNearEnd() && (hasLastPicture() || isWhereSilenceFell());
 
-  const silenceMs = usualMs => {
+  const silenceMs = (usualMs, longestDelayMs) => {
+    delayMs = Math.min(Math.max(delayMs, longestDelayMs), SILENCE_MS);
     const leftMs = mayRunLate ? Infinity : Math.max(restMs(), 0);
     const nextMs = Math.min(spacingMs(), leftMs) / speed;
     const isInDoubt =
@@ -76,9 +80,10 @@ export const readFlowing = async (reader, stretch) => {
     if (!isNearEnd() || isInDoubt) {
       return Math.max(usualMs, SILENCE_MS + nextMs);
     }
+    const leastMs = isAtEnd() ? SILENT_AT_END_MS : SILENT_NEAR_END_MS;
     return hasLastPicture()
       ? SILENT_AT_END_MS
-      : nextMs + (isAtEnd() ? SILENT_AT_END_MS : SILENT_NEAR_END_MS);
+      : nextMs + Math.max(leastMs, DELAYS_OUTLASTED * delayMs);
   };
 
   const longestStepMs = () => {
@@ -163,7 +168,7 @@ export const readFlowing = async (reader, stretch) => {
     if (!error.details?.isSilence || !(hasGained() || isNearEnd())) {
       throw error;
     }
-    place.silentAfter = isAtEnd() ? null : lastSent;
+    place.silentAfter = isAtEnd() ? null : {picture: lastSent, delayMs};
     return isAtEnd() ? 'finished' : 'brokenOff';
   }
   if (state === 'tooSlow') {

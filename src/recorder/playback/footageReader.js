@@ -31,7 +31,8 @@ const SKIP_MS = 10000;
  *   frame, the pictures had from it on, where they end, and where their stretch is listed to.
  * @property {number} longestGopMs
  * @property {number | null} spacingMs Between pictures.
- * @property {object | null} silentAfter The picture after which the last source fell silent.
+ * @property {{picture: object, delayMs: number} | null} silentAfter The picture after which the
+ *   last source fell silent, and the longest delay before that.
  * @property {boolean} isStepping
  *
  * @typedef {object} FootageTarget Where footage goes: a tile's buffer, or a file.

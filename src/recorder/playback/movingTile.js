@@ -30,7 +30,8 @@ export const createMovingTile = ({timers, reels}, options) => {
   const NO_RECORDING = noRecording();
   let cover = null;
   let leadMs = FIRST_LEAD_MS;
-  let trailingSince = null;
+  let trailingSince = Infinity;
+  let checkedHeardAt = -Infinity;
 
   const gap = () => reel.buffer.gapAt(clock.position);
   const quietMs = () => timers.steadyNow() - reel.heardAt;
@@ -82,16 +83,18 @@ export const createMovingTile = ({timers, reels}, options) => {
     reel.read();
   };
 
-  /** A recorder that sends in real time never makes up a lag, so the tile seeks again. */
+  /**
+   * A recorder that sends in real time never makes up a lag, so the tile seeks again once
+   * pictures have kept coming late. They may come in bursts, with any quiet between.
+   */
   const rejoinIfTrailing = () => {
-    const isTrailing =
-      !reel.place.isStepping &&
-      !reel.buffer.isEmpty() &&
-      clock.isRunning() &&
-      lagMs() > APART_MS &&
-      quietMs() < CATCH_UP_MS + (reel.place.spacingMs ?? 0) / speed;
-    trailingSince = isTrailing ? (trailingSince ?? timers.steadyNow()) : null;
-    if (isTrailing && timers.steadyNow() - trailingSince > CATCH_UP_MS) {
+    if (reel.place.isStepping || reel.buffer.isEmpty() || lagMs() <= APART_MS) {
+      trailingSince = Infinity;
+    } else if (reel.heardAt > checkedHeardAt) {
+      trailingSince = Math.min(trailingSince, reel.heardAt);
+    }
+    checkedHeardAt = reel.heardAt;
+    if (clock.isRunning() && reel.heardAt - trailingSince >= CATCH_UP_MS) {
       // The lag may be that of a stall, and says little of how long a seek takes.
       leadMs = Math.min(2 * leadMs, LONGEST_GOP_MS);
       load(aimAhead());

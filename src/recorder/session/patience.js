@@ -12,12 +12,14 @@ const SPACINGS_MISSED = 2.5;
 export const createPatience = () => {
   const spacings = [];
   let previousMs = null;
+  let longestDelayMs = 0;
 
   return {
     /** A picture came after `quietMs`. That counts too, as some cameras stamp a rate that they do not keep. */
     notePicture: (timeMs, quietMs) => {
+      const stepMs = Math.abs(timeMs - (previousMs ?? timeMs));
+      longestDelayMs = Math.max(longestDelayMs, quietMs - stepMs);
       if (previousMs !== null) {
-        const stepMs = Math.abs(timeMs - previousMs);
         // A longer step is a clock that was set.
         spacings.push(Math.max(stepMs > FIRST_FRAME_MS ? 0 : stepMs, quietMs));
         if (spacings.length > SPACINGS_KEPT) {
@@ -26,6 +28,9 @@ export const createPatience = () => {
       }
       previousMs = timeMs;
     },
+
+    /** The longest that a picture has been overdue and then come, the first included. */
+    longestDelayMs: () => longestDelayMs,
 
     silenceMs: () =>
       spacings.length === 0

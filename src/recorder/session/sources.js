@@ -49,7 +49,7 @@ export const createSources = (session, timers) => {
   /**
    * Resolves when the source ends or `onFrame(frame, reading)` finishes it, and
    * rejects when it fails or falls silent; `released` then waits for its slot.
-   * `silenceMs(usualMs)` may change how long a flowing source can be quiet. With
+   * `silenceMs(usualMs, longestDelayMs)` may change how long a flowing source can be quiet. With
    * `onOverdue(error)`, one that sends nothing is reported there, first as late, and kept for a whole GOP.
    * `onSkipped(picture)` hears of those that come before the first key frame, and
    * `onTrickle(ms)` of how long an unfinished one has been arriving.
@@ -143,7 +143,9 @@ export const createSources = (session, timers) => {
       }
       if (state === 'flowing') {
         const limitMs =
-          trickleMs > 0 ? FIRST_KEY_FRAME_MS : silenceMs(patience.silenceMs());
+          trickleMs > 0
+            ? FIRST_KEY_FRAME_MS
+            : silenceMs(patience.silenceMs(), patience.longestDelayMs());
         if (quietMs > limitMs) {
           finish(stalled());
         }
