@@ -5,7 +5,7 @@ import {ignore, throwIfAborted, unlessAborted} from '../core/waiting.js';
 import {recorderUnreachable} from './callFailures.js';
 import {createPeers, PEER_COUNT} from './peers.js';
 
-const OPEN_TIMEOUT_MS = 10000;
+const OPEN_SECONDS = 10;
 const DIAL_TIMEOUT_MS = 10000;
 const OTHER_PEERS_WAIT_MS = 1500;
 const SILENCE_SECONDS = 7;
@@ -63,13 +63,11 @@ export const openTunnelRoute = async ({isLocal, ...call}) => {
   const firstOpen = whenOpen(1);
   const allOpen = whenOpen(PEER_COUNT);
 
+  // Counted in heartbeats, so that a stalled thread is not taken for a closed network.
+  peers.allowSilence(OPEN_SECONDS);
   try {
     peers.offer();
-    await timers.withDeadline(
-      Promise.race([firstOpen, lost]),
-      OPEN_TIMEOUT_MS,
-      noPath,
-    );
+    await Promise.race([firstOpen, lost]);
     if (isLost) {
       throw noPath();
     }
@@ -79,7 +77,7 @@ export const openTunnelRoute = async ({isLocal, ...call}) => {
   }
   peers.allowSilence(SILENCE_SECONDS);
   timers
-    .settledWithin(Promise.race([allOpen, lost]), OPEN_TIMEOUT_MS)
+    .settledWithin(Promise.race([allOpen, lost]), OPEN_SECONDS * 1000)
     .then(call.line.close);
   const spreadable = timers.settledWithin(
     Promise.race([allOpen, lost]),
