@@ -165,13 +165,15 @@ export const loginContract = ({type, open}) => {
   });
 
   test('a password changed under sixteen playing tiles costs one failed login', async t => {
-    const {client, simulator, recorder, tile, until} = await open(t, {
+    const {client, simulator, recorder, tile, watch, until} = await open(t, {
       channels: 16,
     });
     const ids = await Promise.all(
       SIXTEEN.map(c => client.liveStream(c, 'sub')),
     );
-    await until(() => ids.every(id => tile(id).state === 'playing'));
+    await Promise.all(ids.map(id => watch(id, 15)));
+    // It queues behind the tiles' own requests, none of which is then on its way.
+    await client.readAlarms();
     recorder.password = 'changed';
     simulator.dropConnections();
     await until(() => ids.every(id => tile(id).state === 'authFailed'));

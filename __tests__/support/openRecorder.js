@@ -120,9 +120,17 @@ export const openRecorder = async (t, settings) => {
   // Whether a still comes before the first key frame is a matter of timing.
   const isFirstStill = ({state, stillUrl}) =>
     state === 'connecting' && stillUrl;
-  const history = id =>
+  const eventsOf = id =>
     events.filter(e => e.type === 'stream' && e.id === id && !isFirstStill(e));
-  const tile = id => history(id).at(-1);
+  const tile = id => eventsOf(id).at(-1);
+  // A busy machine is a slow link, whose notice comes and goes beside the same picture.
+  const butForLag = ({notices, ...event}) =>
+    JSON.stringify([event, notices.filter(name => name !== 'slowLink')]);
+  const history = id =>
+    eventsOf(id).filter(
+      (event, index, all) =>
+        index === 0 || butForLag(event) !== butForLag(all[index - 1]),
+    );
   const outputsOf = id => {
     const urls = history(id).map(event => event.feed?.url);
     return outputs.filter(({url}) => urls.includes(url));

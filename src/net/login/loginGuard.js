@@ -3,8 +3,8 @@
 //
 // Unless the password was accepted a moment ago, one request leads and the rest
 // wait for its verdict. A refusal after a proven login may be about a nonce, or
-// one camera: one fresh login settles it while all else waits. After a refusal
-// that stands, nothing more is sent.
+// one camera, and a verdict that is overdue may be either: one fresh login settles
+// it while all else waits. After a refusal that stands, nothing more is sent.
 import pLimit from 'p-limit';
 import {RecorderError} from '../../core/RecorderError.js';
 import {ignore, throwIfAborted, unlessAborted} from '../../core/waiting.js';
@@ -141,7 +141,11 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
   const settle = next => {
     settlingCount += 1;
     return alone(async () => {
-      await timers.settledWithin(Promise.all(inFlight), LATER_LEAD_MS);
+      const due = [...inFlight].filter(entry => justSent.has(entry));
+      await timers.settledWithin(
+        Promise.all(due.map(({answered}) => answered)),
+        LATER_LEAD_MS,
+      );
       throwIfRefused();
       if (isInQuestion) {
         await logInAfresh(freshLogin).catch(error => {
@@ -202,6 +206,10 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
     let stopTimer;
     try {
       await enter(entry, signal);
+      // On a stalled link, each further lead would be one more failed login.
+      if (freshLogin && entry === lead && !isRecent(provenAt)) {
+        isInQuestion ||= inFlight.size > 0;
+      }
       if (isInQuestion) {
         await unlessAborted(settle(), signal);
       }
@@ -214,8 +222,8 @@ export const createLoginGuard = (timers, onRefused = ignore) => {
       stopTimer = timers.after(limitMs, () => leave(entry));
       const doubtsBefore = doubtCount;
       const sent = send();
-      const answered = sent.catch(ignore).then(() => inFlight.delete(answered));
-      inFlight.add(answered);
+      entry.answered = sent.catch(ignore).then(() => inFlight.delete(entry));
+      inFlight.add(entry);
       return await sent.then(
         reply => {
           onAccepted(entry, doubtsBefore);
