@@ -100,7 +100,11 @@ export const ClipModal = ({session, draft: openDraft, onSeek, onClose}) => {
   // It stays open under the share sheet, which iOS would take away with it. Text
   // that comes and goes lies above the keys, so that none moves under a finger.
   return (
-    <SheetModal visible={openDraft !== null} onClose={dismiss}>
+    // The ends are chosen by the picture behind it.
+    <SheetModal
+      visible={openDraft !== null}
+      backdropOpacity={0}
+      onClose={dismiss}>
       <View style={styles.stack}>
         <ClipHeading lengthMs={finished ? finished.seconds * 1000 : lengthMs} />
         {clip.progress && <ClipProgress {...clip.progress} />}

@@ -6,12 +6,12 @@ import {CONTENT_WIDTH, GUTTER} from '../../assets/styles/themes';
 import {ModalFrame} from './ModalFrame';
 
 /** `footer` holds buttons, in a row that stays in view. */
-export const SheetModal = ({visible, title, footer, onClose, children}) => {
+export const SheetModal = ({title, footer, children, ...frame}) => {
   const {colors} = useTheme();
   const {top, bottom} = useSafeAreaInsets();
 
   return (
-    <ModalFrame visible={visible} onClose={onClose} style={styles.frame}>
+    <ModalFrame {...frame} style={styles.frame}>
       <View
         style={[
           styles.sheet,
