@@ -94,7 +94,14 @@ export const openRecorder = async (t, settings) => {
   };
   const simulator = await startSimulator(options);
   const proxy = link && (await proxySimulator(simulator, link));
-  const {device, engineOptions} = await reach(t, options, proxy ?? simulator);
+  const closeRecorder = () => {
+    proxy?.close();
+    return simulator.close();
+  };
+  const reaching = reach(t, options, proxy ?? simulator);
+  // A simulator left listening would keep the failed test's process from ending.
+  Promise.resolve(reaching).catch(closeRecorder);
+  const {device, engineOptions} = await reaching;
   const outputs = [];
   const events = [];
   const dialled = [];
@@ -113,8 +120,7 @@ export const openRecorder = async (t, settings) => {
   client.subscribe(event => events.push(event));
   t.after(async () => {
     await client.close();
-    proxy?.close();
-    await simulator.close();
+    await closeRecorder();
   });
 
   // Whether a still comes before the first key frame is a matter of timing.
