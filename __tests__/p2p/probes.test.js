@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
+import {systemTimers} from '../../src/core/timers.js';
 import {isSerialOf, linkProbe, searchLan} from '../../src/p2p/lanSearch.js';
 import {FAMILIES} from '../../src/families/index.js';
 import {readCapture, skipWithoutCaptures as skip} from '../support/needs.js';
@@ -10,9 +11,7 @@ const probeOf = type => FAMILIES[type].probe;
 const hex = bytes => Buffer.from(bytes).toString('hex');
 
 test('every peer-to-peer family has a probe', () =>
-  Object.values(FAMILIES).forEach(({p2p, probe}) =>
-    assert.ok(probe || !p2p),
-  ));
+  Object.values(FAMILIES).forEach(({p2p, probe}) => assert.ok(probe || !p2p)));
 
 test('a real SADP reply gives the model, and matches its label', {skip}, () => {
   const probe = probeOf('hikvision');
@@ -73,6 +72,7 @@ test('a search ignores noise and the echo of its own probe', async () => {
     });
     await searchLan({
       udp: {open},
+      timers: systemTimers,
       probe,
       knownHosts: [],
       onFound: assert.fail,
