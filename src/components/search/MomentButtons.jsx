@@ -10,13 +10,22 @@ const JUMP_MS = 10000;
 
 /** An event may be days away, so the button shows that it is looking. */
 const EventButton = ({onFind, ...props}) => {
+  const {t} = useTranslation();
   const [searches, setSearches] = useState(0);
   const find = async () => {
     setSearches(count => count + 1);
     await onFind();
     setSearches(count => count - 1);
   };
-  return <ControlButton busy={searches > 0} onPress={find} {...props} />;
+  return (
+    <ControlButton
+      stacked
+      caption={t('video.event')}
+      busy={searches > 0}
+      onPress={find}
+      {...props}
+    />
+  );
 };
 
 export const MomentButtons = ({moments, isSingle, isActive}) => {
