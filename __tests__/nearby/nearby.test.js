@@ -185,7 +185,9 @@ describe('discover', {concurrency: 2}, () => {
     const quirks = {baichuan: 'only'};
     await lan.add({type: 'reolink', octet: 254, quirks, usualPort: 9000});
     await addStranger(t, lan, () => 'HTTP/1.0 200 OK\r\n\r\n<html></html>');
-    const [dahua, ...others] = await discover(lan);
+    const [dahua, ...others] = (await discover(lan)).sort(
+      (a, b) => (b.type === 'dahua') - (a.type === 'dahua') || b.port - a.port,
+    );
     assert.equal(dahua.host, lan.hostAt(108));
     assert.deepEqual(
       others.map(({type, port, serialNumber}) => [type, port, !!serialNumber]),

@@ -452,7 +452,7 @@ const readAll = pieces => {
   pieces.forEach(
     createRtspReader({
       onPacket: push,
-      hasChannel: () => false,
+      hasChannel: channel => channel < 4,
       onMessage: ({text}) => frames.push(text),
     }),
   );
