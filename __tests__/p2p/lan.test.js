@@ -83,7 +83,11 @@ describe('a bare local network', {skip}, () => {
       assert.ok(question.message.includes(` at ${address}.`), question.message);
 
       const {json} = await phone.dvrViewer([...probe, '--local', address], env);
-      assert.equal(json.serialNumber, recorder.serial.toUpperCase());
+      assert.equal(
+        json.serialNumber,
+        recorder.serial.toUpperCase(),
+        json.message,
+      );
       assert.equal(json.channels.length, 2);
     });
   }

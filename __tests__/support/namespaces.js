@@ -40,7 +40,8 @@ export const createNamespaces = () => {
     /** Gives `{printed, exited, type(text), stop(signal), until(pattern)}`. */
     const start = (command, env) => {
       const child = spawn('ip', [...inside, ...command.map(String)], {
-        env: {...process.env, ...env},
+        // Each host pins certificates in settings of its own, never in the user's.
+        env: {...process.env, XDG_CONFIG_HOME: join(folder, name), ...env},
       });
       const printed = {stdout: '', stderr: ''};
       for (const stream of Object.keys(printed)) {
