@@ -18,7 +18,10 @@ const openTile = async (t, start) => {
   const id = await start(opened);
   const goOn = () => watch(id, pictures(id).length + 4);
   await goOn();
-  return {goOn, states: () => history(id).map(({state}) => state)};
+  // A notice that times are estimated may come ahead of the first picture.
+  const shown = () =>
+    history(id).filter(({feed, notices}) => feed || notices.length === 0);
+  return {goOn, states: () => shown().map(({state}) => state)};
 };
 
 test("setting the phone's clock back does not freeze a playback", async t => {
