@@ -6,6 +6,7 @@ import {simulatorConnection} from '../../desktop/demo.js';
 import {readStamps} from '../../simulator/frameStamp.js';
 import {startSimulator} from '../../simulator/index.js';
 import {FAMILIES} from '../../src/families/index.js';
+import {proxySimulator} from '../support/faultProxy.js';
 import {AN_HOUR, NOON} from '../support/footage.js';
 import {prepareHermes, skipWithoutHermes} from '../support/hermes.js';
 import {openHls} from '../support/hlsPlaylist.js';
@@ -39,6 +40,8 @@ const openPhone = async (t, type, platform) => {
     quirks: {keyFrameOnOpen: true, slotsNeedTeardown: true},
   };
   const simulator = await startSimulator(options);
+  // At loopback's speed, a download would bury the VM's one narrow input.
+  const link = await proxySimulator(simulator, {bytesPerSecond: 500000});
   const events = [];
   const native = createNativeTcpSockets(platform, (name, event) =>
     vm.remote.emit.asEvent(name, event),
@@ -51,12 +54,13 @@ const openPhone = async (t, type, platform) => {
   t.after(async () => {
     vm.stop();
     native.closeAll();
+    link.close();
     await simulator.close();
     assert.deepEqual([...vm.uncaught, ...native.lostCalls], []);
   });
 
   const format = platform === 'ios' ? 'hls' : 'mp4';
-  const device = simulatorConnection(options, simulator);
+  const device = simulatorConnection(options, link);
   await vm.remote.open({channelCount: 2, trust: {}, ...device}, format);
   const seen = () => [events.slice(-3), vm.uncaught, simulator.recorder.open];
 

@@ -5,6 +5,7 @@ import {get} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {simulatorConnection} from '../../desktop/demo.js';
 import {createNodeEngine} from '../../desktop/nodeEngine.js';
+import {until} from './until.js';
 
 const LAYOUTS = [16, 4, 16, 9, 16, 1];
 const SEEK_RANGE_MS = 90 * 60000;
@@ -62,9 +63,12 @@ const soak = async ({type, port, streamPort, password, changes, seconds}) => {
   const memory = [];
   for (let change = 1; change <= changes; change++) {
     const ids = await show(change);
+    const endsQuarter = change % (changes / 4) === 0;
     await sleep((seconds * 1000) / changes);
+    // On a busy machine no stream may get as far as a picture between two changes.
+    await until(() => !endsQuarter || playedBytes > 0);
     await Promise.all(ids.map(id => client.closeStream(id)));
-    if (change % (changes / 4) === 0) {
+    if (endsQuarter) {
       await sleep(SETTLE_MS);
       memory.push(await memoryBytes());
     }
