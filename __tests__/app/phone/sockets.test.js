@@ -5,7 +5,7 @@ import net from 'node:net';
 import tls from 'node:tls';
 import {DeviceEventEmitter, Platform} from 'react-native';
 import {nativeEventEmitter} from 'react-native-tcp-socket/src/Globals';
-import {makeCertificate} from '../../../simulator/core/certificate';
+import {makeCertificate} from '../../../node/certificate';
 import {phoneSockets} from '../../../src/platform/engine/sockets';
 import {base64Codec, tcpSockets} from '../../support/phoneModules';
 import {until} from '../../support/until';
@@ -50,7 +50,7 @@ const failureOf = options =>
 test.each([false, true])(
   'bytes go both ways through the native codec, TLS %s',
   async useTls => {
-    const port = await serve(echo, useTls && makeCertificate());
+    const port = await serve(echo, useTls && makeCertificate('recorder'));
     const socket = await phoneSockets.connect({host, port, tls: useTls});
     expect(socket.encrypted).toBe(useTls);
     const seen = collect(socket);
@@ -77,8 +77,8 @@ test.each([false, true])(
 
 test('peerKey names the key of the certificate', async () => {
   const [first, second] = [
-    await serve(echo, makeCertificate()),
-    await serve(echo, makeCertificate()),
+    await serve(echo, makeCertificate('recorder')),
+    await serve(echo, makeCertificate('recorder')),
   ];
   const keys = [];
   for (const port of [first, first, second]) {
@@ -92,7 +92,7 @@ test('peerKey names the key of the certificate', async () => {
 });
 
 test('a known modulus with an exponent of 1 does not pass for that key', async () => {
-  const port = await serve(echo, makeCertificate());
+  const port = await serve(echo, makeCertificate('recorder'));
   jest
     .spyOn(tcpSockets.nativeModule, 'getPeerCertificate')
     .mockResolvedValueOnce({modulus: 'C0FFEE', exponent: '0x1'});
