@@ -21,6 +21,7 @@ import {skipWithout} from '../support/needs.js';
 import {showList} from '../support/showList.js';
 import {throughLink} from '../support/site.js';
 import {until} from '../support/until.js';
+import {openVideoScreen} from '../support/videoPages.js';
 
 const RECORDER_PASSWORD = 'recorder-secret';
 
@@ -121,9 +122,8 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
     await page.getByText('List downloaded').waitFor();
   };
 
-  const watchWithPassword = async page => {
-    await rows(page).first().tap();
-    await tap(page, 'Live');
+  const watchWithPassword = async (page, name) => {
+    await openVideoScreen(page, name, 'Live');
     await page.getByText('Enter the password').waitFor();
     await page.getByLabel('Password', {exact: true}).fill(RECORDER_PASSWORD);
     await tap(page, 'Connect');
@@ -167,7 +167,7 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
     assert.deepEqual(await rowLabels(page, 2), expected);
     assert.match(expected[1], /Serial ABCD12345678/);
 
-    await watchWithPassword(page);
+    await watchWithPassword(page, 'Shop');
     assert.equal(a.simulators[0].recorder.failedLogins, 0);
 
     for (const file of readdirSync(folder)) {
@@ -191,7 +191,7 @@ describe('address book', {skip: skipWithout('chromium', 'openssl')}, () => {
       (await rowLabels(page, 1))[0],
       new RegExp(`Serial ${device.serialNumber}.*Needs its password`),
     );
-    await watchWithPassword(page);
+    await watchWithPassword(page, 'Far away');
   });
 
   test('two phones each add a device and upload, and both devices survive', async () => {
