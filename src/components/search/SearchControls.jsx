@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   upright: {padding: 4, gap: 4},
   heading: {paddingLeft: 4},
   timeline: {paddingRight: 8},
-  tool: {width: 68, flexDirection: 'row'},
+  tool: {width: 68, flexShrink: 1, flexDirection: 'row'},
 });
