@@ -13,6 +13,7 @@ import {
 import {App} from '../../../App.jsx';
 import {TileStreams} from '../../../src/hooks/video/TileStreams';
 import {playerRuns} from '../../../src/platform/players/playerLog';
+import {storage} from '../../../src/platform/storage';
 import {nativeVideos, sendEvent, showPicture} from '../../support/nativeVideo';
 import {
   nativeWebViews,
@@ -86,6 +87,8 @@ beforeAll(async () => {
   await (await startApp()).add('Shop', PASSWORD, connection);
 });
 afterAll(() => child.kill());
+// Each test starts from a 4-split, wherever the last one left off.
+beforeEach(() => storage.removeItem('views'));
 
 /** The engine's events reach React in their own time, so they are waited for outside `act`. */
 const inRealTime = async work => {
@@ -412,13 +415,19 @@ describe.each(isIos ? ['WebKit', 'Chromium'] : ['Chromium'])(
         if (!isIos) {
           await loadPage();
         }
-        const standing = async isWanted =>
-          waitUntil(async () => {
-            const tile = attachPlayer.mock.contexts.at(-1).getTiles().get(1);
-            const picture =
-              tile.feed?.isPaused && tile.hasPicture && (await takePicture(1));
-            return picture && isWanted(picture.recordedAt) && picture;
-          });
+        const standing = isWanted => {
+          const tile = () =>
+            attachPlayer.mock.contexts.at(-1).getTiles().get(1);
+          let picture;
+          return waitUntil(
+            async () => {
+              const {feed, hasPicture} = tile();
+              picture = feed?.isPaused && hasPicture && (await takePicture(1));
+              return picture && isWanted(picture.recordedAt) && picture;
+            },
+            () => [picture?.recordedAt, tile(), playerRuns()],
+          );
+        };
         const {recordedAt, width} = await standing(Boolean);
         await press('Previous frame');
         await standing(instant => instant === recordedAt - 40);
