@@ -4,7 +4,14 @@ import './__tests__/support/keychain';
 import './__tests__/support/phoneModules';
 
 configure({asyncUtilTimeout: 20000});
+// React takes a stack trace for every element, and Jest's are 100 frames deep.
+Error.stackTraceLimit = 10;
 
+// Paper's spinner is five animated views, and every connecting tile has one.
+jest.mock('react-native-paper', () => ({
+  ...jest.requireActual('react-native-paper'),
+  ActivityIndicator: 'ActivityIndicator',
+}));
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
