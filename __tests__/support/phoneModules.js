@@ -4,9 +4,18 @@ import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 import {createNativeFiles} from './nativeFiles';
 import {createNativeTcpSockets} from './nativeTcpSockets';
 
-export const tcpSockets = createNativeTcpSockets(Platform.OS, (name, event) =>
-  DeviceEventEmitter.emit(name, event),
-);
+let isRunning = true;
+
+/** An event that came after Jest had taken a file's modules away would end the whole run. */
+export const emitFromNative = (name, event) =>
+  isRunning && DeviceEventEmitter.emit(name, event);
+
+export const tcpSockets = createNativeTcpSockets(Platform.OS, emitFromNative);
+
+afterAll(() => {
+  isRunning = false;
+  tcpSockets.closeAll();
+});
 
 export const base64Codec = {
   base64FromArrayBuffer: jest.fn(buffer =>

@@ -4,7 +4,7 @@ import {execFile, fork, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {devNull} from 'node:os';
 import {cleanup, render, screen, waitFor} from '@testing-library/react-native';
-import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 import {App} from '../../../App.jsx';
 import {addressBookClient} from '../../../src/addressBook/client';
 import {loginSecret} from '../../../src/p2p/handshake';
@@ -14,9 +14,12 @@ import {hashPassword} from '../../../src/families/xiongmai/login';
 import {engine} from '../../../src/platform/engine';
 import {LOGIN, SERVER, startAfresh} from '../../support/bookPhone';
 import {keychain} from '../../support/keychain';
-import {phoneDisk} from '../../support/phoneModules';
 import {nativeVideos} from '../../support/nativeVideo';
-import {tcpSockets} from '../../support/phoneModules';
+import {
+  emitFromNative,
+  phoneDisk,
+  tcpSockets,
+} from '../../support/phoneModules';
 import {keychainSettled, startApp} from '../../support/savedPhone';
 import {until} from '../../support/until';
 import {press, saveForm, see, type} from '../../support/userSteps';
@@ -317,7 +320,7 @@ test.each(families)(
 if (Platform.OS === 'ios') {
   test('peer-to-peer: no password, hash of one or pairing key leaks, even to the rendezvous', async () => {
     const webRtc = require('../../support/nativeWebRtc').createNativeWebRtc(
-      (name, event) => DeviceEventEmitter.emit(name, event),
+      emitFromNative,
     );
     NativeModules.WebRTCModule = webRtc.nativeModule;
     const connection = await startSite();

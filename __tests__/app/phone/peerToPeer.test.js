@@ -3,11 +3,15 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {get} from 'node:http';
-import {DeviceEventEmitter, NativeModules} from 'react-native';
+import {NativeModules} from 'react-native';
 import {readStamps} from '../../../simulator/frameStamp';
 import {createNativeUdpSockets} from '../../support/nativeUdpSockets';
 import {createNativeWebRtc} from '../../support/nativeWebRtc';
-import {base64Codec, tcpSockets} from '../../support/phoneModules';
+import {
+  base64Codec,
+  emitFromNative,
+  tcpSockets,
+} from '../../support/phoneModules';
 import {until} from '../../support/until';
 
 // Metro bundles the library's source, which is what the patch changes.
@@ -19,9 +23,8 @@ jest.mock('react-native-udp', () => jest.requireActual('react-native-udp'));
 jest.spyOn(console, 'log').mockImplementation(() => {});
 
 const password = 'correct horse';
-const emit = (name, event) => DeviceEventEmitter.emit(name, event);
-const webRtc = createNativeWebRtc(emit);
-const udp = createNativeUdpSockets(emit);
+const webRtc = createNativeWebRtc(emitFromNative);
+const udp = createNativeUdpSockets(emitFromNative);
 Object.assign(NativeModules, {
   WebRTCModule: webRtc.nativeModule,
   UdpSockets: udp.nativeModule,

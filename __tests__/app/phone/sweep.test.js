@@ -2,18 +2,17 @@
 import NetInfo from '@react-native-community/netinfo';
 import {createSocket} from 'node:dgram';
 import {once} from 'node:events';
-import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
+import {NativeModules, Platform} from 'react-native';
 import {systemTimers} from '../../../src/core/timers';
 import {sweepSubnet} from '../../../src/recorder/nearby/sweep';
 import {randomLoopbackHost} from '../../support/loopbackUdp';
 import {createNativeUdpSockets} from '../../support/nativeUdpSockets';
+import {emitFromNative} from '../../support/phoneModules';
 import {until} from '../../support/until';
 
 jest.mock('react-native-udp', () => jest.requireActual('react-native-udp'));
 
-const udp = createNativeUdpSockets((name, event) =>
-  DeviceEventEmitter.emit(name, event),
-);
+const udp = createNativeUdpSockets(emitFromNative);
 NativeModules.UdpSockets = udp.nativeModule;
 const {phoneUdp} = require('../../../src/platform/engine/udp');
 
