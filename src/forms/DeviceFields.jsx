@@ -1,98 +1,29 @@
 // The fields of the Device Form.
-import {useState} from 'react';
-import {useField, useForm} from 'react-final-form';
+import {useForm} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet, View} from 'react-native';
-import {Icon, Switch, Text, useTheme} from 'react-native-paper';
-import {TOUCH_SIZE} from '../../assets/styles/themes';
+import {StyleSheet, View} from 'react-native';
 import {ChoiceField} from '../components/ChoiceField';
 import {PasswordField} from '../components/PasswordField';
 import {PickerField} from './PickerField';
 import {PillButton} from '../components/PillButton';
-import {TextField} from '../components/TextField';
 import {STREAM_TYPES} from '../devices/rules';
 import {groupLabel} from '../locales/deviceText';
 import {FAMILIES} from '../families';
 import {afterAddress, afterTypeChange} from './deviceValues';
+import {AdvancedFields} from './AdvancedFields';
+import {changeValues, FormInput, isPaste, PathInput} from './FormInput';
 
 const TYPES = Object.entries(FAMILIES).map(([value, {label}]) => ({
   value,
   label,
 }));
-const ADVANCED_FIELDS = ['streamPort', 'tls', 'subPath', 'serverKey'];
-
-export const changeValues = (form, changes) =>
-  form.batch(() =>
-    Object.entries(changes).forEach(([name, value]) =>
-      form.change(name, value),
-    ),
-  );
-
-/**
- * `inputs` collects the TextInputs by name, for moving the focus to an error.
- * `fault` is an error that the form's own rules cannot know of.
- */
-const Input = ({
-  name,
-  inputs,
-  fault,
-  as: Field = TextField,
-  onBlur,
-  ...props
-}) => {
-  const {t} = useTranslation();
-  const form = useForm();
-  const {input, meta} = useField(name);
-  const showsError =
-    meta.error && (meta.submitFailed || (meta.touched && input.value));
-  const error = showsError ? meta.error : fault;
-  return (
-    <Field
-      ref={node => {
-        inputs[name] = node;
-      }}
-      label={t(`devices.form.${name}`)}
-      value={input.value}
-      error={error && t(`devices.errors.${error}`)}
-      onChangeText={typed => form.change(name, typed)}
-      onBlur={() => {
-        onBlur?.();
-        form.blur(name);
-      }}
-      {...props}
-    />
-  );
-};
-
-const isPaste = (typed, before) => Math.abs(typed.length - before.length) > 1;
-
-/** A stream's whole URL may be pasted in place of its path. */
-const PathInput = ({name, values, ...props}) => {
-  const form = useForm();
-  const split = typed =>
-    changeValues(form, {
-      [name]: typed,
-      ...(/^\W*rtsps?:/i.test(typed) && afterAddress(name, typed)),
-    });
-  return (
-    <Input
-      name={name}
-      inputMode="url"
-      onChangeText={typed =>
-        isPaste(typed, values[name]) ? split(typed) : form.change(name, typed)
-      }
-      onBlur={() => split(values[name])}
-      {...props}
-    />
-  );
-};
 
 const AddressInputs = ({host, port, values, inputs, placeholder, portHint}) => {
   const form = useForm();
   const split = typed => changeValues(form, afterAddress(host, typed));
   return (
     <View style={styles.pair}>
-      <Input
+      <FormInput
         name={host}
         inputs={inputs}
         inputMode="url"
@@ -106,7 +37,7 @@ const AddressInputs = ({host, port, values, inputs, placeholder, portHint}) => {
         }
         onBlur={() => split(values[host])}
       />
-      <Input
+      <FormInput
         name={port}
         inputs={inputs}
         inputMode="numeric"
@@ -114,85 +45,6 @@ const AddressInputs = ({host, port, values, inputs, placeholder, portHint}) => {
         style={styles.port}
       />
     </View>
-  );
-};
-
-const AdvancedFields = ({values, errors, inputs, subPathFault}) => {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
-  const form = useForm();
-  const [toggled, setToggled] = useState(null);
-  const isRtsp = values.type === 'rtsp';
-  const open =
-    Boolean(subPathFault) ||
-    ADVANCED_FIELDS.some(name => errors[name]) ||
-    (toggled ?? ADVANCED_FIELDS.some(name => values[name]));
-  const keepOpen = () => setToggled(true);
-
-  return (
-    <>
-      <Pressable
-        role="button"
-        aria-label={t('devices.form.advanced')}
-        aria-expanded={open}
-        style={({pressed}) => [styles.line, pressed && styles.pressed]}
-        onPress={() => setToggled(!open)}>
-        <Text variant="titleSmall" style={styles.lineLabel}>
-          {t('devices.form.advanced')}
-        </Text>
-        <Icon
-          source={open ? 'chevron-up' : 'chevron-down'}
-          size={24}
-          color={colors.secondaryText}
-        />
-      </Pressable>
-      {open && (
-        <>
-          <Pressable
-            role="switch"
-            aria-label={t('devices.form.tls')}
-            aria-checked={values.tls}
-            style={styles.line}
-            onPress={() => {
-              keepOpen();
-              form.change('tls', !values.tls);
-            }}>
-            <Text variant="bodyLarge" style={styles.lineLabel}>
-              {t('devices.form.tls')}
-            </Text>
-            <View aria-hidden pointerEvents="none">
-              <Switch value={values.tls} />
-            </View>
-          </Pressable>
-          {isRtsp ? (
-            <PathInput
-              values={values}
-              name="subPath"
-              fault={subPathFault}
-              inputs={inputs}
-              onFocus={keepOpen}
-            />
-          ) : (
-            <Input
-              name="streamPort"
-              inputs={inputs}
-              inputMode="numeric"
-              placeholder="554"
-              hint={t('devices.form.streamPortHint')}
-              onFocus={keepOpen}
-            />
-          )}
-          {values.connectionMethod === 'p2p' && (
-            <Input
-              name="serverKey"
-              inputs={inputs}
-              placeholder={t('devices.form.optional')}
-              onFocus={keepOpen}
-            />
-          )}
-        </>
-      )}
-    </>
   );
 };
 
@@ -216,7 +68,7 @@ export const DeviceFields = ({
 
   return (
     <>
-      <Input
+      <FormInput
         name="name"
         inputs={inputs}
         autoCapitalize="sentences"
@@ -249,7 +101,7 @@ export const DeviceFields = ({
       />
       {values.connectionMethod === 'p2p' ? (
         <>
-          <Input
+          <FormInput
             name="serialNumber"
             inputs={inputs}
             autoCapitalize="characters"
@@ -282,9 +134,9 @@ export const DeviceFields = ({
           hint={t('devices.form.pathHint')}
         />
       )}
-      <Input name="userId" inputs={inputs} autoComplete="off" />
+      <FormInput name="userId" inputs={inputs} autoComplete="off" />
       <View>
-        <Input
+        <FormInput
           name="password"
           as={PasswordField}
           fault={showsSavedPassword && refusal}
@@ -317,7 +169,7 @@ export const DeviceFields = ({
         hint={t(`devices.streamHints.${values.streamType}`)}
         onChange={streamType => form.change('streamType', streamType)}
       />
-      <Input
+      <FormInput
         name="channelCount"
         inputs={inputs}
         inputMode="numeric"
@@ -337,14 +189,5 @@ const styles = StyleSheet.create({
   pair: {flexDirection: 'row', gap: 8},
   host: {flex: 2},
   port: {flex: 1},
-  line: {
-    minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 4,
-  },
-  lineLabel: {flex: 1},
-  pressed: {opacity: 0.6},
   forget: {alignSelf: 'flex-start', paddingHorizontal: 4, marginBottom: -8},
 });

@@ -17,7 +17,8 @@ import {ConnectionPromptModal} from '../modals/ConnectionPromptModal';
 import {TestResultModal} from '../modals/TestResultModal';
 import {useLastShown} from '../modals/useLastShown';
 import {ignore} from '../core/waiting';
-import {changeValues, DeviceFields} from './DeviceFields';
+import {DeviceFields} from './DeviceFields';
+import {changeValues} from './FormInput';
 import {
   afterAddress,
   afterFinding,
