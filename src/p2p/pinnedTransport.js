@@ -70,7 +70,9 @@ const createPinnedWebSocket = (url, address, {sockets, timers}) => {
     signal,
   }).then(
     opened => {
-      socket.once('close', () => webSocket.onclose());
+      // A phone gets the last message and the close in one turn. socket.io passes
+      // messages on a turn later, and would drop that one.
+      socket.once('close', () => timers.after(0, () => webSocket.onclose()));
       webSocket.onopen();
       readTexts(opened, data => webSocket.onmessage({data}));
     },

@@ -188,12 +188,14 @@ const startSite = async () => {
 };
 
 const probe = (connection, password) => {
-  const {type: family, host, port, tls, mainPath, serialNumber} = connection;
+  const {type: family, host, port, tls, mainPath} = connection;
+  const {serialNumber, serverKey} = connection;
   const args = [
     ...['--type', family, '--user', 'admin', '--host', host, '--port', port],
     ...(tls ? ['--tls'] : []),
     ...(mainPath ? ['--main-path', mainPath, '--allow-basic'] : []),
     ...(serialNumber ? ['--serial', serialNumber, '--no-lan'] : []),
+    ...(serverKey ? ['--server-key', serverKey] : []),
   ];
   return new Promise(resolve =>
     execFile(
