@@ -35,6 +35,19 @@ jest.mock(
     ({isVisible, children}) =>
       isVisible ? children : null,
 );
+// An iPhone falls back to its native players at once, and waits for no silent page.
+jest.mock('react-native-webview', () => {
+  const {useEffect} = require('react');
+  const nativeEvent = {data: '{"type": "noWebCodecs"}'};
+  const WebView = ({onMessage}) => {
+    useEffect(() => {
+      const timer = setTimeout(onMessage, 0, {nativeEvent});
+      return () => clearTimeout(timer);
+    }, [onMessage]);
+    return null;
+  };
+  return {WebView};
+});
 jest.mock('@reduxjs/toolkit', () => {
   const toolkit = jest.requireActual('@reduxjs/toolkit');
   const witness = store => next => action => {
