@@ -123,6 +123,20 @@ function installPhoneGlobals() {
   });
 }
 
+// The VM runs promises as it runs timers, so each would wait behind every polling timer.
+function installMicrotasks() {
+  const post = setTimeout;
+  const microtasks = [];
+  const runAll = () => {
+    while (microtasks.length > 0) {
+      microtasks[0]();
+      microtasks.shift();
+    }
+  };
+  globalThis.setImmediate = task =>
+    microtasks.push(task) === 1 && post(runAll, 0);
+}
+
 const lowerSyntax = async source => {
   const preset = {
     unstable_transformProfile: 'default',
@@ -147,6 +161,7 @@ const lowerSyntax = async source => {
  */
 export const runInHermes = async (entryUrl, input = null, {alias} = {}) => {
   const program = await lowerSyntax(`
+    (${installMicrotasks})();
     (${installPhoneGlobals})();
     ${await bundle(entryUrl, {alias})}
     Promise.resolve(JSON.parse(INPUT, ${unpackBytes}))
