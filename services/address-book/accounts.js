@@ -2,8 +2,9 @@
 import {randomUUID} from 'node:crypto';
 import {checkNewLogin, parseEmail} from '../../src/addressBook/accountRules.js';
 import {AddressBookError} from '../../src/addressBook/AddressBookError.js';
+import {digestOf} from '../digest.js';
 import {emptyBook} from './books.js';
-import {createToken, digestOf, hashPassword, matchesHash} from './secrets.js';
+import {createToken, hashPassword, matchesHash} from './secrets.js';
 import {createTries} from './tries.js';
 
 export const TOKEN_LIFETIME_MS = 90 * 24 * 3600_000;

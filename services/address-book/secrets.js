@@ -1,5 +1,5 @@
 // How account passwords and tokens are made and stored.
-import {createHash, randomBytes, scrypt, timingSafeEqual} from 'node:crypto';
+import {randomBytes, scrypt, timingSafeEqual} from 'node:crypto';
 import {promisify} from 'node:util';
 import pLimit from 'p-limit';
 
@@ -48,5 +48,3 @@ export const matchesHash = async (password, hash = NOBODY) => {
 };
 
 export const createToken = () => randomBytes(TOKEN_BYTES).toString('base64url');
-
-export const digestOf = text => createHash('sha256').update(text).digest('hex');

@@ -2,7 +2,7 @@
 // across processes and restarts.
 import {AddressBookError} from '../../src/addressBook/AddressBookError.js';
 import {networkOf} from '../networkOf.js';
-import {digestOf} from './secrets.js';
+import {digestOf} from '../digest.js';
 
 const WINDOW_MS = 15 * 60_000;
 

@@ -1,15 +1,14 @@
 // The phones that have paired with a link. A pairing key is derived and not
 // stored, so this is only a record of use, beside a list of those forgotten.
-import {createHash} from 'node:crypto';
 import {openNotes} from '../dataFolder.js';
+import {digestOf} from '../digest.js';
 import {loginOf} from './store.js';
 
 // Each run of a command pairs anew.
 const MAX_PHONES = 1000;
 const SHORT_ID_LENGTH = 8;
 
-const seedIdOf = ({pairingSeed}) =>
-  createHash('sha256').update(pairingSeed).digest('hex').slice(0, 16);
+const seedIdOf = ({pairingSeed}) => digestOf(pairingSeed).slice(0, 16);
 
 export const createPhoneRecords = ({store, log}) => {
   const {entries, save} = openNotes(store.phones, log);

@@ -1,9 +1,10 @@
 // The rendezvous's side of a link's connection: who may connect, and what it registers.
 import {randomUUID} from 'node:crypto';
+import {digestOf} from '../digest.js';
 import {passLinkMessages} from './calls.js';
 import {siteIdIn} from './invitation.js';
 import {isSigned} from './linkIdentity.js';
-import {digestOf, matchesDigest, openSites} from './sites.js';
+import {matchesDigest, openSites} from './sites.js';
 
 const MAX_SERIALS_A_LINK = 256;
 // After a restart, links return at a rate that one core keeps up with.

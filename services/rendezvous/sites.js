@@ -1,15 +1,14 @@
 // The sites that may use a server, and the invitations that are still open. Each
 // is one file, so that commands work beside a running server, and holds only a
 // digest of its secret.
-import {createHash, timingSafeEqual} from 'node:crypto';
+import {timingSafeEqual} from 'node:crypto';
 import {nameKey} from '../../src/devices/names.js';
 import {randomHex} from '../../src/p2p/handshake.js';
+import {digestOf} from '../digest.js';
 import {SECRET_BYTES, SITE_ID_LENGTH, siteIdIn} from './invitation.js';
 
 export const INVITATION_DAYS = 7;
 const DAY_MS = 24 * 3600_000;
-
-export const digestOf = text => createHash('sha256').update(text).digest('hex');
 
 export const matchesDigest = (text, digest) =>
   typeof text === 'string' &&

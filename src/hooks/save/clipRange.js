@@ -1,6 +1,7 @@
 // Where a clip starts and ends. A range is `{startMs, endMs}`. `footage` is a
 // channel's tidied segments near the playhead, or null if it could not be searched.
 import {SHORTEST_GAP_MS, tidySegments} from '../../core/segments.js';
+import {spanOf} from '../search/timeline.js';
 
 export const LONGEST_CLIP_MS = 30 * 60000;
 const SHORTEST_CLIP_MS = 1000;
@@ -8,7 +9,6 @@ const USUAL_CLIP_MS = 60000;
 // An event is played from a little before, and is often watched a little past its end.
 const EVENT_REACH_MS = 10000;
 
-const lengthOf = ({startMs, endMs}) => endMs - startMs;
 const clamp = (value, least, most) => Math.max(least, Math.min(value, most));
 const distanceTo = ({startMs, endMs}, time) =>
   Math.max(startMs - time, time - endMs, 0);
@@ -22,8 +22,8 @@ const recordedWithin = (footage, range) =>
 /** How much of the range the recorder is known to have nothing for. */
 export const unrecordedMs = (footage, range) => {
   const restMs = (footage ? recordedWithin(footage, range) : [range]).reduce(
-    (rest, segment) => rest - lengthOf(segment),
-    lengthOf(range),
+    (rest, segment) => rest - spanOf(segment),
+    spanOf(range),
   );
   return restMs < SHORTEST_GAP_MS ? 0 : restMs;
 };
@@ -49,7 +49,7 @@ export const proposeClip = (rows, time, reach) => {
     segment =>
       segment.kind === 'event' &&
       distanceTo(segment, time) <= EVENT_REACH_MS &&
-      lengthOf(segment) < LONGEST_CLIP_MS - 2 * EVENT_REACH_MS,
+      spanOf(segment) < LONGEST_CLIP_MS - 2 * EVENT_REACH_MS,
   );
   const channel = (event ?? near[0])?.channel ?? [...rows.keys()][0];
 
